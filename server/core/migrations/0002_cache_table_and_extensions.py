@@ -1,0 +1,18 @@
+from django.apps.registry import Apps
+from django.contrib.postgres.operations import TrigramExtension
+from django.core.management import call_command
+from django.db import migrations
+from django.db.backends.base.schema import BaseDatabaseSchemaEditor
+
+
+def create_cache_table(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) -> None:
+    call_command("createcachetable", database=schema_editor.connection.alias)
+
+
+class Migration(migrations.Migration):
+    dependencies = [("core", "0001_initial")]
+
+    operations = [
+        TrigramExtension(),
+        migrations.RunPython(create_cache_table, migrations.RunPython.noop),
+    ]
