@@ -1,0 +1,59 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
+import AppText from './AppText';
+import RoundButton from './RoundButton';
+
+/** A modal within reach of the thumb. It is open while mounted. */
+const BottomSheet = ({ title, onDismiss, children }) => {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      navigationBarTranslucent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, { backgroundColor: colors.backdrop, paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.backdrop} />
+        <View
+          style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <RoundButton icon="close" label="Close" onPress={onDismiss} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1 },
+  backdrop: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
+  sheet: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, flexShrink: 1 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+  },
+  title: { flex: 1, paddingVertical: SPACING.sm },
+  content: { gap: SPACING.md, paddingBottom: SPACING.lg, paddingHorizontal: SPACING.lg },
+});
+
+export default BottomSheet;

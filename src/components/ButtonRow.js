@@ -1,0 +1,18 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/layout';
+
+/** Buttons side by side. They stack when their labels do not fit in one row. */
+const ButtonRow = ({ children }) => (
+  <View style={styles.row}>
+    {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});
+
+export default ButtonRow;

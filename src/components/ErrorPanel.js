@@ -1,0 +1,28 @@
+import { getErrorMessage } from '../api/errors';
+import { useSession } from '../context/SessionContext';
+import StatePanel from './StatePanel';
+
+const getHeading = (error) => {
+  if (error.kind === 'offline') return { illustration: 'offline', title: 'You’re offline' };
+  if (error.status === 401) return { illustration: 'lock', title: 'You’re signed out' };
+  if (error.code === 'not_found') return { illustration: 'search', title: 'No longer available' };
+  return { illustration: 'error', title: 'That didn’t work' };
+};
+
+const ErrorPanel = ({ error, onRetry }) => {
+  const { requireSignIn } = useSession();
+  const isUnauthorized = error.status === 401;
+  return (
+    <StatePanel
+      {...getHeading(error)}
+      message={isUnauthorized ? 'Sign in again to see this.' : getErrorMessage(error)}
+      action={
+        isUnauthorized
+          ? { label: 'Sign in', onPress: requireSignIn }
+          : { label: 'Retry', icon: 'refresh', onPress: onRetry }
+      }
+    />
+  );
+};
+
+export default ErrorPanel;

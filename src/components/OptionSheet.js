@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/layout';
+import AppIcon from './AppIcon';
+import BottomSheet from './BottomSheet';
+import DividedRows from './DividedRows';
+import ListRow from './ListRow';
+
+/** A single choice among `options`, each `{ value, label, subtitle, icon, tone }`. */
+const OptionSheet = ({ title, options, value, onSelect, onDismiss, children }) => {
+  const selectOption = (option) => {
+    onDismiss();
+    onSelect(option.value);
+  };
+
+  return (
+    <BottomSheet title={title} onDismiss={onDismiss}>
+      <View role="radiogroup" aria-label={title} style={styles.options}>
+        <DividedRows>
+          {options.map((option) => (
+            <ListRow
+              key={String(option.value)}
+              role="radio"
+              aria-checked={option.value === value}
+              title={option.label}
+              subtitle={option.subtitle}
+              icon={option.icon}
+              tone={option.tone}
+              trailing={option.value === value && <AppIcon name="check" color="primary" />}
+              onPress={() => selectOption(option)}
+            />
+          ))}
+        </DividedRows>
+      </View>
+      {children}
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.xs },
+});
+
+export default OptionSheet;

@@ -1,0 +1,41 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '../constants/layout';
+import GradientBackground from './GradientBackground';
+import ScreenHeader from './ScreenHeader';
+
+/**
+ * The frame of every screen. `pinned` stays under the header and `footer` above the keyboard.
+ * `children` is a ScreenScrollView or a ScreenList. Other props go to ScreenHeader.
+ */
+const Screen = ({ pinned, footer, children, ...headerProps }) => {
+  const { colors, cardShadow } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const footerStyle = footer && { backgroundColor: colors.surface, boxShadow: cardShadow };
+
+  return (
+    <GradientBackground>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+        <ScreenHeader {...headerProps} />
+        {pinned && <View style={styles.pinned}>{pinned}</View>}
+        <View style={styles.fill}>{children}</View>
+        <View style={[{ paddingBottom: isAboveTabBar ? 0 : insets.bottom }, footerStyle]}>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </GradientBackground>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  pinned: { gap: SPACING.md, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});
+
+export default Screen;

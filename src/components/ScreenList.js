@@ -1,0 +1,9 @@
+import { FlatList } from 'react-native';
+
+import { useScreenScrollProps } from '../hooks/useScreenScrollProps';
+
+const ScreenList = ({ onRefresh, ...flatListProps }) => (
+  <FlatList {...useScreenScrollProps(onRefresh)} {...flatListProps} />
+);
+
+export default ScreenList;

@@ -1,0 +1,3 @@
+const SaveButton = () => null;
+
+export default SaveButton;

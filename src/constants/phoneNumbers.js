@@ -1,0 +1,3 @@
+export const EMERGENCY_NUMBER = '911';
+export const POISON_CONTROL_NUMBER = '1-800-222-1222';
+export const BATTERY_HOTLINE_NUMBER = '1-800-498-8666';

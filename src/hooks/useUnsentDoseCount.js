@@ -1,0 +1,1 @@
+export const useUnsentDoseCount = () => 0;

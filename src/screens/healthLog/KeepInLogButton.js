@@ -1,0 +1,3 @@
+const KeepInLogButton = () => null;
+
+export default KeepInLogButton;

@@ -1,0 +1,3 @@
+const ActiveBabySection = () => null;
+
+export default ActiveBabySection;

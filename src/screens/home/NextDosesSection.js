@@ -1,0 +1,3 @@
+const NextDosesSection = () => null;
+
+export default NextDosesSection;

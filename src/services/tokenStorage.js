@@ -1,0 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
+const TOKEN_KEY = 'sessionToken';
+
+// With the default accessibility, a notification action on a locked iPhone cannot read the token.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const createTokenStorage = () => ({
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+});
