@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+
+import { createPushService } from '../src/services/push';
+import { registerBackgroundHandlers } from '../src/services/reminders/backgroundHandlers';
+import DevApp from './DevApp';
+import { createFakeServices } from './services';
+
+// Playwright sets devPermissions before the page loads, such as { location: 'denied' }.
+const services = { ...createFakeServices(globalThis.devPermissions), push: createPushService() };
+
+// Lets the browser console and Playwright inspect and switch the fakes.
+globalThis.devServices = services;
+
+registerBackgroundHandlers(services);
+
+registerRootComponent(() => <DevApp services={services} />);

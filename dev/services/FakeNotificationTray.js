@@ -1,0 +1,3 @@
+const FakeNotificationTray = () => null;
+
+export default FakeNotificationTray;

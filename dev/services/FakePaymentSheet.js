@@ -1,0 +1,3 @@
+const FakePaymentSheet = () => null;
+
+export default FakePaymentSheet;

@@ -1,0 +1,1 @@
+export const createFakeNotificationService = () => ({ cancelAll: async () => {} });

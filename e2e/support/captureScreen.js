@@ -1,0 +1,57 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const VARIANTS = [
+  { colorScheme: 'light', width: 390 },
+  { colorScheme: 'light', width: 320 },
+  { colorScheme: 'dark', width: 320 },
+  { colorScheme: 'dark', width: 390 },
+];
+
+const LAYOUT_DELAY_MS = 300;
+
+const listSeriousViolations = async (page) => {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    // A phone scrolls by touch and by screen reader gesture, not by keyboard focus.
+    .disableRules('scrollable-region-focusable')
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+};
+
+const saveSideBySide = async (browser, images, path) => {
+  const sheet = await browser.newPage({ viewport: { width: 1500, height: 400 } });
+  const tags = images.map(
+    (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
+  );
+  await sheet.setContent(`<main style="display:inline-flex;gap:12px">${tags.join('')}</main>`);
+  await sheet.locator('main').screenshot({ path });
+  await sheet.close();
+};
+
+/**
+ * Writes screenshots/<name>.png with the current screen in both themes at 320 and 390 dp, and
+ * checks both themes with axe. A larger `height` shows more of a scrolling screen.
+ */
+export const captureScreen = async (page, name, { height = 844 } = {}) => {
+  const originalViewport = page.viewportSize();
+  const images = [];
+  await page.mouse.move(0, 0);
+  for (const { colorScheme, width } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    images.push(await page.screenshot({ animations: 'disabled' }));
+  }
+  await saveSideBySide(page.context().browser(), images, `screenshots/${name}.png`);
+
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    expect.soft(await listSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+  }
+  await page.setViewportSize(originalViewport);
+};
