@@ -1,0 +1,3 @@
+const RelatedArticlesCard = () => null;
+
+export default RelatedArticlesCard;

@@ -1,0 +1,3 @@
+const ReminderSettingsCard = () => null;
+
+export default ReminderSettingsCard;
