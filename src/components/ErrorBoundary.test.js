@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../dev/testing/renderApp';
+import { getGreeting } from '../utils/greeting';
+
+jest.mock('../utils/greeting');
+
+const renderError = new Error('render failed');
+
+const renderFailingApp = () => {
+  getGreeting.mockImplementation(() => {
+    throw renderError;
+  });
+  return renderApp({ services: { crashReporter: { reportError: jest.fn() } } });
+};
+
+// React logs each error that a boundary catches.
+beforeAll(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+test('reports a render error', async () => {
+  const { services } = await renderFailingApp();
+
+  expect(services.crashReporter.reportError).toHaveBeenCalledWith(renderError);
+});
+
+test('Retry renders the app again', async () => {
+  await renderFailingApp();
+  getGreeting.mockReturnValue('Good morning');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByRole('heading', { name: 'Good morning' })).toBeOnTheScreen();
+});
