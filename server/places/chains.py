@@ -1,0 +1,69 @@
+"""Pharmacy chains, which link pharmacies to discount offers."""
+
+import re
+
+from django.db import models
+from django.db.models import Func, Value
+from django.db.models.functions import Lower
+
+from core.text_search import normalize_search_text
+
+# Each pattern matches the normalized trade and legal names that the chain registers in NPPES.
+CHAIN_PATTERNS = {
+    "Albertsons": r"(new )?albertsons",
+    "Costco": r"costco( wholesale)?",
+    "CVS": r"(.+ )?cvs|longs drugs?",
+    "Fred Meyer": r"fred meyer",
+    "Fry’s": r"frys( food( and drug)?)?",
+    "Giant Eagle": r"giant eagle",
+    "H-E-B": r"h ?e ?b",
+    "Hannaford": r"hannaford( bros| food( and)? drug)?",
+    "Harris Teeter": r"harris teeter",
+    "Hy-Vee": r"hy ?vee",
+    "Jewel-Osco": r"(jewel )?osco( drug)?",
+    "King Soopers": r"king soopers",
+    "Kinney Drugs": r"kinney drugs?",
+    "Kroger": r"kroger( texas| limited partnership i+)?",
+    "Medicine Shoppe": r"medicine shoppe",
+    "Meijer": r"meijer",
+    "Publix": r"publix( super markets)?",
+    "Ralphs": r"ralphs grocery",
+    "Rite Aid": r"rite ?aid( of .+)?",
+    "Safeway": r"safeway",
+    "Sam’s Club": r"sams (club|east|west)",
+    "ShopRite": r"shop ?rite",
+    "Stop & Shop": r"stop (and )?shop( supermarket)?",
+    "Vons": r"vons( companies)?",
+    "Walgreens": r"walgreens?( eastern| louisiana| of .+)?|duane reade",
+    "Walmart": r"wal ?mart( stores (east|texas)| neighborhood market)?",
+    "Wegmans": r"wegmans( food markets)?",
+}
+GENERIC_SUFFIX = r"( (pharmacy|pharmacies|stores?|co|company|corp|corporation|inc|llc|lp|\d+))*"
+CHAIN_REGEXES = {
+    chain: re.compile(rf"(the )?({pattern}){GENERIC_SUFFIX}")
+    for chain, pattern in CHAIN_PATTERNS.items()
+}
+
+
+def find_chain(business_name: str) -> str:
+    """Return the national chain that `business_name` denotes, or an empty string."""
+    name = normalize_search_text(business_name)
+    return next((chain for chain, regex in CHAIN_REGEXES.items() if regex.fullmatch(name)), "")
+
+
+def normalize_chain(name: str) -> str:
+    """Return the standard spelling of a national chain, and any other `name` unchanged."""
+    return find_chain(name) or name
+
+
+def build_chain_key_expression(name: str | Value) -> Func:
+    """Return the SQL expression for a chain's name without case, spaces or punctuation."""
+    return Func(Lower(name), Value("[^a-z0-9]"), Value(""), Value("g"), function="regexp_replace")
+
+
+def build_chain_key_field(field_name: str) -> models.GeneratedField:
+    return models.GeneratedField(
+        expression=build_chain_key_expression(field_name),
+        output_field=models.CharField(max_length=100, db_collation="C"),
+        db_persist=True,
+    )
