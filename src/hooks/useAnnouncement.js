@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Makes screen readers speak `message` when it appears or changes. */
+export const useAnnouncement = (message) => {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+};
