@@ -1,0 +1,53 @@
+from collections.abc import Callable, Mapping, Sequence
+from typing import Any
+
+from django.utils.text import Truncator
+from import_export.fields import Field
+
+MAX_QUOTED_LENGTH = 60
+
+
+class Column(Field):
+    """A spreadsheet column for the model's `attribute`.
+
+    `parse` converts a cell that is not blank and raises ValueError; `format_value` converts
+    back. A blank cell is an error if `is_required`, and `blank_value` otherwise.
+    """
+
+    def __init__(
+        self,
+        attribute: str,
+        *,
+        parse: Callable[[str], Any] = str,
+        format_value: Callable[[Any], Any] | None = None,
+        is_required: bool = False,
+        blank_value: Any = "",
+        aliases: Sequence[str] = (),
+        readonly: bool = False,
+    ) -> None:
+        super().__init__(attribute=attribute, readonly=readonly)
+        self.parse = parse
+        self.format_value = format_value
+        self.is_required = is_required
+        self.blank_value = blank_value
+        self.aliases = aliases
+
+    def clean(self, row: Mapping[str, str], **kwargs: Any) -> Any:
+        text = row.get(self.column_name, "")
+        if not text and self.is_required:
+            raise ValueError("Enter a value.")
+        if not text:
+            return self.blank_value
+        if "\0" in text:
+            raise ValueError("Remove the NUL character.")
+        try:
+            return self.parse(text)
+        except ValueError as error:
+            quoted_text = Truncator(text).chars(MAX_QUOTED_LENGTH)
+            raise ValueError(f"“{quoted_text}” is not valid. {error}") from None
+
+    def export(self, instance: Any, **kwargs: Any) -> Any:
+        value = self.get_value(instance)
+        if value is None:
+            return ""
+        return self.format_value(value) if self.format_value else value
