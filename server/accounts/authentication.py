@@ -21,3 +21,8 @@ class BearerTokenAuthentication(TokenAuthentication):
 def get_request_user(request: Request) -> User:
     """Return the user of a request that has passed IsAuthenticated."""
     return cast(User, request.user)
+
+
+def get_request_session(request: Request) -> DeviceSession:
+    """Return the device session of a request that has passed IsAuthenticated."""
+    return cast(DeviceSession, request.auth)

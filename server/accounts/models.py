@@ -45,6 +45,13 @@ class User(AbstractBaseUser, PermissionsMixin):
         constraints = [models.UniqueConstraint(Lower("email"), name="unique_email_ignoring_case")]
 
 
+class StaffAccount(User):
+    """The users that the back office lists. Caregivers' accounts are not among them."""
+
+    class Meta:
+        proxy = True
+
+
 def generate_token() -> str:
     return secrets.token_urlsafe(32)
 
@@ -56,7 +63,22 @@ class DeviceSession(models.Model):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="device_sessions")
     token_hash = models.CharField(max_length=64, unique=True)
     push_token = models.CharField(max_length=64, unique=True, default=generate_token)
+    # A digest of User.password, so that a password change by any route ends the session.
+    password_digest = models.CharField(max_length=64)
     last_used_at = models.DateTimeField(default=timezone.now)
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+class PasswordReset(models.Model):
+    """A user's latest reset request. The code is generated when its email is sent."""
+
+    user = models.OneToOneField(User, on_delete=models.CASCADE, primary_key=True)
+    requested_at = models.DateTimeField()
+    sent_at = models.DateTimeField(null=True)
+    code_hash = models.CharField(max_length=64, blank=True)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+
+    def __str__(self) -> str:
+        return str(self.pk)

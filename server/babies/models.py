@@ -1,13 +1,23 @@
 import uuid
+from decimal import Decimal
 
 from django.db import models
 
 from accounts.models import User
 
+MIN_WEIGHT_KG = Decimal("0.3")
+MAX_WEIGHT_KG = Decimal("40")
+
 
 class BabyProfileQuerySet(models.QuerySet["BabyProfile"]):
     def filter_by_member(self, user: User) -> "BabyProfileQuerySet":
         return self.filter(members__user=user)
+
+    def annotate_is_shared(self) -> "BabyProfileQuerySet":
+        other_members = BabyMember.objects.filter(baby=models.OuterRef("pk")).exclude(
+            user=models.OuterRef("user")
+        )
+        return self.annotate(is_shared=models.Exists(other_members))
 
 
 class BabyProfile(models.Model):
@@ -20,6 +30,15 @@ class BabyProfile(models.Model):
     created_at = models.DateTimeField(auto_now_add=True)
 
     objects = BabyProfileQuerySet.as_manager()
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(name="baby_has_nickname", condition=~models.Q(nickname="")),
+            models.CheckConstraint(
+                name="baby_weight_is_plausible",
+                condition=models.Q(weight_kg__range=(MIN_WEIGHT_KG, MAX_WEIGHT_KG)),
+            ),
+        ]
 
     def __str__(self) -> str:
         return str(self.id)
@@ -35,6 +54,18 @@ class BabyMember(models.Model):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["user", "baby"], name="unique_baby_member")]
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+
+class Invitation(models.Model):
+    """An unused invitation to become a member. Only the hash of its code is stored."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    baby = models.ForeignKey(BabyProfile, on_delete=models.CASCADE, related_name="invitations")
+    code_hash = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField()
 
     def __str__(self) -> str:
         return str(self.id)

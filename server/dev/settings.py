@@ -4,13 +4,14 @@ import os
 
 os.environ.setdefault("SECRET_KEY", "development-only")
 os.environ.setdefault("ALLOWED_HOSTS", "localhost,127.0.0.1")
+os.environ.setdefault("PROXY_COUNT", "0")
 os.environ.setdefault("DATABASE_URL", "postgresql:///tendling")
 os.environ.setdefault("REDIS_URL", "memory://")
 os.environ.setdefault("EMAIL_URL", "consolemail://")
 os.environ.setdefault("DEFAULT_FROM_EMAIL", "Tendling <hello@tendling.example>")
 
 from config.settings import *  # noqa: F403
-from config.settings import base
+from config.settings import api, base
 
 DEBUG = True
 INSTALLED_APPS = [*base.INSTALLED_APPS, "corsheaders", "dev"]
@@ -24,6 +25,8 @@ SECURE_SSL_REDIRECT = False
 SECURE_HSTS_SECONDS = 0
 SESSION_COOKIE_SECURE = False
 CSRF_COOKIE_SECURE = False
+
+THROTTLE_RATES = dict.fromkeys(api.THROTTLE_RATES, "1000/minute")
 
 STATIC_ROOT = None
 STORAGES = {

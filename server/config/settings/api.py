@@ -1,6 +1,7 @@
 from typing import Any
 
 from config.env import env
+from config.settings.security import PROXY_COUNT
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
@@ -12,8 +13,18 @@ REST_FRAMEWORK: dict[str, Any] = {
     "EXCEPTION_HANDLER": "core.errors.handle_api_exception",
     "COERCE_DECIMAL_TO_STRING": False,
     "URL_FORMAT_OVERRIDE": None,
-    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "NUM_PROXIES": PROXY_COUNT,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+
+# The scopes of accounts.throttling. THROTTLE_RATES=ip_address=500/hour overrides one of them.
+THROTTLE_RATES = {
+    "ip_address": "120/hour",
+    "password": "15/hour",
+    "reset_request": "5/hour",
+    "reset_code": "25/hour",
+    "invitation_code": "10/hour",
+    **env.dict("THROTTLE_RATES", default={}),
 }
 
 # Keeps "line1" from becoming "line_1".

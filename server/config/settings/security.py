@@ -12,6 +12,11 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
 
+# The number of reverse proxies in front of the server. With 0, X-Forwarded-* headers are ignored.
+# It has no default: too low causes a redirect loop, and too high lets clients choose their address.
+PROXY_COUNT = env.int("PROXY_COUNT")
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if PROXY_COUNT else None
+
 SECURE_SSL_REDIRECT = True
 # Load balancers send their health checks over plain HTTP.
 SECURE_REDIRECT_EXEMPT = [r"^health$"]

@@ -1,0 +1,86 @@
+"""Creation, update and deletion of baby profiles."""
+
+from datetime import date
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.db import transaction
+from django.http import Http404
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from accounts.models import User
+from babies.models import BabyMember, BabyProfile
+from core.errors import ApiError
+from live_updates.publishing import publish_baby_change
+
+MAX_BABIES_PER_USER = 20
+MAX_AGE_YEARS = 18
+
+
+def lock_baby(*, baby_id: UUID) -> BabyProfile:
+    return get_object_or_404(BabyProfile.objects.select_for_update(no_key=True), pk=baby_id)
+
+
+def lock_user(*, user: User) -> None:
+    """Serialize changes to the memberships of `user`. Take this lock before a baby's."""
+    get_object_or_404(User.objects.select_for_update(no_key=True), pk=user.pk)
+
+
+def require_owner(*, baby: BabyProfile, user: User) -> None:
+    if baby.user_id != user.pk:
+        message = "Only the caregiver who created this profile can do that."
+        raise ApiError(message, code="owner_only", status_code=403)
+
+
+def validate_birth_date(*, birth_date: date, time_zone: str) -> None:
+    today = timezone.localdate(timezone=ZoneInfo(time_zone))
+    if birth_date > today:
+        message = "The birth date can’t be in the future."
+        raise ApiError(message, code="invalid", field="birth_date")
+    if birth_date.year < today.year - MAX_AGE_YEARS:
+        raise ApiError("Check the year of the birth date.", code="invalid", field="birth_date")
+
+
+def add_member(*, baby: BabyProfile, user: User) -> None:
+    """The caller holds the lock of `user`."""
+    if user.baby_memberships.count() >= MAX_BABIES_PER_USER:
+        message = f"You can have up to {MAX_BABIES_PER_USER} baby profiles. Remove one first."
+        raise ApiError(message, code="too_many_babies")
+    BabyMember.objects.create(baby=baby, user=user)
+    publish_baby_change(baby_id=baby.pk, resource="babies")
+
+
+@transaction.atomic
+def create_baby(*, user: User, baby_id: UUID, fields: dict[str, Any]) -> None:
+    """Create the profile. A repeated request with the same `baby_id` updates it instead."""
+    validate_birth_date(birth_date=fields["birth_date"], time_zone=fields["time_zone"])
+    lock_user(user=user)
+    baby, is_created = BabyProfile.objects.get_or_create(
+        pk=baby_id, defaults={"user": user, **fields}
+    )
+    if is_created:
+        add_member(baby=baby, user=user)
+    elif baby.user_id == user.pk:
+        update_baby(baby_id=baby_id, fields=fields)
+    else:
+        raise Http404
+
+
+@transaction.atomic
+def update_baby(*, baby_id: UUID, fields: dict[str, Any]) -> None:
+    baby = lock_baby(baby_id=baby_id)
+    for name, value in fields.items():
+        setattr(baby, name, value)
+    if "birth_date" in fields:
+        validate_birth_date(birth_date=baby.birth_date, time_zone=baby.time_zone)
+    baby.save()
+    publish_baby_change(baby_id=baby.pk, resource="babies")
+
+
+@transaction.atomic
+def delete_baby(*, baby_id: UUID) -> None:
+    baby = lock_baby(baby_id=baby_id)
+    publish_baby_change(baby_id=baby.pk, resource="babies")
+    baby.delete()
