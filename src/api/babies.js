@@ -7,3 +7,19 @@ export const fetchBabies = () =>
     const response = await apiClient.get('/babies', { params: { page } });
     return response.data;
   });
+
+/** @returns {Promise<import('./schema').components['schemas']['BabyProfile']>} */
+export const createBaby = async (baby) => {
+  const response = await apiClient.post('/babies', baby);
+  return response.data;
+};
+
+/** @returns {Promise<import('./schema').components['schemas']['BabyProfile']>} */
+export const updateBaby = async ({ id, ...fields }) => {
+  const response = await apiClient.patch(`/babies/${id}`, fields);
+  return response.data;
+};
+
+export const deleteBaby = async (babyId) => {
+  await apiClient.delete(`/babies/${babyId}`);
+};
