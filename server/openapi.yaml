@@ -548,6 +548,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /drugs:
+    get:
+      operationId: drugsList
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      parameters:
+      - in: query
+        name: collection
+        schema:
+          enum:
+          - all
+          - common
+          - unsafe
+          type: string
+          default: all
+          minLength: 1
+        description: The drugs to list when q is empty.
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - drugs
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDrugRowList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /drugs/{rxcui}:
+    get:
+      operationId: drugsRetrieve
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      parameters:
+      - in: path
+        name: rxcui
+        schema:
+          type: string
+          pattern: ^[0-9]{1,10}$
+        required: true
+      tags:
+      - drugs
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Drug'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: healthRetrieve
@@ -563,6 +651,42 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /interactions:
+    post:
+      operationId: interactionsCreate
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      tags:
+      - interactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InteractionCheckRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Interaction'
           description: ''
         4XX:
           description: Refused
@@ -675,6 +799,25 @@ components:
           maxLength: 256
       required:
       - password
+    AgeLimit:
+      type: object
+      properties:
+        underMonths:
+          type:
+          - integer
+          - 'null'
+          description: Null for every age.
+        level:
+          enum:
+          - do_not_give
+          - ask_doctor
+          type: string
+        message:
+          type: string
+      required:
+      - level
+      - message
+      - underMonths
     BabyMember:
       type: object
       properties:
@@ -740,6 +883,193 @@ components:
       - nickname
       - timeZone
       - userId
+    Drug:
+      type: object
+      properties:
+        rxcui:
+          type: string
+        name:
+          type: string
+        category:
+          type: string
+        ingredients:
+          type: array
+          items:
+            type: string
+        brandNames:
+          type: array
+          items:
+            type: string
+        forms:
+          type: array
+          items:
+            enum:
+            - liquid
+            - drops
+            - tablet
+            - chewable
+            - capsule
+            - powder
+            - suppository
+            - enema
+            - cream
+            - ointment
+            - gel
+            - shampoo
+            - patch
+            - eye_drops
+            - ear_drops
+            - nasal
+            - inhaled
+            - injection
+            type: string
+        ageLimits:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgeLimit'
+        hasInteractionData:
+          type: boolean
+        ingredientRxcuis:
+          type: array
+          items:
+            type: string
+        strengths:
+          type: array
+          items:
+            type: string
+        strengthWarning:
+          type: string
+        minIntervalHours:
+          type:
+          - integer
+          - 'null'
+        maxDosesPerDay:
+          type:
+          - integer
+          - 'null'
+        maxMgPerKgPerDose:
+          type:
+          - number
+          - 'null'
+          format: double
+        note:
+          type: string
+          description: Markdown. Empty for a drug imported from RxNorm.
+        pillImageUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/Source'
+        relatedConditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DrugCondition'
+        reviewedBy:
+          type: string
+        reviewedAt:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - ageLimits
+      - brandNames
+      - category
+      - forms
+      - hasInteractionData
+      - ingredientRxcuis
+      - ingredients
+      - maxDosesPerDay
+      - maxMgPerKgPerDose
+      - minIntervalHours
+      - name
+      - note
+      - pillImageUrl
+      - relatedConditions
+      - reviewedAt
+      - reviewedBy
+      - rxcui
+      - sources
+      - strengthWarning
+      - strengths
+    DrugCondition:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+      required:
+      - id
+      - title
+    DrugRow:
+      type: object
+      properties:
+        rxcui:
+          type: string
+        name:
+          type: string
+        category:
+          type: string
+        ingredients:
+          type: array
+          items:
+            type: string
+        brandNames:
+          type: array
+          items:
+            type: string
+        forms:
+          type: array
+          items:
+            enum:
+            - liquid
+            - drops
+            - tablet
+            - chewable
+            - capsule
+            - powder
+            - suppository
+            - enema
+            - cream
+            - ointment
+            - gel
+            - shampoo
+            - patch
+            - eye_drops
+            - ear_drops
+            - nasal
+            - inhaled
+            - injection
+            type: string
+        ageLimits:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgeLimit'
+        hasInteractionData:
+          type: boolean
+        matchedName:
+          type:
+          - string
+          - 'null'
+        isSuggestion:
+          type: boolean
+          default: false
+          description: The match is inexact, so it must not be selected automatically.
+      required:
+      - ageLimits
+      - brandNames
+      - category
+      - forms
+      - hasInteractionData
+      - ingredients
+      - matchedName
+      - name
+      - rxcui
     Error:
       type: object
       properties:
@@ -764,6 +1094,50 @@ components:
           type: string
       required:
       - status
+    Interaction:
+      type: object
+      properties:
+        rxcuiA:
+          type: string
+        rxcuiB:
+          type: string
+        nameA:
+          type: string
+        nameB:
+          type: string
+        severity:
+          enum:
+          - major
+          - moderate
+          - minor
+          type: string
+        description:
+          type: string
+        sharedIngredients:
+          type: array
+          items:
+            type: string
+      required:
+      - description
+      - nameA
+      - nameB
+      - rxcuiA
+      - rxcuiB
+      - severity
+      - sharedIngredients
+    InteractionCheckRequest:
+      type: object
+      properties:
+        rxcuis:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9]{1,10}$
+          maxItems: 10
+          minItems: 2
+      required:
+      - rxcuis
     Invitation:
       type: object
       properties:
@@ -840,6 +1214,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/BabyProfile'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedDrugRowList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DrugRow'
         next:
           type:
           - string
@@ -959,6 +1347,21 @@ components:
       required:
       - email
       - password
+    Source:
+      type: object
+      description: Rejects unknown fields, so that a misspelled field name is not
+        silently ignored.
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        url:
+          type: string
+          format: uri
+          maxLength: 500
+      required:
+      - title
+      - url
     User:
       type: object
       properties:

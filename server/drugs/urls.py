@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from drugs.views import DrugViewSet, InteractionViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("drugs", DrugViewSet)
+router.register("interactions", InteractionViewSet, basename="interaction")
+
+urlpatterns = router.urls
