@@ -1,0 +1,338 @@
+- id: cough
+  name: Cough
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  common_in: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [coughing, dry cough, mild cough, tickly cough, hacking cough, slight cough, bad cough,
+     keeps coughing, occasional cough, throat clearing, new cough, coughing a lot, little cough]
+
+- id: barking-cough
+  name: Barking cough
+  description: Sounds like a seal or a dog.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [seal cough, barky cough, croupy cough, cough sounds like a seal, cough like a dog, croup,
+     honking cough, brassy cough, seal bark, harsh cough, hollow cough, barking cough at night]
+
+- id: wet-cough
+  name: Wet, chesty cough
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [wet cough, chesty cough, phlegmy cough, productive cough, coughing up mucus, rattly cough,
+     junky cough, chest congestion, loose cough, deep cough, mucus in chest, phlegm, gunky cough]
+
+- id: night-cough
+  name: Cough at night or with play
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [night cough, coughing at night, cough worse at night, coughs when running, cough with exercise,
+     cough wakes her up, coughs when laughing, cough in cold air, nocturnal cough,
+     early morning cough, coughs after playing, cough when lying down]
+
+- id: lingering-cough
+  name: Cough for more than 3 weeks
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [cough won’t go away, chronic cough, persistent cough, cough for weeks, cough for a month,
+     lingering cough, ongoing cough, always coughing, cough not getting better,
+     cough keeps coming back, never ending cough, cough for three weeks]
+
+- id: coughing-fits
+  name: Long coughing fits
+  description: Many coughs in a row with no breath between them.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [coughing fits, coughing spells, can’t stop coughing, coughs until red in the face,
+     coughing attacks, violent coughing, paroxysmal cough, bouts of coughing, cough spasms,
+     nonstop coughing, uncontrollable cough, turns red when coughing]
+
+- id: whooping
+  name: Whoop or gasp after coughing
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [whoop, whooping cough, whooping sound, gasps after coughing, pertussis, gulps air after cough,
+     crowing after cough, high pitched gasp after coughing, 100 day cough,
+     catches breath after coughing fit, whooping noise breathing in, sucks in air after coughing]
+
+- id: vomiting-after-cough
+  name: Vomits from coughing
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [coughs until vomiting, throws up after coughing, gags from coughing, coughing till sick,
+     post tussive vomiting, pukes after coughing fit, cough makes him throw up,
+     vomits mucus after cough, retching after cough, sick after coughing, coughs so hard she vomits,
+     spits up from coughing]
+
+- id: sudden-cough-after-choking
+  name: Cough or wheeze after choking
+  description: Began suddenly while eating or playing with something small.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [choked and now coughing, sudden cough while eating, sudden wheeze after eating nuts,
+     inhaled something, choked on a peanut, went down the wrong way, coughing since choking,
+     sudden coughing while playing, aspirated food, choked earlier, choking episode,
+     choked on popcorn, breathed in a small toy, wheezing on one side, sudden cough with no cold]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: Something may be in the airway
+      instruction: >-
+        Go to the ER now, and let your child cough. Don’t reach into the mouth or give food or
+        drink. Call 911 if they can’t cry, cough or breathe.
+
+- id: wheezing
+  name: Wheezing
+  description: A whistle from the chest when breathing out.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [wheeze, wheezy, whistling breathing, whistling in chest, whistle when breathing out,
+     wheezy chest, tight chest, musical breathing, purring chest, high pitched sound breathing out,
+     asthma, wheezes with every cold, recurrent wheeze]
+
+- id: noisy-breathing
+  name: Noisy breathing
+  description: Snuffly or rattly, but breathing is comfortable.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [rattly breathing, loud breathing, snorting, snuffly breathing, gurgly breathing,
+     rattle in chest, sounds congested, raspy breathing, sounds like a pig, ruttly,
+     breathing sounds funny, stertor, crackly breathing]
+
+- id: squeaky-breathing
+  name: Squeaky breathing, but comfortable
+  description: An on-and-off squeak since the early weeks, in a content baby.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [squeaky breathing, squeaks when feeding, squeaks lying on back, squeaking since birth,
+     floppy voice box, laryngomalacia, squeaky noise breathing in, squeaks when excited,
+     noisy breathing since birth, chirping sound, noisy breathing worse on back,
+     sounds like a squeaky toy]
+
+- id: stridor-when-upset
+  name: Harsh breath in, only when crying
+  description: Goes away completely once your child is calm.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [stridor when crying, stridor when upset, stridor only with coughing,
+     noisy breathing when crying, raspy breath when upset, harsh sound when crying,
+     stridor when active, mild stridor, stridor comes and goes, crowing when crying,
+     rasps when running, squeak when upset]
+
+- id: stridor
+  name: Harsh sound breathing in, at rest
+  description: A new rasping or crowing noise with each breath in, even when calm.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [stridor, stridor at rest, harsh noise breathing in, high pitched sound breathing in,
+     crowing breathing, rasping when inhaling, stridor when calm, noisy breathing in even when calm,
+     high pitched noise when inhaling, harsh breathing while resting, throat sounds tight,
+     stridor while sleeping]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: This sound means the airway is narrow
+      instruction: >-
+        Call 911 now. Hold your child upright and keep them as calm as you can, because crying
+        narrows the airway more. Don’t look in the throat.
+
+- id: fast-breathing
+  name: Fast breathing
+  description: >-
+    When calm, over 60 breaths a minute under 6 months, 50 up to a year, or 40 after that.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [breathing fast, rapid breathing, breathing quickly, panting, tachypnea, quick shallow breaths,
+     breathing faster than usual, high breathing rate, short quick breaths, puffing,
+     heavy breathing, hyperventilating]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: Fast breathing at this age needs care now
+      instruction: >-
+        Go to the ER now if your calm baby keeps taking more than 60 breaths a minute. Call 911 for
+        grunting, blue lips or ribs pulling in.
+
+- id: deep-breathing
+  name: Deep, heavy, sighing breaths
+  description: Big breaths that keep going at rest, as if after running.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [deep breathing, deep fast breathing, deep rapid breaths, sighing breaths, Kussmaul breathing,
+     deep heavy breathing, breathing deeply and quickly, big heaving breaths, air hunger,
+     deep labored breaths, breathing like after a run, huge breaths]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: Deep, heavy breathing needs care now
+      instruction: >-
+        Go to the ER now. Tell them about any extra thirst, heavy diapers, or medicine that your
+        child could have swallowed.
+
+- id: struggling-to-breathe
+  name: Struggling to breathe
+  description: Working hard for each breath, or too breathless to cry or feed.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [trouble breathing, difficulty breathing, can’t breathe, hard to breathe, gasping for air,
+     short of breath, labored breathing, laboured breathing, working hard to breathe, breathless,
+     respiratory distress, fighting for breath, can’t catch breath, breathing hard,
+     too breathless to feed, breathing problems, leaning forward to breathe, tripod position,
+     dyspnea]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Trouble breathing is an emergency
+      instruction: >-
+        Call 911 now. Hold your child upright or let them choose their position, and give nothing to
+        eat or drink. Start CPR if they stop responding and are not breathing normally.
+
+- id: chest-retractions
+  name: Ribs pull in with each breath
+  description: Skin sucks in between or under the ribs, or at the neck.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [retractions, chest sucking in, ribs showing when breathing, skin pulling in between ribs,
+     chest caving in, tugging at the neck, belly breathing hard, chest indrawing, recession,
+     tracheal tug, head bobbing with breaths, seesaw breathing, stomach sucking in under ribs,
+     chest pulling in]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Your child is working hard to breathe
+      instruction: >-
+        Call 911 now. Keep your child upright and calm, and don’t try to feed them while you wait.
+
+- id: grunting-breaths
+  name: Grunting with every breath
+  description: A short “uh” at the end of each breath, not just when pooping or stirring.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [grunting breathing, grunts with each breath, grunting, grunting when breathing out,
+     expiratory grunt, moans with each breath, constant grunting, uh sound with every breath,
+     grunty breaths, grunting to breathe, groans on every breath, grunting noises while breathing]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Grunting with each breath is an emergency
+      instruction: >-
+        Call 911 now. Steady grunting means your child is working to keep their lungs open. Hold
+        them upright while you wait.
+
+- id: nasal-flaring
+  name: Nostrils flare with each breath
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [nasal flaring, flaring nostrils, nostrils widen, nose flaring, nostrils going in and out,
+     wide nostrils when breathing, nostrils opening wide, nostrils moving,
+     nose spreads with breaths, flared nose, nostrils pumping, alar flaring]
+
+- id: breathing-pauses
+  name: Stops breathing
+  description: A pause of 20 seconds, or any pause with limpness or a change of color.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [stopped breathing, not breathing, apnea, apnoea, long pauses in breathing, pauses in breathing,
+     stopped breathing and went limp, stops breathing after coughing, slow breathing,
+     barely breathing, shallow slow breaths, forgets to breathe, no breath for 20 seconds, BRUE]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: A pause in breathing is an emergency
+      instruction: >-
+        Call 911 now, even if breathing has started again. Start CPR if your child doesn’t respond
+        and is not breathing normally.
+
+- id: periodic-breathing
+  name: Uneven breathing in sleep
+  description: Quick breaths, then a rest of under 10 seconds, with normal color.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m]
+  synonyms:
+    [periodic breathing, irregular breathing while asleep, breathes fast then slow,
+     short pauses then catches up, pauses for a few seconds, brief pauses while sleeping,
+     breathing speeds up and slows down, uneven breathing, five second pauses, breathing in bursts,
+     stop start breathing pattern, erratic sleep breathing]
+
+- id: blue-lips
+  name: Blue or gray lips, tongue or face
+  description: On darker skin, check the gums and tongue.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [blue lips, turning blue, blue face, purple lips, blue tongue, cyanosis, gray lips, grey lips,
+     went blue, dusky lips, bluish skin, blue around the mouth, turns blue when coughing,
+     turns blue when feeding, face went purple, blue spells]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Blue lips or face is an emergency
+      instruction: >-
+        Call 911 now. Your child may not be getting enough oxygen. Start CPR if they don’t respond
+        and are not breathing normally.
+
+- id: choking
+  name: Choking
+  description: Can’t cry, cough or make a sound.
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [choking right now, something stuck in throat, can’t cough or cry, airway blocked,
+     choking on food, choking on a toy, can’t make a sound, silent and can’t breathe,
+     choking on a grape, food stuck in windpipe, clutching throat, needs Heimlich]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: 'Choking: call 911 and start first aid'
+      instruction: >-
+        Call 911 on speaker. Under 1 year, repeat 5 back blows and 5 chest thrusts; over 1 year,
+        repeat 5 back blows and 5 abdominal thrusts. Start CPR if your child stops responding.
+
+- id: snoring
+  name: Snoring
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [snores, loud snoring, snores every night, noisy sleeper, snores like an adult,
+     heavy breathing in sleep, snorts in sleep, noisy breathing at night, snoring during naps,
+     loud breathing asleep, habitual snoring, sawing logs]
+
+- id: gasping-in-sleep
+  name: Snores with gasps or short pauses
+  description: Snoring stops for a few seconds, then restarts with a snort.
+  body_area: breathing
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [sleep apnea, sleep apnoea, gasps in sleep, pauses between snores, snorts awake,
+     choking sounds in sleep, snoring then silence, pauses in breathing while snoring,
+     gasping at night, catches breath in sleep, breathing pauses during sleep,
+     sleeps with neck stretched back]
+
+- id: mouth-breathing
+  name: Breathes through the mouth
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [mouth breathing, mouth always open, sleeps with mouth open, mouth breather, nasal voice,
+     open mouth posture, big adenoids, talks through nose, never closes mouth, jaw hangs open,
+     enlarged adenoids, sounds blocked when talking]

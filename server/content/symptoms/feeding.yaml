@@ -1,0 +1,147 @@
+- id: poor-appetite
+  name: Eating or drinking less
+  body_area: feeding
+  age_bands: [0-3m, 3-12m, 1-3y]
+  common_in: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [poor appetite, not eating, eating less, off food, not hungry, loss of appetite, feeding less,
+     poor feeding, not feeding well, taking less milk, not finishing bottles, won’t eat,
+     shorter feeds, drinking less, decreased appetite, off her feeds, not interested in food,
+     refusing food, not eating much]
+
+- id: refusing-feeds
+  name: Refusing to feed or drink
+  description: Has turned down two or more feeds, or nearly all drinks.
+  body_area: feeding
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [refusing feeds, won’t feed, won’t drink, refusing bottle, refusing the breast, won’t nurse,
+     not drinking, refuses fluids, stopped feeding, won’t take anything, missed several feeds,
+     not feeding at all, won’t take milk, nursing strike]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: A young baby who won’t feed needs care now
+      instruction: >-
+        Go to the ER now if your baby has refused two feeds in a row. At this age it can be the
+        first sign of a serious infection.
+
+- id: weak-suck
+  name: Weak suck
+  description: Sucks much more weakly than before.
+  body_area: feeding
+  age_bands: [0-3m, 3-12m]
+  synonyms:
+    [weak sucking, poor suck, can’t suck, too weak to feed, barely sucking, feeble suck,
+     milk dribbles out, lost her suck, not sucking properly, can’t hold pacifier,
+     sucking weaker than before, no strength to nurse]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: A weak suck at this age needs care now
+      instruction: >-
+        Go to the ER now. A young baby who is too weak to suck may have an infection, low blood
+        sugar or dehydration.
+
+- id: latch-trouble
+  name: Trouble latching
+  body_area: feeding
+  age_bands: [0-3m, 3-12m]
+  synonyms:
+    [poor latch, won’t latch, shallow latch, slips off the breast, clicking when feeding,
+     painful breastfeeding, sore nipples, can’t stay latched, feeds take forever, chomps on nipple,
+     breastfeeding problems, difficulty nursing, keeps unlatching]
+
+- id: fussy-during-feeds
+  name: Cries during or after feeds
+  body_area: feeding
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [fussy during feeds, pulls off the breast crying, screams when feeding, cries after eating,
+     fights the bottle, uncomfortable after feeds, fussy after feeding, pain with feeding,
+     squirms while nursing, cries when sucking, irritable after bottles, pulls away from bottle]
+
+- id: back-arching
+  name: Arches back with feeds
+  body_area: feeding
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [arching back, arches after eating, back arching, arches and cries,
+     throws head back when feeding, stiffens during feeds, bends backward, heartburn, silent reflux,
+     arches away from bottle, sour face after feeds, acid reflux]
+
+- id: coughing-with-feeds
+  name: Coughs or sputters during feeds
+  body_area: feeding
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [coughs when feeding, sputters on milk, chokes on milk, gags on bottle, splutters at the breast,
+     coughs when drinking, gulping and coughing, wet voice after feeds, gurgles after drinking,
+     choking during feeds, fast letdown, milk comes out of nose]
+
+- id: sweating-with-feeds
+  name: Sweats or tires out during feeds
+  body_area: feeding
+  age_bands: [0-3m, 3-12m]
+  synonyms:
+    [sweating while feeding, sweaty during feeds, tires during feeds, breathless when feeding,
+     out of breath while nursing, pants during bottle, stops feeding to breathe,
+     exhausted by feeding, forehead sweats when eating, breathes fast with feeds,
+     clammy when nursing, tires easily when feeding]
+
+- id: always-hungry
+  name: Hungry all the time
+  body_area: feeding
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [always hungry, cluster feeding, feeding constantly, wants to feed every hour, never satisfied,
+     hungry after vomiting, eating more than usual, ravenous, growth spurt, nursing nonstop,
+     increased appetite, hungry right after throwing up, wants to eat again right away]
+
+- id: picky-eating
+  name: Picky eating
+  body_area: feeding
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [picky eater, fussy eater, only eats a few foods, refuses vegetables, won’t try new foods,
+     selective eating, throws food, food jags, only wants milk, mealtime battles, refuses solids,
+     drinks lots of cow’s milk, faddy eater]
+
+- id: gagging-on-solids
+  name: Gags on solid food
+  body_area: feeding
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [gagging, gags on lumps, gags on textures, spits out solids, can’t handle chunks,
+     only eats purees, holds food in cheeks, texture aversion, retches on finger food, won’t chew,
+     strong gag reflex, gags when eating]
+
+- id: reaction-after-food
+  name: Reaction soon after a food
+  description: Began within 2 hours of eating it.
+  body_area: feeding
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [allergic reaction to food, reaction after peanut butter, reaction to egg, rash after eating,
+     just ate a new food, food allergy, itchy mouth after eating, after eating nuts,
+     reaction to milk, flushed after eating, reaction to formula, ate shellfish,
+     tried peanut for the first time]
+
+- id: delayed-vomiting-after-food
+  name: Heavy vomiting hours after a food
+  description: Starts 1 to 4 hours after the same food each time.
+  body_area: feeding
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [vomits two hours after eating, vomiting after rice cereal, vomits every time she eats oats,
+     FPIES, delayed vomiting, vomiting hours after new food, throws up after the same food,
+     profuse vomiting after solids, vomits hours after formula, sick a few hours after egg,
+     vomiting 2 hours after a new food, vomits after soy]
+
+- id: hiccups
+  name: Hiccups
+  body_area: feeding
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [hiccup, hiccoughs, hiccuping, hiccups after feeds, frequent hiccups, keeps hiccuping,
+     hiccups all the time, hiccups won’t stop, singultus, hics, wet hiccups, daily hiccups]

@@ -1,0 +1,589 @@
+- id: minor-head-bump
+  name: Bumped head, acting normally
+  description: Cried right away, then went back to normal.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  common_in: [1-3y]
+  synonyms:
+    [bumped head, hit head, head bump, goose egg, bump on forehead, knocked head, banged head,
+     bonked head, fell and hit head, head injury, small lump on head, bruise on forehead,
+     hit head on table, cried right away after hitting head, knot on head]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: A head bump at this age needs care now
+      instruction: >-
+        Go to the ER now, even if your baby seems fine. Young babies can have a skull or brain
+        injury with few signs.
+
+- id: serious-head-injury
+  name: Head injury, passed out or not normal
+  description: Knocked out, dazed, very drowsy or unsteady afterward.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [knocked out, passed out after hitting head, unconscious after fall,
+     lost consciousness after fall, drowsy after hitting head, confused after head injury,
+     sleepy after a fall, serious head injury, fluid from ear after fall, dent in skull,
+     unequal pupils, not acting right after fall, concussion, seizure after head injury,
+     bruising behind ear after fall]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: This head injury needs emergency help
+      instruction: >-
+        Call 911 now. Keep your child’s head and neck still, and move them only to escape danger. If
+        they vomit, roll the whole body to the side together.
+
+- id: vomiting-after-head-injury
+  name: Vomiting after a head injury
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [threw up after hitting head, vomiting after fall, sick after head bump,
+     vomited twice after fall, keeps vomiting after head bump, puking after banging head,
+     repeated vomiting after head injury, throwing up since falling, fell and vomited,
+     nausea after head knock, hit head and is throwing up, vomits after falling off bed]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: Vomiting after a head injury needs a check
+      instruction: >-
+        Go to the ER now, above all if it has happened more than once. Call 911 if your child is
+        hard to wake or has a seizure.
+
+- id: large-scalp-swelling
+  name: Large or squishy swelling after a bump
+  description: Above all on the side or back of the head.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [boggy swelling on head, big soft lump after fall, squishy spot on skull, huge goose egg,
+     swelling on side of head after fall, large lump on back of head, scalp hematoma,
+     spongy bump on head, head swelling getting bigger, mushy area on head,
+     swelling above ear after fall, large head bump]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: This swelling needs a check now
+      instruction: >-
+        Go to the ER now. A large or soft swelling can lie over a skull fracture, even when a child
+        acts normally.
+
+- id: fall
+  name: Had a short fall
+  description: From standing or low furniture, under 3 feet.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [fell, fell off the bed, rolled off the couch, fell over, tripped, took a tumble, fell off sofa,
+     fell off chair, slipped, fell down, toppled over, fell while running, after a fall]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: A fall at this age needs care now
+      instruction: >-
+        Go to the ER now, even if your baby seems fine. Call 911 if your baby is limp, very sleepy
+        or not moving normally.
+
+- id: high-fall
+  name: High fall or hard impact
+  description: Over 3 feet, down stairs, or in a crash.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [fell down the stairs, fell from a height, fell out of window, car accident, hit by a car,
+     fell off changing table, dropped the baby, fell from shopping cart, TV fell on him,
+     dresser tipped over, fell off counter, car crash, fell from balcony]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: A hard fall or impact needs care now
+      instruction: >-
+        Go to the ER now if your child is alert and moving normally. If they are drowsy, have neck
+        pain or can’t move, keep them still and call 911.
+
+- id: shaken
+  name: Shaken or hurt by someone
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [shaken baby, someone shook the baby, I shook my baby, hit by an adult, suspected abuse, thrown,
+     handled roughly, hurt by caregiver, injury doesn’t match story, hand shaped mark, child abuse,
+     non accidental injury]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Get emergency help now
+      instruction: >-
+        Call 911 now, even if your child looks fine. Injuries inside the head or belly may not show
+        at first. Say what happened, so that they get the right care.
+
+- id: limb-injury
+  name: Hurt arm or leg
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [hurt arm, hurt leg, twisted ankle, sprain, injured wrist, landed on arm, leg caught on slide,
+     swollen after fall, hurt foot, trampoline injury, twisted leg, sore arm after fall,
+     tender shin]
+
+- id: deformed-limb
+  name: Arm or leg looks bent or broken
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [broken arm, broken leg, broken bone, arm looks crooked, bone sticking out, deformed limb,
+     fracture, bent at odd angle, heard a snap, dislocated, leg looks wrong after fall,
+     wrist out of shape]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: A possible broken bone needs care now
+      instruction: >-
+        Go to the ER now. Support the limb as it lies, don’t straighten it, and give nothing to eat
+        or drink. Call 911 if bone shows or the hand or foot is cold or blue.
+
+- id: collarbone-lump
+  name: Lump or pain on the collarbone
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [collarbone lump, broken collarbone, clavicle bump, shoulder pain, cries when lifted under arms,
+     drooping shoulder, swollen collar bone, tender clavicle, fell on shoulder, knot on collarbone,
+     crunchy collarbone, hurt shoulder]
+
+- id: finger-injury
+  name: Pinched finger or toe
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [finger slammed in door, smashed finger, crushed fingertip, jammed finger, stubbed toe,
+     blood under nail, trapped finger, nail torn off, dropped something on toe, squashed finger,
+     black fingernail, swollen finger after injury]
+
+- id: hair-around-digit
+  name: Swollen toe or finger with a groove
+  description: A hair or thread may be wrapped around it, or around the penis.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [hair tourniquet, hair wrapped around toe, thread around finger, purple swollen toe,
+     hair around penis, one toe red and swollen, deep line around toe, string wrapped around toe,
+     toe turning blue, hair cutting into finger, indentation around toe, swollen toe,
+     ring stuck on finger]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: A wrapped hair can cut off blood flow
+      instruction: >-
+        Unwind or snip the hair if it is loose and easy to reach. Go to the ER now if you can’t get
+        all of it, or the groove or color remains.
+
+- id: minor-cut
+  name: Small cut or scrape
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [cut, scrape, graze, scratch, skinned knee, abrasion, small cut, paper cut, scraped elbow,
+     nicked finger, rug burn, boo boo, shallow cut, bleeding stopped]
+
+- id: deep-cut
+  name: Deep or gaping cut
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [deep cut, gaping wound, needs stitches, gash, laceration, split chin, cut won’t close,
+     puncture wound, stepped on a nail, split forehead open, can see fat in cut, cut on glass]
+
+- id: heavy-bleeding
+  name: Bleeding that won’t stop
+  description: Spurting, or still going after 10 minutes of firm pressure.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [won’t stop bleeding, heavy bleeding, spurting blood, bleeding a lot, soaking through bandage,
+     gushing blood, hemorrhage, losing lots of blood, nosebleed won’t stop,
+     circumcision keeps bleeding, cord keeps bleeding, uncontrolled bleeding, finger cut off]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Heavy bleeding is an emergency
+      instruction: >-
+        Press firmly on the spot with a clean cloth and call 911. Keep pressing, and add more cloth
+        on top if it soaks through. For a nose, pinch the soft part and lean your child forward.
+
+- id: bruise
+  name: Bruise from a bump
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [bruise, bruised, black and blue, bruises on shins, contusion, bruised knee,
+     purple mark after bump, bruise after falling, small bruise, bruised leg, bruised arm,
+     bruise on cheek]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: Any bruise at this age needs care now
+      instruction: >-
+        Go to the ER now. Babies who can’t move around should not bruise, so a bruise can mean a
+        bleeding problem or a deeper injury.
+
+- id: splinter
+  name: Splinter
+  body_area: injuries
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [sliver, thorn in skin, wood in finger, splinter in foot, something stuck in skin, cactus spine,
+     tiny glass in foot, prickle, spelk, fiberglass in skin, sticker in foot, pencil tip in skin]
+
+- id: mouth-injury
+  name: Hurt lip, tongue or mouth
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [split lip, cut lip, bit tongue, busted lip, fat lip, torn frenulum, bleeding mouth after fall,
+     hit mouth, cut inside cheek, fell on face, cut tongue, bumped lip]
+
+- id: tooth-injury
+  name: Chipped, loose or knocked-out tooth
+  body_area: injuries
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [chipped tooth, knocked out tooth, loose tooth, broken tooth, tooth pushed in, cracked tooth,
+     tooth turned gray after fall, hit teeth, wobbly tooth, tooth out of place, dental injury,
+     bleeding around tooth]
+
+- id: nose-injury
+  name: Bumped nose
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [hit nose, swollen nose, broken nose, fell on nose, bruised nose, crooked nose, nose injury,
+     banged nose, smashed nose, nasal trauma, sore nose after fall, knock on the nose]
+
+- id: eye-injury
+  name: Poked or scratched eye
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [scratched eye, poked in the eye, something in eye, sand in eye, hit in the eye, black eye,
+     won’t open eye, eye pain, corneal abrasion, fingernail in eye, eye injury, keeps one eye shut,
+     grit in eye]
+
+- id: chemical-in-eye
+  name: Chemical in the eye
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [cleaner in eye, bleach in eye, detergent in eye, laundry pod burst in eye, sprayed in the eyes,
+     chemical splash in eye, sanitizer in eye, glue in eye, acid in eye, oven cleaner in eye,
+     chemical eye burn, essential oil in eye]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_poison_control
+      title: Rinse the eye now
+      instruction: >-
+        Pour lukewarm water over the open eye for 15 to 20 minutes, and call Poison Control while
+        you rinse. After drain cleaner, oven cleaner or a detergent pod, go to the ER once you have
+        rinsed.
+
+- id: minor-burn
+  name: Small red burn, no blister
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [burn, minor burn, small burn, touched something hot, burned finger, first degree burn,
+     red mark from hot pan, touched the stove, burnt hand, mild scald, superficial burn,
+     touched radiator]
+
+- id: blistering-burn
+  name: Small burn with a blister
+  description: Smaller than your child’s palm.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [blistered burn, second degree burn, burn with blisters, scald, hot water burn,
+     spilled hot coffee, hot tea spill, curling iron burn, burn bubbled up, hot soup burn,
+     partial thickness burn, burn is peeling]
+
+- id: serious-burn
+  name: Large, deep or facial burn
+  description: Bigger than your child’s palm, white or charred, or on the face or genitals.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [large burn, severe burn, burn on face, third degree burn, charred skin, white leathery burn,
+     boiling water over body, scalded chest, burn on genitals, clothes caught fire, chemical burn,
+     deep burn, bad burn, big blistering burn]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: This burn needs emergency help
+      instruction: >-
+        Call 911. Take off wet or hot clothing unless it sticks, and run cool water over the burn
+        while keeping the rest of your child warm. Use no ice, butter or cream.
+
+- id: sunburn
+  name: Sunburn
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [sunburned, sunburnt, red after sun, too much sun, burned at the beach, pink shoulders from sun,
+     red skin after being outside, sun blisters, sun rash, peeling after sun, caught the sun,
+     sun poisoning]
+
+- id: cold-injury
+  name: White or numb skin after cold
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [frostbite, frostnip, white fingers after snow, numb toes from cold, waxy skin from cold,
+     frozen fingers, red cheeks after freezing weather, chilblains, ice burn, hard cold skin,
+     out in the cold too long, blisters after cold]
+
+- id: electric-shock
+  name: Electric shock
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [electrocuted, shocked by outlet, bit an electrical cord, stuck something in socket,
+     electrical burn, zapped, chewed a power cord, touched live wire, finger in outlet,
+     shock from charger, struck by lightning, shock from plug]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: An electric shock needs emergency help
+      instruction: >-
+        Turn off the power before you touch your child, then call 911. Start CPR if they don’t
+        respond and are not breathing normally.
+
+- id: near-drowning
+  name: Was under water and needed rescue
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [near drowning, drowning, fell in the pool, found under water, slipped under in bath,
+     coughing after being underwater, pulled from water, inhaled water, face down in water,
+     submersion, fell in pond, head first in bucket]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Get emergency help after a water rescue
+      instruction: >-
+        Call 911, even if your child seems better. If they don’t respond and are not breathing
+        normally, give 2 rescue breaths and start CPR. Keep them warm.
+
+- id: smoke-exposure
+  name: Breathed smoke or carbon monoxide
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [smoke inhalation, carbon monoxide, CO alarm went off, house fire, breathed fumes, gas leak,
+     car exhaust in garage, soot around nose, generator fumes, faulty heater, inhaled chlorine gas,
+     everyone at home has a headache]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Get into fresh air and call 911
+      instruction: >-
+        Take everyone outside now, then call 911. Don’t go back in. Babies are harmed by smoke and
+        carbon monoxide sooner than adults are.
+
+- id: insect-bite
+  name: Insect bite
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [bug bite, mosquito bite, flea bites, bed bug bites, itchy bite, swollen bite, spider bite,
+     midge bites, chigger bites, bites on legs, gnat bite, red bump from bite, bitten by a bug]
+
+- id: bee-sting
+  name: Bee, wasp or fire ant sting
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [bee sting, wasp sting, stung, hornet sting, yellow jacket, fire ant bites, stinger in skin,
+     stepped on a bee, swelling after sting, insect sting, stung by a bee, bumblebee sting]
+
+- id: tick-bite
+  name: Tick bite
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [tick, found a tick, tick attached, removed a tick, deer tick, engorged tick, tick head stuck,
+     tick in hair, embedded tick, bitten by a tick, dog tick, tick on skin]
+
+- id: animal-bite
+  name: Animal or human bite
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [dog bite, cat bite, bitten by a dog, cat scratch, bitten by another child, human bite,
+     bat in the room, raccoon bite, hamster bite, bite broke the skin, puppy nipped, rat bite,
+     teeth marks, animal bite]
+
+- id: venomous-bite
+  name: Snake, scorpion or widow spider bite
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [snake bite, snakebite, scorpion sting, black widow bite, brown recluse bite, rattlesnake,
+     copperhead, venomous bite, poisonous spider, fang marks, cottonmouth snake, coral snake]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: A venomous bite needs emergency help
+      instruction: >-
+        Call 911. Carry your child, keep the bitten part still, and take off anything tight. Don’t
+        cut, suck or tie off the bite.
+
+- id: swallowed-battery
+  name: Swallowed a battery
+  description: Or may have, or has one in the nose or ear.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [button battery, ate a battery, coin battery, watch battery, missing battery, lithium battery,
+     battery in nose, battery in ear, hearing aid battery, battery from remote,
+     might have swallowed a battery, battery in mouth, coin cell, swallowed a button battery]
+  red_flags:
+    - age_bands: [0-3m, 3-12m]
+      first_action: go_to_er_and_call_battery_hotline
+      title: A swallowed battery is an emergency
+      instruction: >-
+        Go to the ER now, even if your baby seems fine, and call the battery hotline on the way. It
+        can burn within 2 hours. Don’t cause vomiting, and give no honey under 12 months.
+    - age_bands: [1-3y]
+      first_action: go_to_er_and_call_battery_hotline
+      title: A swallowed battery is an emergency
+      instruction: >-
+        Go to the ER now and call the battery hotline on the way. If it was swallowed in the last 12
+        hours and your child can swallow, give 10 mL of honey every 10 minutes, up to 6 times,
+        without delaying the trip. Give nothing else, and don’t cause vomiting.
+
+- id: swallowed-magnet
+  name: Swallowed a magnet
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [ate magnets, magnet balls, magnetic beads, Buckyballs, missing magnets,
+     fridge magnet swallowed, neodymium magnet, magnet from toy, two magnets, magnet in nose,
+     might have swallowed magnets, magnetic tile broke open]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: A swallowed magnet is an emergency
+      instruction: >-
+        Go to the ER now, even if your child seems fine. Magnets can pinch through the bowel. Give
+        nothing to eat or drink, and don’t cause vomiting.
+
+- id: swallowed-water-bead
+  name: Swallowed a water bead
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [water beads, Orbeez, ate gel beads, sensory beads, expanding beads, jelly beads,
+     swallowed expanding toy, gel ball, water bead in ear, water bead in nose, polymer beads,
+     gel blaster pellets]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: A swallowed water bead needs care now
+      instruction: >-
+        Go to the ER now and bring the package. The beads swell and can block the bowel, and they
+        often don’t show on an X-ray.
+
+- id: swallowed-sharp-object
+  name: Swallowed something sharp or large
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [swallowed a pin, swallowed glass, swallowed a nail, swallowed a screw, swallowed a needle,
+     swallowed a toothpick, swallowed an earring, swallowed a tack, fish bone stuck,
+     swallowed safety pin, swallowed a hair clip, swallowed a staple]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: A sharp or large object needs care now
+      instruction: >-
+        Go to the ER now. Give nothing to eat or drink, and don’t cause vomiting. Bring a matching
+        object if you have one.
+
+- id: swallowed-unknown-object
+  name: Swallowed an unknown object
+  description: You can’t be sure that it wasn’t a battery or magnet.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [swallowed something, swallowed an object, don’t know what she swallowed,
+     ate something off the floor, foreign body ingestion, might have swallowed something,
+     swallowed something metal, swallowed something shiny, swallowed part of a toy,
+     gulped something down, foreign object swallowed, put something in mouth and it’s gone]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er_and_call_battery_hotline
+      title: Treat an unknown object as a battery
+      instruction: >-
+        Go to the ER now for an X-ray, and call the battery hotline on the way. A button battery can
+        burn within 2 hours while a child looks well. Don’t cause vomiting.
+
+- id: swallowed-coin
+  name: Swallowed a coin or small smooth thing
+  description: You saw it, and are sure it was not a battery or magnet.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [swallowed a coin, swallowed a penny, swallowed a quarter, ate a dime, swallowed a nickel,
+     swallowed a marble, swallowed a bead, swallowed a Lego, swallowed a pebble,
+     swallowed a cherry pit, swallowed plastic, swallowed money, swallowed a shirt button]
+
+- id: swallowed-medicine
+  name: Took medicine by accident or too much
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [swallowed pills, ate medicine, overdose, got into the medicine, double dose,
+     gave too much Tylenol, wrong dose, ate vitamins, took grandma’s pills, drank cough syrup,
+     ate melatonin gummies, open pill bottle, wrong medicine, ate iron tablets, too much ibuprofen,
+     swallowed medication, ate a cannabis edible]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_poison_control
+      title: Call Poison Control now
+      instruction: >-
+        Call now with the container in hand, even if your child seems fine. Don’t cause vomiting.
+        Call 911 instead if your child is hard to wake, has a seizure or has trouble breathing.
+
+- id: swallowed-chemical
+  name: Swallowed a household product
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [drank bleach, ate a laundry pod, swallowed cleaner, drank cleaning product, swallowed poison,
+     bit a detergent pod, drank hand sanitizer, swallowed vape liquid, ate a cigarette,
+     drank alcohol, ate rat poison, drank essential oil, swallowed lamp oil, dishwasher tablet,
+     poisoning, swallowed chemical, drank mouthwash, drank antifreeze, Tide pod]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_poison_control
+      title: Call Poison Control now
+      instruction: >-
+        Wipe out the mouth and call now with the container in hand. Don’t cause vomiting. Call 911
+        instead if your child is drooling, hard to wake or having trouble breathing.
+
+- id: swallowed-plant
+  name: Ate a plant, berry or wild mushroom
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [ate a plant, ate wild berries, ate a mushroom, chewed a houseplant, ate leaves, ate a flower,
+     toadstool, poisonous plant, chewed pothos, ate a bulb, ate seeds from the yard,
+     unknown berries]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_poison_control
+      title: Call Poison Control now
+      instruction: >-
+        Clear any pieces from the mouth and call now, even if your child seems fine. Keep a sample
+        or take a photo. Don’t cause vomiting.
