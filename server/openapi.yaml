@@ -548,6 +548,181 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dose-events:
+    get:
+      operationId: doseEventsList
+      description: '`from` and `to` are inclusive dates in the baby''s time zone.'
+      parameters:
+      - in: query
+        name: babyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - dose-events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDoseEventList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dose-records:
+    get:
+      operationId: doseRecordsList
+      description: The records scheduled for, or acted on during, the inclusive dates
+        `from` and `to`.
+      parameters:
+      - in: query
+        name: babyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - dose-records
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDoseRecordList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: doseRecordsCreate
+      description: A repeated `id` changes nothing, even after an undo, and has status
+        200.
+      tags:
+      - dose-records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDoseRecordRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoseRecord'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoseRecord'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dose-records/{id}:
+    delete:
+      operationId: doseRecordsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dose-records
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /drugs:
     get:
       operationId: drugsList
@@ -788,6 +963,326 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /medications:
+    get:
+      operationId: medicationsList
+      parameters:
+      - in: query
+        name: babyId
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      tags:
+      - medications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMedicationList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: medicationsCreate
+      description: A repeated `id` returns the existing medication unchanged, with
+        status 200.
+      tags:
+      - medications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMedicationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /medications/{id}:
+    get:
+      operationId: medicationsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - medications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: medicationsPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - medications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMedicationChangeRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: medicationsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - medications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /medications/{id}/history:
+    get:
+      operationId: medicationsHistoryList
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      tags:
+      - medications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDoseHistoryEntryList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /medications/{id}/photo:
+    get:
+      operationId: medicationsPhotoRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - medications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: medicationsPhotoUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - medications
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PillPhotoRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: medicationsPhotoDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - medications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccountDeletionRequest:
@@ -883,6 +1378,160 @@ components:
       - nickname
       - timeZone
       - userId
+    DoseEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        medicationId:
+          type: string
+          format: uuid
+        scheduledAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - pending
+          - taken
+          - skipped
+          - missed
+          type: string
+          readOnly: true
+        actedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        doseAmount:
+          type: number
+          format: double
+        doseUnit:
+          enum:
+          - ml
+          - mg
+          - drops
+          - tablet
+          type: string
+      required:
+      - actedAt
+      - doseAmount
+      - doseUnit
+      - id
+      - medicationId
+      - scheduledAt
+      - status
+    DoseHistoryEntry:
+      type: object
+      description: A record, or an event whose status is missed.
+      properties:
+        id:
+          type: string
+          format: uuid
+        medicationId:
+          type: string
+          format: uuid
+        scheduledAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        status:
+          enum:
+          - pending
+          - taken
+          - skipped
+          - missed
+          type: string
+          readOnly: true
+        actedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        doseAmount:
+          type: number
+          format: double
+        doseUnit:
+          enum:
+          - ml
+          - mg
+          - drops
+          - tablet
+          type: string
+        recordedBy:
+          oneOf:
+          - $ref: '#/components/schemas/DoseRecorder'
+          - type: 'null'
+          readOnly: true
+      required:
+      - actedAt
+      - doseAmount
+      - doseUnit
+      - id
+      - medicationId
+      - recordedBy
+      - scheduledAt
+      - status
+    DoseRecord:
+      type: object
+      description: What a caregiver did. `recordedBy` is null after the recorder's
+        account is deleted.
+      properties:
+        id:
+          type: string
+          format: uuid
+        medicationId:
+          type: string
+          format: uuid
+        scheduledAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        status:
+          enum:
+          - taken
+          - skipped
+          type: string
+        actedAt:
+          type: string
+          format: date-time
+        doseAmount:
+          type: number
+          format: double
+        doseUnit:
+          enum:
+          - ml
+          - mg
+          - drops
+          - tablet
+          type: string
+        recordedBy:
+          oneOf:
+          - $ref: '#/components/schemas/DoseRecorder'
+          - type: 'null'
+          readOnly: true
+      required:
+      - actedAt
+      - doseAmount
+      - doseUnit
+      - id
+      - medicationId
+      - recordedBy
+      - scheduledAt
+      - status
+    DoseRecorder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
     Drug:
       type: object
       properties:
@@ -1159,6 +1808,154 @@ components:
           maxLength: 32
       required:
       - code
+    Medication:
+      type: object
+      description: The context holds `request` and `ingredients`, the result of load_ingredients.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        babyId:
+          type: string
+          format: uuid
+          readOnly: true
+        rxcui:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        strength:
+          type: string
+          readOnly: true
+        form:
+          enum:
+          - liquid
+          - drops
+          - tablet
+          - chewable
+          - capsule
+          - powder
+          - suppository
+          - enema
+          - cream
+          - ointment
+          - gel
+          - shampoo
+          - patch
+          - eye_drops
+          - ear_drops
+          - nasal
+          - inhaled
+          - injection
+          type: string
+          readOnly: true
+        doseAmount:
+          type: number
+          format: double
+          exclusiveMaximum: 10000
+          exclusiveMinimum: -10000
+          readOnly: true
+        doseUnit:
+          enum:
+          - ml
+          - mg
+          - drops
+          - tablet
+          type: string
+          readOnly: true
+        instructions:
+          type: string
+          readOnly: true
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+        startDate:
+          type: string
+          format: date
+          readOnly: true
+        endDate:
+          type:
+          - string
+          - 'null'
+          format: date
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+        isAsNeeded:
+          type: boolean
+          readOnly: true
+        minIntervalHours:
+          type:
+          - number
+          - 'null'
+          format: double
+          exclusiveMaximum: 100
+          exclusiveMinimum: -100
+          readOnly: true
+        maxDosesPerDay:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/MedicationIngredient'
+          readOnly: true
+        pillPhotoUri:
+          type:
+          - string
+          - 'null'
+          description: Needs the bearer token. The URI changes whenever the photo
+            does.
+          readOnly: true
+      required:
+      - active
+      - babyId
+      - displayName
+      - doseAmount
+      - doseUnit
+      - endDate
+      - form
+      - id
+      - ingredients
+      - instructions
+      - isAsNeeded
+      - maxDosesPerDay
+      - minIntervalHours
+      - pillPhotoUri
+      - rxcui
+      - startDate
+      - strength
+      - times
+    MedicationIngredient:
+      type: object
+      properties:
+        rxcui:
+          type: string
+        name:
+          type: string
+        minIntervalHours:
+          type:
+          - integer
+          - 'null'
+        maxDosesPerDay:
+          type:
+          - integer
+          - 'null'
+      required:
+      - maxDosesPerDay
+      - minIntervalHours
+      - name
+      - rxcui
     NewBabyProfileRequest:
       type: object
       properties:
@@ -1189,6 +1986,46 @@ components:
       - birthDate
       - nickname
       - timeZone
+    NewDoseRecordRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        medicationId:
+          type: string
+          format: uuid
+        scheduledAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        status:
+          enum:
+          - taken
+          - skipped
+          type: string
+        actedAt:
+          type: string
+          format: date-time
+        doseAmount:
+          type: number
+          format: double
+          minimum: 0.001
+          exclusiveMaximum: 10000
+          description: Defaults to the scheduled amount.
+        doseUnit:
+          enum:
+          - ml
+          - mg
+          - drops
+          - tablet
+          type: string
+      required:
+      - actedAt
+      - id
+      - medicationId
+      - status
     NewInvitation:
       type: object
       properties:
@@ -1204,6 +2041,102 @@ components:
       - code
       - expiresAt
       - id
+    NewMedicationRequest:
+      type: object
+      properties:
+        rxcui:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 10
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        strength:
+          type: string
+          maxLength: 100
+        form:
+          enum:
+          - liquid
+          - drops
+          - tablet
+          - chewable
+          - capsule
+          - powder
+          - suppository
+          - enema
+          - cream
+          - ointment
+          - gel
+          - shampoo
+          - patch
+          - eye_drops
+          - ear_drops
+          - nasal
+          - inhaled
+          - injection
+          type: string
+        doseAmount:
+          type: number
+          format: double
+          minimum: 0.001
+          exclusiveMaximum: 10000
+        doseUnit:
+          enum:
+          - ml
+          - mg
+          - drops
+          - tablet
+          type: string
+        instructions:
+          type: string
+          maxLength: 500
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 12
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        active:
+          type: boolean
+        isAsNeeded:
+          type: boolean
+        minIntervalHours:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 72
+          minimum: 0.25
+        maxDosesPerDay:
+          type:
+          - integer
+          - 'null'
+          maximum: 24
+          minimum: 1
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated request idempotent.
+        babyId:
+          type: string
+          format: uuid
+      required:
+      - babyId
+      - displayName
+      - doseAmount
+      - doseUnit
+      - startDate
     PaginatedBabyProfileList:
       type: object
       required:
@@ -1218,6 +2151,48 @@ components:
           type:
           - string
           - 'null'
+    PaginatedDoseEventList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoseEvent'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedDoseHistoryEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoseHistoryEntry'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedDoseRecordList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoseRecord'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedDrugRowList:
       type: object
       required:
@@ -1228,6 +2203,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/DrugRow'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedMedicationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medication'
         next:
           type:
           - string
@@ -1288,12 +2277,104 @@ components:
           minLength: 1
           description: An IANA time zone name.
           maxLength: 64
+    PatchedMedicationChangeRequest:
+      type: object
+      properties:
+        rxcui:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 10
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        strength:
+          type: string
+          maxLength: 100
+        form:
+          enum:
+          - liquid
+          - drops
+          - tablet
+          - chewable
+          - capsule
+          - powder
+          - suppository
+          - enema
+          - cream
+          - ointment
+          - gel
+          - shampoo
+          - patch
+          - eye_drops
+          - ear_drops
+          - nasal
+          - inhaled
+          - injection
+          type: string
+        doseAmount:
+          type: number
+          format: double
+          minimum: 0.001
+          exclusiveMaximum: 10000
+        doseUnit:
+          enum:
+          - ml
+          - mg
+          - drops
+          - tablet
+          type: string
+        instructions:
+          type: string
+          maxLength: 500
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 12
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        active:
+          type: boolean
+        isAsNeeded:
+          type: boolean
+        minIntervalHours:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 72
+          minimum: 0.25
+        maxDosesPerDay:
+          type:
+          - integer
+          - 'null'
+          maximum: 24
+          minimum: 1
     PatchedUserUpdateRequest:
       type: object
       properties:
         displayName:
           type: string
           maxLength: 30
+    PillPhotoRequest:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: binary
+          description: A JPEG, PNG or WebP file of up to 10 MB.
+      required:
+      - photo
     ResetCodeRequest:
       type: object
       properties:

@@ -1,0 +1,93 @@
+"""Reads of events and records. They return dictionaries, which cost less than model instances."""
+
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.db.models import CharField, F, Q, QuerySet, UUIDField, Value
+from django.db.models.functions import Coalesce
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from accounts.models import User
+from babies.models import BabyProfile
+from medications.daily_schedule import ONE_DAY, convert_to_instant
+from medications.models import MISSED_AFTER, DoseEvent, DoseRecord, DoseStatus, Medication
+from medications.scheduling import extend_outdated_schedules
+
+DOSE_FIELDS = (
+    "id",
+    "medication_id",
+    "scheduled_at",
+    "status",
+    "acted_at",
+    "dose_amount",
+    "dose_unit",
+)
+
+
+def get_baby(*, user: User, baby_id: UUID) -> BabyProfile:
+    return get_object_or_404(BabyProfile.objects.filter_by_member(user), id=baby_id)
+
+
+def get_time_range(
+    *, baby: BabyProfile, first_date: date, last_date: date
+) -> tuple[datetime, datetime]:
+    """Return the inclusive start and the exclusive end of the dates in the baby's time zone."""
+    zone = ZoneInfo(baby.time_zone)
+    return (
+        convert_to_instant(day=first_date, zone=zone),
+        convert_to_instant(day=last_date + ONE_DAY, zone=zone),
+    )
+
+
+def select_record_values(records: QuerySet[DoseRecord]) -> QuerySet[DoseRecord, Any]:
+    return records.values(
+        *DOSE_FIELDS, recorder_id=F("recorded_by_id"), recorder_name=F("recorded_by__display_name")
+    )
+
+
+def list_events(
+    *, user: User, baby_id: UUID, first_date: date, last_date: date
+) -> QuerySet[DoseEvent, Any]:
+    medications = list(
+        Medication.objects.filter_by_member(user).filter(baby_id=baby_id).select_related("baby")
+    )
+    baby = medications[0].baby if medications else get_baby(user=user, baby_id=baby_id)
+    extend_outdated_schedules(medications=medications)
+    start, end = get_time_range(baby=baby, first_date=first_date, last_date=last_date)
+    events = DoseEvent.objects.filter(
+        medication__in=medications, scheduled_at__gte=start, scheduled_at__lt=end
+    )
+    return events.order_by("scheduled_at", "medication_id").values(*DOSE_FIELDS)
+
+
+def list_records(
+    *, user: User, baby_id: UUID, first_date: date, last_date: date
+) -> QuerySet[DoseRecord, Any]:
+    """Return the records that were scheduled for the dates, or acted on during them."""
+    baby = get_baby(user=user, baby_id=baby_id)
+    start, end = get_time_range(baby=baby, first_date=first_date, last_date=last_date)
+    records = DoseRecord.objects.filter(
+        Q(acted_at__gte=start, acted_at__lt=end) | Q(scheduled_at__gte=start, scheduled_at__lt=end),
+        medication__baby=baby,
+        is_voided=False,
+    )
+    return select_record_values(records.order_by("acted_at", "id"))
+
+
+def list_history(*, medication: Medication) -> QuerySet[DoseRecord, Any]:
+    """Return the medication's records and missed events, newest first."""
+    records = select_record_values(medication.records.filter(is_voided=False)).annotate(
+        dose_time=Coalesce("scheduled_at", "acted_at")
+    )
+    missed_events = medication.events.filter(
+        status=DoseStatus.PENDING, scheduled_at__lte=timezone.now() - MISSED_AFTER
+    ).values(
+        *DOSE_FIELDS,
+        recorder_id=Value(None, UUIDField()),
+        recorder_name=Value(None, CharField()),
+        dose_time=F("scheduled_at"),
+    )
+    return records.union(missed_events, all=True).order_by("-dose_time", "id")

@@ -1,0 +1,108 @@
+"""Recording a dose, and undoing the record."""
+
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import transaction
+from django.http import Http404
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from accounts.models import User
+from core.errors import ApiError
+from live_updates.publishing import publish_baby_change
+from medications.models import DoseEvent, DoseRecord, DoseStatus, Medication
+from medications.scheduling import extend_events, get_daily_schedule, regenerate_events
+
+MAX_RECORDS_PER_MEDICATION = 20_000
+
+
+def update_event_status(event: DoseEvent) -> None:
+    """Save the event's earliest taken record, or else its earliest skipped one, as its status."""
+    records = DoseRecord.objects.filter(
+        medication_id=event.medication_id, scheduled_at=event.scheduled_at, is_voided=False
+    )
+    record = min(
+        records,
+        key=lambda record: (record.status != DoseStatus.TAKEN, record.acted_at),
+        default=None,
+    )
+    event.status = record.status if record else DoseStatus.PENDING
+    event.acted_at = record.acted_at if record else None
+    event.save()
+
+
+def restore_event(*, record: DoseRecord, scheduled_at: datetime) -> None:
+    """Recreate the event that an edit removed before `record` arrived, and drop its successor."""
+    medication = record.medication
+    successor_slots = get_daily_schedule(medication).match_slots([scheduled_at])
+    medication.events.filter(scheduled_at__in=successor_slots, status=DoseStatus.PENDING).delete()
+    event = DoseEvent(
+        medication=medication,
+        scheduled_at=scheduled_at,
+        dose_amount=record.dose_amount,
+        dose_unit=record.dose_unit,
+    )
+    update_event_status(event)
+
+
+@transaction.atomic
+def record_dose(
+    *,
+    user: User,
+    record_id: UUID,
+    medication_id: UUID,
+    status: str,
+    acted_at: datetime,
+    scheduled_at: datetime | None = None,
+    dose_amount: Decimal | None = None,
+    dose_unit: str | None = None,
+) -> tuple[DoseRecord, bool]:
+    """Return (record, is_created). A repeated `record_id` returns the existing row unchanged."""
+    medications = Medication.objects.filter_by_member(user).lock_rows()
+    medication = get_object_or_404(medications, id=medication_id)
+    if existing := DoseRecord.objects.filter(id=record_id).first():
+        if existing.medication_id != medication.id:
+            raise Http404
+        return existing, False
+    if medication.records.count() >= MAX_RECORDS_PER_MEDICATION:
+        message = "This medication’s history is full. Add it again as a new medication."
+        raise ApiError(message, code="too_many_records")
+
+    extend_events(medication=medication)
+    event = medication.events.filter(scheduled_at=scheduled_at).first() if scheduled_at else None
+    record = DoseRecord.objects.create(
+        id=record_id,
+        medication=medication,
+        scheduled_at=scheduled_at,
+        status=status,
+        acted_at=acted_at,
+        dose_amount=dose_amount or (event or medication).dose_amount,
+        dose_unit=dose_unit or (event or medication).dose_unit,
+        recorded_by=user,
+    )
+    if event:
+        update_event_status(event)
+        if get_daily_schedule(medication).find_close_slot(event.scheduled_at) != scheduled_at:
+            # The event is from before an edit. Once taken, it can cover an upcoming slot.
+            regenerate_events(medication=medication)
+    elif scheduled_at:
+        restore_event(record=record, scheduled_at=scheduled_at)
+    publish_baby_change(baby_id=medication.baby_id, resource="doses")
+    return record, True
+
+
+@transaction.atomic
+def void_record(*, user: User, record_id: UUID) -> None:
+    record = get_object_or_404(DoseRecord, id=record_id)
+    medications = Medication.objects.filter_by_member(user).lock_rows()
+    medication = get_object_or_404(medications, id=record.medication_id)
+    record.is_voided = True
+    record.save(update_fields=["is_voided"])
+    if event := medication.events.filter(scheduled_at=record.scheduled_at).first():
+        update_event_status(event)
+        if event.scheduled_at > timezone.now():
+            # Edits did not apply to the event while it was recorded.
+            regenerate_events(medication=medication)
+    publish_baby_change(baby_id=medication.baby_id, resource="doses")
