@@ -1,0 +1,34 @@
+import AppText from '../AppText';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import MarkdownText from '../MarkdownText';
+import SectionHeader from '../SectionHeader';
+
+const SECTION_START = /^(?=## )/m;
+const SECTION_HEADING = /^## (.*)/;
+
+/** Shows each second-level section of the Markdown `note` in its own card. */
+const DrugNoteCards = ({ note }) => {
+  if (!note) {
+    return (
+      <Card>
+        <ListRow icon="doctor" tone="warning" title="Ask before you give this" />
+        <AppText>
+          We have no guidance on this medicine for babies and toddlers. Your child’s doctor or
+          pharmacist can tell you whether it is safe.
+        </AppText>
+      </Card>
+    );
+  }
+  return note.split(SECTION_START).map((section) => {
+    const title = section.match(SECTION_HEADING)?.[1];
+    return (
+      <Card key={section}>
+        {title ? <SectionHeader title={title} /> : null}
+        <MarkdownText>{section.replace(SECTION_HEADING, '')}</MarkdownText>
+      </Card>
+    );
+  });
+};
+
+export default DrugNoteCards;

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+
+import { getDrugForm } from '../../constants/drugForms';
+import { SPACING } from '../../constants/layout';
+import { AGE_LIMIT_LEVELS, formatAgeLimit, sortAgeLimits } from '../../utils/ageLimits';
+import { formatDrugName, getMatchedAlias } from '../../utils/drugNames';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import ListRow from '../ListRow';
+
+/** `drug` is a row of GET /drugs. Other props go to ListRow. */
+const DrugRow = ({ drug, ...rowProps }) => {
+  const { icon, tone } = getDrugForm(drug.forms[0]);
+  const alias = getMatchedAlias(drug);
+  const [ageLimit] = sortAgeLimits(drug.ageLimits);
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={formatDrugName(drug.name)}
+      subtitle={joinDetails(drug.category, !alias && drug.brandNames[0])}
+      {...rowProps}
+    >
+      {alias && (
+        <AppText variant="label" color="primary">
+          {`${drug.isSuggestion ? 'Close to' : 'Matches'} “${alias}”`}
+        </AppText>
+      )}
+      {ageLimit && (
+        <Badge
+          label={formatAgeLimit(ageLimit)}
+          tone={AGE_LIMIT_LEVELS[ageLimit.level].tone}
+          style={styles.badge}
+        />
+      )}
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: SPACING.md, marginTop: SPACING.xs },
+});
+
+export default DrugRow;

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import { formatDrugName } from '../../utils/drugNames';
+import AppButton from '../AppButton';
+import AppText from '../AppText';
+import ButtonRow from '../ButtonRow';
+import Card from '../Card';
+import ReviewStatus from '../ReviewStatus';
+import DrugPicture from './DrugPicture';
+
+const PICTURE_SIZE = 88;
+
+const DrugSummaryCard = ({ drug, onCheckInteractions, onFindDiscounts }) => (
+  <Card>
+    <View style={styles.heading}>
+      <DrugPicture imageUrl={drug.pillImageUrl} form={drug.forms[0]} size={PICTURE_SIZE} />
+      <View style={styles.titles}>
+        <AppText role="heading" variant="heading">
+          {formatDrugName(drug.name)}
+        </AppText>
+        {drug.category ? <AppText color="secondaryText">{drug.category}</AppText> : null}
+      </View>
+    </View>
+    <ReviewStatus reviewedBy={drug.reviewedBy} reviewedAt={drug.reviewedAt} />
+    <ButtonRow>
+      <AppButton
+        variant="tonal"
+        icon="swap-horizontal"
+        label="Add to interaction check"
+        onPress={onCheckInteractions}
+      />
+      <AppButton variant="tonal" icon="tag" label="Find discounts" onPress={onFindDiscounts} />
+    </ButtonRow>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
+  titles: { flex: 1 },
+});
+
+export default DrugSummaryCard;

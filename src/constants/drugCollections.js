@@ -1,0 +1,17 @@
+export const DRUG_COLLECTIONS = [
+  {
+    value: 'common',
+    label: 'Common',
+    description: 'Type what the bottle or box says, or pick a medicine that many families use.',
+  },
+  {
+    value: 'unsafe',
+    label: 'Age warnings',
+    description: 'These can harm a baby or toddler. Check the age, and keep them locked away.',
+  },
+  {
+    value: 'all',
+    label: 'A to Z',
+    description: 'Listed by active ingredient. Search to find a brand name.',
+  },
+];

@@ -1,0 +1,62 @@
+import { getErrorMessage } from '../api/errors';
+import { MAX_INTERACTION_DRUG_COUNT } from '../constants/interactions';
+import { queryClient } from '../services/queryClient';
+import { showToast } from '../services/toast';
+import { formatDrugName, getEnteredName } from '../utils/drugNames';
+import { getDrugQueryOptions } from './drugs';
+import { getStoredValue, setStoredValue, useStoredValue } from './useStoredValue';
+
+// Kept in memory for the whole session, so that several drug pages can add to one check.
+const INTERACTION_LIST = {
+  name: 'interactionList',
+  defaultValue: [],
+  persistence: { gcTime: Infinity },
+};
+
+const getDuplicateMessage = (entry, listedEntry) =>
+  entry.label === listedEntry.label
+    ? `${entry.label} is already on your list. Don’t give two products with the same medicine together.`
+    : `${entry.label} and ${listedEntry.label} are the same medicine. Don’t give them together.`;
+
+/** Adds a search row or a drug page's drug, or explains in a toast why it cannot be added. */
+const addDrug = (drug) => {
+  const entries = getStoredValue(INTERACTION_LIST);
+  const entry = {
+    rxcui: drug.rxcui,
+    name: formatDrugName(drug.name),
+    label: getEnteredName(drug),
+    hasInteractionData: drug.hasInteractionData,
+  };
+  const listedEntry = entries.find(({ rxcui }) => rxcui === entry.rxcui);
+  if (listedEntry) {
+    showToast(getDuplicateMessage(entry, listedEntry));
+  } else if (entries.length >= MAX_INTERACTION_DRUG_COUNT) {
+    showToast(`You can check ${MAX_INTERACTION_DRUG_COUNT} medicines at a time. Remove one first.`);
+  } else {
+    setStoredValue(INTERACTION_LIST, [...entries, entry]);
+  }
+};
+
+const addDrugsByRxcui = async (rxcuis) => {
+  try {
+    const drugs = await Promise.all(
+      rxcuis.map((rxcui) => queryClient.ensureQueryData(getDrugQueryOptions(rxcui))),
+    );
+    drugs.forEach(addDrug);
+  } catch (error) {
+    showToast(getErrorMessage(error));
+  }
+};
+
+export const useInteractionList = () => {
+  const [entries, setEntries] = useStoredValue(INTERACTION_LIST);
+
+  const removeDrug = (rxcui) => setEntries(entries.filter((entry) => entry.rxcui !== rxcui));
+
+  const clearList = () => {
+    setEntries([]);
+    showToast('List cleared.', { label: 'Undo', onPress: () => setEntries(entries) });
+  };
+
+  return { entries, addDrug, addDrugsByRxcui, removeDrug, clearList };
+};
