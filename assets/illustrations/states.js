@@ -1,17 +1,16 @@
-const BLUE = '#4A90E2';
-const SKY = '#B9D7F8';
-const PINK = '#FF9A9E';
-const ROSE = '#E86A84';
-const LAVENDER = '#A89BF0';
-const VIOLET = '#7C6BDB';
-const AMBER = '#FFD28A';
-const MINT = '#7FD095';
-const INK = '#2E3A59';
-const WHITE = '#FFFFFF';
-
-const drawLine = (path, color, width) =>
-  `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}"
-    stroke-linecap="round" stroke-linejoin="round"/>`;
+import {
+  AMBER,
+  BLUE,
+  drawLine,
+  INK,
+  LAVENDER,
+  MINT,
+  PINK,
+  ROSE,
+  SKY,
+  VIOLET,
+  WHITE,
+} from './palette';
 
 const drawFace = (x, y) =>
   drawLine(`M${x - 13} ${y}q4 4 8 0m10 0q4 4 8 0M${x - 4} ${y + 9}q4 3 8 0`, INK, 2.2);

@@ -1,4 +1,5 @@
 import * as Linking from 'expo-linking';
+import { Share } from 'react-native';
 
 import { showToast } from './toast';
 
@@ -24,5 +25,14 @@ export const openAppSettings = async () => {
     await Linking.openSettings();
   } catch {
     showToast('Open your phone’s Settings, then choose Tendling.');
+  }
+};
+
+/** Opens the share sheet. Shows `failureMessage` when it cannot open. */
+export const shareText = async (message, failureMessage = 'We couldn’t open sharing.') => {
+  try {
+    await Share.share({ message });
+  } catch {
+    showToast(failureMessage);
   }
 };
