@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 
+import { queryClient } from '../services/queryClient';
 import { getSession, subscribeToSession } from '../services/session';
 
 const EXPIRED_REASON = 'Please sign in again. Your reminders and unsent changes are safe.';
@@ -12,16 +13,23 @@ export const SessionProvider = ({ children }) => {
   const session = useSyncExternalStore(subscribeToSession, getSession);
   const pendingActionRef = useRef(null);
 
-  useEffect(
-    () =>
-      subscribeToSession(() => {
-        const { user, isSignedIn } = getSession();
-        if (!user || isSignedIn) return;
-        pendingActionRef.current = null;
-        navigation.navigate('SignIn', { reason: EXPIRED_REASON });
-      }),
-    [navigation],
-  );
+  useEffect(() => {
+    const openSignInIfExpired = () => {
+      const { user, isSignedIn } = getSession();
+      if (!user || isSignedIn) return;
+      pendingActionRef.current = null;
+      navigation.navigate('SignIn', { reason: EXPIRED_REASON });
+    };
+    const unsubscribeFromSession = subscribeToSession(openSignInIfExpired);
+    // Once dismissed, sign-in returns for a rejected save, but not for a background refetch.
+    const unsubscribeFromMutations = queryClient.getMutationCache().subscribe(({ action }) => {
+      if (action?.type === 'error' && action.error.status === 401) openSignInIfExpired();
+    });
+    return () => {
+      unsubscribeFromSession();
+      unsubscribeFromMutations();
+    };
+  }, [navigation]);
 
   const value = useMemo(
     () => ({

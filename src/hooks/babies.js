@@ -4,12 +4,12 @@ import { createBaby, deleteBaby, fetchBabies, updateBaby } from '../api/babies';
 import { useSession } from '../context/SessionContext';
 import { queryClient } from '../services/queryClient';
 import { PERSIST_FOR_USER } from '../services/queryPersistence';
+import { showErrorToast } from '../services/toast';
 
 export const babyKeys = {
   all: ['babies'],
   list: ['babies', 'list'],
-  members: (babyId) => ['babies', babyId, 'members'],
-  invitations: (babyId) => ['babies', babyId, 'invitations'],
+  caregivers: (babyId) => ['babies', babyId, 'caregivers'],
 };
 
 export const babiesQueryOptions = {
@@ -23,9 +23,12 @@ export const useBabiesQuery = () => {
   return useQuery({ ...babiesQueryOptions, enabled: user !== null });
 };
 
+/** Returns undefined for a guest, while loading, and when no listed baby has `babyId`. */
+export const useBaby = (babyId) => useBabiesQuery().data?.find((baby) => baby.id === babyId);
+
 /** Shows a confirmed change at once, also when the refetch that follows it fails. */
 const updateCachedBabies = (updateBabies) => {
-  queryClient.setQueryData(babyKeys.list, (babies = []) => updateBabies(babies));
+  queryClient.setQueryData(babyKeys.list, (babies) => babies && updateBabies(babies));
   queryClient.invalidateQueries({ queryKey: babyKeys.list });
 };
 
@@ -47,4 +50,8 @@ export const useUpdateBabyMutation = () =>
   useMutation({ mutationFn: updateBaby, onSuccess: upsertCachedBaby });
 
 export const useDeleteBabyMutation = () =>
-  useMutation({ mutationFn: deleteBaby, onSuccess: (result, babyId) => removeCachedBaby(babyId) });
+  useMutation({
+    mutationFn: deleteBaby,
+    onError: showErrorToast,
+    onSuccess: (result, babyId) => removeCachedBaby(babyId),
+  });

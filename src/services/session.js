@@ -1,4 +1,5 @@
 // The session lives outside React because notification actions and the background task need it.
+import { revokeToken } from '../api/accounts';
 import { configureAuthentication } from '../api/client';
 import { queryClient } from './queryClient';
 import { removeUserQueries, restoreQueries, startPersistingQueries } from './queryPersistence';
@@ -74,6 +75,13 @@ export const endSession = async (services) => {
     services.photos.clearCache(),
   ];
   await Promise.all(removals.map((removal) => removal.catch(services.crashReporter.reportError)));
+};
+
+/** Works offline too. The server then keeps the discarded token until it expires. */
+export const signOut = async (services) => {
+  const discardedToken = await getSessionToken(services);
+  await endSession(services);
+  if (discardedToken) revokeToken(discardedToken).catch(() => {});
 };
 
 /** `credentials` is the `{ token, user }` response of sign-in or sign-up. */

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import { getWeightFields, parseWeightFields } from '../../utils/weightInput';
+import ChoiceChips from '../ChoiceChips';
+import FormTextField from '../FormTextField';
+
+const UNIT_OPTIONS = [
+  { value: 'us', label: 'lb and oz' },
+  { value: 'metric', label: 'kg' },
+];
+
+const WeightFields = ({ form, savedWeightKg }) => {
+  const fieldProps = { form, inputMode: 'decimal', enterKeyHint: 'done', style: styles.field };
+
+  const convertFields = (unitSystem) => {
+    const { weightKg, errors } = parseWeightFields(form.values, savedWeightKg);
+    const convertedFields = errors ? {} : getWeightFields(weightKg);
+    form.setValues({ ...form.values, ...convertedFields, unitSystem });
+  };
+
+  return (
+    <>
+      <ChoiceChips
+        label="Weight unit"
+        options={UNIT_OPTIONS}
+        value={form.values.unitSystem}
+        onChange={convertFields}
+      />
+      <View style={styles.row}>
+        {form.values.unitSystem === 'metric' ? (
+          <FormTextField name="kilograms" label="Kilograms" {...fieldProps} />
+        ) : (
+          <>
+            <FormTextField name="pounds" label="Pounds" {...fieldProps} />
+            <FormTextField name="ounces" label="Ounces" {...fieldProps} />
+          </>
+        )}
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  field: { flex: 1 },
+});
+
+export default WeightFields;

@@ -1,0 +1,77 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { object, string } from 'yup';
+
+import { useConfirmDialog } from '../context/ConfirmDialogContext';
+import { getDeviceTimeZone } from '../services/locale';
+import { nameSchema } from '../utils/accountValidation';
+import { getAgeBand } from '../utils/babyAge';
+import { getCalendarDate } from '../utils/dateFormat';
+import { formatWeight } from '../utils/weight';
+import { getWeightFields, isWeightUnusuallyHigh, parseWeightFields } from '../utils/weightInput';
+import { useCreateBabyMutation, useUpdateBabyMutation } from './babies';
+import { useActiveBaby } from './useActiveBaby';
+import { useApiForm } from './useApiForm';
+import { useUnitSystem } from './useUnitSystem';
+
+const validationSchema = object({
+  nickname: nameSchema.required('Enter a nickname.'),
+  birthDate: string()
+    .required('Choose the birth date.')
+    .test(
+      'not-in-future',
+      'The birth date can’t be in the future.',
+      (birthDate = '') => birthDate <= getCalendarDate(new Date()),
+    ),
+});
+
+const getWeightDialog = (weightKg) => ({
+  title: 'Is that the right weight?',
+  message: `${formatWeight(weightKg, 'metric')} is ${formatWeight(weightKg, 'us')}, which is more than most babies weigh at this age. Check the number and the unit.`,
+  confirmLabel: 'Yes, it’s right',
+  cancelLabel: 'Change it',
+});
+
+/** The form that edits `baby`, or creates a profile and makes it active if `baby` is undefined. */
+export const useBabyForm = ({ baby, onSaved }) => {
+  const [unitSystem] = useUnitSystem();
+  const { setActiveBabyId } = useActiveBaby();
+  const requestConfirmation = useConfirmDialog();
+  const createBabyMutation = useCreateBabyMutation();
+  const updateBabyMutation = useUpdateBabyMutation();
+  // A retry after a timeout sends the same id, so it cannot create a second profile.
+  const [newBabyId] = useState(randomUUID);
+
+  const saveBaby = async (fields) => {
+    if (baby) {
+      await updateBabyMutation.mutateAsync({ id: baby.id, ...fields });
+    } else {
+      await createBabyMutation.mutateAsync({
+        id: newBabyId,
+        timeZone: getDeviceTimeZone(),
+        ...fields,
+      });
+      setActiveBabyId(newBabyId);
+    }
+  };
+
+  return useApiForm({
+    initialValues: {
+      nickname: baby?.nickname ?? '',
+      birthDate: baby?.birthDate ?? '',
+      unitSystem,
+      ...getWeightFields(baby?.weightKg),
+    },
+    validationSchema,
+    validate: (values) => parseWeightFields(values, baby?.weightKg).errors,
+    onSubmit: async ({ nickname, birthDate, ...weightFields }) => {
+      const { weightKg } = parseWeightFields(weightFields, baby?.weightKg);
+      const ageBand = getAgeBand(birthDate, getCalendarDate(new Date()));
+      const needsConfirmation =
+        weightKg !== baby?.weightKg && isWeightUnusuallyHigh(weightKg, ageBand);
+      if (needsConfirmation && !(await requestConfirmation(getWeightDialog(weightKg)))) return;
+      await saveBaby({ nickname: nickname.trim(), birthDate, weightKg });
+      onSaved();
+    },
+  });
+};

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import AppIcon from '../../components/AppIcon';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import RoundAvatar from '../../components/RoundAvatar';
+import { useCurrentUserQuery } from '../../hooks/accounts';
+import DisplayNameSheet from './DisplayNameSheet';
+
+const UserCard = ({ user }) => {
+  const [isEditing, setIsEditing] = useState(false);
+  useCurrentUserQuery();
+  return (
+    <>
+      <Card>
+        <ListRow
+          leading={<RoundAvatar icon="account" tone="primary" size={56} />}
+          title={user.displayName || 'Add your name'}
+          subtitle={user.email}
+          trailing={<AppIcon name="pencil" color="secondaryText" size={20} />}
+          accessibilityHint="Changes your name"
+          onPress={() => setIsEditing(true)}
+        />
+      </Card>
+      {isEditing && (
+        <DisplayNameSheet displayName={user.displayName} onDismiss={() => setIsEditing(false)} />
+      )}
+    </>
+  );
+};
+
+export default UserCard;

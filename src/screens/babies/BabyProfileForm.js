@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+
+import AppText from '../../components/AppText';
+import WeightFields from '../../components/babies/WeightFields';
+import Card from '../../components/Card';
+import DateTimeField from '../../components/DateTimeField';
+import FormIntro from '../../components/FormIntro';
+import FormScreen from '../../components/FormScreen';
+import FormTextField from '../../components/FormTextField';
+import SectionHeader from '../../components/SectionHeader';
+import { useBabyForm } from '../../hooks/useBabyForm';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDiscardChangesGuard } from '../../hooks/useDiscardChangesGuard';
+
+/** Edits `baby`, or creates a profile if it is undefined. `children` follow the fields. */
+const BabyProfileForm = ({ baby, children }) => {
+  const navigation = useNavigation();
+  const currentTime = useCurrentTime();
+  const form = useBabyForm({ baby, onSaved: () => navigation.isFocused() && navigation.goBack() });
+  useDiscardChangesGuard(form);
+
+  return (
+    <FormScreen
+      title={baby ? 'Baby profile' : 'Add your baby'}
+      form={form}
+      submitLabel="Save profile"
+    >
+      <Card>
+        {!baby && (
+          <FormIntro
+            illustration="baby"
+            message="We use the birth date to give advice that fits your baby’s age."
+          />
+        )}
+        <FormTextField
+          form={form}
+          name="nickname"
+          label="Nickname"
+          placeholder="What you call your baby"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+        <DateTimeField
+          mode="date"
+          label="Birth date"
+          value={form.values.birthDate}
+          maximumDate={currentTime}
+          error={form.getFieldError('birthDate')}
+          onChange={(birthDate) => form.setFieldValue('birthDate', birthDate)}
+        />
+      </Card>
+      <Card>
+        <SectionHeader title="Weight" detail="Optional" />
+        <WeightFields form={form} savedWeightKg={baby?.weightKg} />
+        <AppText variant="secondary">A recent weight helps us spot a mistyped dose.</AppText>
+      </Card>
+      {children}
+    </FormScreen>
+  );
+};
+
+export default BabyProfileForm;

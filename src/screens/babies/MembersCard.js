@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+
+import AppButton from '../../components/AppButton';
+import Card from '../../components/Card';
+import DividedRows from '../../components/DividedRows';
+import ListRow from '../../components/ListRow';
+import RoundAvatar from '../../components/RoundAvatar';
+import SectionHeader from '../../components/SectionHeader';
+import { useConfirmDialog } from '../../context/ConfirmDialogContext';
+import { useLeaveBabyMutation, useRemoveMemberMutation } from '../../hooks/caregivers';
+import { useUnsentDoseCount } from '../../hooks/useUnsentDoseCount';
+import { openTab } from '../../navigation/openTab';
+import { getLeaveDialog, getMemberRemovalDialog } from '../../utils/accountDialogs';
+import { formatCalendarDate, getCalendarDate } from '../../utils/dateFormat';
+
+const getMemberName = ({ displayName, isCurrentUser }) => {
+  if (!isCurrentUser) return displayName || 'Another caregiver';
+  return displayName ? `${displayName} (you)` : 'You';
+};
+
+const getMemberRole = ({ isOwner, joinedAt }) =>
+  isOwner ? 'Created the profile' : `Joined ${formatCalendarDate(getCalendarDate(joinedAt))}`;
+
+const MembersCard = ({ baby, members }) => {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmDialog();
+  const unsentDoseCount = useUnsentDoseCount();
+  const removeMutation = useRemoveMemberMutation();
+  const leaveMutation = useLeaveBabyMutation({ onSuccess: () => openTab(navigation, 'Home') });
+
+  const confirmRemoval = async (member) => {
+    if (!(await requestConfirmation(getMemberRemovalDialog(baby, getMemberName(member))))) return;
+    removeMutation.mutate({ babyId: baby.id, memberId: member.id });
+  };
+
+  const confirmLeaving = async () => {
+    if (!(await requestConfirmation(getLeaveDialog(baby, unsentDoseCount)))) return;
+    const ownMembership = members.find((member) => member.isCurrentUser);
+    leaveMutation.mutate({ babyId: baby.id, memberId: ownMembership.id });
+  };
+
+  const renderRemoveButton = (member) => (
+    <AppButton
+      variant="danger"
+      label="Remove"
+      accessibilityLabel={`Remove ${getMemberName(member)}`}
+      isLoading={removeMutation.isPending && removeMutation.variables.memberId === member.id}
+      onPress={() => confirmRemoval(member)}
+    />
+  );
+
+  return (
+    <Card>
+      <SectionHeader title="Who has access" />
+      <DividedRows>
+        {members.map((member) => (
+          <ListRow
+            key={member.id}
+            leading={<RoundAvatar icon="account" tone={member.isOwner ? 'primary' : 'tertiary'} />}
+            title={getMemberName(member)}
+            subtitle={getMemberRole(member)}
+            trailing={baby.isOwner && !member.isOwner && renderRemoveButton(member)}
+          />
+        ))}
+      </DividedRows>
+      {!baby.isOwner && (
+        <AppButton
+          variant="danger"
+          icon="logout"
+          label="Leave this profile"
+          isLoading={leaveMutation.isPending}
+          onPress={confirmLeaving}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default MembersCard;
