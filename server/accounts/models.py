@@ -44,6 +44,9 @@ class User(AbstractBaseUser, PermissionsMixin):
     class Meta:
         constraints = [models.UniqueConstraint(Lower("email"), name="unique_email_ignoring_case")]
 
+    def clean(self) -> None:
+        self.email = UserManager.normalize_email(self.email)
+
 
 class StaffAccount(User):
     """The users that the back office lists. Caregivers' accounts are not among them."""

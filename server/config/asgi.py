@@ -1,8 +1,20 @@
 import os
 
-from channels.routing import ProtocolTypeRouter
+from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.security.websocket import WebsocketDenier
 from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-application = ProtocolTypeRouter({"http": get_asgi_application()})
+# This loads the app registry, which the consumer's model imports need.
+http_application = get_asgi_application()
+
+from live_updates.consumers import LiveUpdateConsumer  # noqa: E402
+
+# There is no Origin check, because the socket is authenticated by a token and not by a cookie.
+websocket_application = URLRouter(
+    [path("live-updates", LiveUpdateConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
+)
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

@@ -11,7 +11,7 @@ os.environ.setdefault("EMAIL_URL", "consolemail://")
 os.environ.setdefault("DEFAULT_FROM_EMAIL", "Tendling <hello@tendling.example>")
 
 from config.settings import *  # noqa: F403
-from config.settings import api, base
+from config.settings import api, base, logs
 
 DEBUG = True
 INSTALLED_APPS = [*base.INSTALLED_APPS, "corsheaders", "dev"]
@@ -27,6 +27,9 @@ SESSION_COOKIE_SECURE = False
 CSRF_COOKIE_SECURE = False
 
 THROTTLE_RATES = dict.fromkeys(api.THROTTLE_RATES, "1000/minute")
+
+# Development data is fictional, so tracebacks keep their messages.
+LOGGING = {**logs.LOGGING, "formatters": {"default": {"format": "%(levelname)s %(message)s"}}}
 
 STATIC_ROOT = None
 STORAGES = {
