@@ -14,6 +14,8 @@ from accounts.models import User
 from babies.models import BabyMember, BabyProfile
 from core.errors import ApiError
 from live_updates.publishing import publish_baby_change
+from medications.editing import apply_time_zone_change
+from medications.photos import delete_photos_on_commit
 
 MAX_BABIES_PER_USER = 20
 MAX_AGE_YEARS = 18
@@ -71,11 +73,14 @@ def create_baby(*, user: User, baby_id: UUID, fields: dict[str, Any]) -> None:
 @transaction.atomic
 def update_baby(*, baby_id: UUID, fields: dict[str, Any]) -> None:
     baby = lock_baby(baby_id=baby_id)
+    previous_time_zone = baby.time_zone
     for name, value in fields.items():
         setattr(baby, name, value)
     if "birth_date" in fields:
         validate_birth_date(birth_date=baby.birth_date, time_zone=baby.time_zone)
     baby.save()
+    if baby.time_zone != previous_time_zone:
+        apply_time_zone_change(baby=baby)
     publish_baby_change(baby_id=baby.pk, resource="babies")
 
 
@@ -83,4 +88,5 @@ def update_baby(*, baby_id: UUID, fields: dict[str, Any]) -> None:
 def delete_baby(*, baby_id: UUID) -> None:
     baby = lock_baby(baby_id=baby_id)
     publish_baby_change(baby_id=baby.pk, resource="babies")
+    delete_photos_on_commit(medications=baby.medications.all())
     baby.delete()
