@@ -510,14 +510,25 @@
      breast swelling, puffy nipples, enlarged breasts, baby boobs, breast lump, nipple discharge,
      breast tissue]
 
+- id: cord-stump-spotting
+  name: Spot of blood from the cord stump
+  description: A few drops of blood or a sticky base as the stump loosens or falls off.
+  body_area: skin
+  age_bands: [0-3m]
+  synonyms:
+    [cord fell off, umbilical cord bleeding a little, dried blood on belly button,
+     cord stump hanging on, cord still attached, cord hasn’t fallen off, belly button bleeding,
+     scab on navel, black shriveled stump, cord came off early, blood on onesie from cord,
+     gooey base of stump]
+
 - id: moist-belly-button
   name: Moist or oozing belly button
   body_area: skin
   age_bands: [0-3m, 3-12m]
   synonyms:
     [oozing belly button, umbilical granuloma, wet cord stump, pink lump in belly button,
-     belly button discharge, cord stump bleeding a little, sticky navel, weeping belly button,
-     cord hasn’t fallen off, yellow fluid from navel, belly button not healing,
+     belly button discharge, navel keeps oozing, sticky navel, weeping belly button,
+     red bump inside navel, yellow fluid from navel, belly button not healing,
      moist tissue after cord fell off]
 
 - id: red-belly-button
