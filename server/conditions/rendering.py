@@ -1,0 +1,34 @@
+"""Cached JSON for list rows. Serializing a list costs many times more than searching for it."""
+
+from collections.abc import Iterable
+from functools import lru_cache
+
+from djangorestframework_camel_case.render import CamelCaseJSONRenderer
+from rest_framework.serializers import BaseSerializer
+
+from conditions.catalog import Catalog
+from conditions.choices import AgeBand
+from conditions.serializers import ConditionSummarySerializer, SymptomSerializer
+
+
+def render_rows_by_id(serializer: BaseSerializer) -> dict[str, bytes]:
+    renderer = CamelCaseJSONRenderer()
+    return {row["id"]: renderer.render(row) for row in serializer.data}
+
+
+@lru_cache(maxsize=len(AgeBand) + 1)
+def render_symptom_rows(catalog: Catalog, age_band: str | None) -> dict[str, bytes]:
+    context = {"age_band": age_band}
+    return render_rows_by_id(
+        SymptomSerializer(catalog.symptoms.values(), many=True, context=context)
+    )
+
+
+@lru_cache(maxsize=1)
+def render_condition_rows(catalog: Catalog) -> dict[str, bytes]:
+    return render_rows_by_id(ConditionSummarySerializer(catalog.conditions.values(), many=True))
+
+
+def join_rows(rows: Iterable[bytes]) -> bytes:
+    """Return a JSON array."""
+    return b"[%b]" % b",".join(rows)

@@ -1,0 +1,61 @@
+"""Parsing of typed text into the terms that it can match."""
+
+from dataclasses import dataclass
+
+from conditions.search.terms import RELATED_TERMS, extract_terms, split_words
+from conditions.search.vocabulary import Vocabulary
+
+NEGATION = "not"
+MAX_WORD_COUNT = 30
+MIN_PREFIX_LENGTH = 2
+
+RELATED_CREDIT = 0.6
+INCOMPLETE_WORD_CREDIT = 0.95
+MISSPELLED_PREFIX_CREDIT = 0.85
+# "pee" is a word, so it is less likely to be the start of "peeling".
+COMPLETE_WORD_CREDIT = 0.4
+
+
+@dataclass
+class QueryTerm:
+    term: str
+    # Each indexed term that this one matches, with the strength of the match from 0 to 1.
+    credits: dict[str, float]
+    is_negated: bool
+
+
+def get_credits(term: str) -> dict[str, float]:
+    return {**dict.fromkeys(RELATED_TERMS.get(term, ()), RELATED_CREDIT), term: 1}
+
+
+def get_completion_credits(prefix: str, vocabulary: Vocabulary) -> dict[str, float]:
+    completions = vocabulary.list_completions(prefix)
+    terms = [term for word in completions for term in extract_terms([word])]
+    if not terms or vocabulary.is_valid(prefix):
+        return dict.fromkeys(terms, COMPLETE_WORD_CREDIT)
+    # "coff" is the start of "coffee", but also a misspelling of "cough".
+    corrected_terms = extract_terms([vocabulary.correct_spelling(prefix)])
+    return {
+        **dict.fromkeys(corrected_terms, MISSPELLED_PREFIX_CREDIT),
+        **dict.fromkeys(terms, INCOMPLETE_WORD_CREDIT),
+    }
+
+
+def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
+    """The last word of `text` may be incomplete, so it also matches its completions."""
+    words = [word for word in split_words(text) if len(word) >= MIN_PREFIX_LENGTH][:MAX_WORD_COUNT]
+    if not words:
+        return []
+    completion_credits = get_completion_credits(words[-1], vocabulary)
+    last_word = words[-1] if completion_credits else vocabulary.correct_spelling(words[-1])
+    terms = extract_terms([*map(vocabulary.correct_spelling, words[:-1]), last_word])
+    is_last_word_ignored = bool(terms) and not extract_terms([last_word])
+    terms = terms or [last_word]
+
+    query_terms = [
+        QueryTerm(term=term, credits=get_credits(term), is_negated=previous_term == NEGATION)
+        for previous_term, term in zip(["", *terms], terms, strict=False)
+    ]
+    if not is_last_word_ignored:
+        query_terms[-1].credits = completion_credits | query_terms[-1].credits
+    return query_terms

@@ -1,0 +1,75 @@
+"""Spelling correction and completion of typed words."""
+
+import re
+from bisect import bisect_left
+from collections import Counter, defaultdict
+from collections.abc import Iterable
+from itertools import takewhile
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from conditions.search.terms import stem_word
+
+MIN_CORRECTED_LENGTH = 3
+MIN_SIMILARITY = 0.74
+
+# Applied in order, so that words that sound alike get the same key.
+PHONETIC_RULES = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in [
+        (r"[oa]ugh(?!t)", "of"),
+        (r"ph", "f"),
+        (r"igh", "i"),
+        (r"^[kp]n", "n"),
+        (r"(?<=[wr])h", ""),
+        (r"tch", "ch"),
+        (r"[ts]ion", "shun"),
+        (r"c(?=[eiy])|z", "s"),
+        (r"ck|c(?!h)|q", "k"),
+        (r"oa", "o"),
+        (r"ea|ei|ie", "e"),
+        (r"e?y", "i"),
+        (r"(.)\1", r"\1"),
+        (r"(?<=...)e$", ""),
+    ]
+]
+
+
+def get_phonetic_key(word: str) -> str:
+    for pattern, replacement in PHONETIC_RULES:
+        word = pattern.sub(replacement, word)
+    return word
+
+
+class Vocabulary:
+    def __init__(self, *, words: Iterable[str], other_valid_words: Iterable[str]) -> None:
+        """`other_valid_words` are never corrected, and never offered as a correction."""
+        self.word_counts = Counter(word for word in words if word.isalpha())
+        self.words = sorted(self.word_counts)
+        self.phonetic_keys = [get_phonetic_key(word) for word in self.words]
+        self.stems = {stem_word(word) for word in self.words}
+        self.other_valid_words = frozenset(other_valid_words)
+
+    def is_valid(self, word: str) -> bool:
+        return word in self.other_valid_words or stem_word(word) in self.stems
+
+    def list_completions(self, prefix: str) -> list[str]:
+        following_words = self.words[bisect_left(self.words, prefix) :]
+        return list(takewhile(lambda word: word.startswith(prefix), following_words))
+
+    def correct_spelling(self, word: str) -> str:
+        """Return the closest word by spelling and sound, or `word` if it is valid or has none."""
+        if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha() or self.is_valid(word):
+            return word
+        similarities: dict[str, float] = defaultdict(float)
+        for text, choices in [(word, self.words), (get_phonetic_key(word), self.phonetic_keys)]:
+            for _, similarity, index in process.extract(
+                text, choices, scorer=OSA.normalized_similarity, score_cutoff=MIN_SIMILARITY
+            ):
+                similarities[self.words[index]] += similarity
+        return max(
+            similarities,
+            key=lambda each: (each[0] == word[0], similarities[each], self.word_counts[each]),
+            default=word,
+        )

@@ -1,0 +1,144 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from conditions.catalog import build_band_condition
+from conditions.checking import MAX_SYMPTOM_COUNT
+from conditions.choices import AgeBand, BodyArea, CareLevel, FirstAction, Urgency
+from conditions.models import Condition, Symptom
+from core.specialties import Specialty
+from core.text_search import SearchQuerySerializer
+
+AGE_BAND_ERRORS = {"invalid_choice": f"Choose an age band: {', '.join(AgeBand.values)}."}
+
+
+class SymptomQuerySerializer(SearchQuerySerializer):
+    age_band = serializers.ChoiceField(
+        AgeBand.choices, required=False, error_messages=AGE_BAND_ERRORS
+    )
+
+
+class RedFlagSerializer(serializers.Serializer):
+    symptom_id = serializers.CharField()
+    age_band = serializers.ChoiceField(AgeBand.choices)
+    first_action = serializers.ChoiceField(FirstAction.choices)
+    title = serializers.CharField()
+    instruction = serializers.CharField()
+
+
+class SymptomNameSerializer(serializers.Serializer):
+    id = serializers.CharField()
+    name = serializers.CharField()
+
+
+class SymptomSummarySerializer(SymptomNameSerializer):
+    red_flag = serializers.SerializerMethodField()
+
+    def get_red_flag(self, symptom: Symptom) -> bool:
+        """Whether the symptom is a red flag in the requested age band, or without one, in any."""
+        age_band = self.context["age_band"]
+        return any(age_band in (None, red_flag.age_band) for red_flag in symptom.red_flags.all())
+
+
+class SymptomSerializer(SymptomSummarySerializer):
+    description = serializers.CharField()
+    synonyms = serializers.ListField(child=serializers.CharField())
+    body_area = serializers.ChoiceField(BodyArea.choices)
+    age_bands = serializers.ListField(child=serializers.ChoiceField(AgeBand.choices))
+    common_in = serializers.ListField(child=serializers.ChoiceField(AgeBand.choices))
+    red_flags = RedFlagSerializer(many=True)
+
+
+class SymptomSelectionSerializer(serializers.Serializer):
+    age_band = serializers.ChoiceField(AgeBand.choices, error_messages=AGE_BAND_ERRORS)
+    symptom_ids = serializers.ListField(
+        child=serializers.CharField(max_length=80),
+        min_length=1,
+        max_length=MAX_SYMPTOM_COUNT,
+        error_messages={
+            "min_length": "Pick at least one symptom.",
+            "max_length": "Pick no more than {max_length} symptoms.",
+        },
+    )
+
+
+class ConditionMatchSerializer(serializers.Serializer):
+    condition_id = serializers.CharField(source="candidate.condition.id")
+    title = serializers.CharField(source="candidate.condition.title")
+    icd_code = serializers.CharField(source="candidate.condition.icd_code")
+    score = serializers.FloatField()
+    care_level = serializers.ChoiceField(CareLevel.choices, source="candidate.care_level")
+    urgency = serializers.ChoiceField(Urgency.choices, source="candidate.urgency", allow_null=True)
+    matched_symptom_ids = serializers.ListField(child=serializers.CharField())
+
+
+class SymptomCheckSerializer(serializers.Serializer):
+    care_level = serializers.ChoiceField(CareLevel.choices, source="advice.care_level")
+    urgency = serializers.ChoiceField(Urgency.choices, source="advice.urgency", allow_null=True)
+    first_action = serializers.ChoiceField(
+        FirstAction.choices, source="advice.first_action", allow_null=True
+    )
+    reason = serializers.CharField(source="advice.reason")
+    emergency_signs = serializers.CharField(allow_null=True)
+    fever_note = serializers.CharField(allow_null=True)
+    red_flags = RedFlagSerializer(many=True)
+    results = ConditionMatchSerializer(many=True)
+    omitted_serious_conditions = ConditionMatchSerializer(many=True)
+    follow_up_symptoms = SymptomSummarySerializer(many=True)
+
+
+class ConditionSummarySerializer(serializers.Serializer):
+    id = serializers.CharField()
+    title = serializers.CharField()
+    icd_code = serializers.CharField()
+    summary = serializers.CharField()
+    care_level = serializers.ChoiceField(CareLevel.choices)
+
+
+class AgeBandCareSerializer(serializers.Serializer):
+    age_band = serializers.ChoiceField(AgeBand.choices)
+    care_level = serializers.ChoiceField(CareLevel.choices)
+    urgency = serializers.ChoiceField(Urgency.choices, allow_null=True)
+
+
+class RelatedDrugSerializer(serializers.Serializer):
+    rxcui = serializers.CharField()
+    name = serializers.CharField()
+    category = serializers.CharField()
+
+
+class ConditionSourceSerializer(serializers.Serializer):
+    title = serializers.CharField()
+    url = serializers.CharField()
+
+
+class ConditionSerializer(ConditionSummarySerializer):
+    synonyms = serializers.ListField(child=serializers.CharField())
+    causes = serializers.CharField()
+    treatments = serializers.CharField()
+    when_to_call = serializers.CharField()
+    emergency_signs = serializers.CharField()
+    specialty = serializers.ChoiceField(Specialty.choices)
+    care_by_age_band = serializers.SerializerMethodField()
+    symptom_ids = serializers.SerializerMethodField()
+    characteristic_symptoms = SymptomNameSerializer(many=True)
+    general_symptoms = SymptomNameSerializer(many=True)
+    related_drugs = serializers.SerializerMethodField()
+    sources = ConditionSourceSerializer(many=True)
+    reviewed_by = serializers.CharField()
+    reviewed_at = serializers.DateField(allow_null=True)
+
+    @extend_schema_field(AgeBandCareSerializer(many=True))
+    def get_care_by_age_band(self, condition: Condition) -> Any:
+        age_bands = [age_band for age_band in AgeBand.values if age_band in condition.age_bands]
+        band_conditions = [build_band_condition(condition, age_band) for age_band in age_bands]
+        return AgeBandCareSerializer(band_conditions, many=True).data
+
+    def get_symptom_ids(self, condition: Condition) -> list[str]:
+        symptoms = [*condition.characteristic_symptoms.all(), *condition.general_symptoms.all()]
+        return [symptom.id for symptom in symptoms]
+
+    @extend_schema_field(RelatedDrugSerializer(many=True))
+    def get_related_drugs(self, condition: Condition) -> Any:
+        return list(condition.related_drugs.order_by("name").values("rxcui", "name", "category"))
