@@ -548,6 +548,83 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /conditions:
+    get:
+      operationId: conditionsList
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - conditions
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConditionSummaryList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conditions/{id}:
+    get:
+      operationId: conditionsRetrieve
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        description: A unique value identifying this condition.
+        required: true
+      tags:
+      - conditions
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Condition'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dose-events:
     get:
       operationId: doseEventsList
@@ -1283,6 +1360,86 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /symptom-checks:
+    post:
+      operationId: symptomChecksCreate
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      tags:
+      - symptom-checks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SymptomSelectionRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SymptomCheck'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /symptoms:
+    get:
+      operationId: symptomsList
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      parameters:
+      - in: query
+        name: ageBand
+        schema:
+          enum:
+          - 0-3m
+          - 3-12m
+          - 1-3y
+          type: string
+          minLength: 1
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - symptoms
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Symptom'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccountDeletionRequest:
@@ -1294,6 +1451,34 @@ components:
           maxLength: 256
       required:
       - password
+    AgeBandCare:
+      type: object
+      properties:
+        ageBand:
+          enum:
+          - 0-3m
+          - 3-12m
+          - 1-3y
+          type: string
+        careLevel:
+          enum:
+          - self_care
+          - see_doctor
+          - emergency
+          type: string
+        urgency:
+          enum:
+          - within_days
+          - within_24_hours
+          - now
+          - null
+          type:
+          - string
+          - 'null'
+      required:
+      - ageBand
+      - careLevel
+      - urgency
     AgeLimit:
       type: object
       properties:
@@ -1378,6 +1563,184 @@ components:
       - nickname
       - timeZone
       - userId
+    Condition:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        icdCode:
+          type: string
+        summary:
+          type: string
+        careLevel:
+          enum:
+          - self_care
+          - see_doctor
+          - emergency
+          type: string
+        synonyms:
+          type: array
+          items:
+            type: string
+        causes:
+          type: string
+        treatments:
+          type: string
+        whenToCall:
+          type: string
+        emergencySigns:
+          type: string
+        specialty:
+          enum:
+          - pediatrician
+          - family_medicine
+          - urgent_care
+          - pediatric_allergy
+          - pediatric_cardiology
+          - pediatric_dentistry
+          - pediatric_dermatology
+          - pediatric_development
+          - pediatric_endocrinology
+          - pediatric_ent
+          - pediatric_gastroenterology
+          - pediatric_hematology
+          - pediatric_infectious_disease
+          - pediatric_nephrology
+          - pediatric_neurology
+          - pediatric_ophthalmology
+          - pediatric_orthopedics
+          - pediatric_pulmonology
+          - pediatric_surgery
+          - pediatric_urology
+          type: string
+        careByAgeBand:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgeBandCare'
+          readOnly: true
+        symptomIds:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        characteristicSymptoms:
+          type: array
+          items:
+            $ref: '#/components/schemas/SymptomName'
+        generalSymptoms:
+          type: array
+          items:
+            $ref: '#/components/schemas/SymptomName'
+        relatedDrugs:
+          type: array
+          items:
+            $ref: '#/components/schemas/RelatedDrug'
+          readOnly: true
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionSource'
+        reviewedBy:
+          type: string
+        reviewedAt:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - careByAgeBand
+      - careLevel
+      - causes
+      - characteristicSymptoms
+      - emergencySigns
+      - generalSymptoms
+      - icdCode
+      - id
+      - relatedDrugs
+      - reviewedAt
+      - reviewedBy
+      - sources
+      - specialty
+      - summary
+      - symptomIds
+      - synonyms
+      - title
+      - treatments
+      - whenToCall
+    ConditionMatch:
+      type: object
+      properties:
+        conditionId:
+          type: string
+        title:
+          type: string
+        icdCode:
+          type: string
+        score:
+          type: number
+          format: double
+        careLevel:
+          enum:
+          - self_care
+          - see_doctor
+          - emergency
+          type: string
+        urgency:
+          enum:
+          - within_days
+          - within_24_hours
+          - now
+          - null
+          type:
+          - string
+          - 'null'
+        matchedSymptomIds:
+          type: array
+          items:
+            type: string
+      required:
+      - careLevel
+      - conditionId
+      - icdCode
+      - matchedSymptomIds
+      - score
+      - title
+      - urgency
+    ConditionSource:
+      type: object
+      properties:
+        title:
+          type: string
+        url:
+          type: string
+      required:
+      - title
+      - url
+    ConditionSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        icdCode:
+          type: string
+        summary:
+          type: string
+        careLevel:
+          enum:
+          - self_care
+          - see_doctor
+          - emergency
+          type: string
+      required:
+      - careLevel
+      - icdCode
+      - id
+      - summary
+      - title
     DoseEvent:
       type: object
       properties:
@@ -2151,6 +2514,20 @@ components:
           type:
           - string
           - 'null'
+    PaginatedConditionSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionSummary'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedDoseEventList:
       type: object
       required:
@@ -2375,6 +2752,47 @@ components:
           description: A JPEG, PNG or WebP file of up to 10 MB.
       required:
       - photo
+    RedFlag:
+      type: object
+      properties:
+        symptomId:
+          type: string
+        ageBand:
+          enum:
+          - 0-3m
+          - 3-12m
+          - 1-3y
+          type: string
+        firstAction:
+          enum:
+          - call_911
+          - go_to_er_and_call_battery_hotline
+          - go_to_er
+          - call_poison_control
+          type: string
+        title:
+          type: string
+        instruction:
+          type: string
+      required:
+      - ageBand
+      - firstAction
+      - instruction
+      - symptomId
+      - title
+    RelatedDrug:
+      type: object
+      properties:
+        rxcui:
+          type: string
+        name:
+          type: string
+        category:
+          type: string
+      required:
+      - category
+      - name
+      - rxcui
     ResetCodeRequest:
       type: object
       properties:
@@ -2443,6 +2861,180 @@ components:
       required:
       - title
       - url
+    Symptom:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        redFlag:
+          type: boolean
+          description: Whether the symptom is a red flag in the requested age band,
+            or without one, in any.
+          readOnly: true
+        description:
+          type: string
+        synonyms:
+          type: array
+          items:
+            type: string
+        bodyArea:
+          enum:
+          - general
+          - behavior
+          - breathing
+          - eyes
+          - ears_nose
+          - mouth_throat
+          - feeding
+          - tummy
+          - urine_genitals
+          - skin
+          - head_movement
+          - injuries
+          type: string
+        ageBands:
+          type: array
+          items:
+            enum:
+            - 0-3m
+            - 3-12m
+            - 1-3y
+            type: string
+        commonIn:
+          type: array
+          items:
+            enum:
+            - 0-3m
+            - 3-12m
+            - 1-3y
+            type: string
+        redFlags:
+          type: array
+          items:
+            $ref: '#/components/schemas/RedFlag'
+      required:
+      - ageBands
+      - bodyArea
+      - commonIn
+      - description
+      - id
+      - name
+      - redFlag
+      - redFlags
+      - synonyms
+    SymptomCheck:
+      type: object
+      properties:
+        careLevel:
+          enum:
+          - self_care
+          - see_doctor
+          - emergency
+          type: string
+        urgency:
+          enum:
+          - within_days
+          - within_24_hours
+          - now
+          - null
+          type:
+          - string
+          - 'null'
+        firstAction:
+          enum:
+          - call_911
+          - go_to_er_and_call_battery_hotline
+          - go_to_er
+          - call_poison_control
+          - null
+          type:
+          - string
+          - 'null'
+        reason:
+          type: string
+        emergencySigns:
+          type:
+          - string
+          - 'null'
+        feverNote:
+          type:
+          - string
+          - 'null'
+        redFlags:
+          type: array
+          items:
+            $ref: '#/components/schemas/RedFlag'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionMatch'
+        omittedSeriousConditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionMatch'
+        followUpSymptoms:
+          type: array
+          items:
+            $ref: '#/components/schemas/SymptomSummary'
+      required:
+      - careLevel
+      - emergencySigns
+      - feverNote
+      - firstAction
+      - followUpSymptoms
+      - omittedSeriousConditions
+      - reason
+      - redFlags
+      - results
+      - urgency
+    SymptomName:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
+    SymptomSelectionRequest:
+      type: object
+      properties:
+        ageBand:
+          enum:
+          - 0-3m
+          - 3-12m
+          - 1-3y
+          type: string
+        symptomIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 8
+          minItems: 1
+      required:
+      - ageBand
+      - symptomIds
+    SymptomSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        redFlag:
+          type: boolean
+          description: Whether the symptom is a red flag in the requested age band,
+            or without one, in any.
+          readOnly: true
+      required:
+      - id
+      - name
+      - redFlag
     User:
       type: object
       properties:

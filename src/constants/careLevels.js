@@ -1,11 +1,22 @@
 export const CARE_LEVELS = {
-  self_care: { label: 'Self-care', icon: 'home-heart', tone: 'success' },
+  self_care: {
+    label: 'Self-care',
+    headline: 'Care at home for now',
+    icon: 'home-heart',
+    tone: 'success',
+  },
   see_doctor: { label: 'See doctor soon', icon: 'calendar-clock', tone: 'warning' },
-  emergency: { label: 'Emergency', icon: 'alert', tone: 'danger' },
+  emergency: {
+    label: 'Emergency',
+    headline: 'Get emergency care now',
+    icon: 'alert',
+    tone: 'danger',
+  },
 };
 
-export const URGENCY_LABELS = {
-  now: 'now',
-  within_24_hours: 'within 24 hours',
-  within_days: 'within a few days',
+/** The headlines of `see_doctor`, which always has an urgency. */
+export const URGENCY_HEADLINES = {
+  now: 'Call the doctor now',
+  within_24_hours: 'See a doctor within 24 hours',
+  within_days: 'See a doctor within a few days',
 };

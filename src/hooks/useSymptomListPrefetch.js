@@ -1,1 +1,6 @@
-export const useSymptomListPrefetch = () => {};
+import { useSymptomListQuery } from './symptoms';
+
+/** Stores the symptom list at launch, so that the emergency banner later works offline. */
+export const useSymptomListPrefetch = () => {
+  useSymptomListQuery();
+};

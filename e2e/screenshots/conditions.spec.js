@@ -1,0 +1,37 @@
+import { captureScreen } from '../support/captureScreen';
+import { disconnectApi } from '../support/device';
+import { expect, test } from '../support/fixtures';
+
+test('Condition list', async ({ page }) => {
+  await page.goto('/conditions');
+  await expect(page.getByRole('radio', { name: 'A to Z' })).toBeVisible();
+  await captureScreen(page, 'conditions/list');
+
+  await page.getByRole('searchbox').fill('ear infection');
+  await expect(page.getByRole('radio', { name: 'A to Z' })).toBeHidden();
+  await captureScreen(page, 'conditions/search');
+
+  await page.getByRole('searchbox').fill('xylophone');
+  await expect(page.getByText('No condition found')).toBeVisible();
+  await captureScreen(page, 'conditions/search-empty');
+});
+
+test('Condition detail', async ({ page }) => {
+  await page.goto('/conditions/croup');
+  await expect(page.getByText(/Medically reviewed by/)).toBeVisible();
+  await captureScreen(page, 'conditions/reviewed');
+
+  await page.getByText('Related symptoms').evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, 'conditions/related', { height: 1400 });
+
+  await page.goto('/conditions/intussusception');
+  await expect(page.getByText('Awaiting medical review')).toBeVisible();
+  await captureScreen(page, 'conditions/awaiting-review');
+});
+
+test('Condition detail without a connection', async ({ page }) => {
+  await disconnectApi(page);
+  await page.goto('/conditions/croup');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'conditions/offline');
+});

@@ -1,0 +1,16 @@
+import { apiClient } from './client';
+
+/**
+ * Without `text` and `ageBand`, returns every symptom.
+ * @returns {Promise<import('./schema').components['schemas']['Symptom'][]>}
+ */
+export const fetchSymptoms = async ({ ageBand, text, signal } = {}) => {
+  const response = await apiClient.get('/symptoms', { params: { ageBand, q: text }, signal });
+  return response.data;
+};
+
+/** @returns {Promise<import('./schema').components['schemas']['SymptomCheck']>} */
+export const checkSymptoms = async ({ ageBand, symptomIds, signal }) => {
+  const response = await apiClient.post('/symptom-checks', { ageBand, symptomIds }, { signal });
+  return response.data;
+};

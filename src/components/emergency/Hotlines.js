@@ -1,0 +1,22 @@
+import { HOTLINES } from '../../constants/emergencyHelp';
+import { callPhoneNumber } from '../../services/links';
+import AppButton from '../AppButton';
+import AppText from '../AppText';
+import Card from '../Card';
+import SectionHeader from '../SectionHeader';
+
+const Hotlines = () =>
+  HOTLINES.map(({ title, name, phoneNumber, instruction }) => (
+    <Card key={title}>
+      <SectionHeader title={title} />
+      <AppText>{instruction}</AppText>
+      <AppButton
+        icon="phone"
+        label={phoneNumber}
+        accessibilityLabel={`Call ${name} at ${phoneNumber}`}
+        onPress={() => callPhoneNumber(phoneNumber)}
+      />
+    </Card>
+  ));
+
+export default Hotlines;

@@ -1,0 +1,88 @@
+import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import ConditionFactsCard from '../../components/conditions/ConditionFactsCard';
+import ConditionOverviewCard from '../../components/conditions/ConditionOverviewCard';
+import RelatedDrugsCard from '../../components/conditions/RelatedDrugsCard';
+import RelatedSymptomsCard from '../../components/conditions/RelatedSymptomsCard';
+import MarkdownText from '../../components/MarkdownText';
+import Notice from '../../components/Notice';
+import PageSkeleton from '../../components/PageSkeleton';
+import QueryView from '../../components/QueryView';
+import SaveButton from '../../components/saved/SaveButton';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import SectionHeader from '../../components/SectionHeader';
+import SourcesCard from '../../components/SourcesCard';
+import { useConditionQuery } from '../../hooks/conditions';
+import { openTab } from '../../navigation/openTab';
+import { NOT_A_DIAGNOSIS } from '../../utils/careText';
+import RelatedArticlesCard from '../articles/RelatedArticlesCard';
+
+const TEXT_SECTIONS = [
+  { title: 'When to call the doctor', field: 'whenToCall' },
+  { title: 'Treatment and care', field: 'treatments' },
+  { title: 'Causes', field: 'causes' },
+];
+
+const ConditionDetailScreen = ({ navigation, route }) => {
+  const { conditionId } = route.params;
+  const query = useConditionQuery(conditionId);
+  const { title, specialty } = query.data ?? {};
+
+  return (
+    <Screen
+      title={title ?? 'Condition'}
+      actions={title && <SaveButton type="condition" refId={conditionId} title={title} />}
+      footer={
+        specialty && (
+          <AppButton
+            icon="map-marker"
+            label="Find a doctor"
+            onPress={() => openTab(navigation, 'Doctors', { specialty })}
+          />
+        )
+      }
+    >
+      <QueryView query={query} skeleton={<PageSkeleton />}>
+        {(condition) => (
+          <ScreenScrollView key={conditionId} onRefresh={query.refetch}>
+            <ConditionOverviewCard condition={condition} />
+            {condition.emergencySigns ? (
+              <Notice
+                tone="danger"
+                icon="alert"
+                title="When it’s an emergency"
+                message={condition.emergencySigns}
+                action={{
+                  label: 'Emergency help',
+                  onPress: () => navigation.navigate('EmergencyHelp'),
+                }}
+              />
+            ) : null}
+            {TEXT_SECTIONS.map((section) => (
+              <Card key={section.field}>
+                <SectionHeader title={section.title} />
+                <MarkdownText>{condition[section.field]}</MarkdownText>
+              </Card>
+            ))}
+            <RelatedSymptomsCard
+              characteristicSymptoms={condition.characteristicSymptoms}
+              generalSymptoms={condition.generalSymptoms}
+            />
+            <RelatedDrugsCard
+              drugs={condition.relatedDrugs}
+              onOpen={(rxcui) => navigation.navigate('Drug', { rxcui })}
+            />
+            <RelatedArticlesCard conditionId={conditionId} />
+            <ConditionFactsCard condition={condition} />
+            <SourcesCard sources={condition.sources} />
+            <AppText variant="secondary">{NOT_A_DIAGNOSIS}</AppText>
+          </ScreenScrollView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default ConditionDetailScreen;

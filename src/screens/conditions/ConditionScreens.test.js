@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCondition } from '../../../dev/api-server/fixtures/conditions';
+import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/symptomChecker';
+
+const ECZEMA = buildCondition({ id: 'eczema', title: 'Eczema', summary: 'Dry, itchy skin.' });
+
+const openList = async () => {
+  apiServer.tables.conditions.push(buildCondition(), ECZEMA);
+  await renderApp({ path: 'conditions' });
+};
+
+const openDetail = async (fields) => {
+  apiServer.tables.conditions.push(buildCondition(fields));
+  await renderApp({ path: 'conditions/croup' });
+  await screen.findByRole('heading', { name: 'Croup' });
+};
+
+describe('list', () => {
+  test('filters by first letter', async () => {
+    await openList();
+
+    await pressControl('radio', 'E');
+
+    expect(screen.getByText('Eczema')).toBeOnTheScreen();
+    expect(screen.queryByText('Croup')).toBeNull();
+  });
+
+  test('shows the summary of each search hit', async () => {
+    apiServer.tables.conditionHits.exema = [ECZEMA];
+    await openList();
+
+    fireEvent.changeText(screen.getByLabelText('Search conditions'), 'exema');
+
+    expect(await screen.findByText(ECZEMA.summary)).toBeOnTheScreen();
+  });
+
+  test('offers the symptom checker when nothing matches', async () => {
+    await openList();
+    fireEvent.changeText(screen.getByLabelText('Search conditions'), 'xylophone');
+
+    await pressControl('button', 'Check symptoms');
+
+    expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
+  });
+});
+
+describe('detail', () => {
+  test('shows every text field of the condition', async () => {
+    const { summary, causes, treatments, whenToCall, icdCode } = buildCondition();
+
+    await openDetail();
+
+    for (const text of [summary, causes, treatments, whenToCall, icdCode]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('says that an unreviewed page awaits review', async () => {
+    await openDetail();
+
+    expect(screen.getByText('Awaiting medical review')).toBeOnTheScreen();
+  });
+
+  test('names the reviewer and the date', async () => {
+    await openDetail({ reviewedBy: 'Dr. Example', reviewedAt: '2026-11-02' });
+
+    expect(screen.getByText('Medically reviewed by Dr. Example on Nov 2, 2026')).toBeOnTheScreen();
+  });
+
+  test('links to a related drug', async () => {
+    await openDetail({ relatedDrugs: [{ rxcui: '3264', name: 'dexamethasone', category: '' }] });
+
+    expect(screen.getByRole('button', { name: 'Dexamethasone' })).toBeOnTheScreen();
+  });
+
+  test('says when the condition no longer exists', async () => {
+    await renderApp({ path: 'conditions/removed' });
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  });
+});

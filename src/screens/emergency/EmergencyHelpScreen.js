@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import AppButton from '../../components/AppButton';
+import ButtonRow from '../../components/ButtonRow';
+import ChoiceChips from '../../components/ChoiceChips';
+import DangerSigns from '../../components/emergency/DangerSigns';
+import FirstAidCard from '../../components/emergency/FirstAidCard';
+import Hotlines from '../../components/emergency/Hotlines';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import CompactEmergencyBanner from '../../components/symptoms/CompactEmergencyBanner';
+import { FIRST_AID_STEPS } from '../../constants/emergencyHelp';
+import { EMERGENCY_NUMBER, POISON_CONTROL_NUMBER } from '../../constants/phoneNumbers';
+import { useActiveBabyAgeBand } from '../../hooks/useActiveBabyAgeBand';
+import { callPhoneNumber } from '../../services/links';
+
+const TOPICS = [
+  { value: 'dangerSigns', label: 'Danger signs' },
+  { value: 'choking', label: 'Choking' },
+  { value: 'cpr', label: 'CPR' },
+  { value: 'poison', label: 'Poison' },
+];
+
+const EmergencyHelpScreen = ({ navigation }) => {
+  const babyAgeBand = useActiveBabyAgeBand();
+  const [topic, setTopic] = useState('dangerSigns');
+  const [ageGroup, setAgeGroup] = useState(babyAgeBand === '1-3y' ? 'child' : 'infant');
+
+  return (
+    <Screen
+      title="Emergency help"
+      pinned={
+        <CompactEmergencyBanner
+          title="Can’t breathe, turning blue or won’t wake?"
+          action={{ label: 'Call 911', onPress: () => callPhoneNumber(EMERGENCY_NUMBER) }}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <AppButton
+            variant="tonal"
+            label="Poison Control"
+            accessibilityLabel="Call Poison Control"
+            onPress={() => callPhoneNumber(POISON_CONTROL_NUMBER)}
+          />
+          <AppButton
+            variant="tonal"
+            label="Nearest ER"
+            onPress={() => navigation.navigate('NearestEr')}
+          />
+        </ButtonRow>
+      }
+    >
+      <ScreenScrollView key={topic}>
+        <ChoiceChips label="Topic" options={TOPICS} value={topic} onChange={setTopic} />
+        {topic === 'dangerSigns' && <DangerSigns />}
+        {topic === 'poison' && <Hotlines />}
+        {topic in FIRST_AID_STEPS && (
+          <FirstAidCard topic={topic} ageGroup={ageGroup} onChangeAgeGroup={setAgeGroup}>
+            {topic === 'choking' && (
+              <AppButton
+                icon="heart-pulse"
+                label="Show CPR steps"
+                onPress={() => setTopic('cpr')}
+              />
+            )}
+          </FirstAidCard>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default EmergencyHelpScreen;

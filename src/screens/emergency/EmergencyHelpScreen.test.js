@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import { renderApp, setOffline } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/symptomChecker';
+
+beforeEach(async () => {
+  await setOffline(true);
+  await renderApp();
+  await pressControl('button', 'Emergency help');
+});
+
+test.each([
+  ['Call 911', 'tel:911'],
+  ['Call Poison Control', 'tel:18002221222'],
+])('%s dials its number', async (buttonName, expectedUrl) => {
+  await pressControl('button', buttonName);
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('lists fever under 3 months as a danger sign', async () => {
+  expect(await screen.findByText(/Under 3 months: a fever of 100.4/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Choking', 'Under 1 year', /5 chest thrusts/],
+  ['Choking', '1 year and up', /5 belly thrusts/],
+  ['CPR', 'Under 1 year', /1½ inches/],
+  ['CPR', '1 year and up', /2 inches/],
+])('shows the %s steps for %s', async (topic, ageGroup, expectedText) => {
+  await pressControl('radio', topic);
+  await pressControl('radio', ageGroup);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('keeps the age group when moving from choking to CPR', async () => {
+  await pressControl('radio', 'Choking');
+  await pressControl('radio', '1 year and up');
+
+  await pressControl('button', 'Show CPR steps');
+
+  expect(screen.getByText('Tap the shoulder and shout')).toBeOnTheScreen();
+});

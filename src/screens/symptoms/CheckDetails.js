@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+
+import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
+import Notice from '../../components/Notice';
+import SectionHeader from '../../components/SectionHeader';
+import StatePanel from '../../components/StatePanel';
+import ConditionMatchCard from '../../components/symptoms/ConditionMatchCard';
+import FollowUpCard from '../../components/symptoms/FollowUpCard';
+import SeriousConditionsCard from '../../components/symptoms/SeriousConditionsCard';
+import { useSymptomSelection } from '../../context/SymptomSelectionContext';
+import { useSymptomListQuery } from '../../hooks/symptoms';
+import { NOT_A_DIAGNOSIS } from '../../utils/careText';
+import KeepInLogButton from '../healthLog/KeepInLogButton';
+
+// The follow-up question and the serious conditions come after these, where they are still seen.
+const LEADING_RESULT_COUNT = 3;
+
+/** Everything on the Results screen that follows the overall care level. */
+const CheckDetails = ({ check }) => {
+  const navigation = useNavigation();
+  const { ageBand, checkedSymptoms, isSelected, toggleSymptom, startCheck } = useSymptomSelection();
+  const { data: allSymptoms = [] } = useSymptomListQuery();
+  const { results, omittedSeriousConditions, emergencySigns, feverNote } = check;
+  const followUpSymptoms = check.followUpSymptoms
+    .map(({ id }) => allSymptoms.find((symptom) => symptom.id === id))
+    .filter((symptom) => symptom && !isSelected(symptom));
+
+  const openCondition = ({ conditionId }) => navigation.navigate('Condition', { conditionId });
+
+  const renderMatch = (match) => (
+    <ConditionMatchCard
+      key={match.conditionId}
+      match={match}
+      symptoms={checkedSymptoms}
+      onPress={() => openCondition(match)}
+    />
+  );
+
+  return (
+    <>
+      {emergencySigns ? (
+        <Notice
+          tone="danger"
+          icon="alert"
+          title="When it’s an emergency"
+          message={emergencySigns}
+        />
+      ) : null}
+      {feverNote && <Notice tone="warning" icon="thermometer" message={feverNote} />}
+      <SectionHeader title="Possible causes" />
+      <AppText variant="secondary">{NOT_A_DIAGNOSIS}</AppText>
+      {results.length === 0 && (
+        <StatePanel
+          illustration="search"
+          title="No close match"
+          message="That doesn’t mean nothing is wrong. You can also check again with only the symptoms that worry you most."
+          action={{ label: 'Change symptoms', variant: 'tonal', onPress: navigation.goBack }}
+        />
+      )}
+      {results.slice(0, LEADING_RESULT_COUNT).map(renderMatch)}
+      {followUpSymptoms.length > 0 && (
+        <FollowUpCard symptoms={followUpSymptoms} ageBand={ageBand} onAdd={toggleSymptom} />
+      )}
+      {omittedSeriousConditions.length > 0 && (
+        <SeriousConditionsCard
+          matches={omittedSeriousConditions}
+          symptoms={checkedSymptoms}
+          onOpen={openCondition}
+        />
+      )}
+      {results.length > LEADING_RESULT_COUNT && <SectionHeader title="Other possible causes" />}
+      {results.slice(LEADING_RESULT_COUNT).map(renderMatch)}
+      <KeepInLogButton ageBand={ageBand} symptomIds={checkedSymptoms.map(({ id }) => id)} />
+      <AppButton variant="outlined" icon="restart" label="Start a new check" onPress={startCheck} />
+    </>
+  );
+};
+
+export default CheckDetails;

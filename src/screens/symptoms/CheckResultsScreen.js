@@ -1,0 +1,51 @@
+import ErrorPanel from '../../components/ErrorPanel';
+import PageSkeleton from '../../components/PageSkeleton';
+import RoundButton from '../../components/RoundButton';
+import Screen from '../../components/Screen';
+import CareAdviceCard from '../../components/symptoms/CareAdviceCard';
+import { useSymptomSelection } from '../../context/SymptomSelectionContext';
+import { useSymptomCheckQuery } from '../../hooks/symptoms';
+import { openTab } from '../../navigation/openTab';
+import { shareText } from '../../services/links';
+import { formatCheckSummary } from '../../utils/careText';
+import { listEmergencyAlerts } from '../../utils/emergencyAlerts';
+import AlertScrollView from './AlertScrollView';
+import CheckDetails from './CheckDetails';
+import EmergencyHelpButton from './EmergencyHelpButton';
+
+const CheckResultsScreen = ({ navigation }) => {
+  const { ageBand, symptoms, checkedSymptoms } = useSymptomSelection();
+  const symptomIds = checkedSymptoms.map(({ id }) => id);
+  const { data: check, error, refetch } = useSymptomCheckQuery({ ageBand, symptomIds });
+  const alerts = listEmergencyAlerts({ symptoms, ageBand, check });
+
+  const shareCheck = () =>
+    shareText(formatCheckSummary({ check, alerts, ageBand, symptoms: checkedSymptoms }));
+
+  return (
+    <Screen
+      title="Results"
+      actions={check && <RoundButton icon="share-variant" label="Share" onPress={shareCheck} />}
+    >
+      {/* The key scrolls back to the care level after a follow-up symptom is added. */}
+      <AlertScrollView key={symptoms.length} alerts={alerts}>
+        {!check && !error && <PageSkeleton />}
+        {!check && error && (
+          <>
+            <ErrorPanel error={error} onRetry={refetch} />
+            <EmergencyHelpButton />
+          </>
+        )}
+        {check && alerts.length === 0 && (
+          <CareAdviceCard
+            check={check}
+            onFindDoctor={() => openTab(navigation, 'Doctors', { specialty: 'pediatrician' })}
+          />
+        )}
+        {check && <CheckDetails check={check} />}
+      </AlertScrollView>
+    </Screen>
+  );
+};
+
+export default CheckResultsScreen;

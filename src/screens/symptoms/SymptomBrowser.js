@@ -1,0 +1,64 @@
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import ChipGroup from '../../components/ChipGroup';
+import DividedRows from '../../components/DividedRows';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import SectionHeader from '../../components/SectionHeader';
+import BodyAreaSection from '../../components/symptoms/BodyAreaSection';
+import SelectedSymptomsCard from '../../components/symptoms/SelectedSymptomsCard';
+import { BODY_AREAS } from '../../constants/symptoms';
+import { useSymptomSelection } from '../../context/SymptomSelectionContext';
+
+const SymptomBrowser = ({ bandSymptoms, header }) => {
+  const selection = useSymptomSelection();
+  const { ageBand, isSelected, toggleSymptom } = selection;
+  const commonSymptoms = bandSymptoms.filter((symptom) => symptom.commonIn.includes(ageBand));
+  const sections = BODY_AREAS.map((area) => ({
+    area,
+    symptoms: bandSymptoms.filter((symptom) => symptom.bodyArea === area.id),
+  })).filter(({ symptoms }) => symptoms.length > 0);
+
+  return (
+    <ScreenScrollView keyboardDismissMode="on-drag">
+      {header}
+      <SelectedSymptomsCard
+        symptoms={selection.checkedSymptoms}
+        excessSymptoms={selection.excessRedFlagSymptoms}
+        onRemove={toggleSymptom}
+        onClear={selection.clearSymptoms}
+      />
+      {commonSymptoms.length > 0 && (
+        <Card>
+          <SectionHeader title="Common at this age" />
+          <ChipGroup>
+            {commonSymptoms.map((symptom) => (
+              <Chip
+                key={symptom.id}
+                role="checkbox"
+                label={symptom.name}
+                isSelected={isSelected(symptom)}
+                onPress={() => toggleSymptom(symptom)}
+              />
+            ))}
+          </ChipGroup>
+        </Card>
+      )}
+      <Card>
+        <DividedRows>
+          {sections.map(({ area, symptoms }) => (
+            <BodyAreaSection
+              key={area.id}
+              area={area}
+              symptoms={symptoms}
+              ageBand={ageBand}
+              isSelected={isSelected}
+              onToggle={toggleSymptom}
+            />
+          ))}
+        </DividedRows>
+      </Card>
+    </ScreenScrollView>
+  );
+};
+
+export default SymptomBrowser;

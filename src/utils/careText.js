@@ -1,0 +1,59 @@
+import { CARE_LEVELS, URGENCY_HEADLINES } from '../constants/careLevels';
+import { AGE_BANDS } from '../constants/symptoms';
+import { formatList } from './text';
+
+export const NOT_A_DIAGNOSIS =
+  'This information is not a diagnosis. If you are worried, call your child’s doctor.';
+
+export const getCareHeadline = ({ careLevel, urgency }) =>
+  URGENCY_HEADLINES[urgency] ?? CARE_LEVELS[careLevel].headline;
+
+// Some names contain a comma.
+const joinNames = (symptoms) =>
+  symptoms.map(({ name }) => name.charAt(0).toLowerCase() + name.slice(1)).join('; ');
+
+const formatMatchCount = (match, symptoms) =>
+  `${match.matchedSymptomIds.length} of ${symptoms.length}`;
+
+/** Says which of the selected `symptoms` a condition explains, or which it does not if fewer. */
+export const describeMatch = (match, symptoms) => {
+  const matched = symptoms.filter(({ id }) => match.matchedSymptomIds.includes(id));
+  const unmatched = symptoms.filter((symptom) => !matched.includes(symptom));
+  const count = `Matches ${formatMatchCount(match, symptoms)}`;
+  return unmatched.length > 0 && unmatched.length < matched.length
+    ? `${count}. Doesn’t explain: ${joinNames(unmatched)}`
+    : `${count}: ${joinNames(matched)}`;
+};
+
+/** Returns a result as plain text, for a message to a partner or a doctor. */
+export const formatCheckSummary = ({ check, alerts, ageBand, symptoms }) => {
+  const formatMatches = (heading, matches) =>
+    matches.length > 0 &&
+    [
+      heading,
+      ...matches.map((match) => `• ${match.title} (matches ${formatMatchCount(match, symptoms)})`),
+    ].join('\n');
+
+  return [
+    `Tendling symptom check, age ${AGE_BANDS[ageBand].label}\nSymptoms: ${joinNames(symptoms)}`,
+    ...alerts.map(({ title, instruction }) => `${title}. ${instruction}`),
+    alerts.length === 0 && `${getCareHeadline(check)}. ${check.reason}`,
+    check.emergencySigns,
+    check.feverNote,
+    formatMatches('Possible causes:', check.results),
+    formatMatches('Less likely, but serious:', check.omittedSeriousConditions),
+    NOT_A_DIAGNOSIS,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+};
+
+/** Merges the age bands that share their advice, into `{ careLevel, headline, ages }`. */
+export const groupCareByAge = (careByAgeBand) =>
+  [...new Set(careByAgeBand.map(getCareHeadline))].map((headline) => {
+    const rows = careByAgeBand.filter((care) => getCareHeadline(care) === headline);
+    const labels = rows.map(({ ageBand }) => AGE_BANDS[ageBand].label);
+    const isEveryAge = rows.length === Object.keys(AGE_BANDS).length;
+    const ages = isEveryAge ? 'From birth to 3 years' : `At ${formatList(labels)}`;
+    return { careLevel: rows[0].careLevel, headline, ages };
+  });
