@@ -92,7 +92,7 @@
   title: Warts
   synonyms: [verruca, plantar wart]
   icd_code: B07.9
-  age_bands: [1-3y]
+  age_bands: [3-12m, 1-3y]
   prevalence: uncommon
   care_level: self_care
   specialty: pediatric_dermatology
