@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from django import forms
 from django.contrib import admin, messages
 from django.db import models
 from django.http import HttpRequest
@@ -11,10 +12,20 @@ from core.images import ReencodedImageField
 REVIEW_FIELDS = {"reviewed_by", "reviewed_at"}
 
 
+class MultilineTextField(forms.CharField):
+    """Browsers submit a textarea with CRLF, which would count as a change to stored LF text."""
+
+    def to_python(self, value: Any) -> str | None:
+        return super().to_python(value and value.replace("\r\n", "\n"))
+
+
 class EditableContentAdmin(admin.ModelAdmin):
     """Marks a changed row, so that load_content no longer overwrites it."""
 
-    formfield_overrides = {models.ImageField: {"form_class": ReencodedImageField}}
+    formfield_overrides = {
+        models.ImageField: {"form_class": ReencodedImageField},
+        models.TextField: {"form_class": MultilineTextField},
+    }
 
     def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:
         super().save_related(request, form, formsets, change)
