@@ -2070,7 +2070,6 @@ components:
           - 'null'
         isSuggestion:
           type: boolean
-          default: false
           description: The match is inexact, so it must not be selected automatically.
       required:
       - ageLimits
@@ -2079,6 +2078,7 @@ components:
       - forms
       - hasInteractionData
       - ingredients
+      - isSuggestion
       - matchedName
       - name
       - rxcui

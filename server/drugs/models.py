@@ -5,6 +5,8 @@ from typing import Any
 from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MinValueValidator
 from django.db import models
+from django.db.models.signals import post_delete, post_save
+from django.dispatch import receiver
 
 from core.content.sources import validate_sources
 from core.models import EditableContent, ReviewedContent
@@ -12,6 +14,18 @@ from drugs.choices import DoseForm, Severity
 from drugs.validators import validate_age_limits, validate_rxcui
 
 MAX_DRUG_NAME_LENGTH = 500
+
+# The fields of Drug that a list shows.
+SUMMARY_FIELDS = (
+    "rxcui",
+    "name",
+    "category",
+    "ingredients",
+    "brand_names",
+    "forms",
+    "age_limits",
+    "has_interaction_data",
+)
 
 
 class SearchIndexVersion(models.Model):
@@ -23,8 +37,9 @@ class SearchIndexVersion(models.Model):
         return str(self.value)
 
 
-def invalidate_search_index() -> None:
-    """Call this after a bulk write to Drug. Drug.save calls it for a single row."""
+@receiver([post_save, post_delete], sender="drugs.Drug")
+def invalidate_search_index(**signal_arguments: Any) -> None:
+    """A bulk write to Drug sends no signal, so it must call this itself."""
     SearchIndexVersion.objects.bulk_create(
         [SearchIndexVersion(id=1, value=uuid.uuid4())],
         update_conflicts=True,
@@ -107,7 +122,6 @@ class Drug(ReviewedContent):
             self.ingredient_rxcuis = [self.rxcui]
             self.ingredients = [self.name]
         super().save(*args, **kwargs)
-        invalidate_search_index()
 
 
 def build_pair_id(first_rxcui: str, second_rxcui: str) -> str:
@@ -145,3 +159,8 @@ class InteractionPair(EditableContent):
     def save(self, *args: Any, **kwargs: Any) -> None:
         self.id = build_pair_id(self.drug_a_id, self.drug_b_id)
         super().save(*args, **kwargs)
+
+    def clean(self) -> None:
+        """Accept an editor's two drugs in either order."""
+        if self.drug_a_id and self.drug_b_id:
+            self.drug_a_id, self.drug_b_id = sorted([self.drug_a_id, self.drug_b_id])

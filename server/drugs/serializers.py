@@ -4,7 +4,7 @@ from core.content.files import SourceSerializer
 from core.text_search import SearchQuerySerializer
 from drugs.choices import AgeLimitLevel, DoseForm, Severity
 from drugs.interactions import MAX_DRUG_COUNT, MIN_DRUG_COUNT
-from drugs.listing import COLLECTION_FILTERS
+from drugs.queries import COLLECTION_FILTERS
 from drugs.validators import validate_rxcui
 
 
@@ -34,7 +34,7 @@ class DrugSummarySerializer(serializers.Serializer):
 class DrugRowSerializer(DrugSummarySerializer):
     matched_name = serializers.CharField(allow_null=True)
     is_suggestion = serializers.BooleanField(
-        default=False, help_text="The match is inexact, so it must not be selected automatically."
+        help_text="The match is inexact, so it must not be selected automatically."
     )
 
 
@@ -51,9 +51,9 @@ class DrugSerializer(DrugSummarySerializer):
     max_doses_per_day = serializers.IntegerField(allow_null=True)
     max_mg_per_kg_per_dose = serializers.FloatField(allow_null=True)
     note = serializers.CharField(help_text="Markdown. Empty for a drug imported from RxNorm.")
-    pill_image_url = serializers.ImageField(source="pill_image", allow_null=True)
+    pill_image_url = serializers.URLField(allow_null=True)
     sources = SourceSerializer(many=True)
-    related_conditions = DrugConditionSerializer(source="conditions", many=True)
+    related_conditions = DrugConditionSerializer(many=True)
     reviewed_by = serializers.CharField()
     reviewed_at = serializers.DateField(allow_null=True)
 

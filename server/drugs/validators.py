@@ -19,8 +19,10 @@ class AgeLimitEntrySerializer(EntrySerializer):
 
 
 def validate_age_limits(value: Any) -> None:
-    if not AgeLimitEntrySerializer(data=value, many=True).is_valid():
+    serializer = AgeLimitEntrySerializer(data=value, many=True)
+    # The API returns `value` as it is stored, so it must not depend on a default or a conversion.
+    if not serializer.is_valid() or serializer.validated_data != value:
         raise ValidationError(
             'Expected a list such as [{"under_months": 6, "level": "ask_doctor", "message": "…"}].'
-            ' The level is "ask_doctor" or "do_not_give".'
+            ' The level is "ask_doctor" or "do_not_give", and under_months is null for every age.'
         )

@@ -1,14 +1,14 @@
 from typing import Any
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import mixins, viewsets
+from rest_framework import viewsets
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from core.api import GuestAccessMixin, validate_body, validate_query
 from drugs.interactions import find_interactions
-from drugs.listing import list_collection_rows, list_search_rows
 from drugs.models import Drug
+from drugs.queries import get_drug_page, list_collection_rows, list_search_rows
 from drugs.serializers import (
     DrugQuerySerializer,
     DrugRowSerializer,
@@ -19,9 +19,8 @@ from drugs.serializers import (
 from drugs.validators import RXCUI_PATTERN
 
 
-class DrugViewSet(GuestAccessMixin, mixins.RetrieveModelMixin, viewsets.GenericViewSet):
+class DrugViewSet(GuestAccessMixin, viewsets.GenericViewSet):
     queryset = Drug.objects.all()
-    serializer_class = DrugSerializer
     lookup_field = "rxcui"
     lookup_value_regex = RXCUI_PATTERN
 
@@ -33,8 +32,11 @@ class DrugViewSet(GuestAccessMixin, mixins.RetrieveModelMixin, viewsets.GenericV
             if query["q"]
             else list_collection_rows(collection=query["collection"])
         )
-        page = self.paginate_queryset(rows)
-        return self.get_paginated_response(DrugRowSerializer(page, many=True).data)
+        return self.get_paginated_response(self.paginate_queryset(rows))
+
+    @extend_schema(responses=DrugSerializer)
+    def retrieve(self, request: Request, rxcui: str) -> Response:
+        return Response(get_drug_page(rxcui=rxcui, build_absolute_url=request.build_absolute_uri))
 
 
 class InteractionViewSet(GuestAccessMixin, viewsets.ViewSet):

@@ -45,6 +45,7 @@ class DrugEntrySerializer(EntrySerializer):
     is_common = serializers.BooleanField(default=False)
     is_local = serializers.BooleanField(default=False)
     strength_warning = serializers.CharField(default="")
+    interaction_note = serializers.CharField(default="")
     age_limits = serializers.ListField(child=AgeLimitEntrySerializer(), default=list)
     dose_limits = DoseLimitsEntrySerializer(default=dict)
     purpose = serializers.CharField()

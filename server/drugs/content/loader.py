@@ -35,7 +35,7 @@ def validate_ingredients(entry: Entry, entries: dict[str, Entry]) -> None:
 
 def build_drug_fields(entry: Entry, entries: dict[str, Entry]) -> Entry:
     validate_ingredients(entry, entries)
-    fields = dict(entry)
+    fields = {key: value for key, value in entry.items() if key != "interaction_note"}
     sections = [f"## {heading}\n\n{fields.pop(key)}" for key, heading in NOTE_HEADINGS.items()]
     dose_limits = NO_DOSE_LIMITS | fields.pop("dose_limits")
     ingredient_rxcuis = entry["ingredients"] or [entry["rxcui"]]

@@ -13,10 +13,12 @@ from drugs.models import build_pair_id
 SENTENCE_START_PLACEHOLDER = re.compile(r"(?:^|(?<=[.!?]\s)){(first|second)}")
 
 
-def format_description(template: str, **names: str) -> str:
-    """Fill in {first} and {second}, capitalized at the start of a sentence."""
+def build_description(template: str, first: Entry, second: Entry) -> str:
+    """Fill in {first} and {second}, and append each drug's interaction_note."""
+    names = {"first": first["name"], "second": second["name"]}
     capitalized = SENTENCE_START_PLACEHOLDER.sub(lambda match: capfirst(names[match[1]]), template)
-    return capitalized.format(**names)
+    sentences = [capitalized.format(**names), first["interaction_note"], second["interaction_note"]]
+    return " ".join(filter(None, sentences))
 
 
 def expand_rule(rule: Entry, drugs_by_reference: dict[str, list[Entry]]) -> dict[str, Entry]:
@@ -32,9 +34,7 @@ def expand_rule(rule: Entry, drugs_by_reference: dict[str, list[Entry]]) -> dict
                 "drug_a_id": rxcui_a,
                 "drug_b_id": rxcui_b,
                 "severity": rule["severity"],
-                "description": format_description(
-                    rule["description"], first=first["name"], second=second["name"]
-                ),
+                "description": build_description(rule["description"], first, second),
             }
     return pairs
 

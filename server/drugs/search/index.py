@@ -2,6 +2,7 @@
 
 import threading
 from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import lru_cache
 from typing import Any
@@ -9,7 +10,7 @@ from uuid import UUID
 
 from django.db.models import Q
 
-from drugs.models import Drug, SearchIndexVersion
+from drugs.models import SUMMARY_FIELDS, Drug, SearchIndexVersion
 from drugs.search.vocabulary import Vocabulary
 from drugs.search.words import split_words
 
@@ -26,7 +27,8 @@ class IndexedName:
 
 @dataclass(frozen=True, slots=True)
 class IndexedDrug:
-    rxcui: str
+    # The values of SUMMARY_FIELDS, so that a search needs no second query.
+    summary: dict[str, Any]
     has_note: bool
     names: list[IndexedName]
     # The words of every name, the category and the forms.
@@ -61,34 +63,27 @@ def list_joined_names(names: list[IndexedName]) -> list[IndexedName]:
 @lru_cache(maxsize=1)
 def build_search_index(version: UUID | None) -> SearchIndex:
     """`version` is only the cache key."""
-    rows = (
+    rows: Iterable[Any] = (
         Drug.objects.annotate(has_note=~Q(note=""))
         .order_by("-is_common", "-has_note", "ingredients__len", "name")
-        .values(
-            "rxcui",
-            "name",
-            "brand_names",
-            "synonyms",
-            "rxnorm_names",
-            "category",
-            "forms",
-            "has_note",
-        )
+        .values(*SUMMARY_FIELDS, "synonyms", "rxnorm_names", "has_note")
     )
     drugs: list[IndexedDrug] = []
     drug_indexes_by_word = defaultdict(list)
     name_words: set[str] = set()
     for drug_index, row in enumerate(rows):
-        names = list_names(dict(row))
+        names = list_names(row)
         name_words.update(word for name in names for word in name.words)
         names += list_joined_names(names)
         words = [word for name in names for word in name.words]
         words += split_words(" ".join([row["category"], *row["forms"]]))
-        drug = IndexedDrug(row["rxcui"], row["has_note"], names, tuple(dict.fromkeys(words)))
+        summary = {field: row[field] for field in SUMMARY_FIELDS}
+        drug = IndexedDrug(summary, row["has_note"], names, tuple(dict.fromkeys(words)))
         drugs.append(drug)
         for word in drug.words:
             drug_indexes_by_word[word].append(drug_index)
-    vocabulary = Vocabulary(drug_indexes_by_word)
+    written_words = {word for drug in drugs if drug.has_note for word in drug.words}
+    vocabulary = Vocabulary(drug_indexes_by_word, preferred_words=written_words)
     return SearchIndex(drugs, dict(drug_indexes_by_word), vocabulary, name_words)
 
 

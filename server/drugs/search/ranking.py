@@ -10,6 +10,7 @@ from drugs.search.words import PACKAGING_WEIGHT, get_word_weight
 
 MAX_CANDIDATE_COUNT = 30
 MAX_RESULT_COUNT = 15
+MAX_SUGGESTION_COUNT = 5
 MIN_FRACTION_OF_BEST_SCORE = 0.6
 
 # Applies to a term that matches the drug's category, forms or another of its names.
@@ -24,7 +25,7 @@ SIGNIFICANT_WEIGHT_FRACTION = 0.25
 
 @dataclass(frozen=True, slots=True)
 class DrugMatch:
-    rxcui: str
+    drug: IndexedDrug
     # None when only the category or a form matched.
     matched_name: str | None
     is_suggestion: bool
@@ -83,7 +84,7 @@ def match_drug(drug: IndexedDrug, terms: list[Term], matched_words: set[str]) ->
             best_name, best_score = name.text, name_score
 
     note_factor = 1 if drug.has_note else NO_NOTE_FACTOR
-    return DrugMatch(drug.rxcui, best_name, is_suggestion, best_score * note_factor)
+    return DrugMatch(drug, best_name, is_suggestion, best_score * note_factor)
 
 
 def search_drugs(*, query: str) -> list[DrugMatch]:
@@ -96,10 +97,11 @@ def search_drugs(*, query: str) -> list[DrugMatch]:
         for drug in select_candidates(terms, index)
         if (match := match_drug(drug, terms, matched_words))
     ]
+    if not matches:
+        return []
     matches.sort(key=lambda match: -match.score)
-    return [
-        match
-        for match in matches
-        if match.score >= matches[0].score * MIN_FRACTION_OF_BEST_SCORE
-        and (matches[0].is_suggestion or not match.is_suggestion)
-    ][:MAX_RESULT_COUNT]
+    min_score = matches[0].score * MIN_FRACTION_OF_BEST_SCORE
+    matches = [match for match in matches if match.score >= min_score]
+    if matches[0].is_suggestion:
+        return matches[:MAX_SUGGESTION_COUNT]
+    return [match for match in matches if not match.is_suggestion][:MAX_RESULT_COUNT]

@@ -11,6 +11,7 @@ from rapidfuzz.distance import OSA, JaroWinkler
 
 MAX_COMPLETION_COUNT = 30
 CORRECTION_CANDIDATE_COUNT = 10
+MIN_CANDIDATE_SIMILARITY = 0.78
 MIN_CORRECTION_LENGTH = 4
 MIN_CORRECTION_SIMILARITY = 0.72
 MIN_UNFINISHED_CORRECTION_LENGTH = 5
@@ -37,15 +38,37 @@ def build_phonetic_key(word: str) -> str:
     return word
 
 
+def calculate_similarity(typed_word: str, typed_key: str, word: str, key: str) -> float:
+    """Compare spelling and sound with the whole of `word`, and with its start."""
+
+    def compare_with(other_word: str, other_key: str) -> float:
+        spelling_similarity = OSA.normalized_similarity(typed_word, other_word)
+        return (spelling_similarity + OSA.normalized_similarity(typed_key, other_key)) / 2
+
+    if len(typed_word) < MIN_UNFINISHED_CORRECTION_LENGTH:
+        return compare_with(word, key)
+    start_similarity = compare_with(word[: len(typed_word)], key[: len(typed_key)])
+    return max(compare_with(word, key), start_similarity * UNFINISHED_CORRECTION_FACTOR)
+
+
 class Vocabulary:
-    def __init__(self, words: Iterable[str]) -> None:
+    def __init__(self, words: Iterable[str], *, preferred_words: set[str]) -> None:
         """`words` is in order of priority, which decides among too many completions."""
-        self.phonetic_keys = {word: build_phonetic_key(word) for word in words}
-        self.priorities = {word: index for index, word in enumerate(self.phonetic_keys)}
-        self.sorted_words = sorted(self.phonetic_keys)
-        self.keys_by_initial: dict[str, dict[str, str]] = defaultdict(dict)
-        for word, key in self.phonetic_keys.items():
-            self.keys_by_initial[key[0]][word] = key
+        self.priorities = {word: index for index, word in enumerate(words)}
+        self.sorted_words = sorted(self.priorities)
+        self.words_by_key: dict[str, list[str]] = defaultdict(list)
+        for word in self.priorities:
+            self.words_by_key[build_phonetic_key(word)].append(word)
+
+        # A typed word is compared with every preferred word, but with the rest only if they
+        # start with the same sound.
+        self.preferred_keys: list[str] = []
+        self.other_keys_by_initial: dict[str, list[str]] = defaultdict(list)
+        for key, key_words in self.words_by_key.items():
+            if preferred_words.isdisjoint(key_words):
+                self.other_keys_by_initial[key[0]].append(key)
+            else:
+                self.preferred_keys.append(key)
 
     def find_completions(self, prefix: str) -> list[str]:
         start = bisect_left(self.sorted_words, prefix)
@@ -57,32 +80,21 @@ class Vocabulary:
         """Return the words that resemble `typed_word`, each with a similarity of up to 1."""
         if len(typed_word) < MIN_CORRECTION_LENGTH:
             return {}
-        # Only words with the same first sound are compared, so a swap there needs a second try.
-        swapped_word = typed_word[1] + typed_word[0] + typed_word[2:]
-        return self.find_similar_words(typed_word) or self.find_similar_words(swapped_word)
-
-    def find_similar_words(self, typed_word: str) -> dict[str, float]:
         typed_key = build_phonetic_key(typed_word)
-        candidates = process.extract(
-            typed_key,
-            self.keys_by_initial.get(typed_key[0], {}),
-            scorer=JaroWinkler.normalized_similarity,
-            score_cutoff=MIN_CORRECTION_SIMILARITY,
-            limit=CORRECTION_CANDIDATE_COUNT,
-        )
-
-        def calculate_similarity(word: str, key: str) -> float:
-            spelling_similarity = OSA.normalized_similarity(typed_word, word)
-            return (spelling_similarity + OSA.normalized_similarity(typed_key, key)) / 2
-
-        similarities = {}
-        for key, _, word in candidates:
-            similarity = calculate_similarity(word, key)
-            if len(typed_word) >= MIN_UNFINISHED_CORRECTION_LENGTH:
-                start_similarity = calculate_similarity(
-                    word[: len(typed_word)], key[: len(typed_key)]
-                )
-                similarity = max(similarity, start_similarity * UNFINISHED_CORRECTION_FACTOR)
-            if similarity >= MIN_CORRECTION_SIMILARITY:
-                similarities[word] = similarity
-        return similarities
+        similarities = {
+            word: calculate_similarity(typed_word, typed_key, word, key)
+            for keys in (self.preferred_keys, self.other_keys_by_initial.get(typed_key[0], []))
+            for key, _, _ in process.extract(
+                typed_key,
+                keys,
+                scorer=JaroWinkler.normalized_similarity,
+                score_cutoff=MIN_CANDIDATE_SIMILARITY,
+                limit=CORRECTION_CANDIDATE_COUNT,
+            )
+            for word in self.words_by_key[key]
+        }
+        return {
+            word: similarity
+            for word, similarity in similarities.items()
+            if similarity >= MIN_CORRECTION_SIMILARITY
+        }
