@@ -20,6 +20,9 @@
   when_to_call: >-
     Call 911 if hives come with vomiting, wheezing or a swollen tongue. Call the doctor if hives
     last more than a few days.
+  sources:
+    - title: 'DailyMed: Children’s cetirizine solution label'
+      url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=cb47e536-8eed-4a32-b9c2-e8535fb93886&version=1
 
 - rxcui: '356887'
   name: levocetirizine
@@ -170,3 +173,6 @@
     the second one after 5 minutes if your child is no better.
   side_effects: A fast heartbeat, paleness and shaking, which pass quickly.
   when_to_call: Call 911 as soon as you have used it. The reaction can come back.
+  sources:
+    - title: 'Nationwide Children’s: Epinephrine auto-injectors'
+      url: https://www.nationwidechildrens.org/family-resources-education/health-wellness-and-safety-resources/helping-hands/epipen

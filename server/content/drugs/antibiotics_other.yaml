@@ -49,6 +49,7 @@
     - newborn eye ointment
   forms: [ointment, liquid]
   strengths: [0.5% eye ointment, 200 mg/5 mL, 400 mg/5 mL]
+  interaction_note: This applies to erythromycin by mouth, not the eye ointment.
   age_limits:
     - under_months: 2
       level: ask_doctor
@@ -65,6 +66,9 @@
   when_to_call: >-
     Call the doctor right away for a swollen eyelid, forceful vomiting or yellow skin. Call 911 for
     fainting.
+  sources:
+    - title: 'AAP Grand Rounds: Erythromycin and pyloric stenosis'
+      url: https://publications.aap.org/aapgrandrounds/article-abstract/7/1/3/86079/Systemic-But-Not-Topical-Erythromycin-Use?redirectedFrom=fulltext
 
 - rxcui: '10831'
   name: sulfamethoxazole / trimethoprim
@@ -165,6 +169,9 @@
   when_to_call: >-
     Call the doctor right away for a fever, a new cough with fast breathing, paleness or yellow
     skin.
+  sources:
+    - title: 'DailyMed: Nitrofurantoin suspension label'
+      url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=68c718a7-2e8f-288c-37d2-053372ee61b9
 
 - rxcui: '6922'
   name: metronidazole
@@ -187,6 +194,7 @@
   synonyms: [ciprofloxacin HCl]
   forms: [liquid, eye_drops, ear_drops]
   strengths: [250 mg/5 mL, 500 mg/5 mL, 0.3% eye drops, 0.2% ear drops]
+  interaction_note: This applies to ciprofloxacin by mouth, not the eye or ear drops.
   purpose: >-
     The liquid treats infections that resist other antibiotics. The drops treat eye and ear
     infections.
@@ -252,6 +260,7 @@
   synonyms: [vanco, vancomycin HCl]
   forms: [liquid, injection]
   strengths: [25 mg/mL, 50 mg/mL]
+  interaction_note: Kidney and hearing risks apply to vancomycin by IV, not by mouth.
   purpose: >-
     By mouth it treats C. diff and stays in the gut. By IV it treats serious infections such as
     MRSA.
@@ -266,6 +275,7 @@
   synonyms: [gentamicin sulfate, gent, gentamycin]
   forms: [eye_drops, ointment, injection]
   strengths: [0.3% eye drops, 0.1% ointment, 10 mg/mL injection]
+  interaction_note: This applies to injected gentamicin, not the drops or ointment.
   purpose: >-
     Drops and ointment treat eye and skin infections. Injections treat serious infections in
     newborns.
@@ -283,6 +293,7 @@
   synonyms: [tobra, tobramycin sulfate]
   forms: [eye_drops, inhaled, injection]
   strengths: [0.3% eye drops, 300 mg/5 mL for the nebulizer]
+  interaction_note: This applies to injected or inhaled tobramycin, not the eye drops.
   purpose: Drops treat pink eye. The inhaled form treats Pseudomonas in cystic fibrosis.
   how_to_give: >-
     Put drops in the inner corner of the closed eye and let your child blink. Give the inhaled form

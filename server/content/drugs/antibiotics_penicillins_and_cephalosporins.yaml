@@ -26,6 +26,9 @@
   when_to_call: >-
     Call 911 for trouble breathing or a swollen face. Call the doctor for any rash, bloody diarrhea,
     or no improvement in 2 to 3 days.
+  sources:
+    - title: 'DailyMed: Amoxicillin suspension label'
+      url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=992d7829-34d1-4c88-8a5c-1a92d001d194&version=1
 
 - rxcui: '19711'
   name: amoxicillin / clavulanate
@@ -239,6 +242,9 @@
   when_to_call: >-
     Call 911 for trouble breathing or a swollen face. Call the doctor right away for sudden
     paleness, dark urine or yellow skin.
+  sources:
+    - title: 'NursingCenter: Ceftriaxone and calcium in newborns'
+      url: https://www.nursingcenter.com/journalarticle?Article_ID=744902&Journal_ID=54016&Issue_ID=744886
 
 - rxcui: '733'
   name: ampicillin

@@ -5,6 +5,7 @@
   synonyms: [aciclovir]
   forms: [liquid, ointment]
   strengths: [200 mg/5 mL, 5% ointment]
+  interaction_note: This does not apply to acyclovir ointment.
   purpose: Treats herpes infections and chickenpox, and keeps newborn herpes from coming back.
   how_to_give: Shake well and offer plenty to drink, which protects the kidneys.
   side_effects: Nausea and diarrhea. Months of use can lower white cells.
@@ -166,6 +167,7 @@
   synonyms: [terbinafine HCl]
   forms: [cream, tablet]
   strengths: [1% cream, 250 mg tablet]
+  interaction_note: This applies to terbinafine by mouth, not the cream.
   purpose: The cream treats ringworm on the body. Tablets treat it on the scalp.
   how_to_give: >-
     Ask the doctor before using the cream on a young child. Mix a crushed tablet into pudding rather

@@ -16,6 +16,9 @@
   when_to_call: >-
     Call 911 for blue lips or a struggle to breathe. Call the doctor right away if it is needed more
     often than every 4 hours.
+  sources:
+    - title: 'Kaiser Permanente: Short-acting bronchodilators for children'
+      url: https://healthy.kaiserpermanente.org/health-wellness/health-encyclopedia/he.Bronchodilator--Short-Acting--for-Children-Care-Instructions.zx4728
 
 - rxcui: '237159'
   name: levalbuterol
@@ -32,6 +35,9 @@
   when_to_call: >-
     Call 911 if breathing is still hard after a treatment. Call the doctor if relief lasts under 4
     hours.
+  sources:
+    - title: 'Kaiser Permanente: Short-acting bronchodilators for children'
+      url: https://healthy.kaiserpermanente.org/health-wellness/health-encyclopedia/he.Bronchodilator--Short-Acting--for-Children-Care-Instructions.zx4728
 
 - rxcui: '7213'
   name: ipratropium
@@ -128,6 +134,9 @@
   when_to_call: >-
     Call the doctor before the next dose for new night terrors, agitation or a change in
     personality.
+  sources:
+    - title: 'NHS Medicines Resources: FDA boxed warning for montelukast'
+      url: https://www.medicinesresources.nhs.uk/fda-requires-stronger-warning-about-risk-of-neuropsychiatric-events-associated-with-asthma-and-allergy-medication-singulair-and-generic-montelukast.html
 
 - rxcui: '1886'
   name: caffeine

@@ -158,6 +158,9 @@
     - under_months: 72
       level: ask_doctor
       message: Ask the doctor before using it under 6 years.
+  dose_limits:
+    min_interval_hours: 24
+    max_doses_per_day: 1
   purpose: >-
     An enema for severe constipation. Although the box says “saline,” it is not plain salt water.
   how_to_give: >-

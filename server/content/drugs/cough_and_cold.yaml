@@ -195,6 +195,9 @@
     Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
     not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
     hard to wake.
+  sources:
+    - title: 'MPR: FDA warning on swallowed eye drops and nasal sprays'
+      url: https://www.empr.com/uncategorized/accidental-ingestion-of-otc-eye-drops-and-nasal-spray-by-children/
 
 - rxcui: '18993'
   name: benzonatate
@@ -211,6 +214,9 @@
   how_to_give: Lock it away, and find any capsule that you drop.
   side_effects: Choking, seizures and cardiac arrest, starting within minutes.
   when_to_call: Call 911 at once if your child chewed or swallowed one.
+  sources:
+    - title: 'MPR: FDA warning on benzonatate and children'
+      url: https://www.empr.com/uncategorized/fda-warns-of-accidental-ingestion-of-benzonatate-by-children/
 
 - rxcui: '1952'
   name: camphor

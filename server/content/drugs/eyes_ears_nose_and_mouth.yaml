@@ -124,6 +124,7 @@
   synonyms: [atropine sulfate]
   forms: [eye_drops]
   strengths: [1% eye drops]
+  interaction_note: Some atropine is absorbed even from eye drops.
   age_limits:
     - under_months: 3
       level: ask_doctor
@@ -144,6 +145,7 @@
   synonyms: [timolol maleate, timolol gel]
   forms: [eye_drops, gel]
   strengths: [0.25% drops, 0.5% gel-forming drops]
+  interaction_note: Some timolol is absorbed even from the eye or skin.
   purpose: Lowers eye pressure in glaucoma. On the skin, it fades small, flat hemangiomas.
   how_to_give: Use only the prescribed number of drops, because some is absorbed into the body.
   side_effects: Local irritation. Rarely a slow pulse or wheezing.
@@ -170,6 +172,9 @@
     Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
     not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
     hard to wake.
+  sources:
+    - title: 'MPR: FDA warning on swallowed eye drops and nasal sprays'
+      url: https://www.empr.com/uncategorized/accidental-ingestion-of-otc-eye-drops-and-nasal-spray-by-children/
 
 - rxcui: '47686'
   name: carbamide peroxide
@@ -235,6 +240,9 @@
     Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
     not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
     hard to wake.
+  sources:
+    - title: 'BlackBoxRx: Viscous lidocaine boxed warning'
+      url: https://blackboxrx.com/app/display/563
 
 - rxcui: '1359'
   name: belladonna alkaloids
@@ -255,6 +263,9 @@
     Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
     not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
     hard to wake.
+  sources:
+    - title: 'CBS News: FDA warning on teething products with belladonna'
+      url: https://sacramento.cbslocal.com/2017/01/27/fda-warns-of-teething-products-containing-high-levels-of-toxic-substance/
 
 - rxcui: '135391'
   name: olopatadine

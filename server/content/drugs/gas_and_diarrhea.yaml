@@ -14,6 +14,8 @@
   synonyms: [gas drops, gas relief drops, infant gas relief, simeticone]
   forms: [drops]
   strengths: [20 mg/0.3 mL]
+  dose_limits:
+    max_doses_per_day: 12
   purpose: Breaks up gas bubbles. It is safe, although studies have not shown that it helps colic.
   how_to_give: >-
     Shake and squeeze slowly into the cheek. The “drops” are measured in mL with the syringe in the
@@ -22,6 +24,9 @@
   when_to_call: >-
     Call the doctor right away if crying comes with fever, vomiting or a swollen belly, or cannot be
     soothed for 2 hours.
+  sources:
+    - title: 'DailyMed: Infants’ simethicone drops label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=27fce442-e328-41d2-bab9-87ab21550c04
 
 - rxcui: '125921'
   name: ginger root
@@ -33,8 +38,8 @@
   age_limits:
     - level: ask_doctor
       message: >-
-        Ask the doctor first. Gripe water is a supplement that the FDA has not checked for safety or
-        benefit.
+        Ask the doctor first, and never give one with honey under 12 months, because of botulism.
+        Gripe water is a supplement that the FDA has not checked for safety or benefit.
   purpose: >-
     Ginger, usually with fennel, is the base of US gripe waters. There is no good evidence that they
     ease colic.
@@ -93,6 +98,9 @@
     Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
     not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
     hard to wake.
+  sources:
+    - title: 'Electronic Medicines Compendium: Dicycloverine label'
+      url: https://medicines.org.uk/emc/product/4977/smpc
 
 - rxcui: '153970'
   name: hyoscyamine
@@ -161,6 +169,9 @@
   side_effects: Sleepiness, and a bowel that stops moving.
   when_to_call: >-
     Go to the ER for a swollen belly. Call 911 for fainting or a child who is hard to wake.
+  sources:
+    - title: 'DailyMed: Loperamide label'
+      url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=3fdfc0e5-56a2-48a0-8ee6-390a194a29f3&version=4
 
 - rxcui: '19478'
   name: bismuth subsalicylate
@@ -182,6 +193,9 @@
   when_to_call: >-
     Call Poison Control at 1-800-222-1222 if your child had some. Go to the ER for repeated vomiting
     with confusion or fast breathing.
+  sources:
+    - title: 'Verywell Family: Is Pepto-Bismol safe for kids?'
+      url: https://www.verywellfamily.com/pepto-bismol-and-kids-2634641
 
 - rxcui: '594040'
   name: atropine / diphenoxylate
@@ -233,7 +247,7 @@
   forms: [liquid, capsule]
   strengths: [25 g/120 mL]
   age_limits:
-    - level: ask_doctor
+    - level: do_not_give
       message: >-
         Do not give it at home unless Poison Control tells you to. Never give ipecac or make a child
         vomit.

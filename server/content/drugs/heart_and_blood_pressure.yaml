@@ -14,6 +14,9 @@
   when_to_call: >-
     Call before the next dose for vomiting, diarrhea or fewer wet diapers. Call right away for
     faster breathing or puffiness.
+  sources:
+    - title: 'Kids Hearts Houston: Lasix'
+      url: https://kidsheartshouston.com/blog/836162-pediatric-cardiac-medications-lasix
 
 - rxcui: '1808'
   name: bumetanide
@@ -78,6 +81,9 @@
   when_to_call: >-
     Call 911 for swollen lips or tongue. Call before the next dose for vomiting, diarrhea or poor
     drinking.
+  sources:
+    - title: 'UW Health: Captopril or enalapril'
+      url: https://uconnect.wisc.edu/cosmos/swiftbot/clinical/pted/hffy/cardiology/7721.hffy
 
 - rxcui: '1998'
   name: captopril
@@ -92,6 +98,9 @@
     It is absorbed best an hour before a feeding. The liquid expires quickly, so check the date.
   side_effects: Low blood pressure, cough and rash.
   when_to_call: Call 911 for a swollen face or limpness. Call the heart team for fewer wet diapers.
+  sources:
+    - title: 'UW Health: Captopril or enalapril'
+      url: https://uconnect.wisc.edu/cosmos/swiftbot/clinical/pted/hffy/cardiology/7721.hffy
 
 - rxcui: '29046'
   name: lisinopril

@@ -53,6 +53,11 @@
   when_to_call: >-
     Call 911 for limpness, gray skin or fainting. Call Poison Control at 1-800-222-1222 after any
     extra amount.
+  sources:
+    - title: 'Cincinnati Children’s: Flecainide'
+      url: https://cincinnatichildrens.org/health/f/flecainide
+    - title: 'BMJ Case Reports: Flecainide toxicity in milk-fed infants'
+      url: https://casereports.bmj.com/content/16/2/e252823
 
 - rxcui: '9947'
   name: sotalol

@@ -14,6 +14,9 @@
   side_effects: Hunger, moodiness and poor sleep. Long use slows growth and weakens immunity.
   when_to_call: >-
     Call the doctor for a vomited dose, a fever, black stools or contact with chickenpox.
+  sources:
+    - title: 'Kaiser Permanente: Oral corticosteroids for children'
+      url: https://healthy.kaiserpermanente.org/health-wellness/health-encyclopedia/he.oral-corticosteroids-for-children-care-instructions.abq2135
 
 - rxcui: '8640'
   name: prednisone
@@ -27,6 +30,9 @@
     Give with breakfast if it is once a day, and follow any taper exactly. Ask before live vaccines.
   side_effects: A round face, a big appetite, mood swings and higher blood pressure.
   when_to_call: Call the team right away for a fever, great thirst or doses that will not stay down.
+  sources:
+    - title: 'Kaiser Permanente: Oral corticosteroids for children'
+      url: https://healthy.kaiserpermanente.org/health-wellness/health-encyclopedia/he.oral-corticosteroids-for-children-care-instructions.abq2135
 
 - rxcui: '3264'
   name: dexamethasone
@@ -43,6 +49,9 @@
   side_effects: A day or two of crankiness, hunger and poor sleep.
   when_to_call: >-
     Call 911 for a struggle to breathe or blue lips. Go to the ER for noisy breathing at rest.
+  sources:
+    - title: 'Kaiser Permanente: Oral corticosteroids for children'
+      url: https://healthy.kaiserpermanente.org/health-wellness/health-encyclopedia/he.oral-corticosteroids-for-children-care-instructions.abq2135
 
 - rxcui: '6902'
   name: methylprednisolone
@@ -54,6 +63,9 @@
   how_to_give: Give tablets with food and avoid grapefruit. Do not end a long course suddenly.
   side_effects: Flushing, irritability, and higher blood sugar and blood pressure.
   when_to_call: Call the team for a fever, severe belly pain or black stools.
+  sources:
+    - title: 'Kaiser Permanente: Oral corticosteroids for children'
+      url: https://healthy.kaiserpermanente.org/health-wellness/health-encyclopedia/he.oral-corticosteroids-for-children-care-instructions.abq2135
 
 - rxcui: '5492'
   name: hydrocortisone
@@ -62,6 +74,8 @@
   synonyms: [cortisone cream, hydrocortisone acetate, HC, anti-itch cream]
   forms: [cream, ointment, tablet, capsule, injection]
   strengths: [0.5% cream, 1% cream, 2.5% ointment, 5 mg tablet, 0.5 mg sprinkle capsule]
+  interaction_note: >-
+    This does not apply to hydrocortisone cream. Never skip a dose that is for adrenal disease.
   age_limits:
     - under_months: 24
       level: ask_doctor
@@ -103,6 +117,9 @@
     daily, apart from soy, iron, calcium and gas drops.
   side_effects: Almost none at the right amount. Too much causes sweating, poor sleep and diarrhea.
   when_to_call: Call the doctor for a racing heart, or for new sleepiness and constipation.
+  sources:
+    - title: 'Mass General for Children: How to give levothyroxine to your baby'
+      url: https://www.massgeneral.org/children/hypothyroidism/how-to-give-levothyroxine-to-your-baby
 
 - rxcui: '3251'
   name: desmopressin

@@ -54,6 +54,8 @@
   sources:
     - title: 'DailyMed: Acetaminophen liquid label'
       url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=fe3a16a8-b4cd-499e-9ec8-99c0650be82a
+    - title: 'Ndrugs: Acetaminophen injection label, limits by weight'
+      url: https://www.ndrugs.com/?s=acetaminophen&t=dosage
 
 - rxcui: '5640'
   name: ibuprofen
@@ -104,6 +106,10 @@
   sources:
     - title: 'DailyMed: Children’s ibuprofen suspension label'
       url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=7b7954b7-e4c8-4284-a649-31a4eb6ba73e
+    - title: 'FDA.report: Ibuprofen injection label, limit by weight'
+      url: https://fda.report/DailyMed/1eaa7790-f1a1-4f51-b10a-cbbaf033f684
+    - title: 'SingleCare: Infants’ ibuprofen forms and strengths'
+      url: https://www.singlecare.com/prescription/infants-ibuprofen/dosage
 
 - rxcui: '7258'
   name: naproxen
@@ -151,6 +157,8 @@
   sources:
     - title: 'Utah Department of Health and Human Services: Reye syndrome'
       url: https://epi.utah.gov/reye-syndrome/
+    - title: 'Verywell Family: Is Pepto-Bismol safe for kids?'
+      url: https://www.verywellfamily.com/pepto-bismol-and-kids-2634641
 
 - rxcui: '7052'
   name: morphine
@@ -174,6 +182,9 @@
   when_to_call: >-
     Call 911 for slow breathing, blue lips or a child who is hard to wake, and give naloxone if you
     have it. Call Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
+  sources:
+    - title: 'Cincinnati Children’s: Going home with opioid medicines'
+      url: https://www.cincinnatichildrens.org/health/o/opioids/
 
 - rxcui: '7804'
   name: oxycodone
@@ -196,6 +207,9 @@
   when_to_call: >-
     Call 911 for slow breathing, blue lips or a child who is hard to wake, and give naloxone if you
     have it. Call Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
+  sources:
+    - title: 'Cincinnati Children’s: Going home with opioid medicines'
+      url: https://www.cincinnatichildrens.org/health/o/opioids/
 
 - rxcui: '5489'
   name: hydrocodone
@@ -242,6 +256,9 @@
   when_to_call: >-
     Call 911 for slow breathing, blue lips or a child who is hard to wake, and give naloxone if you
     have it. Call Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
+  sources:
+    - title: 'Cincinnati Children’s: Going home with opioid medicines'
+      url: https://www.cincinnatichildrens.org/health/o/opioids/
 
 - rxcui: '214183'
   name: acetaminophen / oxycodone
@@ -260,6 +277,9 @@
   when_to_call: >-
     Call 911 for slow breathing, blue lips or a child who is hard to wake, and give naloxone if you
     have it. Call Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
+  sources:
+    - title: 'Cincinnati Children’s: Going home with opioid medicines'
+      url: https://www.cincinnatichildrens.org/health/o/opioids/
 
 - rxcui: '2670'
   name: codeine
@@ -355,6 +375,8 @@
   sources:
     - title: 'American College of Emergency Physicians: One pill (or sip) can kill'
       url: https://www.acep.org/how-we-serve/sections/toxicology/news/march-2016/one-pill-or-sip-can-kill/
+    - title: 'Cincinnati Children’s: Going home with opioid medicines'
+      url: https://www.cincinnatichildrens.org/health/o/opioids/
 
 - rxcui: '7242'
   name: naloxone
@@ -369,3 +391,6 @@
     in the other nostril.
   side_effects: A child may wake crying, shaky or vomiting.
   when_to_call: Call 911 every time you use it. It can wear off before the opioid does.
+  sources:
+    - title: 'Children’s Hospital of The King’s Daughters: Opioid medication'
+      url: https://chkd.org/patient-family-resources/health-library/opioid-medication-what-you-need-to-know

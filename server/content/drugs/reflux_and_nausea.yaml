@@ -96,6 +96,9 @@
   side_effects: Constipation and burping.
   when_to_call: >-
     Call the doctor for vomiting with great thirst, or a stomachache that keeps returning.
+  sources:
+    - title: 'Verywell Family: Is Pepto-Bismol safe for kids?'
+      url: https://www.verywellfamily.com/pepto-bismol-and-kids-2634641
 
 - rxcui: '612'
   name: aluminum hydroxide

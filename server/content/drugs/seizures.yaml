@@ -12,6 +12,9 @@
   when_to_call: >-
     Call 911 for a seizure that lasts 5 minutes. Call the doctor for a rash with fever or a big
     change in behavior.
+  sources:
+    - title: 'PubMed: Behavioral side effects of levetiracetam in children'
+      url: https://pubmed.ncbi.nlm.nih.gov/24981629/?dopt=Abstract
 
 - rxcui: '8134'
   name: phenobarbital
@@ -166,6 +169,9 @@
     Sleepiness and floppiness. It can permanently narrow side vision, so eye exams are required.
   when_to_call: >-
     Call the neurologist the same day if spasms continue or return, or your child seems to see less.
+  sources:
+    - title: 'DailyMed: Vigafyde label'
+      url: https://dailymed.nlm.nih.gov/dailymed/search.cfm?labeltype=all&query=VIGAFYDE
 
 - rxcui: '21241'
   name: clobazam

@@ -94,6 +94,7 @@
   synonyms: [triamcinolone acetonide, TAC]
   forms: [ointment, cream, nasal]
   strengths: [0.025% ointment, 0.1% ointment, 0.5% cream, 55 mcg/spray]
+  interaction_note: Triamcinolone on small areas of skin is unlikely to matter.
   purpose: >-
     A medium-strength steroid for eczema flares. The nose spray treats allergies from 2 years.
   how_to_give: >-

@@ -120,6 +120,7 @@
   brand_names: [Nizoral, Nizoral A-D, Extina]
   forms: [shampoo, cream, tablet]
   strengths: [2% shampoo, 2% cream, 1% shampoo]
+  interaction_note: This applies to ketoconazole tablets, not the shampoo or cream.
   age_limits:
     - level: ask_doctor
       message: >-

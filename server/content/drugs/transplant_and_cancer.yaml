@@ -5,6 +5,7 @@
   synonyms: [FK506, tacro]
   forms: [liquid, capsule, powder, ointment]
   strengths: [0.5 mg capsule, 0.2 mg packet, 1 mg packet, 0.03% ointment]
+  interaction_note: This applies to tacrolimus by mouth, not the eczema ointment.
   strength_warning: >-
     Pharmacy-made liquids are often 0.5 mg/mL or 1 mg/mL. Confirm the strength at every refill.
   age_limits:
@@ -109,6 +110,9 @@
     days.
   side_effects: Nausea, mouth sores, low blood counts and strain on the liver.
   when_to_call: Call the team at once for a fever, an extra dose, mouth sores or a dry cough.
+  sources:
+    - title: 'ISMP ConsumerMedSafety: Harm from methotrexate taken daily'
+      url: https://consumermedsafety.org/safety-articles/even-low-dose-methotrexate-can-cause-harm-or-death-if-taken-daily-or-with-certain-other-medicines?dbb98cbe_page=4
 
 - rxcui: '103'
   name: mercaptopurine

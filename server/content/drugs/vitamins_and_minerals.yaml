@@ -71,6 +71,9 @@
   when_to_call: >-
     Call Poison Control at 1-800-222-1222 at once after an extra amount. Iron overdose can be deadly
     even if a child seems to recover.
+  sources:
+    - title: 'NC Poison Control: Iron'
+      url: https://ncpoisoncontrol.org/types-of-poisons/non-prescription-medicines-and-supplements/iron
 
 - rxcui: '105669'
   name: polysaccharide iron complex
@@ -83,6 +86,9 @@
   how_to_give: Shake well. Children like the flavor, so keep it locked away.
   side_effects: Dark stools and constipation.
   when_to_call: Call Poison Control at 1-800-222-1222 at once if your child drank from the bottle.
+  sources:
+    - title: 'NC Poison Control: Iron'
+      url: https://ncpoisoncontrol.org/types-of-poisons/non-prescription-medicines-and-supplements/iron
 
 - rxcui: '1292776'
   name: ascorbic acid / cholecalciferol / vitamin A
@@ -170,10 +176,10 @@
   side_effects: Rarely nausea or a rash.
   when_to_call: Call the doctor if your child grows paler or more tired.
 
-- rxcui: '684879'
-  name: pyridoxine
+- rxcui: '42954'
+  name: vitamin B6
   category: Vitamins and minerals
-  synonyms: [vitamin B6, pyridoxine HCl]
+  synonyms: [pyridoxine, pyridoxine HCl]
   forms: [tablet, liquid]
   strengths: [25 mg tablet, 50 mg tablet]
   purpose: Treats a rare kind of epilepsy, and protects the nerves during isoniazid treatment.
@@ -224,9 +230,9 @@
   side_effects: Vomiting, and low copper with long use.
   when_to_call: Call the doctor if a rash around the mouth or bottom does not heal.
 
-- rxcui: '1090967'
-  name: ascorbic acid / cholecalciferol / niacinamide / pyridoxine / riboflavin / thiamine / vitamin A / vitamin B12 / vitamin E
-  ingredients: ['1151', '2418', '7405', '684879', '9346', '10454', '11246', '11248', '11256']
+- rxcui: '2371800'
+  name: ascorbic acid / cholecalciferol / niacin / riboflavin / thiamine / vitamin A / vitamin B12 / vitamin B6 / vitamin E
+  ingredients: ['1151', '2418', '7393', '9346', '10454', '11246', '11248', '42954', '11256']
   category: Vitamins and minerals
   brand_names: [Poly-Vi-Sol, Enfamil Poly-Vi-Sol, Poly-Vita]
   synonyms: [multivitamin, multivitamin drops, baby vitamins, MVI]
@@ -266,13 +272,13 @@
   side_effects: It turns urine bright yellow, which is harmless.
   when_to_call: Call the doctor for lasting diarrhea or new muscle weakness.
 
-- rxcui: '7405'
-  name: niacinamide
+- rxcui: '7393'
+  name: niacin
   category: Vitamins and minerals
-  synonyms: [vitamin B3, nicotinamide]
+  synonyms: [vitamin B3, nicotinic acid]
   forms: [drops]
   strengths: [Varies by multivitamin]
-  purpose: A form of vitamin B3 found in multivitamin drops.
+  purpose: Vitamin B3, which helps turn food into energy. It is in multivitamin drops.
   how_to_give: Young children seldom need it on its own. Do not substitute an adult niacin tablet.
-  side_effects: Large amounts can upset the stomach and the liver.
+  side_effects: Large amounts cause flushing and can harm the liver.
   when_to_call: Call Poison Control at 1-800-222-1222 if your child swallows adult tablets.
