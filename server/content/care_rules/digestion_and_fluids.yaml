@@ -34,10 +34,10 @@
   symptom_groups:
     - [refusing-feeds]
   care_level: see_doctor
-  urgency: within_24_hours
+  urgency: now
   reason: >-
-    A child who keeps refusing drinks needs a doctor’s advice. Call right away if there has been no
-    pee for 8 hours.
+    Call the doctor now. A child who turns down nearly all drinks can become dehydrated within a
+    day.
 
 - id: no-urine-with-severe-dehydration
   age_bands: [0-3m, 3-12m, 1-3y]

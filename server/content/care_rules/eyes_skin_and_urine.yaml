@@ -102,3 +102,31 @@
   reason: >-
     A groin bulge is usually a hernia that needs a planned repair. Go to the ER if it turns hard,
     red or painful.
+
+- id: circumcision-complication
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [circumcision-complication]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Call the doctor now. Press gently on any bleeding with gauze, and go to the ER if it hasn’t
+    stopped in 10 minutes or the tip looks dark.
+
+- id: vaginal-discharge-after-three-months
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [vaginal-discharge]
+  care_level: see_doctor
+  urgency: within_24_hours
+  reason: >-
+    After the newborn weeks, vaginal discharge or any bleeding should be checked by the doctor.
+
+- id: toddler-breast-swelling
+  age_bands: [1-3y]
+  symptom_groups:
+    - [swollen-breasts]
+  care_level: see_doctor
+  urgency: within_days
+  reason: >-
+    Breast growth in a toddler is usually harmless, but the doctor should check for early puberty.

@@ -223,6 +223,18 @@
     Go to the ER now. Fever and a swollen or twisted neck with drooling or noisy breathing can be an
     abscess near the airway.
 
+- id: fever-with-rash-and-red-eyes
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - *any-fever
+    - [rash, rash-spreading-from-face]
+    - [red-eyes]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Call the doctor now, and phone before you go in. Fever with a rash and red eyes can be measles,
+    which spreads very easily.
+
 - id: fever-after-tick-bite
   age_bands: [3-12m, 1-3y]
   symptom_groups:

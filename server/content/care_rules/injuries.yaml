@@ -150,3 +150,13 @@
   reason: >-
     Call 911 and start cooling your child with water and a fan. A high temperature or drowsiness
     after heat can be heatstroke.
+
+- id: sunburn-with-fever
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [sunburn]
+    - [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, fever-five-days,
+       recurring-fevers, fever-after-vaccine]
+  care_level: see_doctor
+  urgency: now
+  reason: Call the doctor now. A fever with sunburn can mean a severe burn or heat illness.

@@ -189,8 +189,19 @@
   synonyms:
     [circumcision healing, yellow film on circumcision, red after circumcision,
      swollen circumcision, spot of blood from circumcision, circumcision scab, Plastibell ring,
-     circumcision oozing, infected circumcision, raw tip after circumcision, circ site,
+     just circumcised, tender after circumcision, raw tip after circumcision, circ site,
      yellow crust on penis]
+
+- id: circumcision-complication
+  name: Circumcision with pus or bleeding
+  description: Pus, a bad smell, spreading redness, or more than a few drops of blood.
+  body_area: urine_genitals
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [infected circumcision, circumcision oozing, circumcision bleeding, pus from circumcision,
+     smelly circumcision, redness spreading from circumcision, circumcision getting worse,
+     Plastibell slipped down the shaft, circumcision ring stuck,
+     blood soaked diaper after circumcision, circumcision wound opened, dark tip after circumcision]
 
 - id: vulvar-redness
   name: Red or itchy vulva
