@@ -1,1 +1,76 @@
-export const registerBackgroundHandlers = () => {};
+// These handlers also run while no component is mounted, so they use no React context.
+import { babiesQueryOptions, babyKeys } from '../../hooks/babies';
+import { getScheduleQueryOptions } from '../../hooks/doses';
+import { getMedicationsQueryOptions } from '../../hooks/medications';
+import { recordDose, synchronizeDoses } from '../doses/recordDose';
+import { queryClient } from '../queryClient';
+import { getSession, restoreSession } from '../session';
+import { reportNotificationPress } from './notificationPresses';
+import { reconcileReminders } from './reconcileReminders';
+import { snoozeReminder } from './snoozes';
+
+const applyAction = async (services, { actionId, notification }) => {
+  await restoreSession(services);
+  if (!getSession().user) return;
+  if (actionId === 'snooze') {
+    snoozeReminder(notification.id);
+    await services.notifications.cancel([notification.id]);
+    return;
+  }
+  const { babyId, medicationId, scheduledAt, doseAmount, doseUnit } = notification.data;
+  await recordDose(services, {
+    babyId,
+    medicationId,
+    scheduledAt,
+    doseAmount: Number(doseAmount),
+    doseUnit,
+    status: actionId,
+    actedAt: new Date(),
+  });
+};
+
+const handleNotificationEvent = async (services, event) => {
+  if (event.actionId === 'open') {
+    reportNotificationPress(event.notification);
+    return;
+  }
+  try {
+    await applyAction(services, event);
+  } catch (error) {
+    services.crashReporter.reportError(error);
+    // The system has removed the notification, which the caregiver takes as a confirmation.
+    const body = 'That wasn’t saved. Open Tendling to record this dose.';
+    await services.notifications.display({ ...event.notification, body, hasActions: false });
+    return;
+  }
+  // The system can suspend the app as soon as the handler resolves.
+  await synchronizeDoses(services);
+  // Sending the queue refetches the schedule, which can hold other caregivers' records.
+  await reconcileReminders(services);
+};
+
+const refetchSchedules = async () => {
+  const refetchQuery = (options) => queryClient.prefetchQuery({ ...options, staleTime: 0 });
+  await refetchQuery(babiesQueryOptions);
+  const babies = queryClient.getQueryData(babyKeys.list) ?? [];
+  await Promise.all(
+    babies
+      .flatMap((baby) => [getMedicationsQueryOptions(baby.id), getScheduleQueryOptions(baby)])
+      .map(refetchQuery),
+  );
+};
+
+const refreshReminders = async (services) => {
+  await restoreSession(services);
+  await synchronizeDoses(services);
+  if (!getSession().isSignedIn) return;
+  await refetchSchedules();
+  await reconcileReminders(services);
+};
+
+export const registerBackgroundHandlers = (services) => {
+  services.notifications.setEventHandler((event) => handleNotificationEvent(services, event));
+  services.backgroundTask
+    .registerTask(() => refreshReminders(services))
+    .catch(services.crashReporter.reportError);
+};

@@ -1,0 +1,48 @@
+// Screens and notification actions change a dose only through this module.
+import { randomUUID } from 'expo-crypto';
+
+import { reconcileReminders } from '../reminders/reconcileReminders';
+import { getSession } from '../session';
+import { updateDoseQueue } from './doseQueue';
+import { sendDoseQueue } from './sendDoseQueue';
+
+/** Updates the reminders and sends the queue. A failure is reported and never thrown. */
+export const synchronizeDoses = async (services) => {
+  await reconcileReminders(services);
+  await sendDoseQueue().catch(services.crashReporter.reportError);
+};
+
+const enqueueOperation = async (services, operation) => {
+  await updateDoseQueue((operations) => [
+    ...operations,
+    { ...operation, id: randomUUID(), isSent: false, refusalMessage: null },
+  ]);
+  synchronizeDoses(services);
+};
+
+/**
+ * Resolves to the new record once it is in the durable queue, without waiting for the network.
+ * `status` is `taken` or `skipped`, `actedAt` is a Date, and `scheduledAt` is null for an
+ * unscheduled dose.
+ */
+export const recordDose = async (
+  services,
+  { id = randomUUID(), babyId, medicationId, scheduledAt, doseAmount, doseUnit, status, actedAt },
+) => {
+  const { user } = getSession();
+  const record = {
+    id,
+    medicationId,
+    scheduledAt,
+    doseAmount,
+    doseUnit,
+    status,
+    actedAt: actedAt.toISOString(),
+    recordedBy: { id: user.id, displayName: user.displayName },
+  };
+  await enqueueOperation(services, { type: 'record', babyId, record });
+  return record;
+};
+
+export const undoDoseRecord = (services, { babyId, recordId }) =>
+  enqueueOperation(services, { type: 'undo', babyId, record: { id: recordId } });

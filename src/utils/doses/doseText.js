@@ -1,0 +1,55 @@
+// A `viewer` is `{ userId, timeZone, now }`: who reads the text, the baby's time zone, and when.
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { formatCalendarDate, formatClockTime, formatTime, getCalendarDate } from '../dateFormat';
+import { formatDose } from '../doseFormat';
+import { formatList, joinDetails } from '../text';
+import { countDaysBetween } from './calendar';
+import { getCourseProgress } from './course';
+
+const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** Returns "yesterday", "today", "tomorrow", or undefined for any other date. */
+export const getRelativeDayName = (date, today) =>
+  RELATIVE_DAY_NAMES[countDaysBetween(today, date)];
+
+/** Returns "8:00 AM" for today, and otherwise "8:00 AM yesterday" or "8:00 AM on Jan 5". */
+export const formatTimeAndDay = (instant, { timeZone, now }) => {
+  const date = getCalendarDate(instant, timeZone);
+  const today = getCalendarDate(now, timeZone);
+  const time = formatTime(instant, timeZone);
+  if (date === today) return time;
+  return `${time} ${getRelativeDayName(date, today) ?? `on ${formatCalendarDate(date, 'MMM d')}`}`;
+};
+
+/** Returns "25 min", "4 hr" or "1 hr 30 min", rounded up to the minute. */
+export const formatDuration = (durationMs) => {
+  const totalMinutes = Math.ceil(durationMs / millisecondsInMinute);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours > 0 && `${hours}\u00A0hr`, minutes > 0 && `${minutes}\u00A0min`]
+    .filter(Boolean)
+    .join(' ');
+};
+
+/** Returns "Amoxicillin · 4.5 mL" for a dose or a record. */
+export const formatDoseTitle = ({ medication, doseAmount, doseUnit }) =>
+  joinDetails(medication.displayName, formatDose(doseAmount, doseUnit));
+
+export const formatRecorder = ({ recordedBy }, userId) => {
+  if (recordedBy?.id === userId) return 'you';
+  return recordedBy?.displayName || 'another caregiver';
+};
+
+/** Returns "by Sam at 8:04 AM". */
+export const formatRecorderAndTime = (record, viewer) =>
+  `by ${formatRecorder(record, viewer.userId)} at ${formatTimeAndDay(record.actedAt, viewer)}`;
+
+/** Returns "day 4 of 10", or null if getCourseProgress does. */
+export const formatCourseDay = (medication, date) => {
+  const progress = getCourseProgress(medication, date);
+  return progress && `day ${progress.dayNumber} of ${progress.dayCount}`;
+};
+
+export const formatTimes = ({ isAsNeeded, times }) =>
+  isAsNeeded ? 'As needed' : formatList(times.map(formatClockTime));
