@@ -29,7 +29,8 @@ const sendOperation = async ({ id, type, record }) => {
       await removeOperations((operation) => operation.record.id === record.id);
     } else if (error.kind === 'refused' && error.status === 400) {
       // The dose was still given, so the record stays on this phone and is sent again later.
-      await updateOperation(id, { refusalMessage: error.message });
+      const [refusalMessage = error.message] = Object.values(error.fieldErrors).flat();
+      await updateOperation(id, { refusalMessage });
     } else {
       return false;
     }

@@ -18,3 +18,8 @@ export const getCourseProgress = ({ startDate, endDate }, date) => {
     dayCount: countDaysBetween(startDate, endDate) + 1,
   };
 };
+
+export const listAsNeededMedications = (medications, today) =>
+  medications.filter(
+    (medication) => medication.isAsNeeded && getMedicationState(medication, today) === 'active',
+  );

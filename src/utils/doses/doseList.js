@@ -1,5 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { addCalendarDays, convertToInstant } from './calendar';
+
 // The server's MISSED_AFTER, repeated for a phone that is offline.
 const MISSED_AFTER_MS = 60 * millisecondsInMinute;
 
@@ -39,8 +41,8 @@ export const listDoses = ({ events, records }, now) => {
   return (
     [...groups.values()]
       .map((group) => buildDose(group, now))
-      // The cached events can be older than a pause.
-      .filter((dose) => dose.medication.active || dose.status !== 'pending')
+      // A paused medication asks for no dose, even if the cached events predate the pause.
+      .filter((dose) => dose.medication.active || dose.record || dose.status === 'missed')
       .sort((first, second) => first.timestamp - second.timestamp)
   );
 };
@@ -60,4 +62,18 @@ export const omitSupersededDoses = (doses, now) => {
   return doses.filter(
     (dose) => dose.timestamp > now || latestDoses.get(dose.medication.id) === dose,
   );
+};
+
+/**
+ * Returns the doses to list under `date`. Today adds a dose from before midnight while it is still
+ * due, and leaves the as-needed doses to their own cards.
+ */
+export const selectDayDoses = (doses, date, { timeZone, today }) => {
+  const dayStart = convertToInstant(date, '00:00', timeZone);
+  const dayEnd = convertToInstant(addCalendarDays(date, 1), '00:00', timeZone);
+  const isOnDate = ({ timestamp }) => timestamp >= dayStart && timestamp < dayEnd;
+  if (date !== today) return doses.filter(isOnDate);
+  return doses
+    .filter((dose) => dose.scheduledAt || !dose.medication.isAsNeeded)
+    .filter((dose) => isOnDate(dose) || dose.status === 'due');
 };

@@ -53,3 +53,27 @@ export const formatCourseDay = (medication, date) => {
 
 export const formatTimes = ({ isAsNeeded, times }) =>
   isAsNeeded ? 'As needed' : formatList(times.map(formatClockTime));
+
+/** `lastRecord` can belong to another product that shares an ingredient with `medication`. */
+export const describeLastDose = (medication, lastRecord, viewer) => {
+  if (!lastRecord) return 'Not given in the last 7 days';
+  const subject =
+    lastRecord.medicationId === medication.id
+      ? 'Last given'
+      : `Same ingredient as ${lastRecord.medication.displayName}, given`;
+  return `${subject} ${formatRecorderAndTime(lastRecord, viewer)}`;
+};
+
+/** Returns "By Sam at 8:04 AM" for a recorded dose, with the day if it is not the dose's own. */
+export const formatRecordSummary = ({ record, timestamp }, viewer) => {
+  const { timeZone, userId } = viewer;
+  const isSameDay =
+    getCalendarDate(record.actedAt, timeZone) === getCalendarDate(timestamp, timeZone);
+  const time = isSameDay
+    ? formatTime(record.actedAt, timeZone)
+    : formatTimeAndDay(record.actedAt, viewer);
+  return joinDetails(
+    `By ${formatRecorder(record, userId)} at ${time}`,
+    record.isUnsent && 'not synced yet',
+  );
+};

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import { formatCalendarDate, formatTime, getCalendarDate } from '../../utils/dateFormat';
+import { formatDose } from '../../utils/doseFormat';
+import { formatRecordSummary, getRelativeDayName } from '../../utils/doses/doseText';
+import { capitalizeFirstLetter, joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import DoseStatusBadge from './DoseStatusBadge';
+
+const DoseHistoryRow = ({ dose, viewer, onSelect }) => {
+  const date = getCalendarDate(dose.timestamp, viewer.timeZone);
+  const dayName = getRelativeDayName(date, viewer.today) ?? formatCalendarDate(date, 'MMM d');
+  const takenCount = dose.records.filter(({ status }) => status === 'taken').length;
+  return (
+    <Card style={styles.card} onPress={() => onSelect(dose)}>
+      <ListRow
+        title={`${capitalizeFirstLetter(dayName)}, ${formatTime(dose.timestamp, viewer.timeZone)}`}
+        subtitle={joinDetails(
+          formatDose(dose.doseAmount, dose.doseUnit),
+          dose.record && formatRecordSummary(dose, viewer),
+        )}
+        trailing={<DoseStatusBadge status={dose.status} />}
+      >
+        {takenCount > 1 && (
+          <AppText variant="label" color="danger">{`Recorded ${takenCount} times`}</AppText>
+        )}
+      </ListRow>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.sm },
+});
+
+export default memo(DoseHistoryRow);

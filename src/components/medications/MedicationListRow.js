@@ -1,0 +1,29 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import ListRow from '../ListRow';
+import MedicationPicture from './MedicationPicture';
+
+const MIN_WIDTH_FOR_TRAILING = 370;
+
+/** A ListRow with a picture. `accessory` trails the text, or sits under it when room is short. */
+const MedicationListRow = ({ medication, accessory, children, ...rowProps }) => {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = Boolean(accessory) && width / fontScale < MIN_WIDTH_FOR_TRAILING;
+  return (
+    <ListRow
+      leading={<MedicationPicture medication={medication} />}
+      trailing={isStacked ? null : accessory}
+      {...rowProps}
+    >
+      {children}
+      {isStacked && <View style={styles.stackedAccessory}>{accessory}</View>}
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  stackedAccessory: { marginTop: SPACING.xs },
+});
+
+export default MedicationListRow;

@@ -1,0 +1,44 @@
+import { listAsNeededMedications } from '../../utils/doses/course';
+import { getUsageSummary } from '../../utils/doses/doseLimits';
+import { describeLastDose, formatTimeAndDay } from '../../utils/doses/doseText';
+import AppText from '../AppText';
+import Card from '../Card';
+import DividedRows from '../DividedRows';
+import SectionHeader from '../SectionHeader';
+import MedicationListRow from './MedicationListRow';
+
+/** The as-needed medications that were given in the last 24 hours, if there are any. */
+const RecentAsNeededCard = ({ doseLog: { medications, records }, viewer, onOpen }) => {
+  const usages = listAsNeededMedications(medications, viewer.today)
+    .map((medication) => ({
+      medication,
+      ...getUsageSummary({ medication, records, now: viewer.now }),
+    }))
+    .filter(({ doseCount }) => doseCount > 0);
+  if (usages.length === 0) return null;
+
+  return (
+    <Card>
+      <SectionHeader title="Given as needed" />
+      <DividedRows>
+        {usages.map(({ medication, lastRecord, nextTimestamp }) => (
+          <MedicationListRow
+            key={medication.id}
+            medication={medication}
+            title={medication.displayName}
+            subtitle={describeLastDose(medication, lastRecord, viewer)}
+            onPress={onOpen}
+          >
+            {nextTimestamp > viewer.now && (
+              <AppText variant="label" color="warning">
+                {`Not before ${formatTimeAndDay(nextTimestamp, viewer)}`}
+              </AppText>
+            )}
+          </MedicationListRow>
+        ))}
+      </DividedRows>
+    </Card>
+  );
+};
+
+export default RecentAsNeededCard;

@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import AppButton from '../../components/AppButton';
+import Card from '../../components/Card';
+import DividedRows from '../../components/DividedRows';
+import AsNeededRow from '../../components/medications/AsNeededRow';
+import DayDosesCard from '../../components/medications/DayDosesCard';
+import DayStrip from '../../components/medications/DayStrip';
+import DoseSheet from '../../components/medications/DoseSheet';
+import MedicationListCard from '../../components/medications/MedicationListCard';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import SectionHeader from '../../components/SectionHeader';
+import StatePanel from '../../components/StatePanel';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { SCHEDULE_DAY_RADIUS } from '../../hooks/doses';
+import { useDoseActions } from '../../hooks/useDoseActions';
+import { useSelectedDose } from '../../hooks/useSelectedDose';
+import { getCalendarDate } from '../../utils/dateFormat';
+import { addCalendarDays } from '../../utils/doses/calendar';
+import { listAsNeededMedications } from '../../utils/doses/course';
+import { listDoses, selectDayDoses } from '../../utils/doses/doseList';
+import DoseAlerts from './DoseAlerts';
+import TimeZoneQuestion from './TimeZoneQuestion';
+
+/** `selectedDate` is null for today, so that the selection follows the clock past midnight. */
+const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) => {
+  const { baby, medications, records } = doseLog;
+  const { now, timeZone, today } = viewer;
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const actions = useDoseActions(baby);
+  const doses = listDoses(doseLog, now);
+  const [selectedDose, selectDose] = useSelectedDose(doses);
+
+  const addAction = {
+    label: 'Add medication',
+    icon: 'plus',
+    onPress: () => navigation.navigate('MedicationForm'),
+  };
+  const openMedication = ({ id }) => navigation.navigate('Medication', { medicationId: id });
+
+  if (medications.length === 0) {
+    return (
+      <ScreenScrollView onRefresh={query.refetch}>
+        <StatePanel
+          illustration="medicine"
+          title="No medications yet"
+          message={`Add a medicine or vitamin, and we’ll remind you when ${baby.nickname} needs it.`}
+          action={addAction}
+        />
+      </ScreenScrollView>
+    );
+  }
+
+  const date = selectedDate ?? today;
+  const lastCachedDate = addCalendarDays(
+    getCalendarDate(query.syncedAt, timeZone),
+    SCHEDULE_DAY_RADIUS,
+  );
+  const asNeededMedications = listAsNeededMedications(medications, today);
+
+  return (
+    <>
+      <ScreenScrollView onRefresh={query.refetch}>
+        <DoseAlerts doseLog={doseLog} query={query} viewer={viewer} />
+        <TimeZoneQuestion baby={baby} now={now} />
+        <DayStrip
+          today={today}
+          dayRadius={SCHEDULE_DAY_RADIUS}
+          selectedDate={date}
+          onSelect={(nextDate) => onSelectDate(nextDate === today ? null : nextDate)}
+        />
+        <DayDosesCard
+          date={date}
+          doses={selectDayDoses(doses, date, viewer)}
+          emptyMessage={
+            date > lastCachedDate
+              ? 'This day hasn’t loaded yet. Connect to see its doses.'
+              : 'No doses are scheduled for this day.'
+          }
+          viewer={viewer}
+          onSelect={selectDose}
+          onMarkTaken={actions.markTaken}
+          onSkip={actions.markSkipped}
+        />
+        {date === today && asNeededMedications.length > 0 && (
+          <Card>
+            <SectionHeader title="As needed" />
+            <DividedRows>
+              {asNeededMedications.map((medication) => (
+                <AsNeededRow
+                  key={medication.id}
+                  medication={medication}
+                  records={records}
+                  viewer={viewer}
+                  onOpen={openMedication}
+                  onRecord={actions.markTaken}
+                  onRecordEarlier={selectDose}
+                />
+              ))}
+            </DividedRows>
+          </Card>
+        )}
+        <MedicationListCard medications={medications} today={today} onOpen={openMedication} />
+        <View style={styles.addButtonClearance} />
+      </ScreenScrollView>
+      <AppButton
+        {...addAction}
+        style={[styles.addButton, { boxShadow: `0 4px 12px -2px ${colors.backdrop}` }]}
+      />
+      {selectedDose && (
+        <DoseSheet
+          dose={selectedDose}
+          viewer={viewer}
+          actions={actions}
+          onDismiss={() => selectDose(null)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  addButton: {
+    bottom: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.lg,
+    position: 'absolute',
+    right: SPACING.lg,
+  },
+  addButtonClearance: { height: MIN_TOUCH_SIZE + SPACING.sm },
+});
+
+export default BabySchedule;

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+
+import DoubleDoseAlert from '../../components/medications/DoubleDoseAlert';
+import Notice from '../../components/Notice';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { dismissDoubleDose, DISMISSED_RECORD_IDS } from '../../services/reminders/doubleDoseAlerts';
+import { listDoubleDoses } from '../../utils/doses/doubleDoses';
+import { describeDoubleDose, describeLastSync } from '../../utils/doses/warningText';
+import ReminderPermissionNotice from './ReminderPermissionNotice';
+
+// Longer than the refetch interval of useDoseSync, so a routine refetch shows no notice.
+const MAX_TRUSTED_AGE_MS = 6 * 60_000;
+
+/** What a caregiver must know before relying on the doses that are shown under it. */
+const DoseAlerts = ({ doseLog: { baby, events, records }, query, viewer }) => {
+  const navigation = useNavigation();
+  const [dismissedIds] = useStoredValue(DISMISSED_RECORD_IDS);
+  const doubleDose = listDoubleDoses(records, viewer.now).findLast(
+    ({ record }) => !dismissedIds.includes(record.id),
+  );
+  const refusedRecord = records.find((record) => record.refusalMessage);
+  const isCheckingOthers =
+    baby.isShared &&
+    query.isFetching &&
+    !query.error &&
+    viewer.now - query.syncedAt > MAX_TRUSTED_AGE_MS;
+  const hasUpcomingDose = events.some((event) => Date.parse(event.scheduledAt) > viewer.now);
+
+  return (
+    <>
+      {doubleDose && (
+        <DoubleDoseAlert
+          description={describeDoubleDose(doubleDose, viewer)}
+          onReview={() =>
+            navigation.navigate('Medication', { medicationId: doubleDose.record.medicationId })
+          }
+          onDismiss={() => dismissDoubleDose(doubleDose.record.id)}
+        />
+      )}
+      {refusedRecord && (
+        <Notice
+          tone="warning"
+          icon="cloud-alert"
+          title={`A dose of ${refusedRecord.medication.displayName} is only on this phone`}
+          message={`${refusedRecord.refusalMessage} We’ll keep trying to sync it.`}
+        />
+      )}
+      {isCheckingOthers && (
+        <Notice
+          role="status"
+          icon="sync"
+          title="Checking for new doses…"
+          message={describeLastSync({ baby, syncedAt: query.syncedAt, viewer })}
+        />
+      )}
+      {hasUpcomingDose && <ReminderPermissionNotice />}
+    </>
+  );
+};
+
+export default DoseAlerts;

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { getErrorMessage } from '../../api/errors';
+import AppButton from '../../components/AppButton';
+import ButtonRow from '../../components/ButtonRow';
+import Card from '../../components/Card';
+import { useConfirmDialog } from '../../context/ConfirmDialogContext';
+import { useDeleteMedicationMutation, useUpdateMedicationMutation } from '../../hooks/medications';
+import { showToast } from '../../services/toast';
+import { getMedicationState } from '../../utils/doses/course';
+
+const MedicationActions = ({ medication, today, onRecordDose }) => {
+  const { id, active, displayName, endDate, isAsNeeded, startDate } = medication;
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmDialog();
+  const updateMutation = useUpdateMedicationMutation();
+  const deleteMutation = useDeleteMedicationMutation();
+  const [pendingLabel, setPendingLabel] = useState(null);
+
+  const pauseMedication = async () => {
+    await updateMutation.mutateAsync({ id, active: false });
+    showToast(`${displayName} is paused until you resume it.`);
+  };
+
+  const resumeMedication = async () => {
+    await updateMutation.mutateAsync({ id, active: true });
+    showToast(`${displayName} is back on.`);
+  };
+
+  const endMedication = async () => {
+    const isConfirmed = await requestConfirmation({
+      title: `End ${displayName}?`,
+      message: 'Its remaining doses and reminders stop now. Its history stays.',
+      confirmLabel: 'End medication',
+    });
+    if (!isConfirmed) return;
+    await updateMutation.mutateAsync({ id, active: false, endDate: today });
+    showToast(`${displayName} has ended.`);
+  };
+
+  const deleteMedication = async () => {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${displayName}?`,
+      message:
+        'This removes its reminders and its whole history for every caregiver, and doses already given stop counting toward the 24-hour limits. To keep the history, end it instead.',
+      confirmLabel: 'Delete medication',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteMutation.mutateAsync(medication);
+    if (navigation.isFocused()) navigation.goBack();
+    showToast(`${displayName} was deleted.`);
+  };
+
+  const getButtonProps = (label, action) => ({
+    label,
+    variant: 'outlined',
+    isLoading: pendingLabel === label,
+    onPress: async () => {
+      setPendingLabel(label);
+      await action().catch((error) => showToast(getErrorMessage(error)));
+      setPendingLabel(null);
+    },
+  });
+
+  const isPastEndDate = endDate !== null && endDate < today;
+  const canEnd = startDate <= today && getMedicationState(medication, today) !== 'ended';
+  return (
+    <Card>
+      <AppButton
+        variant="tonal"
+        icon="plus"
+        label={isAsNeeded ? 'Record a dose' : 'Record an unscheduled dose'}
+        onPress={onRecordDose}
+      />
+      <ButtonRow>
+        {!isPastEndDate &&
+          (active ? (
+            <AppButton {...getButtonProps('Pause', pauseMedication)} />
+          ) : (
+            <AppButton {...getButtonProps('Resume', resumeMedication)} />
+          ))}
+        {canEnd && <AppButton {...getButtonProps('End', endMedication)} />}
+        <AppButton {...getButtonProps('Delete', deleteMedication)} variant="danger" />
+      </ButtonRow>
+    </Card>
+  );
+};
+
+export default MedicationActions;

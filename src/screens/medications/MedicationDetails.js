@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import DoseHistoryRow from '../../components/medications/DoseHistoryRow';
+import DoseSheet from '../../components/medications/DoseSheet';
+import MedicationSummaryCard from '../../components/medications/MedicationSummaryCard';
+import Notice from '../../components/Notice';
+import PageSkeleton from '../../components/PageSkeleton';
+import QueryView from '../../components/QueryView';
+import ScreenList from '../../components/ScreenList';
+import SectionHeader from '../../components/SectionHeader';
+import { SPACING } from '../../constants/layout';
+import { useMedicationHistoryQuery } from '../../hooks/doses';
+import { useDoseActions } from '../../hooks/useDoseActions';
+import { useDoseLogQuery } from '../../hooks/useDoseLogQuery';
+import { useDoseViewer } from '../../hooks/useDoseViewer';
+import { useSelectedDose } from '../../hooks/useSelectedDose';
+import { createUnscheduledDose, listDoses } from '../../utils/doses/doseList';
+import { describeLastSync } from '../../utils/doses/warningText';
+import MedicationActions from './MedicationActions';
+
+const listHistory = (doseLog, medicationId, now) =>
+  listDoses(doseLog, now)
+    .filter((dose) => dose.medication.id === medicationId && dose.status !== 'pending')
+    .reverse();
+
+/** The last week of the history comes from the cache, and older doses from the server. */
+const MedicationDetails = ({ baby, medication }) => {
+  const navigation = useNavigation();
+  const historyQuery = useMedicationHistoryQuery(medication);
+  const query = useDoseLogQuery(baby, historyQuery.data);
+  const viewer = useDoseViewer(baby);
+  const actions = useDoseActions(baby);
+  const doses = useMemo(
+    () => (query.data ? listHistory(query.data, medication.id, viewer.now) : []),
+    [query.data, medication.id, viewer.now],
+  );
+  const [selectedDose, selectDose] = useSelectedDose(doses);
+
+  const header = (
+    <View style={styles.header}>
+      <MedicationSummaryCard
+        medication={medication}
+        today={viewer.today}
+        onOpenDrug={() => navigation.navigate('Drug', { rxcui: medication.rxcui })}
+      />
+      <MedicationActions
+        medication={medication}
+        today={viewer.today}
+        onRecordDose={() => selectDose(createUnscheduledDose(medication))}
+      />
+      <SectionHeader title="History" />
+    </View>
+  );
+
+  const renderFooter = () => {
+    if (historyQuery.isError) {
+      return (
+        <Notice
+          icon="history"
+          message="Doses from more than a week ago couldn’t be loaded."
+          action={{ label: 'Load older doses', onPress: historyQuery.refetch }}
+        />
+      );
+    }
+    if (historyQuery.isPending || historyQuery.hasNextPage) {
+      return (
+        <AppButton
+          variant="outlined"
+          label="Show older doses"
+          isLoading={historyQuery.isFetching}
+          onPress={historyQuery.fetchNextPage}
+        />
+      );
+    }
+    if (doses.length > 0) return null;
+    return (
+      <Card>
+        <AppText color="secondaryText">No doses yet. Each one you record appears here.</AppText>
+      </Card>
+    );
+  };
+
+  return (
+    <>
+      <QueryView
+        query={query}
+        skeleton={<PageSkeleton />}
+        staleDetail={describeLastSync({ baby, syncedAt: query.syncedAt, viewer })}
+      >
+        {() => (
+          <ScreenList
+            data={doses}
+            renderItem={({ item }) => (
+              <DoseHistoryRow dose={item} viewer={viewer} onSelect={selectDose} />
+            )}
+            ListHeaderComponent={header}
+            ListFooterComponent={renderFooter()}
+            onRefresh={() => Promise.all([query.refetch(), historyQuery.refetch()])}
+          />
+        )}
+      </QueryView>
+      {selectedDose && (
+        <DoseSheet
+          dose={selectedDose}
+          viewer={viewer}
+          actions={actions}
+          onDismiss={() => selectDose(null)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});
+
+export default MedicationDetails;
