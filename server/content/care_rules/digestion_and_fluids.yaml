@@ -1,17 +1,26 @@
 - id: dehydration-signs
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
-    - [fewer-wet-diapers, no-urine, sunken-eyes, sunken-soft-spot]
+    - [fewer-wet-diapers, no-urine, dry-mouth, sunken-eyes, sunken-soft-spot]
   care_level: see_doctor
   urgency: now
   reason: >-
     Call the doctor now, because this can mean dehydration. Meanwhile, offer small, frequent feeds
     of breast milk, formula or oral rehydration solution.
 
+- id: no-tears
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [no-tears]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Call the doctor now. A child who usually has tears and now cries without them may be dehydrated.
+
 - id: dryness-with-fluid-loss
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
-    - [dry-mouth, no-tears, dark-urine]
+    - [no-tears, dark-urine]
     - [diarrhea, poor-appetite, vomiting, repeated-vomiting, forceful-vomiting]
   care_level: see_doctor
   urgency: now

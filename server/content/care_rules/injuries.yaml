@@ -160,3 +160,32 @@
   care_level: see_doctor
   urgency: now
   reason: Call the doctor now. A fever with sunburn can mean a severe burn or heat illness.
+
+- id: infant-sun-or-heat
+  age_bands: [3-12m]
+  symptom_groups:
+    - [sunburn, overheated]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Cool your baby down, offer a feed and call the doctor now. Under 1 year, sunburn and overheating
+    can become serious quickly.
+
+- id: cold-injury
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [cold-injury]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Warm the skin in warm water, without rubbing, and call the doctor now. Go to the ER if it is
+    hard, white or blistered.
+
+- id: collarbone-or-tooth-injury
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [collarbone-lump, tooth-injury]
+  care_level: see_doctor
+  urgency: within_24_hours
+  reason: >-
+    This injury should be examined within a day. Call right away if your child is in a lot of pain.

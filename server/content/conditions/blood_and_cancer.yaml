@@ -38,12 +38,13 @@
   synonyms: [immune thrombocytopenia, idiopathic thrombocytopenic purpura]
   icd_code: D69.3
   age_bands: [3-12m, 1-3y]
-  prevalence: rare
+  prevalence: uncommon
   care_level: see_doctor
   urgency: now
   specialty: pediatric_hematology
-  characteristic_symptoms: [unexplained-bruises, non-blanching-rash]
-  general_symptoms: [bruise, rash, nosebleed, bleeding-gums, heavy-bleeding, blood-in-urine]
+  characteristic_symptoms: [unexplained-bruises]
+  general_symptoms:
+    [non-blanching-rash, bruise, rash, nosebleed, bleeding-gums, heavy-bleeding, blood-in-urine]
   summary: >-
     A child who otherwise seems well is suddenly covered in bruises and pinpoint red dots, and may
     have nosebleeds. The blood is short of platelets, which help it clot. Most children recover

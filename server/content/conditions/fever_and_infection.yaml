@@ -5,14 +5,11 @@
   age_bands: [3-12m, 1-3y]
   prevalence: very_common
   care_level: self_care
-  care_overrides:
-    - age_band: 3-12m
-      care_level: see_doctor
-      urgency: within_24_hours
   specialty: pediatrician
+  characteristic_symptoms: [fever, high-fever, fever-over-a-day]
   general_symptoms:
-    [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, slightly-warm, chills,
-     fussiness, tiredness, sleepier-than-usual, poor-appetite, headache, heavy-sweating]
+    [very-high-fever, fever-three-days, slightly-warm, chills, fussiness, tiredness,
+     sleepier-than-usual, poor-appetite, headache, heavy-sweating]
   summary: >-
     Fever is the body’s way of fighting an infection, and it is often the only sign for the first
     day. Most viral fevers last 2 to 3 days and do no harm. How your child drinks, breathes and
@@ -76,11 +73,52 @@
     - title: 'HealthyChildren.org: Fever (0-12 Months)'
       url: https://healthychildren.org/English/tips-tools/symptom-checker/Pages/symptomviewer.aspx?symptom=Fever+%280-12+Months%29
 
+- id: newborn-sepsis
+  title: Sepsis in a young baby
+  synonyms: [neonatal sepsis, newborn blood infection, group B strep infection]
+  icd_code: P36.9
+  age_bands: [0-3m]
+  prevalence: uncommon
+  care_level: emergency
+  specialty: pediatric_infectious_disease
+  characteristic_symptoms:
+    [low-temperature, refusing-feeds, weak-suck, looks-very-ill, gray-mottled-skin, hard-to-wake,
+     floppy, weak-cry, fever, high-fever, very-high-fever]
+  general_symptoms:
+    [fever-over-a-day, cold-hands-feet, pale-skin, racing-heart, fast-breathing, grunting-breaths,
+     struggling-to-breathe, breathing-pauses, blue-lips, sleepier-than-usual, tiredness, fussiness,
+     inconsolable-crying, high-pitched-cry, poor-appetite, vomiting, fewer-wet-diapers, no-urine,
+     non-blanching-rash, jaundice]
+  emergency_signs: >-
+    Go to the ER for a fever, a low temperature or refused feeds. Call 911 if your baby is gray,
+    limp or hard to wake.
+  summary: >-
+    A young baby can’t contain an infection well, so it can spread through the blood within hours.
+    The first signs are quiet: feeding poorly, sleeping through feeds, or just not seeming right.
+    The temperature may be high, low or normal.
+  causes: >-
+    Group B strep and E. coli are the usual bacteria, picked up around birth or in the weeks after.
+    It can also start in the urine, skin or cord stump. Babies born early are at most risk.
+  treatments: |-
+    - Keep your baby warm on the way, and give no fever medicine.
+    - The hospital tests blood, urine and often spinal fluid, and starts antibiotics before the
+      results are back.
+    - Mention any fever during labor, a positive group B strep test, or herpes in the family.
+  when_to_call: |-
+    - **Call 911** if your baby is gray or mottled, limp, grunting or hard to wake.
+    - **Go to the ER** for a temperature of 100.4 °F (38 °C) or higher or below 96.8 °F (36 °C), or
+      two refused feeds in a row.
+  sources:
+    - title: 'Cincinnati Children’s: Sepsis'
+      url: https://www.cincinnatichildrens.org/health/s/sepsis
+    - title: 'HealthyChildren.org: Fever (0-12 Months)'
+      url: https://healthychildren.org/English/tips-tools/symptom-checker/Pages/symptomviewer.aspx?symptom=Fever+%280-12+Months%29
+
 - id: sepsis
   title: Sepsis
-  synonyms: [blood infection, neonatal sepsis, septicemia, bacteremia]
+  synonyms: [blood infection, septicemia, bacteremia, septic shock]
   icd_code: A41.9
-  age_bands: [0-3m, 3-12m, 1-3y]
+  age_bands: [3-12m, 1-3y]
   prevalence: rare
   care_level: emergency
   specialty: pediatric_infectious_disease
@@ -90,18 +128,15 @@
      chills, cold-hands-feet, pale-skin, racing-heart, fast-breathing, grunting-breaths,
      struggling-to-breathe, breathing-pauses, blue-lips, sleepier-than-usual, tiredness, confusion,
      fussiness, inconsolable-crying, high-pitched-cry, poor-appetite, refusing-feeds, weak-suck,
-     vomiting, fewer-wet-diapers, no-urine, non-blanching-rash, jaundice]
-  emergency_signs: >-
-    Call 911 if your child is gray or mottled, limp or hard to wake. Under 3 months, a fever, a low
-    temperature or refusing feeds needs the ER.
+     vomiting, fewer-wet-diapers, no-urine, non-blanching-rash]
+  emergency_signs: Call 911 if your child is gray or mottled, limp or hard to wake.
   summary: >-
     Sepsis is an overwhelming reaction to an infection that starts to harm the body’s organs. A
-    child looks far sicker than with an ordinary bug and gets worse by the hour. Young babies may be
-    cold rather than feverish, and simply sleepy and off their feeds.
+    child looks far sicker than with an ordinary bug and gets worse by the hour. Breathing and
+    heartbeat are often fast, and the temperature may be high or low.
   causes: >-
-    Any infection can lead to it, including those of the lungs, urine, skin or cord stump. Newborns,
-    unvaccinated children and those with sickle cell disease or a weak immune system are at most
-    risk.
+    Any infection can lead to it, including those of the lungs, urine or skin. Babies, unvaccinated
+    children and those with sickle cell disease or a weak immune system are at most risk.
   treatments: |-
     - Tell the staff, “I’m worried about sepsis.” Every hour matters.
     - The hospital gives antibiotics and fluids through a vein right away, and oxygen if needed.

@@ -178,11 +178,11 @@
   prevalence: rare
   care_level: emergency
   specialty: pediatric_ent
-  characteristic_symptoms: [stiff-neck, unable-to-swallow]
+  characteristic_symptoms: [unable-to-swallow]
   general_symptoms:
-    [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, drooling, sore-throat,
-     tender-neck-lump, swollen-glands, head-tilt, poor-appetite, refusing-feeds, noisy-breathing,
-     stridor, snoring, hoarse-voice, fussiness, struggling-to-breathe]
+    [stiff-neck, fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, drooling,
+     sore-throat, tender-neck-lump, swollen-glands, head-tilt, poor-appetite, refusing-feeds,
+     noisy-breathing, stridor, snoring, hoarse-voice, fussiness, struggling-to-breathe]
   emergency_signs: >-
     Go to the ER if a feverish child won’t move the neck or swallow. Call 911 for noisy or hard
     breathing.

@@ -12,7 +12,7 @@
   specialty: pediatrician
   characteristic_symptoms: [runny-nose, stuffy-nose, sneezing, cough, thick-nasal-mucus]
   general_symptoms:
-    [fever, fever-over-a-day, slightly-warm, wet-cough, night-cough, vomiting-after-cough,
+    [fever, fever-over-a-day, slightly-warm, wet-cough, night-cough, vomiting-after-cough, vomiting,
      noisy-breathing, sore-throat, hoarse-voice, watery-eyes, fussiness, poor-appetite, tiredness,
      trouble-sleeping, swollen-glands, mouth-breathing, snoring, headache]
   summary: >-

@@ -164,8 +164,8 @@
   body_area: mouth_throat
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
-    [dry lips, sticky mouth, dry tongue, parched, no saliva, chapped lips, tacky mouth, dehydrated,
-     dehydration, stopped drooling, mouth looks dry, cotton mouth, dry cracked lips]
+    [dry lips, sticky mouth, dry tongue, parched, no saliva, tacky mouth, dehydrated, dehydration,
+     stopped drooling, mouth looks dry, cotton mouth, dry cracked lips]
 
 - id: swollen-lips
   name: Swollen lips or face

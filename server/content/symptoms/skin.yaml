@@ -53,7 +53,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [flaky skin, rough skin, chapped skin, ashy skin, cracked skin, scaly skin, xerosis,
-     chapped cheeks, winter skin, chicken skin, rough bumps on upper arms, skin feels dry]
+     chapped cheeks, chapped lips, winter skin, chicken skin, rough bumps on upper arms,
+     skin feels dry]
 
 - id: itchy-skin
   name: Itchy skin
