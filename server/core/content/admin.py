@@ -19,11 +19,19 @@ class MultilineTextField(forms.CharField):
         return super().to_python(value and value.replace("\r\n", "\n"))
 
 
+class JsonListField(forms.JSONField):
+    """Every JSON column of the content models is a list, so an empty value is stored as []."""
+
+    def to_python(self, value: Any) -> Any:
+        return super().to_python(value) or []
+
+
 class EditableContentAdmin(admin.ModelAdmin):
     """Marks a changed row, so that load_content no longer overwrites it."""
 
     formfield_overrides = {
         models.ImageField: {"form_class": ReencodedImageField},
+        models.JSONField: {"form_class": JsonListField},
         models.TextField: {"form_class": MultilineTextField},
     }
 
