@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from discounts.views import DiscountViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("discounts", DiscountViewSet, basename="discount")
+
+urlpatterns = router.urls

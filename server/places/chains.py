@@ -51,9 +51,9 @@ def find_chain(business_name: str) -> str:
     return next((chain for chain, regex in CHAIN_REGEXES.items() if regex.fullmatch(name)), "")
 
 
-def normalize_chain(name: str) -> str:
-    """Return the standard spelling of a national chain, and any other `name` unchanged."""
-    return find_chain(name) or name
+def normalize_chain(text: str) -> str:
+    """Return the standard spelling of a national chain, and any other `text` unchanged."""
+    return find_chain(text) or text
 
 
 def build_chain_key_expression(name: str | Value) -> Func:

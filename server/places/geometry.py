@@ -26,6 +26,13 @@ class CubeField(models.Field):
         return "cube"
 
 
+def calculate_unit_vector(point: Coordinates) -> tuple[float, float, float]:
+    lat, lng = math.radians(point.lat), math.radians(point.lng)
+    x, y, z = math.cos(lat) * math.cos(lng), math.cos(lat) * math.sin(lng), math.sin(lat)
+    # PostgreSQL refuses a number that underflows.
+    return round(x, 15), round(y, 15), round(z, 15)
+
+
 def build_position_expression() -> Func:
     """Return the SQL expression for the unit vector of a Place row.
 
@@ -42,11 +49,9 @@ def build_position_expression() -> Func:
 
 def build_chord_length_expression(origin: Coordinates) -> Func:
     """Return the indexable SQL expression for the chord from `origin` to a Place row."""
-    lat, lng = math.radians(origin.lat), math.radians(origin.lng)
-    vector = (math.cos(lat) * math.cos(lng), math.cos(lat) * math.sin(lng), math.sin(lat))
     return Func(
         "position",
-        Value(str(vector)),
+        Value(str(calculate_unit_vector(origin))),
         arg_joiner=" <-> ",
         template="(%(expressions)s::cube)",
         output_field=models.FloatField(),
@@ -55,3 +60,8 @@ def build_chord_length_expression(origin: Coordinates) -> Func:
 
 def convert_chord_length_to_km(chord_length: float) -> float:
     return 2 * EARTH_RADIUS_KM * math.asin(min(chord_length / 2, 1))
+
+
+def calculate_distance_km(first: Coordinates, second: Coordinates) -> float:
+    chord_length = math.dist(calculate_unit_vector(first), calculate_unit_vector(second))
+    return convert_chord_length_to_km(chord_length)

@@ -6,28 +6,13 @@ from django.db.models import Q
 
 from core.specialties import Specialty
 from places.chains import build_chain_key_field
+from places.choices import HospitalType, PlaceKind
+from places.cleaning import clean_place
 from places.geometry import CubeField, build_position_expression
 
-
-class PlaceKind(models.TextChoices):
-    DOCTOR = "doctor"
-    HOSPITAL = "hospital"
-    PHARMACY = "pharmacy"
-
-
-class HospitalType(models.TextChoices):
-    ACUTE_CARE = "acute_care", "Acute care"
-    CRITICAL_ACCESS = "critical_access", "Critical access"
-    RURAL_EMERGENCY = "rural_emergency", "Rural emergency"
-    CHILDRENS = "childrens", "Children’s"
-    OTHER = "other", "Other"
-
-
-# Psychiatric, veterans' and military hospitals can list emergency services, but do not take babies.
-IS_EMERGENCY_ROOM = Q(
-    has_emergency_services=True,
-    hospital_type__in=["acute_care", "critical_access", "rural_emergency", "childrens"],
-)
+# Other hospitals, such as psychiatric ones, can have emergency services that do not take babies.
+EMERGENCY_ROOM_TYPES = [value for value in HospitalType.values if value != HospitalType.OTHER]
+IS_EMERGENCY_ROOM = Q(has_emergency_services=True, hospital_type__in=EMERGENCY_ROOM_TYPES)
 
 
 def build_position_index(name: str, condition: Q | None = None) -> GistIndex:
@@ -41,17 +26,20 @@ class Place(models.Model):
     kind = models.CharField(max_length=10, choices=PlaceKind)
     name = models.CharField(max_length=200)
     street = models.CharField(max_length=200)
-    city = models.CharField(max_length=60)
-    state = models.CharField(max_length=2)
     zip_code = models.CharField(max_length=5)
-    lat = models.FloatField("latitude", validators=[MinValueValidator(-90), MaxValueValidator(90)])
+    # clean() derives blank values of the following fields from zip_code.
+    city = models.CharField(max_length=60, blank=True)
+    state = models.CharField(max_length=2, blank=True)
+    lat = models.FloatField(
+        "latitude", blank=True, validators=[MinValueValidator(-90), MaxValueValidator(90)]
+    )
     lng = models.FloatField(
-        "longitude", validators=[MinValueValidator(-180), MaxValueValidator(180)]
+        "longitude", blank=True, validators=[MinValueValidator(-180), MaxValueValidator(180)]
     )
     is_approximate = models.BooleanField(
         default=False, help_text="The coordinates are the center of the zip code."
     )
-    time_zone = models.CharField(max_length=40)
+    time_zone = models.CharField(max_length=40, blank=True)
     phone = models.CharField(max_length=30, blank=True)
     rating = models.FloatField(
         null=True, blank=True, validators=[MinValueValidator(1), MaxValueValidator(5)]
@@ -111,6 +99,22 @@ class Place(models.Model):
 
     def __str__(self) -> str:
         return self.name
+
+    def clean(self) -> None:
+        clean_place(self, zip_code=ZipCode.objects.filter(code=self.zip_code).first())
+
+    def clear_approximate_coordinates(self) -> None:
+        """Blank what clean() derived, so that a new zip code also moves the place."""
+        if self.is_approximate:
+            self.lat = self.lng = None  # type: ignore[assignment]
+
+    @property
+    def address(self) -> str:
+        return f"{self.street}, {self.city}, {self.state} {self.zip_code}"
+
+    @property
+    def has_emergency_room(self) -> bool:
+        return self.has_emergency_services and self.hospital_type in EMERGENCY_ROOM_TYPES
 
 
 class ZipCode(models.Model):

@@ -1,5 +1,7 @@
 """The US states and inhabited territories, by postal abbreviation."""
 
+from core.spreadsheets.cells import normalize_label
+
 STATE_NAMES = {
     "AL": "Alabama",
     "AK": "Alaska",
@@ -58,3 +60,11 @@ STATE_NAMES = {
     "WI": "Wisconsin",
     "WY": "Wyoming",
 }
+STATES_BY_LABEL = {
+    normalize_label(label): state for state, name in STATE_NAMES.items() for label in (state, name)
+}
+
+
+def find_state(text: str) -> str | None:
+    """Return "NY" for "ny", "N.Y." and "New York"."""
+    return STATES_BY_LABEL.get(normalize_label(text))

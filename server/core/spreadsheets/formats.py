@@ -69,6 +69,10 @@ def score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
     return len(widths), sum(widths)
 
 
+def detect_delimiter(text: str) -> str:
+    return max(DELIMITERS, key=lambda delimiter: score_delimiter(text, delimiter))
+
+
 def escape_formula(value: Any) -> Any:
     is_formula = isinstance(value, str) and value.lstrip(" ").startswith(FORMULA_PREFIXES)
     return f"'{value}" if is_formula else value
@@ -81,8 +85,7 @@ class CsvFormat(base_formats.TablibFormat):
     def create_dataset(self, content: bytes) -> Dataset:
         try:
             text = content.decode("utf-8-sig")
-            delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text, candidate))
-            return build_grid(create_csv_reader(text, delimiter))
+            return build_grid(create_csv_reader(text, detect_delimiter(text)))
         except UnicodeDecodeError:
             message = "The file is not UTF-8 text. Save it as “CSV UTF-8” or as XLSX."
             raise SpreadsheetError(message) from None

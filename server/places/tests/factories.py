@@ -1,6 +1,7 @@
 import factory
 
-from places.models import HospitalType, Place, PlaceKind
+from places.choices import HospitalType, PlaceKind
+from places.models import Place
 
 
 class PlaceFactory(factory.django.DjangoModelFactory):

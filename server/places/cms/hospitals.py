@@ -1,0 +1,64 @@
+"""The rows of the Hospital General Information file."""
+
+import re
+
+from core.spreadsheets.cells import normalize_label, parse_boolean
+from places.choices import HospitalType, PlaceKind
+from places.cms.names import format_organization_name, format_street
+from places.cms.reading import Record
+from places.cms.rows import ExcludedRowError, InvalidRowError, build_place_from_record
+from places.models import Place
+
+HEADINGS = {
+    "facility_id": "Facility ID",
+    "name": "Facility Name",
+    "street": "Address",
+    "city": "City/Town",
+    "state": "State",
+    "zip": "ZIP Code",
+    "phone": "Telephone Number",
+    "type": "Hospital Type",
+    "emergency_services": "Emergency Services",
+    "rating": "Hospital overall rating",
+}
+HOSPITAL_TYPES_BY_LABEL = {
+    "acutecarehospitals": HospitalType.ACUTE_CARE,
+    "criticalaccesshospitals": HospitalType.CRITICAL_ACCESS,
+    "ruralemergencyhospital": HospitalType.RURAL_EMERGENCY,
+    "childrens": HospitalType.CHILDRENS,
+}
+# These do not treat babies, or are not open to the public.
+EXCLUDED_TYPE_LABELS = {
+    "psychiatric",
+    "longterm",
+    "acutecareveteransadministration",
+    "acutecaredepartmentofdefense",
+}
+
+
+def parse_hospital_type(text: str) -> HospitalType:
+    label = normalize_label(text)
+    if label in EXCLUDED_TYPE_LABELS:
+        raise ExcludedRowError("psychiatric, long-term, veterans’ or military hospital")
+    if label not in HOSPITAL_TYPES_BY_LABEL:
+        raise InvalidRowError(f"unknown hospital type “{text}”")
+    return HOSPITAL_TYPES_BY_LABEL[label]
+
+
+def build_hospital(record: Record) -> Place:
+    hospital_type = parse_hospital_type(record["type"])
+    try:
+        has_emergency_services = parse_boolean(record["emergency_services"])
+    except ValueError:
+        raise InvalidRowError("Emergency Services is neither Yes nor No") from None
+    # An unrated hospital has "Not Available".
+    star_count = re.fullmatch(r"([1-5])([.,]0+)?", record["rating"])
+    return build_place_from_record(
+        record,
+        kind=PlaceKind.HOSPITAL,
+        name=format_organization_name(record["name"]),
+        street=format_street(record["street"]),
+        rating=float(star_count[1]) if star_count else None,
+        hospital_type=hospital_type,
+        has_emergency_services=has_emergency_services,
+    )

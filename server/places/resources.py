@@ -1,0 +1,100 @@
+"""The spreadsheet columns of a place."""
+
+import hashlib
+import re
+from contextlib import suppress
+from functools import partial
+from typing import Any
+
+from django.utils.text import slugify
+
+from core.specialties import Specialty
+from core.spreadsheets.cells import (
+    normalize_label,
+    parse_boolean,
+    parse_choice,
+    parse_float,
+    parse_identifier,
+    parse_line,
+)
+from core.spreadsheets.columns import Column
+from core.spreadsheets.resources import SpreadsheetResource
+from places.choices import HospitalType, PlaceKind
+from places.contact_details import parse_phone_number, parse_state, parse_zip_code
+from places.editing import record_edited_fields
+from places.models import Place
+
+
+def parse_specialties(text: str) -> list[str]:
+    # This one label contains the list separator.
+    text = re.sub(Specialty.PEDIATRIC_ENT.label, Specialty.PEDIATRIC_ENT, text, flags=re.IGNORECASE)
+    names = [name for name in re.split(r"[,;|\n]", text) if name.strip()]
+    return sorted({parse_choice(name, choices=Specialty) for name in names})
+
+
+def build_place_id(*, name: str, street: str, zip_code: str) -> str:
+    """Return a stable ID for a row that has none, so that a second import updates the place."""
+    digest = hashlib.sha256(normalize_label(f"{name} {street} {zip_code}").encode()).hexdigest()
+    return f"{slugify(name)[:40]}-{digest[:10]}"
+
+
+class PlaceResource(SpreadsheetResource):
+    place_id = Column("place_id", parse=parse_identifier, aliases=["id"])
+    kind = Column(
+        "kind", parse=partial(parse_choice, choices=PlaceKind), is_required=True, aliases=["type"]
+    )
+    name = Column("name", parse=parse_line, is_required=True)
+    street = Column(
+        "street", parse=parse_line, is_required=True, aliases=["address", "street address"]
+    )
+    city = Column("city", parse=parse_line)
+    state = Column("state", parse=parse_state)
+    zip = Column(
+        "zip_code", parse=parse_zip_code, is_required=True, aliases=["zip code", "postal code"]
+    )
+    lat = Column("lat", parse=parse_float, blank_value=None, aliases=["latitude"])
+    lng = Column("lng", parse=parse_float, blank_value=None, aliases=["longitude", "lon", "long"])
+    phone = Column("phone", parse=parse_phone_number, aliases=["phone number", "telephone"])
+    rating = Column("rating", parse=parse_float, blank_value=None)
+    hours = Column("hours", parse=parse_line)
+    specialties = Column(
+        "specialties",
+        parse=parse_specialties,
+        format_value=", ".join,
+        blank_value=[],
+        aliases=["specialty"],
+    )
+    chain = Column("chain", parse=parse_line, aliases=["pharmacy chain"])
+    hospital_type = Column("hospital_type", parse=partial(parse_choice, choices=HospitalType))
+    emergency_services = Column(
+        "has_emergency_services",
+        parse=parse_boolean,
+        format_value=lambda value: "yes" if value else "no",
+        blank_value=False,
+        aliases=["has emergency services"],
+    )
+
+    class Meta:
+        model = Place
+        import_id_fields = ["place_id"]
+        fields = [
+            *("place_id", "kind", "name", "street", "city", "state", "zip", "lat", "lng", "phone"),
+            *("rating", "hours", "specialties", "chain", "hospital_type", "emergency_services"),
+        ]
+
+    def before_import_row(self, row: dict[str, str], **kwargs: Any) -> None:
+        # An invalid zip code is reported when its column is imported.
+        with suppress(ValueError):
+            row["place_id"] = row.get("place_id") or build_place_id(
+                name=row["name"], street=row["street"], zip_code=parse_zip_code(row["zip"])
+            )
+
+    def after_init_instance(self, instance: Place, *args: Any, **kwargs: Any) -> None:
+        instance.clear_approximate_coordinates()
+
+    def before_save_instance(self, instance: Place, *args: Any, **kwargs: Any) -> None:
+        record_edited_fields(instance)
+
+    def export_resource(self, instance: Place, **kwargs: Any) -> list[Any]:
+        instance.clear_approximate_coordinates()
+        return super().export_resource(instance, **kwargs)
