@@ -625,6 +625,123 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /discounts:
+    get:
+      operationId: discountsList
+      description: List the offers of the chains with a pharmacy within the radius,
+        cheapest first.
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+          default: 1
+      - in: query
+        name: quantity
+        schema:
+          type: integer
+          maximum: 10000
+          minimum: 1
+        required: true
+      - in: query
+        name: radiusKm
+        schema:
+          type: integer
+          maximum: 25600
+          minimum: 1
+          default: 25
+      - in: query
+        name: rxcui
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,10}$
+        required: true
+      - in: query
+        name: strength
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - discounts
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DiscountOfferPage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /discounts/options:
+    get:
+      operationId: discountsOptionsList
+      description: List the strengths and quantities of a drug that have offers.
+      parameters:
+      - in: query
+        name: rxcui
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,10}$
+        required: true
+      tags:
+      - discounts
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DiscountOption'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dose-events:
     get:
       operationId: doseEventsList
@@ -888,6 +1005,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /emergency-rooms:
+    get:
+      operationId: emergencyRoomsList
+      description: List the nearest hospitals whose emergency room takes babies, at
+        any distance.
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - emergency-rooms
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NearbyPlace'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: healthRetrieve
@@ -971,6 +1135,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/BabyProfile'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations:
+    get:
+      operationId: locationsRetrieve
+      description: Resolve a typed zip code, city or state.
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required: true
+      tags:
+      - locations
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LocationResolution'
           description: ''
         4XX:
           description: Refused
@@ -1347,6 +1546,138 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Medication'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /places:
+    get:
+      operationId: placesList
+      description: List the places around a position or a typed location, nearest
+        first.
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - doctor
+          - hospital
+          - pharmacy
+          type: string
+          minLength: 1
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+          default: 1
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+      - in: query
+        name: radiusKm
+        schema:
+          type: integer
+          maximum: 25600
+          minimum: 1
+          default: 25
+      - in: query
+        name: specialty
+        schema:
+          enum:
+          - pediatrician
+          - family_medicine
+          - urgent_care
+          - pediatric_allergy
+          - pediatric_cardiology
+          - pediatric_dentistry
+          - pediatric_dermatology
+          - pediatric_development
+          - pediatric_endocrinology
+          - pediatric_ent
+          - pediatric_gastroenterology
+          - pediatric_hematology
+          - pediatric_infectious_disease
+          - pediatric_nephrology
+          - pediatric_neurology
+          - pediatric_ophthalmology
+          - pediatric_orthopedics
+          - pediatric_pulmonology
+          - pediatric_surgery
+          - pediatric_urology
+          type: string
+          minLength: 1
+      tags:
+      - places
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlacePage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /places/{placeId}:
+    get:
+      operationId: placesRetrieve
+      description: Return a doctor, hospital or pharmacy.
+      parameters:
+      - in: path
+        name: placeId
+        schema:
+          type: string
+          pattern: ^[-\w]+$
+        required: true
+      tags:
+      - places
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Place'
           description: ''
         4XX:
           description: Refused
@@ -1741,6 +2072,89 @@ components:
       - id
       - summary
       - title
+    DiscountOffer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        rxcui:
+          type: string
+        strength:
+          type: string
+        quantity:
+          type: integer
+        unit:
+          type: string
+        pharmacyChain:
+          type: string
+        price:
+          type: number
+          format: double
+          exclusiveMaximum: 100000
+          exclusiveMinimum: -100000
+        bin:
+          type: string
+        pcn:
+          type: string
+        group:
+          type: string
+        memberId:
+          type: string
+        validUntil:
+          type: string
+          format: date
+        pharmacy:
+          allOf:
+          - $ref: '#/components/schemas/NearbyPlace'
+          description: The chain's nearest branch.
+      required:
+      - bin
+      - group
+      - id
+      - memberId
+      - pcn
+      - pharmacy
+      - pharmacyChain
+      - price
+      - quantity
+      - rxcui
+      - strength
+      - unit
+      - validUntil
+    DiscountOfferPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DiscountOffer'
+        next:
+          type:
+          - string
+          - 'null'
+        widerRadiusKm:
+          type:
+          - integer
+          - 'null'
+          description: A radiusKm that finds more offers.
+      required:
+      - next
+      - results
+      - widerRadiusKm
+    DiscountOption:
+      type: object
+      properties:
+        strength:
+          type: string
+        quantity:
+          type: integer
+        unit:
+          type: string
+      required:
+      - quantity
+      - strength
+      - unit
     DoseEvent:
       type: object
       properties:
@@ -2171,6 +2585,37 @@ components:
           maxLength: 32
       required:
       - code
+    Location:
+      type: object
+      properties:
+        label:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - label
+      - lat
+      - lng
+    LocationResolution:
+      type: object
+      properties:
+        location:
+          oneOf:
+          - $ref: '#/components/schemas/Location'
+          - type: 'null'
+          description: The one location that q means.
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Location'
+          description: The cities that an ambiguous q can mean.
+      required:
+      - choices
+      - location
     Medication:
       type: object
       description: The context holds `request` and `ingredients`, the result of load_ingredients.
@@ -2319,6 +2764,91 @@ components:
       - minIntervalHours
       - name
       - rxcui
+    NearbyPlace:
+      type: object
+      properties:
+        placeId:
+          type: string
+        kind:
+          enum:
+          - doctor
+          - hospital
+          - pharmacy
+          type: string
+        name:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        isApproximate:
+          type: boolean
+          description: lat and lng are the zip code's center.
+        phone:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        rating:
+          type:
+          - number
+          - 'null'
+          format: double
+        specialties:
+          type: array
+          items:
+            enum:
+            - pediatrician
+            - family_medicine
+            - urgent_care
+            - pediatric_allergy
+            - pediatric_cardiology
+            - pediatric_dentistry
+            - pediatric_dermatology
+            - pediatric_development
+            - pediatric_endocrinology
+            - pediatric_ent
+            - pediatric_gastroenterology
+            - pediatric_hematology
+            - pediatric_infectious_disease
+            - pediatric_nephrology
+            - pediatric_neurology
+            - pediatric_ophthalmology
+            - pediatric_orthopedics
+            - pediatric_pulmonology
+            - pediatric_surgery
+            - pediatric_urology
+            type: string
+        hasEmergencyRoom:
+          type: boolean
+        isOpen:
+          type:
+          - boolean
+          - 'null'
+          readOnly: true
+          description: Null when the hours are unknown.
+        distanceKm:
+          type: number
+          format: double
+          readOnly: true
+      required:
+      - address
+      - distanceKm
+      - hasEmergencyRoom
+      - isApproximate
+      - isOpen
+      - kind
+      - lat
+      - lng
+      - name
+      - phone
+      - placeId
+      - rating
+      - specialties
     NewBabyProfileRequest:
       type: object
       properties:
@@ -2500,6 +3030,24 @@ components:
       - doseAmount
       - doseUnit
       - startDate
+    OpeningPeriod:
+      type: object
+      properties:
+        weekday:
+          type: integer
+          description: Monday is 0.
+        opens:
+          type: string
+          readOnly: true
+          description: HH:mm
+        closes:
+          type: string
+          readOnly: true
+          description: HH:mm, the next day unless after opens.
+      required:
+      - closes
+      - opens
+      - weekday
     PaginatedBabyProfileList:
       type: object
       required:
@@ -2752,6 +3300,129 @@ components:
           description: A JPEG, PNG or WebP file of up to 10 MB.
       required:
       - photo
+    Place:
+      type: object
+      properties:
+        placeId:
+          type: string
+        kind:
+          enum:
+          - doctor
+          - hospital
+          - pharmacy
+          type: string
+        name:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        isApproximate:
+          type: boolean
+          description: lat and lng are the zip code's center.
+        phone:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        rating:
+          type:
+          - number
+          - 'null'
+          format: double
+        specialties:
+          type: array
+          items:
+            enum:
+            - pediatrician
+            - family_medicine
+            - urgent_care
+            - pediatric_allergy
+            - pediatric_cardiology
+            - pediatric_dentistry
+            - pediatric_dermatology
+            - pediatric_development
+            - pediatric_endocrinology
+            - pediatric_ent
+            - pediatric_gastroenterology
+            - pediatric_hematology
+            - pediatric_infectious_disease
+            - pediatric_nephrology
+            - pediatric_neurology
+            - pediatric_ophthalmology
+            - pediatric_orthopedics
+            - pediatric_pulmonology
+            - pediatric_surgery
+            - pediatric_urology
+            type: string
+        hasEmergencyRoom:
+          type: boolean
+        isOpen:
+          type:
+          - boolean
+          - 'null'
+          readOnly: true
+          description: Null when the hours are unknown.
+        hours:
+          type:
+          - array
+          - 'null'
+          items:
+            $ref: '#/components/schemas/OpeningPeriod'
+          readOnly: true
+        timeZone:
+          type: string
+      required:
+      - address
+      - hasEmergencyRoom
+      - hours
+      - isApproximate
+      - isOpen
+      - kind
+      - lat
+      - lng
+      - name
+      - phone
+      - placeId
+      - rating
+      - specialties
+      - timeZone
+    PlacePage:
+      type: object
+      properties:
+        location:
+          oneOf:
+          - $ref: '#/components/schemas/Location'
+          - type: 'null'
+          description: The one location that q means.
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Location'
+          description: The cities that an ambiguous q can mean.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NearbyPlace'
+        next:
+          type:
+          - string
+          - 'null'
+        widerRadiusKm:
+          type:
+          - integer
+          - 'null'
+          description: On the last page, a radiusKm that finds more places.
+      required:
+      - choices
+      - location
+      - next
+      - results
+      - widerRadiusKm
     RedFlag:
       type: object
       properties:

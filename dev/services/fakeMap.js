@@ -1,1 +1,3 @@
-export const createFakeMapService = () => ({});
+import FakeMapCanvas from './FakeMapCanvas';
+
+export const createFakeMapService = () => ({ MapCanvas: FakeMapCanvas });

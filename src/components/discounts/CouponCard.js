@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Svg, { Line } from 'react-native-svg';
+
+import { RADIUS, SPACING } from '../../constants/layout';
+import { formatDollars } from '../../utils/prescriptionFormat';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import Card from '../Card';
+import CouponCodes from './CouponCodes';
+
+/** An offer's chain, price and codes, with `children` under a perforation. */
+const CouponCard = ({ offer, subtitle, badgeLabel, hasLargeCodes = false, children }) => {
+  const { colors } = useTheme();
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.header, { backgroundColor: colors.primary }]}>
+        <View style={styles.titles}>
+          {badgeLabel && <Badge tone="success" label={badgeLabel} />}
+          <AppText role="heading" variant="heading" color="onPrimary">
+            {offer.pharmacyChain}
+          </AppText>
+          <AppText color="onPrimary">{subtitle}</AppText>
+        </View>
+        <AppText variant="display" color="onPrimary">
+          {formatDollars(offer.price)}
+        </AppText>
+      </View>
+      <View style={styles.section}>
+        <CouponCodes offer={offer} isLarge={hasLargeCodes} />
+      </View>
+      {/* iOS cannot dash a single border. */}
+      <Svg aria-hidden width="100%" height={2}>
+        <Line
+          x2="100%"
+          y1={1}
+          y2={1}
+          stroke={colors.divider}
+          strokeWidth={2}
+          strokeDasharray="6 5"
+        />
+      </Svg>
+      <View style={styles.section}>{children}</View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  header: {
+    alignItems: 'center',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+  },
+  titles: { flexBasis: '50%', flexGrow: 1, gap: 2 },
+  section: { gap: SPACING.md, padding: SPACING.lg },
+});
+
+export default CouponCard;

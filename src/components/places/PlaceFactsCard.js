@@ -1,0 +1,31 @@
+import Card from '../Card';
+import DividedRows from '../DividedRows';
+import ListRow from '../ListRow';
+
+const PlaceFactsCard = ({ place }) => (
+  <Card>
+    <DividedRows>
+      <ListRow
+        icon="map-marker"
+        title={place.address}
+        subtitle={
+          place.isApproximate
+            ? 'The distance and map pin are approximate. Directions go to this address.'
+            : undefined
+        }
+      />
+      {place.phone ? (
+        <ListRow icon="phone" title={place.phone} />
+      ) : (
+        <ListRow icon="phone-off" tone="neutral" title="Phone number unknown" />
+      )}
+      {place.rating ? (
+        <ListRow icon="star" tone="warning" title={`Rated ${place.rating.toFixed(1)} out of 5`} />
+      ) : (
+        <ListRow icon="star-outline" tone="neutral" title="Rating unknown" />
+      )}
+    </DividedRows>
+  </Card>
+);
+
+export default PlaceFactsCard;
