@@ -76,6 +76,9 @@ beforeEach(async () => {
 
 afterEach(async () => {
   terminateApp();
+  jest.useRealTimers();
+  // A stack transition leaves two nested frame callbacks, which must run before teardown.
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   await apiServer.close();
   expect(apiServer.listRequests().map(findContractViolation).filter(Boolean)).toEqual([]);
 });
