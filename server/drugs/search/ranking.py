@@ -8,8 +8,8 @@ from drugs.search.index import IndexedDrug, IndexedName, SearchIndex, get_search
 from drugs.search.terms import Term, parse_query
 from drugs.search.words import PACKAGING_WEIGHT, get_word_weight
 
-MAX_CANDIDATE_COUNT = 30
-MAX_RESULT_COUNT = 15
+MAX_CANDIDATE_COUNT = 20
+MAX_RESULT_COUNT = 12
 MAX_SUGGESTION_COUNT = 5
 MIN_FRACTION_OF_BEST_SCORE = 0.6
 

@@ -6,6 +6,7 @@ from drugs.search.index import SearchIndex
 from drugs.search.words import LABEL_WORD_WEIGHTS, get_word_weight, split_words
 
 MIN_ABBREVIATION_LENGTH = 3
+MIN_JOINED_LENGTH = 5
 COMPLETION_SIMILARITY = 0.9
 CORRECTION_FACTOR = 0.8
 
@@ -25,8 +26,9 @@ def join_split_words(words: list[str], index: SearchIndex) -> list[str]:
     """Rejoin a name that was typed as two words, such as "mira lax"."""
     joined_words: list[str] = []
     for word in words:
-        if joined_words and joined_words[-1] + word in index.name_words:
-            joined_words[-1] += word
+        joined_word = joined_words[-1] + word if joined_words else ""
+        if len(joined_word) >= MIN_JOINED_LENGTH and joined_word in index.name_words:
+            joined_words[-1] = joined_word
         else:
             joined_words.append(word)
     return joined_words

@@ -4,14 +4,13 @@ import heapq
 import re
 from bisect import bisect_left, bisect_right
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA, JaroWinkler
 
 MAX_COMPLETION_COUNT = 30
-CORRECTION_CANDIDATE_COUNT = 10
-MIN_CANDIDATE_SIMILARITY = 0.78
+CORRECTION_CANDIDATE_COUNT = 8
 MIN_CORRECTION_LENGTH = 4
 MIN_CORRECTION_SIMILARITY = 0.72
 MIN_UNFINISHED_CORRECTION_LENGTH = 5
@@ -36,6 +35,11 @@ def build_phonetic_key(word: str) -> str:
     for pattern, replacement in PHONETIC_RULES:
         word = pattern.sub(replacement, word)
     return word
+
+
+def find_nearest_keys(typed_key: str, keys: list[str], scorer: Callable[..., float]) -> list[str]:
+    matches = process.extract(typed_key, keys, scorer=scorer, score_cutoff=MIN_CORRECTION_SIMILARITY, limit=CORRECTION_CANDIDATE_COUNT)
+    return [key for key, _, _ in matches]
 
 
 def calculate_similarity(typed_word: str, typed_key: str, word: str, key: str) -> float:
@@ -76,6 +80,15 @@ class Vocabulary:
         words = self.sorted_words[start:end]
         return heapq.nsmallest(MAX_COMPLETION_COUNT, words, key=self.priorities.__getitem__)
 
+    def find_similar_keys(self, typed_key: str) -> set[str]:
+        other_keys = self.other_keys_by_initial.get(typed_key[0], [])
+        return {
+            *find_nearest_keys(typed_key, self.preferred_keys, OSA.normalized_similarity),
+            *find_nearest_keys(typed_key, other_keys, OSA.normalized_similarity),
+            # Jaro-Winkler rewards a common prefix, so it finds the keys of unfinished words.
+            *find_nearest_keys(typed_key, self.preferred_keys, JaroWinkler.normalized_similarity),
+        }
+
     def find_corrections(self, typed_word: str) -> dict[str, float]:
         """Return the words that resemble `typed_word`, each with a similarity of up to 1."""
         if len(typed_word) < MIN_CORRECTION_LENGTH:
@@ -83,14 +96,7 @@ class Vocabulary:
         typed_key = build_phonetic_key(typed_word)
         similarities = {
             word: calculate_similarity(typed_word, typed_key, word, key)
-            for keys in (self.preferred_keys, self.other_keys_by_initial.get(typed_key[0], []))
-            for key, _, _ in process.extract(
-                typed_key,
-                keys,
-                scorer=JaroWinkler.normalized_similarity,
-                score_cutoff=MIN_CANDIDATE_SIMILARITY,
-                limit=CORRECTION_CANDIDATE_COUNT,
-            )
+            for key in self.find_similar_keys(typed_key)
             for word in self.words_by_key[key]
         }
         return {

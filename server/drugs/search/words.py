@@ -41,20 +41,23 @@ FLAVOR_WORDS = """
 """
 
 MARKETING_WORDS = """
-    acting advanced alcohol allergy anti brand care compare day drowsy dye extra fast fever
-    formula free generic gentle hour hours hr long max maximum medication medicine natural new non
-    organic original otc pain plus rapid reducer regular relief reliever strength sugar supplement
-    usp
+    acting advanced alcohol allergy aloe anti antihistamine brand care compare day drowsy dye
+    extra fast fever formula fragrance free generic gentle hour hours hr long max maximum
+    medication medicine moisturizing natural new non nsaid organic original otc pain plus
+    protectant rapid reducer regular relief reliever skin soothing sterile strength sugar
+    supplement treatment usp
 """
 
+# Store brands, and makers that put one name on unrelated products.
 SELLER_WORDS = """
-    amazon basic bliss cvs enfamil equate goodsense health kirkland kroger little mommys remedies
-    signature target up walgreens walmart
+    amazon basic bliss choice cvs enfamil equate frida genexa gerber goodsense health kindermed
+    kirkland kroger little mommys parents remedies signature target up walgreens walmart
+    wellements zarbees
 """
 
 DIRECTION_WORDS = """
-    a and as by daily days dose every for give in mcg mg ml mouth my needed of once or per rx take
-    the times to twice w with
+    a and apply as at by daily days dose every for give in mcg mg ml mouth my needed of old once
+    or per refrigerate rx shake take the times to twice w well with
 """
 
 PACKAGING_WORDS = " ".join(
@@ -90,10 +93,11 @@ CANONICAL_WORDS = {
     variant: word for word, variants in VARIANTS_BY_WORD.items() for variant in variants.split()
 }
 
-# An amount with a unit, or a compound number such as 600-42.9. A plain number can be part of a
-# name, as in Tylenol #3.
+# An amount with a unit, a duration, or a compound number such as 600-42.9. A plain number can be
+# part of a name, as in Tylenol #3.
 STRENGTH_PATTERN = re.compile(
-    r"\d[\d.,/-]*\s*(?:%|(?:mg|mcg|ml|gm?|iu|units?|meq|(?:fl\.? ?)?oz|hours?|times|days)\b)"
+    r"\d[\d.,/-]*\s*(?:%|(?:mg|mcg|ml|gm?|iu|units?|meq|(?:fl\.? ?)?oz)\b)"
+    r"|\d+[ -]*(?:time|hour|day|week|month|year)s?\b"
     r"|\d+[.,/-][\d.,/-]*\d",
     re.IGNORECASE,
 )
