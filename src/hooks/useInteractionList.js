@@ -2,7 +2,7 @@ import { getErrorMessage } from '../api/errors';
 import { MAX_INTERACTION_DRUG_COUNT } from '../constants/interactions';
 import { queryClient } from '../services/queryClient';
 import { showToast } from '../services/toast';
-import { formatDrugName, getEnteredName } from '../utils/drugNames';
+import { getEnteredName } from '../utils/drugNames';
 import { getDrugQueryOptions } from './drugs';
 import { getStoredValue, setStoredValue, useStoredValue } from './useStoredValue';
 
@@ -23,7 +23,7 @@ const addDrug = (drug) => {
   const entries = getStoredValue(INTERACTION_LIST);
   const entry = {
     rxcui: drug.rxcui,
-    name: formatDrugName(drug.name),
+    name: drug.name,
     label: getEnteredName(drug),
     hasInteractionData: drug.hasInteractionData,
   };

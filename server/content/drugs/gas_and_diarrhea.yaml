@@ -177,7 +177,7 @@
   name: bismuth subsalicylate
   category: Diarrhea
   brand_names: [Pepto-Bismol, Kaopectate, Bismatrol]
-  synonyms: [pink bismuth, bismuth]
+  synonyms: [Pepto, pink bismuth, bismuth]
   forms: [liquid, chewable]
   strengths: [262 mg/15 mL, 262 mg chewable]
   strength_warning: >-

@@ -77,7 +77,7 @@
   name: calcium carbonate
   category: Antacid and calcium
   brand_names: [Tums, Tums Kids, Children’s Pepto, Pepto Kids, Children’s Mylanta, Caltrate]
-  synonyms: [calcium, calcium supplement, antacid]
+  synonyms: [calcium, calcium supplement, antacid, Children’s Pepto-Bismol]
   forms: [chewable, liquid]
   strengths: [400 mg chewable, 500 mg chewable, '1,250 mg/5 mL']
   strength_warning: >-

@@ -47,7 +47,7 @@
 
 - rxcui: '314705'
   name: lanolin / petrolatum
-  ingredients: ['6227', '8091']
+  # Checked as one drug: using it with plain petrolatum or lanolin is not a double dose.
   category: Diaper rash
   brand_names: [A+D Original Ointment, A and D Ointment]
   synonyms: [A&D ointment, vitamin A and D ointment]

@@ -14,7 +14,7 @@ CORRECTION_CANDIDATE_COUNT = 8
 MIN_CORRECTION_LENGTH = 4
 MIN_CORRECTION_SIMILARITY = 0.72
 MIN_UNFINISHED_CORRECTION_LENGTH = 5
-UNFINISHED_CORRECTION_FACTOR = 0.85
+UNFINISHED_CORRECTION_FACTOR = 0.88
 
 PHONETIC_RULES = [
     (re.compile(pattern), replacement)
@@ -38,7 +38,13 @@ def build_phonetic_key(word: str) -> str:
 
 
 def find_nearest_keys(typed_key: str, keys: list[str], scorer: Callable[..., float]) -> list[str]:
-    matches = process.extract(typed_key, keys, scorer=scorer, score_cutoff=MIN_CORRECTION_SIMILARITY, limit=CORRECTION_CANDIDATE_COUNT)
+    matches = process.extract(
+        typed_key,
+        keys,
+        scorer=scorer,
+        score_cutoff=MIN_CORRECTION_SIMILARITY,
+        limit=CORRECTION_CANDIDATE_COUNT,
+    )
     return [key for key, _, _ in matches]
 
 

@@ -34,7 +34,8 @@ def submit_drug_form(client, drug, **changes):
     values = {
         field.name: str(field.value()).replace("\n", "\r\n") for field in form if field.value()
     }
-    response = client.post(url, values | changes)
+    hidden_values = {field.html_initial_name: values.get(field.name, "") for field in form}
+    response = client.post(url, hidden_values | values | changes)
     drug.refresh_from_db()
     return response
 

@@ -42,7 +42,9 @@ def format_relationship(subject, relationship, target):
 @pytest.fixture
 def release_directory(db, tmp_path):
     (tmp_path / "RXNCONSO.RRF").write_text("".join(format_concept(*row) for row in CONCEPTS))
-    (tmp_path / "RXNREL.RRF").write_text("".join(format_relationship(*row) for row in RELATIONSHIPS))
+    (tmp_path / "RXNREL.RRF").write_text(
+        "".join(format_relationship(*row) for row in RELATIONSHIPS)
+    )
     (tmp_path / "RXNSAT.RRF").write_text(
         "8|||1|AUI|8|||RXN_AVAILABLE_STRENGTH|RXNORM|160 MG/5ML|N|4096|\n"
     )

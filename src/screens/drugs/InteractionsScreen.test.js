@@ -1,0 +1,123 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildDrug, buildInteraction } from '../../../dev/api-server/fixtures/drugs';
+import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+
+const IBUPROFEN = buildDrug({ rxcui: '5640', name: 'ibuprofen', matchedName: 'Advil' });
+const WARFARIN = buildDrug({ rxcui: '11289', name: 'warfarin', matchedName: 'Coumadin' });
+const NO_INTERACTIONS = 'No known interactions in our data';
+
+const getCheckButton = () => screen.getByRole('button', { name: 'Check' });
+
+const selectDrug = async (drug) => {
+  apiServer.tables.drugLists.set(drug.matchedName, [drug]);
+  fireEvent.changeText(screen.getByLabelText('Add a medicine'), drug.matchedName);
+  fireEvent.press(await screen.findByText(`Matches “${drug.matchedName}”`));
+};
+
+const addDrugs = async (...drugs) => {
+  for (const drug of drugs) {
+    await selectDrug(drug);
+    await screen.findByLabelText(`Remove ${drug.matchedName}`);
+  }
+};
+
+const checkDrugs = async (...drugs) => {
+  await addDrugs(...drugs);
+  fireEvent.press(getCheckButton());
+};
+
+beforeEach(() => renderApp({ path: 'interactions' }));
+
+test('Check is disabled with one drug', async () => {
+  await addDrugs(IBUPROFEN);
+
+  expect(getCheckButton()).toBeDisabled();
+});
+
+test('a pair has its severity, its explanation and the names that were entered', async () => {
+  const interaction = buildInteraction(WARFARIN, IBUPROFEN);
+  apiServer.tables.interactions.push(interaction);
+
+  await checkDrugs(IBUPROFEN, WARFARIN);
+
+  expect(await screen.findByText('Major')).toBeOnTheScreen();
+  expect(screen.getByText('Coumadin (warfarin) with Advil (ibuprofen)')).toBeOnTheScreen();
+  expect(screen.getByText(interaction.description)).toBeOnTheScreen();
+});
+
+test('a result without pairs still says that it is not a diagnosis', async () => {
+  await checkDrugs(IBUPROFEN, WARFARIN);
+
+  expect(await screen.findByText(NO_INTERACTIONS)).toBeOnTheScreen();
+  expect(screen.getByText(/not a diagnosis/)).toBeOnTheScreen();
+});
+
+test('the result names a drug that the data does not cover', async () => {
+  await checkDrugs(IBUPROFEN, { ...WARFARIN, hasInteractionData: false });
+
+  expect(await screen.findByText(/does not cover Coumadin\./)).toBeOnTheScreen();
+});
+
+test('a second brand of a listed drug is rejected with a toast', async () => {
+  await addDrugs(IBUPROFEN);
+
+  await selectDrug({ ...IBUPROFEN, matchedName: 'Motrin' });
+
+  expect(
+    await screen.findByText('Motrin and Advil are the same medicine. Don’t give them together.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+});
+
+test('an eleventh drug is rejected with a toast', async () => {
+  const drugs = Array.from({ length: 10 }, (_, index) =>
+    buildDrug({ rxcui: String(index), matchedName: `Brand ${index}` }),
+  );
+  await addDrugs(...drugs);
+
+  await selectDrug(IBUPROFEN);
+
+  expect(await screen.findByText(/You can check 10 medicines at a time/)).toBeOnTheScreen();
+  expect(screen.getByText('10 of 10')).toBeOnTheScreen();
+});
+
+test('changing the list removes the previous result', async () => {
+  await checkDrugs(IBUPROFEN, WARFARIN);
+  await screen.findByText(NO_INTERACTIONS);
+
+  await addDrugs(buildDrug({ matchedName: 'Tylenol' }));
+
+  expect(screen.queryByText(NO_INTERACTIONS)).toBeNull();
+});
+
+test('a failed check is not shown as a result without interactions', async () => {
+  apiServer.dropRequests('POST /interactions');
+
+  await checkDrugs(IBUPROFEN, WARFARIN);
+
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.queryByText(NO_INTERACTIONS)).toBeNull();
+});
+
+test('a failed search can be retried', async () => {
+  apiServer.tables.drugLists.set('advil', [IBUPROFEN]);
+  apiServer.dropRequests();
+  fireEvent.changeText(screen.getByLabelText('Add a medicine'), 'advil');
+  await screen.findByText('We can’t search right now');
+
+  apiServer.clearFaults();
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Matches “Advil”')).toBeOnTheScreen();
+});
+
+test('Undo restores a cleared list', async () => {
+  await addDrugs(IBUPROFEN);
+  fireEvent.press(screen.getByRole('button', { name: 'Clear the list' }));
+  await waitFor(() => expect(screen.queryByLabelText('Remove Advil')).not.toBeOnTheScreen());
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByLabelText('Remove Advil')).toBeOnTheScreen();
+});

@@ -1,0 +1,36 @@
+import { formatAgeLimit, getApplicableAgeLimits, isUnderAgeLimit } from './ageLimits';
+
+const BIRTH_DATE = '2026-02-01';
+
+test.each([
+  [6, '2026-07-31', true],
+  [6, '2026-08-01', false],
+  [null, '2030-01-01', true],
+])('a limit of %s months on %s applies: %s', (underMonths, today, expected) => {
+  expect(isUnderAgeLimit({ underMonths }, BIRTH_DATE, today)).toBe(expected);
+});
+
+test('a 3-month limit lasts through day 90', () => {
+  expect(isUnderAgeLimit({ underMonths: 3 }, BIRTH_DATE, '2026-05-02')).toBe(true);
+  expect(isUnderAgeLimit({ underMonths: 3 }, BIRTH_DATE, '2026-05-03')).toBe(false);
+});
+
+test('only the limits that apply are returned, the strictest first', () => {
+  const askUnderTwoYears = { underMonths: 24, level: 'ask_doctor' };
+  const neverUnderOneYear = { underMonths: 12, level: 'do_not_give' };
+  const neverUnderTwoMonths = { underMonths: 2, level: 'do_not_give' };
+  const ageLimits = [askUnderTwoYears, neverUnderOneYear, neverUnderTwoMonths];
+
+  expect(getApplicableAgeLimits(ageLimits, BIRTH_DATE, '2026-09-01')).toEqual([
+    neverUnderOneYear,
+    askUnderTwoYears,
+  ]);
+});
+
+test.each([
+  [1, 'ask_doctor', 'Under 1 month: ask a doctor first'],
+  [24, 'do_not_give', 'Under 2 years: do not give'],
+  [null, 'do_not_give', 'Do not give'],
+])('formats a limit of %s months at level %s', (underMonths, level, expected) => {
+  expect(formatAgeLimit({ underMonths, level })).toBe(expected);
+});
