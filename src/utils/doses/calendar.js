@@ -1,6 +1,6 @@
 // Calendar dates are `yyyy-MM-dd` strings, and clock times are `HH:mm` strings.
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { millisecondsInDay } from 'date-fns/constants';
 
 export const addCalendarDays = (calendarDate, dayCount) =>
@@ -9,10 +9,18 @@ export const addCalendarDays = (calendarDate, dayCount) =>
 export const countDaysBetween = (firstDate, lastDate) =>
   (Date.parse(lastDate) - Date.parse(firstDate)) / millisecondsInDay;
 
-export const convertToInstant = (calendarDate, clockTime, timeZone) =>
-  fromZonedTime(`${calendarDate}T${clockTime}`, timeZone);
-
 export const getClockTime = (instant, timeZone) => formatInTimeZone(instant, timeZone, 'HH:mm');
+
+/** As on the server, a time that daylight saving skips moves forward; a repeated one is its first. */
+export const convertToInstant = (calendarDate, clockTime, timeZone) => {
+  const localTimestamp = Date.parse(`${calendarDate}T${clockTime}Z`);
+  const candidates = [localTimestamp - millisecondsInDay, localTimestamp + millisecondsInDay]
+    .map((timestamp) => getTimezoneOffset(timeZone, new Date(timestamp)))
+    .map((offsetMs) => new Date(localTimestamp - offsetMs));
+  return (
+    candidates.find((instant) => getClockTime(instant, timeZone) === clockTime) ?? candidates[0]
+  );
+};
 
 /** Compares offsets, because one zone can have several names. */
 export const hasSameOffset = (firstZone, secondZone, instant) =>

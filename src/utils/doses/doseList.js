@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { addCalendarDays, convertToInstant } from './calendar';
 
 // The server's MISSED_AFTER, repeated for a phone that is offline.
-const MISSED_AFTER_MS = 60 * millisecondsInMinute;
+export const MISSED_AFTER_MS = 60 * millisecondsInMinute;
 
 /** Returns the key that an event shares with its records. An unscheduled record has its own. */
 export const getDoseKey = ({ id, medicationId, scheduledAt }) =>
@@ -17,9 +17,11 @@ const getUnrecordedStatus = (timestamp, now) => {
 const buildDose = ({ key, event, records }, now) => {
   // A skipped record never overrides a taken one.
   const record = records.find(({ status }) => status === 'taken') ?? records[0] ?? null;
-  const { medication, scheduledAt, doseAmount, doseUnit } = record ?? event;
+  const { medication, scheduledAt } = record ?? event;
   const timestamp = Date.parse(scheduledAt ?? record.actedAt);
   const status = record?.status ?? getUnrecordedStatus(timestamp, now);
+  // A dose that is still to be given has the current amount, even if its cached event is older.
+  const { doseAmount, doseUnit } = record ?? (status === 'missed' ? event : medication);
   return { key, medication, scheduledAt, timestamp, doseAmount, doseUnit, status, record, records };
 };
 
