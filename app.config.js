@@ -14,7 +14,11 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.tendling' },
+  ios: {
+    bundleIdentifier: 'app.tendling',
+    // Without this entitlement, the Sleep focus silences a reminder at night.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: 'app.tendling',
     // The offline cache holds health data and is not encrypted.

@@ -5,6 +5,8 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 /** Joins the parts that have a value: "Pediatrician · 0.6 mi". */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
+export const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');
+
 /** Returns "a", "a and b" or "a, b and c". */
 export const formatList = (items, conjunction = 'and') =>
   items.length < 2
