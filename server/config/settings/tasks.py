@@ -5,3 +5,17 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+
+TASK_INTERVAL_SECONDS = {
+    "accounts.tasks.delete_expired_credentials": 60 * 60,
+    "accounts.tasks.send_pending_reset_codes": 60,
+    "store.tasks.retry_pending_refunds": 60,
+    "store.tasks.send_pending_order_emails": 60,
+    "store.tasks.settle_pending_orders": 60,
+}
+
+# With `expires`, workers that return from an outage discard the runs that they missed.
+CELERY_BEAT_SCHEDULE = {
+    task_name: {"task": task_name, "schedule": interval, "options": {"expires": interval}}
+    for task_name, interval in TASK_INTERVAL_SECONDS.items()
+}

@@ -1,0 +1,3 @@
+from store.admin import catalog, orders
+
+__all__ = ["catalog", "orders"]

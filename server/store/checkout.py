@@ -1,0 +1,122 @@
+"""Creates an order, reserves its stock and starts its payment."""
+
+from typing import TypedDict
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Count, Q
+from django.http import Http404
+from django.shortcuts import get_object_or_404
+
+from accounts.models import User
+from core.errors import ApiError
+from store.catalog import group_image_names
+from store.limits import MAX_ORDERS_PER_USER, MAX_UNPAID_ORDERS_PER_USER
+from store.models import Order, OrderLine, OrderStatus, Variant
+from store.money import format_cents
+from store.payments.gateway import PaymentGateway
+from store.stock import adjust_stock, lock_variants
+
+
+class CartLine(TypedDict):
+    variant_id: UUID
+    qty: int
+
+
+class CartChangedError(ApiError):
+    def __init__(self, change: str) -> None:
+        super().__init__(
+            f"{change} You haven’t been charged.", code="cart_changed", status_code=409
+        )
+
+
+def lock_user(*, user: User) -> None:
+    """Serialize the checkouts of `user` with each other and with the account's deletion."""
+    get_object_or_404(User.objects.select_for_update(no_key=True).only("pk"), pk=user.pk)
+
+
+def check_order_limits(*, user: User) -> None:
+    """The counts include the order that the current transaction has inserted."""
+    counts = user.orders.aggregate(
+        total=Count("pk"), unpaid=Count("pk", filter=Q(status=OrderStatus.PENDING_PAYMENT))
+    )
+    if counts["total"] > MAX_ORDERS_PER_USER:
+        message = f"This account has reached its limit of {MAX_ORDERS_PER_USER:,} orders."
+        raise ApiError(message, code="order_limit", status_code=409)
+    if counts["unpaid"] > MAX_UNPAID_ORDERS_PER_USER:
+        message = "You have too many unpaid orders. Cancel one in Orders, then try again."
+        raise ApiError(message, code="unpaid_order_limit", status_code=409)
+
+
+def require_available(*, variant: Variant | None, qty: int) -> Variant:
+    if variant is None or not variant.product.is_active:
+        raise CartChangedError("An item in your cart is no longer sold.")
+    title = f"{variant.product.name} ({variant.label})"
+    if variant.stock == 0:
+        raise CartChangedError(f"{title} has sold out.")
+    if variant.stock < qty:
+        raise CartChangedError(f"{title} has only {variant.stock} left.")
+    return variant
+
+
+def build_lines(*, order: Order, cart_lines: list[CartLine]) -> list[OrderLine]:
+    """Lock the variants of `cart_lines`, and return unsaved lines at the catalog's prices."""
+    variants = lock_variants(variant_ids=[line["variant_id"] for line in cart_lines])
+    product_ids = [variant.product_id for variant in variants.values()]
+    image_names = group_image_names(product_ids=product_ids)
+    lines = []
+    for cart_line in cart_lines:
+        qty = cart_line["qty"]
+        variant = require_available(variant=variants.get(cart_line["variant_id"]), qty=qty)
+        line = OrderLine(
+            order=order,
+            product=variant.product,
+            variant=variant,
+            name=variant.product.name,
+            variant_label=variant.label,
+            image=next(iter(image_names[variant.product_id]), ""),
+            qty=qty,
+            price_cents=variant.product.price_cents,
+        )
+        lines.append(line)
+    return lines
+
+
+@transaction.atomic
+def place_order(
+    *,
+    user: User,
+    order_id: UUID,
+    lines: list[CartLine],
+    ship_to: dict[str, str],
+    expected_total_cents: int,
+) -> tuple[Order, bool]:
+    """Return (order, is_created). A repeated `order_id` returns the first request's order."""
+    lock_user(user=user)
+    order, is_created = Order.objects.get_or_create(
+        pk=order_id, defaults={"user": user, "ship_to": ship_to, "total_cents": 0}
+    )
+    if order.user_id != user.pk:
+        raise Http404
+    if is_created:
+        check_order_limits(user=user)
+        order_lines = OrderLine.objects.bulk_create(build_lines(order=order, cart_lines=lines))
+        for line in order_lines:
+            adjust_stock(variant_id=line.variant_id, change=-line.qty)
+        order.total_cents = sum(line.total_cents for line in order_lines)
+        order.save(update_fields=["total_cents"])
+    if order.total_cents != expected_total_cents:
+        raise CartChangedError(f"Your total is now {format_cents(order.total_cents)}.")
+    return order, is_created
+
+
+def start_payment(*, gateway: PaymentGateway, order: Order) -> str | None:
+    """Return the client secret that pays for `order`, or None if it does not await payment."""
+    if order.status != OrderStatus.PENDING_PAYMENT:
+        return None
+    if order.payment_ref:
+        return gateway.retrieve_payment(payment_ref=order.payment_ref).client_secret
+    payment = gateway.create_payment(order_id=order.pk, amount_cents=order.total_cents)
+    # If the order was cancelled during the call, withholding the secret prevents the charge.
+    pending_order = Order.objects.filter(pk=order.pk, status=OrderStatus.PENDING_PAYMENT)
+    return payment.client_secret if pending_order.update(payment_ref=payment.ref) else None

@@ -1,0 +1,80 @@
+from rest_framework import serializers
+
+from store.checkout import CartLine
+from store.limits import MAX_LINE_COUNT, MAX_LINE_QUANTITY
+from store.models import Order, OrderStatus, RefundStatus
+from store.serializers.addresses import ShippingAddressSerializer
+from store.transitions import can_transition
+
+QUANTITY_MESSAGE = f"Choose a quantity from 1 to {MAX_LINE_QUANTITY}."
+
+
+class CartLineSerializer(serializers.Serializer):
+    variant_id = serializers.UUIDField()
+    qty = serializers.IntegerField(
+        min_value=1,
+        max_value=MAX_LINE_QUANTITY,
+        error_messages={"min_value": QUANTITY_MESSAGE, "max_value": QUANTITY_MESSAGE},
+    )
+
+
+class CheckoutSerializer(serializers.Serializer):
+    id = serializers.UUIDField(source="order_id")
+    lines = serializers.ListField(
+        child=CartLineSerializer(),
+        min_length=1,
+        max_length=MAX_LINE_COUNT,
+        error_messages={
+            "min_length": "Your cart is empty.",
+            "max_length": "An order can have up to {max_length} different items.",
+        },
+    )
+    ship_to = ShippingAddressSerializer()
+    expected_total_cents = serializers.IntegerField(
+        min_value=0, help_text="The total that the caregiver saw. Any other total is a 409."
+    )
+
+    def validate_lines(self, lines: list[CartLine]) -> list[CartLine]:
+        if len({line["variant_id"] for line in lines}) < len(lines):
+            raise serializers.ValidationError("Each item can be in the cart only once.")
+        return lines
+
+
+class OrderLineSerializer(serializers.Serializer):
+    product_id = serializers.CharField()
+    variant_id = serializers.UUIDField()
+    name = serializers.CharField()
+    variant_label = serializers.CharField()
+    image_url = serializers.ImageField(source="image", allow_null=True)
+    qty = serializers.IntegerField()
+    price_cents = serializers.IntegerField()
+
+
+class OrderSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    number = serializers.CharField()
+    user_id = serializers.UUIDField()
+    lines = OrderLineSerializer(many=True)
+    total_cents = serializers.IntegerField()
+    ship_to = ShippingAddressSerializer()
+    status = serializers.ChoiceField(OrderStatus.choices)
+    can_cancel = serializers.SerializerMethodField()
+    payment_ref = serializers.CharField(allow_null=True)
+    refund_status = serializers.ChoiceField(RefundStatus.choices)
+    tracking_number = serializers.CharField()
+    created_at = serializers.DateTimeField()
+    paid_at = serializers.DateTimeField(allow_null=True)
+    shipped_at = serializers.DateTimeField(allow_null=True)
+    delivered_at = serializers.DateTimeField(allow_null=True)
+
+    def get_can_cancel(self, order: Order) -> bool:
+        return can_transition(order=order, status=OrderStatus.CANCELLED)
+
+
+class PlacedOrderSerializer(OrderSerializer):
+    client_secret = serializers.SerializerMethodField(
+        help_text="Opens the payment sheet. Null unless the order awaits payment."
+    )
+
+    def get_client_secret(self, order: Order) -> str | None:
+        return self.context["client_secret"]
