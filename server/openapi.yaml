@@ -1559,6 +1559,215 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /orders:
+    get:
+      operationId: ordersList
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: ordersCreate
+      description: Reserve the stock and start a payment. A repeated id returns the
+        same order.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckoutRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlacedOrder'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlacedOrder'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}:
+    get:
+      operationId: ordersRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/abandon:
+    post:
+      operationId: ordersAbandonCreate
+      description: Like confirm, but cancel the order if it is unpaid. A paid order
+        stays paid.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/cancel:
+    post:
+      operationId: ordersCancelCreate
+      description: Cancel an order that has not shipped, and refund it if it was paid.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/confirm:
+    post:
+      operationId: ordersConfirmCreate
+      description: Update the order from the gateway's record of its payment.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /places:
     get:
       operationId: placesList
@@ -1678,6 +1887,159 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Place'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /product-categories:
+    get:
+      operationId: productCategoriesList
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      tags:
+      - product-categories
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ProductCategory'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /product-variants:
+    get:
+      operationId: productVariantsList
+      description: Return current prices and stock. A variant that is no longer sold
+        is omitted.
+      parameters:
+      - in: query
+        name: id
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 30
+          minItems: 1
+        required: true
+      tags:
+      - product-variants
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/VariantAvailability'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /products:
+    get:
+      operationId: productsList
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      parameters:
+      - in: query
+        name: categoryId
+        schema:
+          type: string
+          default: ''
+          maxLength: 50
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - products
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProductList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /products/{id}:
+    get:
+      operationId: productsRetrieve
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - products
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
           description: ''
         4XX:
           description: Refused
@@ -1894,6 +2256,42 @@ components:
       - nickname
       - timeZone
       - userId
+    CartLineRequest:
+      type: object
+      properties:
+        variantId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          maximum: 10
+          minimum: 1
+      required:
+      - qty
+      - variantId
+    CheckoutRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/CartLineRequest'
+          maxItems: 30
+          minItems: 1
+        shipTo:
+          $ref: '#/components/schemas/ShippingAddressRequest'
+        expectedTotalCents:
+          type: integer
+          minimum: 0
+          description: The total that the caregiver saw. Any other total is a 409.
+      required:
+      - expectedTotalCents
+      - id
+      - lines
+      - shipTo
     Condition:
       type: object
       properties:
@@ -3048,6 +3446,112 @@ components:
       - closes
       - opens
       - weekday
+    Order:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLine'
+        totalCents:
+          type: integer
+        shipTo:
+          $ref: '#/components/schemas/ShippingAddress'
+        status:
+          enum:
+          - pending_payment
+          - paid
+          - shipped
+          - delivered
+          - cancelled
+          - failed
+          type: string
+        canCancel:
+          type: boolean
+          readOnly: true
+        paymentRef:
+          type:
+          - string
+          - 'null'
+        refundStatus:
+          enum:
+          - none
+          - pending
+          - refunded
+          type: string
+        trackingNumber:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        paidAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        shippedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        deliveredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - canCancel
+      - createdAt
+      - deliveredAt
+      - id
+      - lines
+      - number
+      - paidAt
+      - paymentRef
+      - refundStatus
+      - shipTo
+      - shippedAt
+      - status
+      - totalCents
+      - trackingNumber
+      - userId
+    OrderLine:
+      type: object
+      properties:
+        productId:
+          type: string
+        variantId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        variantLabel:
+          type: string
+        imageUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+        qty:
+          type: integer
+        priceCents:
+          type: integer
+      required:
+      - imageUrl
+      - name
+      - priceCents
+      - productId
+      - qty
+      - variantId
+      - variantLabel
     PaginatedBabyProfileList:
       type: object
       required:
@@ -3142,6 +3646,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Medication'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedOrderList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedProductList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
         next:
           type:
           - string
@@ -3423,6 +3955,136 @@ components:
       - next
       - results
       - widerRadiusKm
+    PlacedOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLine'
+        totalCents:
+          type: integer
+        shipTo:
+          $ref: '#/components/schemas/ShippingAddress'
+        status:
+          enum:
+          - pending_payment
+          - paid
+          - shipped
+          - delivered
+          - cancelled
+          - failed
+          type: string
+        canCancel:
+          type: boolean
+          readOnly: true
+        paymentRef:
+          type:
+          - string
+          - 'null'
+        refundStatus:
+          enum:
+          - none
+          - pending
+          - refunded
+          type: string
+        trackingNumber:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        paidAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        shippedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        deliveredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        clientSecret:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+          description: Opens the payment sheet. Null unless the order awaits payment.
+      required:
+      - canCancel
+      - clientSecret
+      - createdAt
+      - deliveredAt
+      - id
+      - lines
+      - number
+      - paidAt
+      - paymentRef
+      - refundStatus
+      - shipTo
+      - shippedAt
+      - status
+      - totalCents
+      - trackingNumber
+      - userId
+    Product:
+      type: object
+      description: Documents the rows of store.catalog.add_product_details.
+      properties:
+        id:
+          type: string
+        categoryId:
+          type: string
+        name:
+          type: string
+        description:
+          type: string
+        priceCents:
+          type: integer
+        currency:
+          enum:
+          - USD
+          type: string
+        variants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Variant'
+        images:
+          type: array
+          items:
+            type: string
+            format: uri
+      required:
+      - categoryId
+      - currency
+      - description
+      - id
+      - images
+      - name
+      - priceCents
+      - variants
+    ProductCategory:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
     RedFlag:
       type: object
       properties:
@@ -3484,6 +4146,71 @@ components:
       required:
       - token
       - user
+    ShippingAddress:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        line1:
+          type: string
+          maxLength: 100
+        line2:
+          type: string
+          default: ''
+          maxLength: 100
+        city:
+          type: string
+          maxLength: 100
+        state:
+          type: string
+          description: A postal abbreviation or a name.
+          maxLength: 100
+        zip:
+          type: string
+          description: Five digits, or ZIP+4.
+          maxLength: 100
+      required:
+      - city
+      - line1
+      - name
+      - state
+      - zip
+    ShippingAddressRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        line1:
+          type: string
+          minLength: 1
+          maxLength: 100
+        line2:
+          type: string
+          default: ''
+          maxLength: 100
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+        state:
+          type: string
+          minLength: 1
+          description: A postal abbreviation or a name.
+          maxLength: 100
+        zip:
+          type: string
+          minLength: 1
+          description: Five digits, or ZIP+4.
+          maxLength: 100
+      required:
+      - city
+      - line1
+      - name
+      - state
+      - zip
     SignInRequest:
       type: object
       properties:
@@ -3728,6 +4455,38 @@ components:
       - email
       - id
       - pushToken
+    Variant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        stock:
+          type: integer
+          readOnly: true
+          description: Units that no order has reserved.
+      required:
+      - id
+      - label
+      - stock
+    VariantAvailability:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        priceCents:
+          type: integer
+        stock:
+          type: integer
+      required:
+      - id
+      - priceCents
+      - stock
   securitySchemes:
     tokenAuth:
       type: http
