@@ -2572,7 +2572,6 @@ components:
           - skipped
           - missed
           type: string
-          readOnly: true
         actedAt:
           type:
           - string
@@ -2618,7 +2617,6 @@ components:
           - skipped
           - missed
           type: string
-          readOnly: true
         actedAt:
           type:
           - string
@@ -2638,7 +2636,6 @@ components:
           oneOf:
           - $ref: '#/components/schemas/DoseRecorder'
           - type: 'null'
-          readOnly: true
       required:
       - actedAt
       - doseAmount
@@ -2686,7 +2683,6 @@ components:
           oneOf:
           - $ref: '#/components/schemas/DoseRecorder'
           - type: 'null'
-          readOnly: true
       required:
       - actedAt
       - doseAmount

@@ -5,6 +5,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.core.files.storage import Storage, storages
 from django.db import models
 from django.db.models import F, Q
+from django.utils import timezone
 
 from accounts.models import User
 from babies.models import BabyProfile
@@ -33,8 +34,8 @@ class DoseStatus(models.TextChoices):
 RECORD_STATUSES = [DoseStatus.TAKEN.value, DoseStatus.SKIPPED.value]
 
 
-def derive_status(*, stored_status: str, scheduled_at: datetime, now: datetime) -> str:
-    if stored_status == DoseStatus.PENDING and now >= scheduled_at + MISSED_AFTER:
+def derive_status(*, stored_status: str, scheduled_at: datetime) -> str:
+    if stored_status == DoseStatus.PENDING and timezone.now() >= scheduled_at + MISSED_AFTER:
         return DoseStatus.MISSED.value
     return stored_status
 

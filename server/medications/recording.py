@@ -18,6 +18,10 @@ from medications.scheduling import extend_events, get_daily_schedule, regenerate
 MAX_RECORDS_PER_MEDICATION = 20_000
 
 
+def find_event(*, medication: Medication, scheduled_at: datetime | None) -> DoseEvent | None:
+    return medication.events.filter(scheduled_at=scheduled_at).first() if scheduled_at else None
+
+
 def update_event_status(event: DoseEvent) -> None:
     """Save the event's earliest taken record, or else its earliest skipped one, as its status."""
     records = DoseRecord.objects.filter(
@@ -71,7 +75,7 @@ def record_dose(
         raise ApiError(message, code="too_many_records")
 
     extend_events(medication=medication)
-    event = medication.events.filter(scheduled_at=scheduled_at).first() if scheduled_at else None
+    event = find_event(medication=medication, scheduled_at=scheduled_at)
     record = DoseRecord.objects.create(
         id=record_id,
         medication=medication,
@@ -100,7 +104,7 @@ def void_record(*, user: User, record_id: UUID) -> None:
     medication = get_object_or_404(medications, id=record.medication_id)
     record.is_voided = True
     record.save(update_fields=["is_voided"])
-    if event := medication.events.filter(scheduled_at=record.scheduled_at).first():
+    if event := find_event(medication=medication, scheduled_at=record.scheduled_at):
         update_event_status(event)
         if event.scheduled_at > timezone.now():
             # Edits did not apply to the event while it was recorded.

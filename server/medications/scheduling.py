@@ -13,7 +13,7 @@ from medications.daily_schedule import (
     convert_to_instant,
     select_pending_slots,
 )
-from medications.models import DoseEvent, DoseStatus, Medication
+from medications.models import MISSED_AFTER, DoseEvent, DoseStatus, Medication
 
 GENERATION_HORIZON = timedelta(days=7)
 # An event older than this cannot cover a slot of yesterday or later.
@@ -68,7 +68,11 @@ def regenerate_events(*, medication: Medication, include_passed_times: bool = Fa
 
     quantity = {"dose_amount": medication.dose_amount, "dose_unit": medication.dose_unit}
     medication.events.filter(scheduled_at__in=upcoming_times - pending_slots).delete()
-    medication.events.filter(scheduled_at__in=upcoming_times & pending_slots).update(**quantity)
+    # A corrected amount also applies to a dose that is due, because it has yet to be given.
+    open_events = medication.events.filter(
+        status=DoseStatus.PENDING, scheduled_at__gt=now - MISSED_AFTER
+    )
+    open_events.update(**quantity)
     DoseEvent.objects.bulk_create(
         DoseEvent(medication=medication, scheduled_at=slot, **quantity)
         for slot in pending_slots - upcoming_times

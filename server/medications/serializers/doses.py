@@ -2,7 +2,6 @@ from datetime import datetime, timedelta
 from typing import Any
 
 from django.utils import timezone
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from medications.models import RECORD_STATUSES, DoseStatus, DoseUnit, derive_status
@@ -61,20 +60,18 @@ class NewDoseRecordSerializer(serializers.Serializer):
         return attrs
 
 
+# The classes below describe the responses in the OpenAPI file. The functions after them build
+# the responses, at a fraction of the cost of running every row through a serializer's fields.
+
+
 class DoseEventSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     medication_id = serializers.UUIDField()
     scheduled_at = serializers.DateTimeField()
-    status: serializers.Field = serializers.SerializerMethodField()
+    status = serializers.ChoiceField(DoseStatus.values)
     acted_at = serializers.DateTimeField(allow_null=True)
     dose_amount = serializers.FloatField()
     dose_unit = serializers.ChoiceField(DoseUnit.values)
-
-    @extend_schema_field(serializers.ChoiceField(DoseStatus.values))
-    def get_status(self, row: dict[str, Any]) -> str:
-        return derive_status(
-            stored_status=row["status"], scheduled_at=row["scheduled_at"], now=timezone.now()
-        )
 
 
 class DoseRecorderSerializer(serializers.Serializer):
@@ -86,13 +83,7 @@ class DoseHistoryEntrySerializer(DoseEventSerializer):
     """A record, or an event whose status is missed."""
 
     scheduled_at = serializers.DateTimeField(allow_null=True)
-    recorded_by = serializers.SerializerMethodField()
-
-    @extend_schema_field(DoseRecorderSerializer(allow_null=True))
-    def get_recorded_by(self, row: dict[str, Any]) -> dict[str, Any] | None:
-        if row["recorder_id"] is None:
-            return None
-        return {"id": row["recorder_id"], "display_name": row["recorder_name"]}
+    recorded_by = DoseRecorderSerializer(allow_null=True)
 
 
 class DoseRecordSerializer(DoseHistoryEntrySerializer):
@@ -100,3 +91,16 @@ class DoseRecordSerializer(DoseHistoryEntrySerializer):
 
     status = serializers.ChoiceField(RECORD_STATUSES)
     acted_at = serializers.DateTimeField()
+
+
+def serialize_event(row: dict[str, Any]) -> dict[str, Any]:
+    status = derive_status(stored_status=row["status"], scheduled_at=row["scheduled_at"])
+    return row | {"status": status}
+
+
+def serialize_record(row: dict[str, Any]) -> dict[str, Any]:
+    """`row` is from select_record_values or list_history."""
+    body = serialize_event(row)
+    recorder = {"id": body.pop("recorder_id"), "display_name": body.pop("recorder_name")}
+    body.pop("dose_time", None)
+    return body | {"recorded_by": recorder if recorder["id"] else None}

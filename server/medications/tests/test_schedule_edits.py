@@ -129,6 +129,14 @@ def test_past_events_keep_their_amount(owner, medication_id, set_clock):
     assert [event["doseAmount"] for event in owner.list_events()] == [2.5, 5]
 
 
+def test_due_dose_takes_a_corrected_amount(owner, medication_id, set_clock):
+    set_clock("08:10")
+
+    owner.edit_medication(medication_id, doseAmount=0.25)
+
+    assert owner.list_events()[0]["doseAmount"] == 0.25
+
+
 def test_pausing_removes_future_pending_events_only(owner, medication_id, set_clock):
     set_clock("12:00")
 

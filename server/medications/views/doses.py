@@ -16,6 +16,8 @@ from medications.serializers.doses import (
     DoseEventSerializer,
     DoseRecordSerializer,
     NewDoseRecordSerializer,
+    serialize_event,
+    serialize_record,
 )
 
 
@@ -32,7 +34,7 @@ class DoseEventViewSet(GenericViewSet):
         """`from` and `to` are inclusive dates in the baby's time zone."""
         filters = validate_query(request, DateRangeQuerySerializer)
         page = self.paginate_queryset(list_events(user=get_request_user(request), **filters))
-        return self.get_paginated_response(DoseEventSerializer(page, many=True).data)
+        return self.get_paginated_response([serialize_event(row) for row in page or []])
 
 
 class DoseRecordViewSet(GenericViewSet):
@@ -46,7 +48,7 @@ class DoseRecordViewSet(GenericViewSet):
         """The records scheduled for, or acted on during, the inclusive dates `from` and `to`."""
         filters = validate_query(request, DateRangeQuerySerializer)
         page = self.paginate_queryset(list_records(user=get_request_user(request), **filters))
-        return self.get_paginated_response(DoseRecordSerializer(page, many=True).data)
+        return self.get_paginated_response([serialize_record(row) for row in page or []])
 
     @extend_schema(
         request=NewDoseRecordSerializer,
@@ -57,7 +59,7 @@ class DoseRecordViewSet(GenericViewSet):
         fields = validate_body(request, NewDoseRecordSerializer)
         record, is_created = record_dose(user=get_request_user(request), **fields)
         row = select_record_values(DoseRecord.objects.filter(id=record.id)).get()
-        return Response(DoseRecordSerializer(row).data, status=201 if is_created else 200)
+        return Response(serialize_record(row), status=201 if is_created else 200)
 
     def destroy(self, request: Request, pk: UUID) -> Response:
         void_record(user=get_request_user(request), record_id=pk)

@@ -26,7 +26,7 @@ from medications.ingredients import load_ingredients
 from medications.models import Medication, MedicationQuerySet
 from medications.photos import replace_photo
 from medications.queries import get_baby, list_history
-from medications.serializers.doses import DoseHistoryEntrySerializer
+from medications.serializers.doses import DoseHistoryEntrySerializer, serialize_record
 from medications.serializers.medications import (
     MedicationChangeSerializer,
     MedicationQuerySerializer,
@@ -105,7 +105,7 @@ class MedicationViewSet(GenericViewSet):
     @action(detail=True, url_path="history")
     def list_history(self, request: Request, pk: uuid.UUID) -> Response:
         page = self.paginate_queryset(list_history(medication=self.get_object()))
-        return self.get_paginated_response(DoseHistoryEntrySerializer(page, many=True).data)
+        return self.get_paginated_response([serialize_record(row) for row in page or []])
 
     @extend_schema(responses={(200, IMAGE_CONTENT_TYPE): OpenApiTypes.BINARY})
     @action(detail=True, url_path="photo", url_name="photo", parser_classes=[MultiPartParser])
