@@ -1,1 +1,60 @@
-export const createPhotoService = () => ({ clearCache: async () => {} });
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+// The server stores no more, and a small upload finishes within the request timeout.
+const MAX_DIMENSION_PX = 1200;
+const JPEG_QUALITY = 0.8;
+const PICKER_OPTIONS = { mediaTypes: ['images'] };
+
+const getUploadDirectory = () => new Directory(Paths.cache, 'photo-uploads');
+
+const renderWithinMaxDimension = async (uri) => {
+  // The picker can report a size of 0, so the size comes from the decoded image.
+  const image = await ImageManipulator.manipulate(uri).renderAsync();
+  if (Math.max(image.width, image.height) <= MAX_DIMENSION_PX) return image;
+  const longerSide = image.width > image.height ? 'width' : 'height';
+  return ImageManipulator.manipulate(image)
+    .resize({ [longerSide]: MAX_DIMENSION_PX })
+    .renderAsync();
+};
+
+const convertToJpeg = async (sourceUri) => {
+  const image = await renderWithinMaxDimension(sourceUri);
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const directory = getUploadDirectory();
+  directory.create({ idempotent: true });
+  const jpegFile = new File(uri);
+  await jpegFile.move(directory);
+  return jpegFile.uri;
+};
+
+const readPickerResult = async ({ canceled, assets }) => {
+  if (canceled) return { status: 'cancelled' };
+  const sourceUri = assets[0].uri;
+  const uri = await convertToJpeg(sourceUri);
+  // The picker's copy can hold GPS tags, and clearCache would not find it.
+  if (sourceUri.startsWith(Paths.cache.uri)) new File(sourceUri).delete();
+  return { status: 'picked', photo: { uri, file: { uri, name: 'photo.jpg', type: 'image/jpeg' } } };
+};
+
+/**
+ * takePhoto and choosePhoto resolve to `{ status, photo }`. `status` is `picked`, `cancelled` or
+ * `denied`. `photo.uri` can be displayed, and `photo.file` can be appended to a FormData.
+ */
+export const createPhotoService = () => ({
+  takePhoto: async () => {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return { status: 'denied' };
+    return readPickerResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+  },
+  // The system's photo picker needs no permission.
+  choosePhoto: async () =>
+    readPickerResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),
+  clearCache: async () => {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    const directory = getUploadDirectory();
+    if (directory.exists) directory.delete();
+  },
+});

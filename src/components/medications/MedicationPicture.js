@@ -1,9 +1,42 @@
-import { getDrugForm } from '../../constants/drugForms';
-import IconTile from '../IconTile';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
 
-const MedicationPicture = ({ medication, size }) => {
-  const { icon, tone } = getDrugForm(medication.form);
-  return <IconTile icon={icon} tone={tone} size={size} />;
+import { RADIUS } from '../../constants/layout';
+import { useAuthorizedImageSource } from '../../hooks/useAuthorizedImageSource';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import DrugPicture from '../drugs/DrugPicture';
+
+// The URI changes whenever the photo does, so a copy in the disk cache is never out of date.
+const CachedPhoto = ({ uri }) => {
+  const source = useAuthorizedImageSource(uri);
+  const isOnline = useIsOnline();
+  if (!source) return null;
+  return (
+    <Image
+      // Remounting on reconnection retries a download that failed.
+      key={String(isOnline)}
+      accessible
+      accessibilityLabel="Photo of the medicine"
+      source={source}
+      cachePolicy="memory-disk"
+      contentFit="cover"
+      style={StyleSheet.absoluteFill}
+    />
+  );
 };
+
+/** The caregiver's photo, over an illustration of the form that shows while there is none. */
+const MedicationPicture = ({ medication: { form, pillPhotoUri }, size = 44 }) => (
+  <View style={[styles.frame, { height: size, width: size }]}>
+    <View aria-hidden>
+      <DrugPicture form={form} size={size} />
+    </View>
+    {pillPhotoUri ? <CachedPhoto uri={pillPhotoUri} /> : null}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADIUS.control, overflow: 'hidden' },
+});
 
 export default MedicationPicture;

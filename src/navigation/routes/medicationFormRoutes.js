@@ -1,1 +1,5 @@
-export const medicationFormRoutes = [];
+import MedicationFormScreen from '../../screens/medicationForm/MedicationFormScreen';
+
+export const medicationFormRoutes = [
+  { name: 'MedicationForm', component: MedicationFormScreen, path: 'medication-form' },
+];

@@ -1,0 +1,49 @@
+import { applyForm } from '../../utils/medicationForm/values';
+import Card from '../Card';
+import ChoiceChips from '../ChoiceChips';
+import FieldFrame from '../FieldFrame';
+import FormTextField from '../FormTextField';
+import SectionHeader from '../SectionHeader';
+import DrugFormField from './DrugFormField';
+import FieldGrid from './FieldGrid';
+import StrengthField from './StrengthField';
+
+const UNIT_OPTIONS = [
+  { value: 'ml', label: 'mL' },
+  { value: 'mg', label: 'mg' },
+  { value: 'drops', label: 'drops' },
+  { value: 'tablet', label: 'tablet' },
+];
+
+const DoseAmountCard = ({ form, drug }) => (
+  <Card>
+    <SectionHeader title="How much" />
+    <FieldGrid minColumnWidth={150}>
+      <StrengthField form={form} drug={drug} />
+      <DrugFormField
+        value={form.values.form}
+        usualForms={drug?.forms}
+        onChange={(drugForm) => form.setValues(applyForm(form.values, drugForm))}
+      />
+    </FieldGrid>
+    <FormTextField
+      form={form}
+      name="doseAmount"
+      label="Amount per dose"
+      hint="Copy it from the label or the doctor’s note."
+      inputMode="decimal"
+      autoComplete="off"
+      enterKeyHint="done"
+    />
+    <FieldFrame label="Unit" error={form.getFieldError('doseUnit')}>
+      <ChoiceChips
+        label="Unit"
+        options={UNIT_OPTIONS}
+        value={form.values.doseUnit}
+        onChange={(doseUnit) => form.setFieldValue('doseUnit', doseUnit)}
+      />
+    </FieldFrame>
+  </Card>
+);
+
+export default DoseAmountCard;

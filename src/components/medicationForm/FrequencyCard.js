@@ -1,0 +1,41 @@
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { getDeviceTimeZone } from '../../services/locale';
+import { formatTimeZone, hasSameOffset } from '../../utils/doses/calendar';
+import Card from '../Card';
+import ChoiceChips from '../ChoiceChips';
+import SectionHeader from '../SectionHeader';
+import AsNeededFields from './AsNeededFields';
+import DoseTimeFields from './DoseTimeFields';
+
+const MODE_OPTIONS = [
+  { value: false, label: 'At set times' },
+  { value: true, label: 'As needed' },
+];
+
+/** `timeZone` is the baby's, in which the times apply. */
+const FrequencyCard = ({ form, timeZone }) => {
+  const isPhoneTime = hasSameOffset(timeZone, getDeviceTimeZone(), useCurrentTime());
+  return (
+    <Card>
+      <SectionHeader title="How often" />
+      <ChoiceChips
+        label="How often"
+        options={MODE_OPTIONS}
+        value={form.values.isAsNeeded}
+        onChange={(isAsNeeded) => form.setFieldValue('isAsNeeded', isAsNeeded)}
+      />
+      {form.values.isAsNeeded ? (
+        <AsNeededFields form={form} />
+      ) : (
+        <DoseTimeFields
+          times={form.values.times}
+          hint={isPhoneTime ? undefined : `These are in ${formatTimeZone(timeZone)}.`}
+          error={form.getFieldError('times')}
+          onChange={(times) => form.setFieldValue('times', times)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default FrequencyCard;

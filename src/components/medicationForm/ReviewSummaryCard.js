@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { getDrugForm } from '../../constants/drugForms';
+import { SPACING } from '../../constants/layout';
+import { formatDose } from '../../utils/doseFormat';
+import { formatDrugName } from '../../utils/drugNames';
+import { describeCourse, describeFrequency } from '../../utils/medicationForm/schedule';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import MedicationPicture from '../medications/MedicationPicture';
+
+const ReviewSummaryCard = ({ medication, photo, drug, baby }) => {
+  const { displayName, strength, form, doseAmount, doseUnit, instructions } = medication;
+  const drugName = drug && formatDrugName(drug.name);
+  return (
+    <Card>
+      <View style={styles.header}>
+        <MedicationPicture medication={{ form, pillPhotoUri: photo?.uri }} size={64} />
+        <View style={styles.names}>
+          <AppText role="heading" variant="heading">
+            {displayName}
+          </AppText>
+          <AppText variant="secondary">
+            {joinDetails(drugName !== displayName && drugName, strength || getDrugForm(form).label)}
+          </AppText>
+        </View>
+      </View>
+      <View accessible style={styles.dose}>
+        <AppText variant="title" color="primary">
+          {formatDose(doseAmount, doseUnit)}
+        </AppText>
+        <AppText variant="bodyStrong" style={styles.recipient}>
+          {`per dose for ${baby.nickname}`}
+        </AppText>
+      </View>
+      <Divider />
+      <ListRow icon="clock-outline" {...describeFrequency(medication)} />
+      <ListRow icon="calendar-range" tone="tertiary" {...describeCourse(medication)} />
+      {instructions ? (
+        <ListRow icon="text" tone="accent" title="Instructions" subtitle={instructions} />
+      ) : null}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
+  names: { flex: 1 },
+  dose: { alignItems: 'baseline', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  recipient: { flexShrink: 1 },
+});
+
+export default ReviewSummaryCard;

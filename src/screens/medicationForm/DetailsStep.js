@@ -1,0 +1,81 @@
+import { useRef } from 'react';
+
+import BabySwitcher from '../../components/babies/BabySwitcher';
+import FormSubmitButton from '../../components/FormSubmitButton';
+import CourseDatesCard from '../../components/medicationForm/CourseDatesCard';
+import DoseAmountCard from '../../components/medicationForm/DoseAmountCard';
+import FrequencyCard from '../../components/medicationForm/FrequencyCard';
+import ReminderDetailsCard from '../../components/medicationForm/ReminderDetailsCard';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import { useActiveBaby } from '../../hooks/useActiveBaby';
+import { useDiscardChangesGuard } from '../../hooks/useDiscardChangesGuard';
+import DrugNameSection from './DrugNameSection';
+import FormSection from './FormSection';
+
+const FIELDS_BY_SECTION = {
+  name: ['displayName'],
+  amount: ['strength', 'doseAmount', 'doseUnit'],
+  frequency: ['times', 'minIntervalHours', 'maxDosesPerDay'],
+  dates: ['endDate'],
+  details: ['instructions'],
+};
+
+const DetailsStep = ({ title, form, drug, baby, canChangeBaby }) => {
+  const { babies } = useActiveBaby();
+  const scrollViewRef = useRef(null);
+  const sectionOffsetsRef = useRef({});
+  useDiscardChangesGuard(form);
+
+  const saveOffset = (section, offset) => {
+    sectionOffsetsRef.current[section] = offset;
+  };
+
+  const submitAndShowFirstError = async () => {
+    await form.submitForm();
+    const errors = await form.validateForm();
+    const invalidSection = Object.keys(FIELDS_BY_SECTION).find((section) =>
+      FIELDS_BY_SECTION[section].some((field) => errors[field]),
+    );
+    if (invalidSection) {
+      // The name of a drug from the reference is edited in the last section.
+      const section = invalidSection === 'name' && form.values.rxcui ? 'details' : invalidSection;
+      scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current[section] });
+    }
+  };
+
+  return (
+    <Screen
+      title={title}
+      overline={`For ${baby.nickname}`}
+      footer={<FormSubmitButton form={form} label="Review" onPress={submitAndShowFirstError} />}
+    >
+      <ScreenScrollView ref={scrollViewRef}>
+        {canChangeBaby && babies.length > 1 && (
+          <BabySwitcher
+            babies={babies}
+            activeBabyId={baby.id}
+            onSelect={(babyId) => form.setFieldValue('babyId', babyId)}
+          />
+        )}
+        <FormSection name="name" onOffsetChange={saveOffset}>
+          <DrugNameSection form={form} drug={drug} />
+        </FormSection>
+        <FormSection name="amount" onOffsetChange={saveOffset}>
+          <DoseAmountCard form={form} drug={drug} />
+        </FormSection>
+        <FormSection name="frequency" onOffsetChange={saveOffset}>
+          <FrequencyCard form={form} timeZone={baby.timeZone} />
+        </FormSection>
+        <FormSection name="dates" onOffsetChange={saveOffset}>
+          <CourseDatesCard form={form} />
+        </FormSection>
+        <FormSection name="details" onOffsetChange={saveOffset}>
+          <ReminderDetailsCard form={form} />
+        </FormSection>
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default DetailsStep;
