@@ -4,7 +4,9 @@ import { openResults, openSymptomStep, pickSymptoms, searchSymptoms } from './su
 test('check 1: fever at 0–3 months lists conditions under the emergency banner', async ({
   page,
 }) => {
-  await openSymptomStep(page, '0–3 months');
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Symptoms' }).click();
+  await page.getByRole('radio', { name: '0–3 months' }).click();
   await pickSymptoms(page, 'Fever');
   await expect(page.getByRole('alert')).toContainText('emergency care');
 

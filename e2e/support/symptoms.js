@@ -1,6 +1,5 @@
 export const openSymptomStep = async (page, ageLabel) => {
-  await page.goto('/');
-  await page.getByRole('tab', { name: 'Symptoms' }).click();
+  await page.goto('/symptoms');
   await page.getByRole('radio', { name: ageLabel }).click();
 };
 

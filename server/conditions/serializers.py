@@ -102,6 +102,14 @@ class AgeBandCareSerializer(serializers.Serializer):
     urgency = serializers.ChoiceField(Urgency.choices, allow_null=True)
 
 
+class RelatedSymptomSerializer(SymptomNameSerializer):
+    is_danger_sign = serializers.SerializerMethodField()
+
+    def get_is_danger_sign(self, symptom: Symptom) -> bool:
+        """Whether the symptom is a red flag in every one of its age bands."""
+        return len(symptom.red_flags.all()) == len(symptom.age_bands)
+
+
 class RelatedDrugSerializer(serializers.Serializer):
     rxcui = serializers.CharField()
     name = serializers.CharField()
@@ -122,8 +130,8 @@ class ConditionSerializer(ConditionSummarySerializer):
     specialty = serializers.ChoiceField(Specialty.choices)
     care_by_age_band = serializers.SerializerMethodField()
     symptom_ids = serializers.SerializerMethodField()
-    characteristic_symptoms = SymptomNameSerializer(many=True)
-    general_symptoms = SymptomNameSerializer(many=True)
+    characteristic_symptoms = RelatedSymptomSerializer(many=True)
+    general_symptoms = RelatedSymptomSerializer(many=True)
     related_drugs = serializers.SerializerMethodField()
     sources = ConditionSourceSerializer(many=True)
     reviewed_by = serializers.CharField()

@@ -50,9 +50,9 @@ export const HOTLINES = [
 ];
 
 const RECOGNIZE_CHOKING = {
-  title: 'Can’t cough, cry or breathe? Act now',
+  title: 'Can’t cough, cry or breathe?',
   detail:
-    'Have someone call 911, or call on speaker. If your child is coughing hard, let them cough and stay close.',
+    'Act now. Have someone call 911, or call on speaker. If your child is coughing hard, let them cough and stay close.',
 };
 
 const REPEAT_UNTIL_CLEAR = {

@@ -70,6 +70,16 @@ def test_condition_detail_lists_all_symptom_ids(guest_client):
     assert guest_client.get("/conditions/croup").json()["symptomIds"] == ["barking", "fever"]
 
 
+def test_condition_detail_marks_symptom_that_is_always_a_red_flag(guest_client):
+    RedFlagFactory(symptom__id="stridor", symptom__age_bands=["1-3y"], age_band="1-3y")
+    RedFlagFactory(symptom__id="fever", age_band="0-3m")
+    create_condition("croup", general=["fever", "stridor"])
+
+    symptoms = guest_client.get("/conditions/croup").json()["generalSymptoms"]
+
+    assert [symptom["id"] for symptom in symptoms if symptom["isDangerSign"]] == ["stridor"]
+
+
 def test_condition_detail_lists_related_drugs(guest_client):
     create_condition("croup").related_drugs.add(DrugFactory(rxcui="3264", name="dexamethasone"))
 

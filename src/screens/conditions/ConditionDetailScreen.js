@@ -1,5 +1,6 @@
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
+import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import ConditionFactsCard from '../../components/conditions/ConditionFactsCard';
 import ConditionOverviewCard from '../../components/conditions/ConditionOverviewCard';
@@ -28,7 +29,8 @@ const TEXT_SECTIONS = [
 const ConditionDetailScreen = ({ navigation, route }) => {
   const { conditionId } = route.params;
   const query = useConditionQuery(conditionId);
-  const { title, specialty } = query.data ?? {};
+  const { title, specialty, careLevel } = query.data ?? {};
+  const isEmergency = careLevel === 'emergency';
 
   return (
     <Screen
@@ -36,11 +38,17 @@ const ConditionDetailScreen = ({ navigation, route }) => {
       actions={title && <SaveButton type="condition" refId={conditionId} title={title} />}
       footer={
         specialty && (
-          <AppButton
-            icon="map-marker"
-            label="Find a doctor"
-            onPress={() => openTab(navigation, 'Doctors', { specialty })}
-          />
+          <ButtonRow>
+            {isEmergency && (
+              <AppButton label="Nearest ER" onPress={() => navigation.navigate('NearestEr')} />
+            )}
+            <AppButton
+              variant={isEmergency ? 'tonal' : 'filled'}
+              icon="map-marker"
+              label="Find a doctor"
+              onPress={() => openTab(navigation, 'Doctors', { specialty })}
+            />
+          </ButtonRow>
         )
       }
     >

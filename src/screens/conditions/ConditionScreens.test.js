@@ -75,6 +75,19 @@ describe('detail', () => {
     expect(screen.getByRole('button', { name: 'Dexamethasone' })).toBeOnTheScreen();
   });
 
+  test('lists a danger sign apart from the other symptoms', async () => {
+    await openDetail({ generalSymptoms: [{ id: 'stridor', name: 'Stridor', isDangerSign: true }] });
+
+    expect(screen.getByText('Signs that need emergency care')).toBeOnTheScreen();
+    expect(screen.queryByText('Can come with')).toBeNull();
+  });
+
+  test('offers the nearest ER for an emergency', async () => {
+    await openDetail({ careLevel: 'emergency' });
+
+    expect(screen.getByRole('button', { name: 'Nearest ER' })).toBeOnTheScreen();
+  });
+
   test('says when the condition no longer exists', async () => {
     await renderApp({ path: 'conditions/removed' });
 

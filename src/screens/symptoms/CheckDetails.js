@@ -13,7 +13,7 @@ import { useSymptomListQuery } from '../../hooks/symptoms';
 import { NOT_A_DIAGNOSIS } from '../../utils/careText';
 import KeepInLogButton from '../healthLog/KeepInLogButton';
 
-// The follow-up question and the serious conditions come after these, where they are still seen.
+// The serious conditions and the follow-up question come after these, where they are still seen.
 const LEADING_RESULT_COUNT = 3;
 
 /** Everything on the Results screen that follows the overall care level. */
@@ -59,15 +59,15 @@ const CheckDetails = ({ check }) => {
         />
       )}
       {results.slice(0, LEADING_RESULT_COUNT).map(renderMatch)}
-      {followUpSymptoms.length > 0 && (
-        <FollowUpCard symptoms={followUpSymptoms} ageBand={ageBand} onAdd={toggleSymptom} />
-      )}
       {omittedSeriousConditions.length > 0 && (
         <SeriousConditionsCard
           matches={omittedSeriousConditions}
           symptoms={checkedSymptoms}
           onOpen={openCondition}
         />
+      )}
+      {followUpSymptoms.length > 0 && (
+        <FollowUpCard symptoms={followUpSymptoms} ageBand={ageBand} onAdd={toggleSymptom} />
       )}
       {results.length > LEADING_RESULT_COUNT && <SectionHeader title="Other possible causes" />}
       {results.slice(LEADING_RESULT_COUNT).map(renderMatch)}

@@ -9,17 +9,23 @@ import SelectedSymptomsCard from '../../components/symptoms/SelectedSymptomsCard
 import { BODY_AREAS } from '../../constants/symptoms';
 import { useSymptomSelection } from '../../context/SymptomSelectionContext';
 
+// Keeps a row under the thumb when a pick makes the card above it taller.
+const SCROLL_ANCHOR = { minIndexForVisible: 0 };
+
 const SymptomBrowser = ({ bandSymptoms, header }) => {
   const selection = useSymptomSelection();
   const { ageBand, isSelected, toggleSymptom } = selection;
-  const commonSymptoms = bandSymptoms.filter((symptom) => symptom.commonIn.includes(ageBand));
+  // Chips of similar length fill their rows.
+  const commonSymptoms = bandSymptoms
+    .filter((symptom) => symptom.commonIn.includes(ageBand))
+    .sort((first, second) => first.name.length - second.name.length);
   const sections = BODY_AREAS.map((area) => ({
     area,
     symptoms: bandSymptoms.filter((symptom) => symptom.bodyArea === area.id),
   })).filter(({ symptoms }) => symptoms.length > 0);
 
   return (
-    <ScreenScrollView keyboardDismissMode="on-drag">
+    <ScreenScrollView keyboardDismissMode="on-drag" maintainVisibleContentPosition={SCROLL_ANCHOR}>
       {header}
       <SelectedSymptomsCard
         symptoms={selection.checkedSymptoms}

@@ -83,7 +83,7 @@ const SymptomStepScreen = ({ navigation }) => {
         <QueryView
           query={listQuery}
           errorFooter={<EmergencyHelpButton />}
-          staleDetail="Emergency warnings still work."
+          staleDetail="Danger signs are still marked."
         >
           {() => (
             <SymptomBrowser
