@@ -95,8 +95,7 @@ class ConditionAdmin(FixedIdAdmin, ReviewedContentAdmin):
         ("Links", {"fields": ["related_drugs", "sources"]}),
         ("Medical review", {"fields": ["reviewed_by", "reviewed_at"]}),
     ]
-    autocomplete_fields = ["characteristic_symptoms", "general_symptoms"]
-    raw_id_fields = ["related_drugs"]
+    autocomplete_fields = ["characteristic_symptoms", "general_symptoms", "related_drugs"]
     inlines = [CareOverrideInline]
     list_display = ["title", "icd_code", "care_level", "reviewed_by", "reviewed_at", "is_edited"]
     list_filter = [("reviewed_at", admin.EmptyFieldListFilter), "care_level", "specialty"]

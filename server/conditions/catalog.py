@@ -8,6 +8,8 @@ from dataclasses import dataclass
 from functools import cached_property, lru_cache
 from uuid import UUID
 
+from django.db import connection
+
 from conditions.care import Advice
 from conditions.choices import AgeBand, Prevalence
 from conditions.models import CareRule, CatalogVersion, Condition, RedFlag, Symptom
@@ -78,7 +80,7 @@ class Catalog:
     def __init__(self) -> None:
         self.symptoms = Symptom.objects.prefetch_related("red_flags").in_bulk()
         self.conditions = Condition.objects.prefetch_related(
-            "care_overrides", "characteristic_symptoms", "general_symptoms"
+            "care_overrides", "characteristic_symptoms__red_flags", "general_symptoms__red_flags"
         ).in_bulk()
         # A rule without groups would apply to every check.
         self.rules = list(
@@ -150,4 +152,8 @@ def load_catalog(version: UUID | None) -> Catalog:
 
 
 def get_catalog() -> Catalog:
-    return load_catalog(CatalogVersion.objects.values_list("version", flat=True).first())
+    # The ORM takes longer to build this query than a symptom check takes to compute.
+    with connection.cursor() as cursor:
+        cursor.execute(f"SELECT version FROM {CatalogVersion._meta.db_table}")
+        row = cursor.fetchone()
+    return load_catalog(row[0] if row else None)

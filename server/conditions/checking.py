@@ -68,6 +68,9 @@ def check_symptoms(*, catalog: Catalog, age_band: str, symptom_ids: list[str]) -
         results=results,
         omitted_serious_conditions=omitted_matches,
         follow_up_symptoms=select_follow_ups(
-            band=band, symptom_ids=symptom_ids, matches=results + omitted_matches
+            band=band,
+            symptom_ids=symptom_ids,
+            ranking=ranking,
+            shown_matches=results + omitted_matches,
         ),
     )

@@ -13,19 +13,22 @@ MAX_DANGER_SIGN_COUNT = 2
 GENERAL_SYMPTOM_STRENGTH = 0.5
 
 
-def calculate_separations(matches: list[Match]) -> dict[str, float]:
+def get_strength(match: Match, symptom_id: str) -> float:
+    return 1 if symptom_id in match.candidate.characteristic_ids else GENERAL_SYMPTOM_STRENGTH
+
+
+def calculate_separations(matches: list[Match], symptom_ids: set[str]) -> dict[str, float]:
     """Return the variance of each symptom's strength across `matches`, weighted by 1 / rank.
 
-    The strength is 1 if characteristic and 0 if absent. A symptom that all share has variance 0.
+    An absent symptom has strength 0. A symptom that all share has variance 0.
     """
     total_weight = sum(1 / rank for rank in range(1, len(matches) + 1))
     means: dict[str, float] = defaultdict(float)
     mean_squares: dict[str, float] = defaultdict(float)
     for rank, match in enumerate(matches, start=1):
         weight = 1 / rank / total_weight
-        for symptom_id in match.candidate.symptom_ids:
-            is_characteristic = symptom_id in match.candidate.characteristic_ids
-            strength = 1 if is_characteristic else GENERAL_SYMPTOM_STRENGTH
+        for symptom_id in match.candidate.symptom_ids & symptom_ids:
+            strength = get_strength(match, symptom_id)
             means[symptom_id] += weight * strength
             mean_squares[symptom_id] += weight * strength**2
     return {symptom_id: mean_squares[symptom_id] - mean**2 for symptom_id, mean in means.items()}
@@ -42,17 +45,28 @@ def find_danger_sign_ids(*, band: BandCatalog, symptom_ids: list[str]) -> set[st
     return danger_sign_ids
 
 
+def calculate_supports(matches: list[Match], symptom_ids: set[str]) -> dict[str, float]:
+    """Return how strongly `matches` together point to each of `symptom_ids`."""
+    supports: dict[str, float] = defaultdict(float)
+    for match in matches:
+        weight = match.score**2 * (1 + match.characteristic_count)
+        for symptom_id in match.candidate.symptom_ids & symptom_ids:
+            supports[symptom_id] += weight * get_strength(match, symptom_id)
+    return supports
+
+
+def select_highest(values: dict[str, float], count: int) -> list[str]:
+    return sorted(values, key=lambda symptom_id: (-values[symptom_id], symptom_id))[:count]
+
+
 def select_follow_ups(
-    *, band: BandCatalog, symptom_ids: list[str], matches: list[Match]
+    *, band: BandCatalog, symptom_ids: list[str], ranking: list[Match], shown_matches: list[Match]
 ) -> list[Symptom]:
-    separations = calculate_separations(matches)
-    candidate_ids = sorted(
-        (separations.keys() & band.symptoms.keys()).difference(symptom_ids),
-        key=lambda symptom_id: (-separations[symptom_id], symptom_id),
-    )
-    danger_sign_ids = find_danger_sign_ids(band=band, symptom_ids=symptom_ids)
-    follow_up_ids = [
-        *[each for each in candidate_ids if each in danger_sign_ids][:MAX_DANGER_SIGN_COUNT],
-        *[each for each in candidate_ids if each not in danger_sign_ids],
-    ]
-    return [band.symptoms[symptom_id] for symptom_id in follow_up_ids[:MAX_FOLLOW_UP_COUNT]]
+    """Danger signs come from the whole `ranking`, because emergencies are rarely in its top 10."""
+    available_ids = band.symptoms.keys() - symptom_ids
+    danger_sign_ids = available_ids & find_danger_sign_ids(band=band, symptom_ids=symptom_ids)
+    supports = calculate_supports(ranking, danger_sign_ids)
+    separations = calculate_separations(shown_matches, available_ids - danger_sign_ids)
+    follow_up_ids = select_highest(supports, MAX_DANGER_SIGN_COUNT)
+    follow_up_ids += select_highest(separations, MAX_FOLLOW_UP_COUNT - len(follow_up_ids))
+    return [band.symptoms[symptom_id] for symptom_id in follow_up_ids]

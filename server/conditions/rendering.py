@@ -1,4 +1,4 @@
-"""Cached JSON for list rows. Serializing a list costs many times more than searching for it."""
+"""Cached serialization, which would otherwise take most of the time of a request."""
 
 from collections.abc import Iterable
 from functools import lru_cache
@@ -8,7 +8,18 @@ from rest_framework.serializers import BaseSerializer
 
 from conditions.catalog import Catalog
 from conditions.choices import AgeBand
-from conditions.serializers import ConditionSummarySerializer, SymptomSerializer
+from conditions.serializers import (
+    ConditionSerializer,
+    ConditionSummarySerializer,
+    SymptomCheckSerializer,
+    SymptomSerializer,
+)
+
+# A serializer builds its fields once per instance, and to_representation keeps no state.
+CONDITION_SERIALIZER = ConditionSerializer()
+CHECK_SERIALIZERS = {
+    age_band: SymptomCheckSerializer(context={"age_band": age_band}) for age_band in AgeBand.values
+}
 
 
 def render_rows_by_id(serializer: BaseSerializer) -> dict[str, bytes]:

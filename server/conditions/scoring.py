@@ -43,13 +43,16 @@ def match_condition(*, candidate: BandCondition, symptom_ids: list[str]) -> Matc
     )
 
 
-def get_rank_key(match: Match) -> tuple[float, bool, int, int, int, int, str]:
+def get_rank_key(match: Match) -> tuple[float | str, ...]:
     candidate = match.candidate
     missing_characteristic_count = len(candidate.characteristic_ids) - match.characteristic_count
+    # Pink eye is an unlikely cause of a fever without red eyes, however common it is.
+    lacks_defining_symptom = len(candidate.characteristic_ids) == missing_characteristic_count == 1
     return (
         -match.score,
         match.is_unconfirmed_emergency,
         -match.characteristic_count,
+        lacks_defining_symptom,
         PREVALENCES.index(candidate.condition.prevalence),
         missing_characteristic_count,
         len(candidate.symptom_ids),

@@ -20,6 +20,12 @@ UNCONFIRMED_EMERGENCY_ADVICE = Advice(
     "something serious. A doctor can help you tell which.",
 )
 
+UNCLEAR_CAUSE_ADVICE = Advice(
+    care_level=CareLevel.SEE_DOCTOR,
+    urgency=Urgency.WITHIN_24_HOURS,
+    reason="Together, these symptoms don’t point to one clear cause, so ask your child’s doctor.",
+)
+
 CONDITION_REASONS: dict[str, str] = {
     CareLevel.SELF_CARE: "What you picked fits “{title}”, which can usually be cared for at home. "
     "Call the doctor if it gets worse or you are worried.",
@@ -41,6 +47,8 @@ def build_condition_advice(match: Match) -> Advice:
     if match.is_unconfirmed_emergency:
         return UNCONFIRMED_EMERGENCY_ADVICE
     candidate = match.candidate
+    if candidate.care_level == CareLevel.SEE_DOCTOR and not match.characteristic_count:
+        return UNCLEAR_CAUSE_ADVICE
     return Advice(
         care_level=candidate.care_level,
         urgency=candidate.urgency,
@@ -57,12 +65,27 @@ def list_red_flags(*, band: BandCatalog, symptom_ids: list[str]) -> list[RedFlag
     )
 
 
-def list_ranking_advice(ranking: list[Match]) -> list[Advice]:
+def find_best_characteristic_match(ranking: list[Match], symptom_ids: list[str]) -> Match | None:
+    matches = (
+        match for match in ranking if not match.candidate.characteristic_ids.isdisjoint(symptom_ids)
+    )
+    return next(matches, None)
+
+
+def list_ranking_advice(*, ranking: list[Match], symptom_ids: list[str]) -> list[Advice]:
     results = select_results(ranking)
-    characteristic_matches = [match for match in ranking if match.characteristic_count]
+    best_match = find_best_characteristic_match(ranking, symptom_ids)
+    # A symptom that the best match does not explain keeps its own care level. Otherwise adding
+    # sneezing to heavy thirst would turn the advice for diabetes into that for a cold.
+    explained_ids = best_match.matched_symptom_ids if best_match else []
+    other_matches = [
+        find_best_characteristic_match(ranking, [symptom_id])
+        for symptom_id in symptom_ids
+        if symptom_id not in explained_ids
+    ]
     return [
+        *(build_condition_advice(match) for match in [best_match, *other_matches] if match),
         build_condition_advice(results[0]) if results else NO_MATCH_ADVICE,
-        *map(build_condition_advice, characteristic_matches[:1]),
     ]
 
 
@@ -74,5 +97,5 @@ def choose_advice(*, band: BandCatalog, symptom_ids: list[str], ranking: list[Ma
     ]
     # An editor's first action, such as Poison Control, overrides a condition's generic one.
     if not any(advice.care_level == CareLevel.EMERGENCY for advice in candidates):
-        candidates += list_ranking_advice(ranking)
+        candidates += list_ranking_advice(ranking=ranking, symptom_ids=symptom_ids)
     return max(candidates, key=Advice.get_severity)

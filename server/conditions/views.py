@@ -12,7 +12,13 @@ from conditions.catalog import get_catalog
 from conditions.checking import check_symptoms
 from conditions.lookup import find_conditions, find_symptoms
 from conditions.models import Condition
-from conditions.rendering import join_rows, render_condition_rows, render_symptom_rows
+from conditions.rendering import (
+    CHECK_SERIALIZERS,
+    CONDITION_SERIALIZER,
+    join_rows,
+    render_condition_rows,
+    render_symptom_rows,
+)
 from conditions.serializers import (
     ConditionSerializer,
     ConditionSummarySerializer,
@@ -45,7 +51,7 @@ class SymptomCheckViewSet(GuestAccessMixin, viewsets.ViewSet):
     def create(self, request: Request) -> Response:
         selection = validate_body(request, SymptomSelectionSerializer)
         check = check_symptoms(catalog=get_catalog(), **selection)
-        return Response(SymptomCheckSerializer(check, context=selection).data)
+        return Response(CHECK_SERIALIZERS[selection["age_band"]].to_representation(check))
 
 
 class ConditionPagination(NextPagePagination):
@@ -76,4 +82,4 @@ class ConditionViewSet(GuestAccessMixin, viewsets.GenericViewSet):
         condition = get_catalog().conditions.get(pk)
         if condition is None:
             raise Http404
-        return Response(ConditionSerializer(condition).data)
+        return Response(CONDITION_SERIALIZER.to_representation(condition))

@@ -11,31 +11,58 @@ stems:
   irritation: irritated
   lately: lately
   teary: teary
+  intoeing: intoeing
+  limping: limping
+  limps: limping
+  things: things
 
 # Ignored in queries and in indexed phrases.
 stop_words: >
-  a about actually ago all almost already also am an and another any anymore appear are area around
-  as at baby babies be because been bit both boy but by came can child children come could currently
-  daughter did do does doing done even ever feel felt for found from get girl give go goes going gone
-  got gotten had happen has have he help her here herself hers hes him himself his how i if im in
-  infant into is it its ive just keep kept kid kiddo kind kinda lately let like little lo look lot
-  made make may maybe me might my need notice now of old on once onto or our pretty quite
-  rather really recently right saw see seem seen she shes should show sign since slight slightly so some
-  somewhat son sort start stuff super symptom than that thats the their them then there theres these
-  they theyre think this those to today toddler tonight too twice up us very was we went were what when
-  whenever where which while who why will with worried would yet you your
+  a about actually ago all almost already also am an and another any anymore anyone appear are area
+  as at babies baby be because been bit both boy but by came can child children come could currently
+  daughter did do does doing done even ever for found from get girl give go goes going gone got
+  gotten had happen has have he help her here hers herself hes him himself his how i if im in infant
+  into is it its ive just kid kiddo kind kinda lately let like little lo made make may maybe me
+  might my need notice now of old on once onto or our please pretty quite rather recently saw seem
+  seen she shes should show sign since so some somewhat son sort start stuff symptom than that thats
+  the their them then there theres these they theyre think this those to today toddler tonight twice
+  up us was we went were what when whenever where which while who why will with worried would you
+  your
+
+# These say how much or how long, so they refine a match but cannot make one.
+modifiers: >
+  not less more trouble constant repeated frequent often intermittent worse better severe mild sudden
+  everywhere
+
+# Modifiers that also count for less than their rarity suggests.
+weak_words: >
+  day week month yesterday morning fine normal
+  across again around away bad before between during each every feel first inside keep last look lot
+  many much near new next odd off one only other out outside over own right slight sometimes still
+  thing things through time too two until usual very way well whole yet
+
+# These can turn a mild symptom into a danger sign, so they count for more.
+strong_words: blood blue breathe burn choke purple seizure swallow
 
 # Each variant is replaced by its key. A variant of several words is matched after its own words
 # have been replaced, so "not stop" covers "won’t stop" and "can’t stop".
 equivalents:
+  # When a symptom began does not change which symptom it is.
+  '': [woke up with, woke with, this morning, this afternoon, this evening, last night, last week,
+    earlier, right now, broke out]
+  yesterday: [since last night]
   not: ['no', non, none, never, without, wont, dont, doesnt, didnt, isnt, arent, wasnt, hasnt,
     havent, cant, cannot, couldnt, wouldnt, unable, refuse, refusal, zero, lack]
-  less: [fewer, few, barely, reduced, decreased, poor, poorly, not much, not as much, not enough, not many, not as many]
-  trouble: [difficulty, difficult, problem, issue, hard time]
+  less: [fewer, few, barely, reduced, decreased, poor, poorly, not much, not as much, not enough,
+    not many, not as many]
+  trouble: [difficulty, difficult, problem, issue, hard time, hard to]
   constant: [constantly, nonstop, not stop, continuous, persistent, endless, all the time, always]
   repeated: [repeatedly, over and over, again and again, many times, several times, multiple times]
-  everywhere: [all over, all over body, all over the body, whole body, entire body, full body, widespread]
+  everywhere: [all over, all over body, all over the body, whole body, entire body, full body,
+    widespread]
   intermittent: [comes and goes, come and go, on and off, off and on, in waves]
+  very: [really, super]
+  lot: [loads, tons, heaps]
   worse: [worsening, worst]
   fast: [rapid, quick, quickly, faster]
   big: [large, huge, giant, bigger, enlarged, massive]
@@ -52,11 +79,13 @@ equivalents:
   wake: [woke, woken, waken, awaken, rouse]
   fussy: [fuss, cranky, irritable, grumpy, grizzly, whiny, whining, crabby, grouchy, unsettled]
   scream: [shriek, screech]
-  shake: [shaky, shook, tremble, tremor, quiver]
+  shake: [shaky, tremble, tremor, quiver]
+  shaken: [shook]
   jerk: [jerky]
   twitch: [twitchy]
   seizure: [convulsion, convulse, seizing]
-  vomit: [puke, barf, emesis, spew, throwing up, threw up, thrown up, throwup, upchuck, being sick, been sick]
+  vomit: [puke, barf, emesis, spew, throwing up, threw up, thrown up, throwup, upchuck, being sick,
+    been sick, sick up]
   spitup: [spit up, spat up, posset, regurgitate]
   poop: [poo, poopy, stool, feces, faeces, bm, bms, bowel movement, bowel motion]
   diarrhea: [diarrhoea]
@@ -74,6 +103,7 @@ equivalents:
   pain: [painful, hurt, ache, achy, ouch]
   ear pain: [earache]
   tooth pain: [toothache]
+  head pain: [headache]
   tooth: [teeth]
   ear wax: [earwax]
   nose: [nasal, nostril]
@@ -127,16 +157,21 @@ equivalents:
   broken: [broke, fracture]
   lose: [lost, loss]
   hold: [held]
+  keep: [kept]
+  feel: [felt]
+  weak: [weaker]
   bend: [bent]
   talk: [speak, spoke]
   vaccine: [vaccination, immunization, immunisation, shot, jab]
   medicine: [medication, meds, drug]
   insect: [bug]
-  object: [something, thing]
+  object: [something]
+  things: [everything, anything]
 
 # A typed word also matches each other word of its line, at a lower weight.
 related:
   - [not, less, trouble, stop, lose]
+  - [very, severe, lot]
   - [trouble, struggle, labored]
   - [constant, repeated, frequent, often]
   - [fever, temperature]
@@ -196,7 +231,8 @@ categories:
   feed: [formula, milk, breast]
   medicine: [antibiotic, amoxicillin, penicillin, augmentin, cefdinir, tylenol, acetaminophen,
     paracetamol, ibuprofen, motrin, advil, aspirin, benadryl, melatonin, vitamin, pill, tablet, capsule]
-  chemical: [bleach, detergent, cleaner, sanitizer, gasoline, antifreeze, pesticide, perfume, polish]
+  chemical: [bleach, detergent, cleaner, sanitizer, gasoline, antifreeze, pesticide, perfume,
+    polish]
   object: [bead, pea, bean, lego, toy, marble, pebble, rock, raisin, corn, eraser, crayon]
   coin: [penny, nickel, dime, quarter]
   sharp: [pin, needle, screw, tack, staple, toothpick, earring]
@@ -204,7 +240,7 @@ categories:
   insect: [mosquito, flea, ant, spider, bedbug, gnat]
   bee: [wasp, hornet, yellowjacket]
   bed: [couch, sofa, chair, crib, cot, table, stroller, highchair, counter, bouncer]
-  burn: [scald, stove, oven, coffee, tea, boiling, radiator]
+  burn: [scald, stove, oven, coffee, tea, boiling, radiator, kettle, soup, pan]
   face: [cheek, chin, forehead]
   body: [torso, trunk, chest, back, tummy]
   leg: [thigh, knee, shin, calf, ankle, hip, foot]

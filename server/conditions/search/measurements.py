@@ -17,6 +17,7 @@ FAHRENHEIT_RANGES: Ranges = [
 ]
 DAY_RANGES: Ranges = [(10, "0d10"), (5, "0d5"), (3, "0d3"), (1, "0d1"), (0, "hours")]
 
+DURATION_WORDS = [word for _, word in DAY_RANGES]
 # A duration also matches the shorter ranges, at a lower weight.
 SHORTER_DURATIONS = {"0d10": ["0d5"], "0d5": ["0d3"], "0d3": ["0d1"]}
 
@@ -31,6 +32,7 @@ MIN_REPEATED_COUNT = 4
 NUMBER = rf"(?P<number>\d+(?:\.\d+)?(?:st|nd|rd|th)?|(?:{'|'.join(NUMBER_WORDS)})\b)"
 UNIT = r"(?P<unit>(?:hour|hr|day|night|week|wk|month|mo)s?)"
 AGE_PATTERN = re.compile(rf"\b{NUMBER}[ -]*(?:{UNIT}|years?|yrs?)[ -]*olds?\b")
+FAST_RATE_PATTERN = re.compile(r"\b(?:[5-9]\d|1\d\d) (?:times|(breaths)) (?:a|per) min\w*")
 COUNT_PATTERN = re.compile(rf"\b{NUMBER} ?(?:times|x)\b(?: (?:a|an|per) (?:day|hour|night))?")
 DURATION_PATTERN = re.compile(rf"\b{NUMBER}[ +-]*(?:of |or more |whole |full )?{UNIT}\b")
 DAY_NUMBER_PATTERN = re.compile(r"\b(?P<unit>day) (?P<number>\d{1,2})\b(?![.,]\d)")
@@ -72,6 +74,7 @@ def replace_temperature(match: re.Match[str]) -> str:
 def replace_measurements(text: str) -> str:
     """Return `text` in lowercase, with range words for its measurements and without an age."""
     text = AGE_PATTERN.sub("", text.lower())
+    text = FAST_RATE_PATTERN.sub(r"fast \1", text)
     text = COUNT_PATTERN.sub(replace_count, text)
     text = DURATION_PATTERN.sub(replace_duration, text)
     text = DAY_NUMBER_PATTERN.sub(replace_duration, text)

@@ -2,14 +2,18 @@
 
 from dataclasses import dataclass
 
-from conditions.search.terms import RELATED_TERMS, extract_terms, split_words
+from conditions.search.negation import NEGATION, find_denied_terms
+from conditions.search.terms import MODIFIER_TERMS, RELATED_TERMS, extract_terms, split_words
 from conditions.search.vocabulary import Vocabulary
 
-NEGATION = "not"
 MAX_WORD_COUNT = 30
 MIN_PREFIX_LENGTH = 2
 
-RELATED_CREDIT = 0.6
+# In "rash but no fever", the rash is what the caregiver is looking for.
+DENIAL_WORDS = frozenset(["no", "without"])
+DENIAL_WEIGHT = 0.4
+
+RELATED_CREDIT = 0.65
 INCOMPLETE_WORD_CREDIT = 0.95
 MISSPELLED_PREFIX_CREDIT = 0.85
 # "pee" is a word, so it is less likely to be the start of "peeling".
@@ -21,7 +25,9 @@ class QueryTerm:
     term: str
     # Each indexed term that this one matches, with the strength of the match from 0 to 1.
     credits: dict[str, float]
-    is_negated: bool
+    weight: float
+    is_denied: bool
+    is_modifier: bool
 
 
 def get_credits(term: str) -> dict[str, float]:
@@ -52,9 +58,18 @@ def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
     is_last_word_ignored = bool(terms) and not extract_terms([last_word])
     terms = terms or [last_word]
 
+    denied_terms = find_denied_terms(terms)
+    has_trailing_denial = terms[0] != NEGATION and not DENIAL_WORDS.isdisjoint(words)
+    denial_terms = denied_terms | {NEGATION} if has_trailing_denial else frozenset()
     query_terms = [
-        QueryTerm(term=term, credits=get_credits(term), is_negated=previous_term == NEGATION)
-        for previous_term, term in zip(["", *terms], terms, strict=False)
+        QueryTerm(
+            term=term,
+            credits=get_credits(term),
+            weight=DENIAL_WEIGHT if term in denial_terms else 1,
+            is_denied=term in denied_terms,
+            is_modifier=term in MODIFIER_TERMS,
+        )
+        for term in terms
     ]
     if not is_last_word_ignored:
         query_terms[-1].credits = completion_credits | query_terms[-1].credits

@@ -8,13 +8,15 @@ from pathlib import Path
 import snowballstemmer
 import yaml
 
-from conditions.search.measurements import SHORTER_DURATIONS, replace_measurements
+from conditions.search.measurements import DURATION_WORDS, SHORTER_DURATIONS, replace_measurements
 from core.text_search import normalize_search_text
 
 Terms = tuple[str, ...]
 
 LEXICON = yaml.load(Path(__file__).with_name("lexicon.yaml").read_bytes(), yaml.CSafeLoader)
 MAX_VARIANT_WORD_COUNT = 4
+WEAK_TERM_FACTOR = 0.4
+STRONG_TERM_FACTOR = 1.5
 
 
 def split_words(text: str) -> list[str]:
@@ -63,6 +65,12 @@ def list_lexicon_words() -> list[str]:
 
 
 STOP_TERMS = frozenset(stem_words(LEXICON["stop_words"]))
+WEAK_TERMS = frozenset(stem_words(LEXICON["weak_words"]))
+TERM_FACTORS = {
+    **dict.fromkeys(WEAK_TERMS, WEAK_TERM_FACTOR),
+    **dict.fromkeys(stem_words(LEXICON["strong_words"]), STRONG_TERM_FACTOR),
+}
+MODIFIER_TERMS = WEAK_TERMS | {*stem_words(LEXICON["modifiers"]), *DURATION_WORDS}
 RELATED_TERMS = build_related_terms()
 REPLACEMENTS = {
     stem_words(variant): stem_words(key)

@@ -2,7 +2,7 @@
 
 import re
 from bisect import bisect_left
-from collections import Counter, defaultdict
+from collections import Counter
 from collections.abc import Iterable
 from itertools import takewhile
 
@@ -13,6 +13,7 @@ from conditions.search.terms import stem_word
 
 MIN_CORRECTED_LENGTH = 3
 MIN_SIMILARITY = 0.74
+SOUND_WEIGHT = 1.5
 
 # Applied in order, so that words that sound alike get the same key.
 PHONETIC_RULES = [
@@ -24,14 +25,16 @@ PHONETIC_RULES = [
         (r"^[kp]n", "n"),
         (r"(?<=[wr])h", ""),
         (r"tch", "ch"),
+        (r"ache", "ake"),
         (r"[ts]ion", "shun"),
         (r"c(?=[eiy])|z", "s"),
         (r"ck|c(?!h)|q", "k"),
         (r"oa", "o"),
+        (r"oo", "u"),
         (r"ea|ei|ie", "e"),
         (r"e?y", "i"),
+        (r"(?<=.[^aeiou])e$", ""),
         (r"(.)\1", r"\1"),
-        (r"(?<=...)e$", ""),
     ]
 ]
 
@@ -40,6 +43,27 @@ def get_phonetic_key(word: str) -> str:
     for pattern, replacement in PHONETIC_RULES:
         word = pattern.sub(replacement, word)
     return word
+
+
+def has_same_first_sound(first_word: str, second_word: str) -> bool:
+    return (
+        first_word[0] == second_word[0]
+        or get_phonetic_key(first_word)[0] == get_phonetic_key(second_word)[0]
+    )
+
+
+def find_close_indexes(text: str, choices: list[str]) -> list[int]:
+    hits = process.extract(
+        text, choices, scorer=OSA.normalized_similarity, score_cutoff=MIN_SIMILARITY
+    )
+    return [index for _, _, index in hits]
+
+
+def calculate_similarity(first_word: str, second_word: str) -> float:
+    """Return the weighted sum of the similarities in spelling and in sound."""
+    keys = (get_phonetic_key(first_word), get_phonetic_key(second_word))
+    sound_similarity = OSA.normalized_similarity(*keys)
+    return OSA.normalized_similarity(first_word, second_word) + SOUND_WEIGHT * sound_similarity
 
 
 class Vocabulary:
@@ -62,14 +86,14 @@ class Vocabulary:
         """Return the closest word by spelling and sound, or `word` if it is valid or has none."""
         if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha() or self.is_valid(word):
             return word
-        similarities: dict[str, float] = defaultdict(float)
-        for text, choices in [(word, self.words), (get_phonetic_key(word), self.phonetic_keys)]:
-            for _, similarity, index in process.extract(
-                text, choices, scorer=OSA.normalized_similarity, score_cutoff=MIN_SIMILARITY
-            ):
-                similarities[self.words[index]] += similarity
+        close_indexes = {
+            *find_close_indexes(word, self.words),
+            *find_close_indexes(get_phonetic_key(word), self.phonetic_keys),
+        }
+        close_words = (self.words[index] for index in sorted(close_indexes))
         return max(
-            similarities,
-            key=lambda each: (each[0] == word[0], similarities[each], self.word_counts[each]),
+            # A different first sound means another word, such as "zapped" and "slapped".
+            (each for each in close_words if has_same_first_sound(each, word)),
+            key=lambda each: (calculate_similarity(each, word), self.word_counts[each]),
             default=word,
         )

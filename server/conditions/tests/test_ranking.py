@@ -70,6 +70,13 @@ def test_characteristic_symptom_breaks_tie_before_prevalence(run_check):
     assert list_result_ids(run_check("cough")) == ["z-characteristic", "a-general"]
 
 
+def test_condition_without_its_defining_symptom_loses_tie(run_check):
+    create_condition("pink-eye", characteristic=["red-eyes"], general=["fever"])
+    create_condition("virus", general=["fever"], prevalence="uncommon")
+
+    assert list_result_ids(run_check("fever")) == ["virus", "pink-eye"]
+
+
 def test_prevalence_breaks_remaining_tie(run_check):
     create_condition("a-rare", general=["cough"], prevalence="rare")
     create_condition("z-common", general=["cough"], prevalence="common")

@@ -18,6 +18,9 @@ PHRASES_BY_ID = {
     "low-temperature": ["Low temperature", "temp of 96"],
     "no-tears": ["No tears when crying"],
     "watery-eyes": ["Watery eyes", "constant tears"],
+    "pale-skin": ["Looks pale"],
+    "pale-stool": ["Very pale poop", "white poop"],
+    "hard-to-wake": ["Hard to wake"],
     "rash": ["Rash"],
     "sore-throat": ["Sore throat"],
     "tummy-pain": ["Tummy ache"],
@@ -43,6 +46,7 @@ def search_ids(text):
         ("coughing", "cough"),
         ("she keeps pulling at her ears", "ear-pulling"),
         ("my 5 day old has a fever", "fever"),
+        ("woke up with a rash this morning", "rash"),
         ("  COUGH!! ", "cough"),
     ],
 )
@@ -100,6 +104,14 @@ def test_completes_last_word(text, expected_id):
 )
 def test_negation_selects_symptom(text, expected_id):
     assert search_ids(text)[0] == expected_id
+
+
+def test_phrase_without_its_subject_ranks_lower():
+    assert search_ids("very pale")[0] == "pale-skin"
+
+
+def test_finds_each_symptom_of_a_list():
+    assert set(search_ids("cough, rash and diarrhea")[:3]) == {"cough", "rash", "diarrhea"}
 
 
 def test_denied_symptom_is_not_returned():

@@ -117,6 +117,18 @@ def test_first_result_with_only_general_emergency_symptoms_gives_see_doctor(run_
     assert (check["careLevel"], check["emergencySigns"]) == ("see_doctor", "Signs.")
 
 
+def test_mild_symptom_does_not_lower_level_of_unrelated_one(run_check):
+    create_condition("diabetes", characteristic=["thirst"], care_level="see_doctor", urgency="now")
+
+    assert run_check("cough", "fever", "thirst")["urgency"] == "now"
+
+
+def test_first_result_with_only_general_symptoms_does_not_set_urgency(run_check):
+    create_condition("coin", general=["cough", "drooling"], care_level="see_doctor", urgency="now")
+
+    assert run_check("cough", "drooling")["urgency"] == "within_24_hours"
+
+
 def test_no_match_gives_see_doctor(run_check):
     check = run_check("cough", "splinter", "earwax")
 

@@ -70,39 +70,6 @@
   reason: >-
     Go to the ER now. A dehydrated child who is drowsy, cold or breathing fast needs fluids quickly.
 
-- id: screaming-episodes
-  age_bands: [0-3m, 3-12m, 1-3y]
-  symptom_groups:
-    - [screaming-episodes]
-  care_level: see_doctor
-  urgency: now
-  reason: >-
-    Call the doctor now. Severe pain that comes in waves can be a bowel blockage, even if your child
-    seems fine in between.
-
-- id: screaming-episodes-with-illness
-  age_bands: [0-3m, 3-12m, 1-3y]
-  symptom_groups:
-    - [screaming-episodes]
-    - [pale-skin, sleepier-than-usual, tiredness, blood-streaked-stool, bloody-diarrhea, belly-lump,
-       vomiting, repeated-vomiting, forceful-vomiting]
-  care_level: emergency
-  first_action: go_to_er
-  reason: >-
-    Go to the ER now and give nothing to eat or drink. Waves of pain with these signs can be
-    intussusception, in which the bowel folds into itself.
-
-- id: screaming-episodes-with-legs-drawn-up
-  age_bands: [3-12m, 1-3y]
-  symptom_groups:
-    - [screaming-episodes]
-    - [pulling-legs-up]
-  care_level: emergency
-  first_action: go_to_er
-  reason: >-
-    Go to the ER now. Repeated bouts of screaming with the knees pulled up can be intussusception.
-    Don’t wait for blood in the poop, which comes late.
-
 - id: legs-drawn-up-with-vomiting-and-pallor
   age_bands: [3-12m, 1-3y]
   symptom_groups:
@@ -310,3 +277,15 @@
   reason: >-
     Loose stools for over 2 weeks are often harmless, but the doctor should check growth and rule
     out an infection.
+
+- id: fluid-loss-with-several-dehydration-signs
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [fewer-wet-diapers, no-urine]
+    - [no-tears, dry-mouth, sunken-eyes, sunken-soft-spot]
+    - [sleepier-than-usual, refusing-feeds, repeated-vomiting]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Your child shows several signs of dehydration and may need fluids through a
+    vein.

@@ -200,3 +200,14 @@
   reason: >-
     Go to the ER now. A fast-growing head with vomiting or drowsiness can mean rising pressure on
     the brain.
+
+- id: unexplained-bruises-with-pallor-or-bleeding
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [unexplained-bruises]
+    - [pale-skin, bleeding-gums, blood-in-urine, black-stool, sleepier-than-usual]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Unexplained bruises in a child who is pale, sleepy or bleeding can mean a very
+    low blood count.

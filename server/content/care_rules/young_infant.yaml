@@ -50,26 +50,6 @@
     Call the doctor now. A young baby’s airways are tiny, and a little swelling can make breathing
     hard within hours.
 
-- id: young-infant-coughing-fits
-  age_bands: [0-3m]
-  symptom_groups:
-    - [coughing-fits, whooping]
-  care_level: emergency
-  first_action: go_to_er
-  reason: >-
-    Go to the ER now. Coughing fits at this age can be whooping cough, which can make a young baby
-    stop breathing.
-
-- id: young-infant-nasal-flaring
-  age_bands: [0-3m]
-  symptom_groups:
-    - [nasal-flaring]
-  care_level: emergency
-  first_action: go_to_er
-  reason: >-
-    Go to the ER now. Nostrils that flare with each breath mean your baby is working to get enough
-    air.
-
 - id: young-infant-vomiting
   age_bands: [0-3m]
   symptom_groups:
@@ -80,15 +60,6 @@
     Call the doctor now if your baby has vomited twice or more. True vomiting, unlike easy spit-up,
     can mean an infection or a blockage at this age.
 
-- id: young-infant-fluid-loss
-  age_bands: [0-3m]
-  symptom_groups:
-    - [repeated-vomiting, no-urine, sunken-eyes, bloody-diarrhea]
-  care_level: emergency
-  first_action: go_to_er
-  reason: >-
-    Go to the ER now. A young baby who is losing fluid can become seriously dehydrated within hours.
-
 - id: young-infant-diarrhea
   age_bands: [0-3m]
   symptom_groups:
@@ -98,16 +69,6 @@
   reason: >-
     Loose, seedy poop is normal, but suddenly watery and more frequent poop needs a check at this
     age. Keep feeding, and call right away if your baby is under 1 month old.
-
-- id: young-infant-skin-infection
-  age_bands: [0-3m]
-  symptom_groups:
-    - [spreading-redness, boil, itchy-blisters]
-  care_level: emergency
-  first_action: go_to_er
-  reason: >-
-    Go to the ER now. In a young baby, a skin infection can reach the blood quickly, even without a
-    fever.
 
 - id: young-infant-sores
   age_bands: [0-3m]
@@ -128,15 +89,6 @@
   reason: >-
     A red eye in a young baby can be an infection that needs prescription medicine. Call right away
     if your baby is under 1 month old.
-
-- id: young-infant-swollen-eyelid
-  age_bands: [0-3m]
-  symptom_groups:
-    - [red-swollen-eyelid]
-  care_level: emergency
-  first_action: go_to_er
-  reason: >-
-    Go to the ER now. A red, swollen eyelid at this age can be an infection that threatens sight.
 
 - id: young-infant-injury
   age_bands: [0-3m]
@@ -198,3 +150,26 @@
   reason: >-
     Go to the ER now and stop feeding. No first poop with a swollen belly or vomiting can mean a
     blocked bowel.
+
+- id: young-infant-swollen-belly-without-stool
+  age_bands: [0-3m]
+  symptom_groups:
+    - [constipation]
+    - [bloating]
+    - [vomiting, poor-appetite]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. A young baby with a swollen belly who isn’t pooping, and who vomits or feeds
+    poorly, may have a blocked bowel.
+
+- id: young-infant-eye-discharge-with-swelling
+  age_bands: [0-3m]
+  symptom_groups:
+    - [eye-discharge]
+    - [puffy-eyelids]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Discharge with swollen eyelids at this age can be an eye infection that harms
+    sight within a day.

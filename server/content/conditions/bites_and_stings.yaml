@@ -111,7 +111,7 @@
   characteristic_symptoms: [bullseye-rash]
   general_symptoms:
     [tick-bite, ring-rash, spreading-redness, rash, fever, tiredness, headache, leg-pain,
-     swollen-joint, swollen-glands]
+     swollen-joint, swollen-glands, body-aches]
   summary: >-
     From 3 to 30 days after a tick bite, a flat red patch widens to 2 inches or more, sometimes
     clearing in the middle. It is rarely itchy or sore. Children treated at this stage nearly always

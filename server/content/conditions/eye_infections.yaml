@@ -53,19 +53,10 @@
   care_level: see_doctor
   urgency: within_24_hours
   specialty: pediatrician
-  characteristic_symptoms: [eye-discharge, heavy-eye-pus]
+  characteristic_symptoms: [eye-discharge, heavy-eye-pus, red-eyes]
   general_symptoms:
-    [
-      red-eyes,
-      puffy-eyelids,
-      itchy-eyes,
-      runny-nose,
-      stuffy-nose,
-      fever,
-      ear-pulling,
-      ear-pain,
-      fussiness,
-    ]
+    [puffy-eyelids, itchy-eyes, runny-nose, stuffy-nose, fever, ear-pulling, ear-pain, fussiness,
+     watery-eyes]
   summary: >-
     A red eye with thick yellow or green pus that glues the lashes shut and returns soon after you
     wipe it. It improves within a few days on antibiotic drops. An ear infection often comes with
@@ -94,8 +85,8 @@
   prevalence: uncommon
   care_level: emergency
   specialty: pediatric_ophthalmology
-  characteristic_symptoms: [heavy-eye-pus]
-  general_symptoms: [eye-discharge, red-eyes, puffy-eyelids, red-swollen-eyelid, fussiness]
+  characteristic_symptoms: [heavy-eye-pus, red-swollen-eyelid]
+  general_symptoms: [eye-discharge, red-eyes, puffy-eyelids, fussiness]
   emergency_signs: >-
     Thick pus with swollen lids in a newborn needs the ER now.
   summary: >-

@@ -80,18 +80,9 @@
   care_level: see_doctor
   urgency: within_days
   specialty: pediatrician
-  characteristic_symptoms: [tongue-tie]
+  characteristic_symptoms: [tongue-tie, latch-trouble]
   general_symptoms:
-    [
-      latch-trouble,
-      fussy-during-feeds,
-      always-hungry,
-      poor-weight-gain,
-      lip-blister,
-      gas,
-      white-tongue,
-      fussiness,
-    ]
+    [fussy-during-feeds, always-hungry, poor-weight-gain, lip-blister, gas, white-tongue, fussiness]
   summary: >-
     The band under the tongue is short or tight, so the tongue can’t lift well and may look
     heart-shaped. Many babies feed fine with it. Others slip off the breast, click, or make nursing

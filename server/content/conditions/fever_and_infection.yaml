@@ -9,7 +9,8 @@
   characteristic_symptoms: [fever, high-fever, fever-over-a-day]
   general_symptoms:
     [very-high-fever, fever-three-days, slightly-warm, chills, fussiness, tiredness,
-     sleepier-than-usual, poor-appetite, headache, heavy-sweating]
+     sleepier-than-usual, poor-appetite, headache, heavy-sweating, cough, runny-nose, stuffy-nose,
+     vomiting, diarrhea, rash, trouble-sleeping, body-aches]
   summary: >-
     Fever is the body’s way of fighting an infection, and it is often the only sign for the first
     day. Most viral fevers last 2 to 3 days and do no harm. How your child drinks, breathes and
@@ -124,11 +125,11 @@
   specialty: pediatric_infectious_disease
   characteristic_symptoms: [looks-very-ill, gray-mottled-skin, hard-to-wake, floppy, weak-cry]
   general_symptoms:
-    [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, low-temperature,
-     chills, cold-hands-feet, pale-skin, racing-heart, fast-breathing, grunting-breaths,
+    [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, chills,
+     cold-hands-feet, pale-skin, racing-heart, fast-breathing, grunting-breaths,
      struggling-to-breathe, breathing-pauses, blue-lips, sleepier-than-usual, tiredness, confusion,
      fussiness, inconsolable-crying, high-pitched-cry, poor-appetite, refusing-feeds, weak-suck,
-     vomiting, fewer-wet-diapers, no-urine, non-blanching-rash]
+     vomiting, fewer-wet-diapers, no-urine, non-blanching-rash, low-temperature]
   emergency_signs: Call 911 if your child is gray or mottled, limp or hard to wake.
   summary: >-
     Sepsis is an overwhelming reaction to an infection that starts to harm the body’s organs. A

@@ -180,26 +180,10 @@
   prevalence: rare
   care_level: emergency
   specialty: pediatric_infectious_disease
-  characteristic_symptoms: [clustered-blisters, cold-sore]
+  characteristic_symptoms: [clustered-blisters, cold-sore, blisters]
   general_symptoms:
-    [
-      blisters,
-      rash,
-      punched-out-sores,
-      mouth-sores,
-      red-eyes,
-      fever,
-      low-temperature,
-      sleepier-than-usual,
-      hard-to-wake,
-      poor-appetite,
-      refusing-feeds,
-      weak-suck,
-      fussiness,
-      tiredness,
-      seizure,
-      floppy,
-    ]
+    [rash, punched-out-sores, mouth-sores, red-eyes, fever, low-temperature, sleepier-than-usual,
+     hard-to-wake, poor-appetite, refusing-feeds, weak-suck, fussiness, tiredness, seizure, floppy]
   emergency_signs: >-
     A cluster of small blisters on a baby under 3 months needs the ER now, even without a fever.
   summary: >-
@@ -219,3 +203,38 @@
   sources:
     - title: 'Health Service Executive: Neonatal herpes'
       url: https://www2.hse.ie/conditions/neonatal-herpes
+
+- id: vitamin-k-deficiency-bleeding
+  title: Vitamin K deficiency bleeding
+  synonyms: [VKDB, hemorrhagic disease of the newborn]
+  icd_code: P53
+  age_bands: [0-3m]
+  prevalence: rare
+  care_level: emergency
+  specialty: pediatric_hematology
+  characteristic_symptoms: [unexplained-bruises, heavy-bleeding]
+  general_symptoms:
+    [bruise, nosebleed, bleeding-gums, cord-stump-spotting, circumcision-complication, black-stool,
+     blood-streaked-stool, bloody-vomit, blood-in-urine, pale-skin, sleepier-than-usual, fussiness,
+     bulging-soft-spot, seizure]
+  emergency_signs: >-
+    Go to the ER for any bruise on a young baby, or for oozing from the cord that doesn’t stop.
+  summary: >-
+    Blood needs vitamin K to clot, and babies are born with very little. Without the shot at birth,
+    a healthy baby can suddenly bleed into the skin, the gut or the brain, up to 6 months of age.
+  causes: >-
+    It mostly affects breastfed babies who missed the vitamin K shot, because breast milk holds
+    little of it. Liver disease, and some seizure medicines taken in pregnancy, add to the risk.
+  treatments: |-
+    - Tell the staff right away if your baby didn’t get the vitamin K shot.
+    - The hospital gives vitamin K, which starts to restore clotting within hours.
+    - A baby who has lost a lot of blood may need a transfusion and a scan of the head.
+  when_to_call: |-
+    - **Call 911** for a seizure, a bulging soft spot or a baby who is hard to wake.
+    - **Go to the ER** for bruises, bloody vomit, or bleeding that keeps oozing.
+    - **Call the doctor today** if your baby missed the shot. It can still be given.
+  sources:
+    - title: 'CDC: About Vitamin K Deficiency Bleeding'
+      url: https://cdc.gov/vitamin-k-deficiency/about
+    - title: 'St. Louis Children’s Hospital: Vitamin K Deficiency Bleeding'
+      url: https://www.stlouischildrens.org/conditions-treatments/vitamin-k-deficiency-bleeding

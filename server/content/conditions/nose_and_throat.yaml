@@ -147,7 +147,7 @@
   general_symptoms:
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, swollen-glands,
      tender-neck-lump, headache, tummy-pain, vomiting, poor-appetite, bad-breath, sandpaper-rash,
-     strawberry-tongue, fussiness, tiredness]
+     strawberry-tongue, fussiness, tiredness, body-aches]
   summary: >-
     Strep causes a sudden sore throat with fever, tender neck glands and often a tummy ache, usually
     without a cough. It is uncommon before age 3 unless a brother or sister has it. Only a swab can

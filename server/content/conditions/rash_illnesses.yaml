@@ -103,24 +103,9 @@
   specialty: pediatrician
   characteristic_symptoms: [hand-foot-rash, mouth-sores]
   general_symptoms:
-    [
-      rash,
-      blisters,
-      fever,
-      slightly-warm,
-      high-fever,
-      fever-over-a-day,
-      drooling,
-      sore-throat,
-      poor-appetite,
-      refusing-feeds,
-      fussiness,
-      fussy-during-feeds,
-      diaper-rash,
-      peeling-skin,
-      trouble-sleeping,
-      tiredness,
-    ]
+    [rash, blisters, fever, slightly-warm, high-fever, fever-over-a-day, drooling, sore-throat,
+     poor-appetite, refusing-feeds, fussiness, fussy-during-feeds, diaper-rash, peeling-skin,
+     trouble-sleeping, tiredness, runny-nose]
   summary: >-
     A short fever followed by painful mouth sores and spots or small blisters on the hands, feet and
     bottom. The spots are red on light skin and may be gray, brown or skin-colored on darker skin.

@@ -14,7 +14,8 @@
   general_symptoms:
     [fever, fever-over-a-day, slightly-warm, wet-cough, night-cough, vomiting-after-cough, vomiting,
      noisy-breathing, sore-throat, hoarse-voice, watery-eyes, fussiness, poor-appetite, tiredness,
-     trouble-sleeping, swollen-glands, mouth-breathing, snoring, headache]
+     trouble-sleeping, swollen-glands, mouth-breathing, snoring, headache, drooling,
+     sleepier-than-usual]
   summary: >-
     A cold is a virus in the nose and throat. It is usually worst on days 2 to 4 and clears in 10 to
     14 days, though the cough can last 3 weeks. Snot that turns yellow or green for a few days is
@@ -52,7 +53,7 @@
       care_level: see_doctor
       urgency: now
   specialty: pediatrician
-  characteristic_symptoms: [chills]
+  characteristic_symptoms: [chills, body-aches]
   general_symptoms:
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, cough, wet-cough,
      runny-nose, stuffy-nose, sore-throat, headache, leg-pain, tiredness, sleepier-than-usual,
@@ -98,7 +99,7 @@
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, chills, cough,
      wet-cough, barking-cough, runny-nose, stuffy-nose, sneezing, sore-throat, hoarse-voice,
      headache, tiredness, sleepier-than-usual, fussiness, poor-appetite, vomiting, diarrhea,
-     tummy-pain, fast-breathing]
+     tummy-pain, fast-breathing, body-aches]
   summary: >-
     In young children, COVID-19 usually looks like a cold or flu, sometimes with a barky cough or an
     upset stomach. Only a test can tell it apart. Babies under 1 year and children with heart, lung

@@ -45,23 +45,10 @@
   care_level: see_doctor
   urgency: now
   specialty: pediatrician
-  characteristic_symptoms: [spreading-redness]
+  characteristic_symptoms: [spreading-redness, circumcision-complication]
   general_symptoms:
-    [
-      rash,
-      fever,
-      high-fever,
-      chills,
-      insect-bite,
-      minor-cut,
-      boil,
-      swollen-glands,
-      fussiness,
-      limping,
-      leg-pain,
-      swollen-breasts,
-      red-belly-button,
-    ]
+    [rash, fever, high-fever, chills, insect-bite, minor-cut, boil, swollen-glands, fussiness,
+     limping, leg-pain, swollen-breasts, red-belly-button]
   summary: >-
     An area of skin that is warm, swollen, painful and getting bigger. It is red on light skin, and
     may look purple, darker or just tight and shiny on brown skin. It needs an antibiotic the same

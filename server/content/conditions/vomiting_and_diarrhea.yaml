@@ -12,23 +12,9 @@
   specialty: pediatrician
   characteristic_symptoms: [vomiting, diarrhea, frequent-watery-diarrhea, repeated-vomiting]
   general_symptoms:
-    [
-      fever,
-      high-fever,
-      fever-over-a-day,
-      slightly-warm,
-      poor-appetite,
-      tummy-pain,
-      fussiness,
-      tiredness,
-      gas,
-      bloating,
-      green-stool,
-      mucus-in-stool,
-      diaper-rash,
-      forceful-vomiting,
-      fewer-wet-diapers,
-    ]
+    [fever, high-fever, fever-over-a-day, slightly-warm, poor-appetite, tummy-pain, fussiness,
+     tiredness, gas, bloating, green-stool, mucus-in-stool, diaper-rash, forceful-vomiting,
+     fewer-wet-diapers, sleepier-than-usual, trouble-sleeping]
   summary: >-
     Sudden vomiting, watery diarrhea or both, sometimes with a fever. Vomiting usually eases within
     a day or two, and loose poop within a week or so. The goal is to prevent dehydration.
@@ -225,3 +211,36 @@
       url: https://www.rileychildrens.org/health-info/toddlers-diarrhea
     - title: 'Irondequoit Pediatrics: Diarrhea'
       url: https://www.irondequoitpediatrics.com/diarrhea
+
+- id: upper-gastrointestinal-bleeding
+  title: Bleeding in the stomach or food pipe
+  synonyms: [upper GI bleeding, stomach ulcer, Mallory-Weiss tear]
+  icd_code: K92.2
+  age_bands: [0-3m, 3-12m, 1-3y]
+  prevalence: rare
+  care_level: see_doctor
+  urgency: now
+  specialty: pediatric_gastroenterology
+  characteristic_symptoms: [bloody-vomit, black-stool]
+  general_symptoms:
+    [vomiting, repeated-vomiting, tummy-pain, poor-appetite, pale-skin, tiredness, racing-heart]
+  emergency_signs: Go to the ER for blood in vomit, or black poop in a child who is pale or weak.
+  summary: >-
+    Blood from the stomach or food pipe comes up red or like coffee grounds, or turns poop black and
+    sticky. Swallowed blood from a nosebleed or a cracked nipple looks the same, so a doctor has to
+    tell them apart. Most children recover fully.
+  causes: >-
+    Hard vomiting can tear the lining, and stomach acid, ibuprofen or an infection can wear a sore
+    in it. Iron drops and a newborn’s first poops are also dark, but hold no blood.
+  treatments: |-
+    - Keep the diaper or take a photo of the vomit to show the doctor.
+    - Give no ibuprofen, and say if your child could have swallowed a battery or pills.
+    - Medicine that lowers stomach acid lets the lining heal. Heavier bleeding is found and stopped
+      with a thin camera while your child is asleep.
+  when_to_call: |-
+    - **Call 911** for a lot of blood, or a child who is limp or hard to wake.
+    - **Go to the ER** for any blood in vomit.
+    - **Call the doctor now** for black, tarry poop after the first few days of life.
+  sources:
+    - title: 'Nationwide Children’s Hospital: Upper GI Bleeding'
+      url: https://www.nationwidechildrens.org/upper-gi-bleeding

@@ -7,7 +7,7 @@
   synonyms:
     [fussy, crying, cranky, irritable, crying a lot, crying more than usual, clingy, grumpy, whiny,
      unsettled, grizzly, miserable, wants to be held, whingy, fretful, hard to settle, moody, upset,
-     restless, cries when put down]
+     restless, cries when put down, seems to be in pain, uncomfortable, won’t settle, screaming]
 
 - id: evening-crying
   name: Long crying spells, fine in between
@@ -17,9 +17,10 @@
   common_in: [0-3m]
   synonyms:
     [colic, colicky, cries every evening, witching hour, evening fussiness,
-     crying at the same time every day, purple crying, cries for hours in the evening,
-     screams every night, late afternoon crying, crying jags, happy between crying spells,
-     fussy in the evenings, inconsolable in the evenings]
+     crying at the same time every day, cries for hours in the evening, screams every night,
+     late afternoon crying, crying jags, happy between crying spells, fussy in the evenings,
+     inconsolable in the evenings, crying for hours, fine between crying spells,
+     cries 3 hours a day, period of purple crying, fine during the day]
 
 - id: inconsolable-crying
   name: Can’t be comforted for 2 hours
@@ -29,7 +30,9 @@
   synonyms:
     [inconsolable, inconsolable crying, nonstop crying, won’t stop crying, can’t be soothed,
      nothing calms her, crying for hours nonstop, constant screaming, can’t console,
-     continuous crying, screaming nonstop, crying for over two hours, screams when touched]
+     continuous crying, screaming nonstop, crying for over two hours, screams when touched,
+     cries more when held, doesn’t want to be touched, extremely irritable,
+     nothing helps the crying]
   red_flags:
     - age_bands: [0-3m, 3-12m]
       first_action: go_to_er
@@ -48,7 +51,16 @@
     [screaming episodes, waves of pain, screaming in pain, screams then goes quiet,
      sudden screaming fits, screaming every 15 minutes, pain comes in waves,
      screaming and pulling knees to chest, screaming with legs drawn up, intermittent screaming,
-     bouts of severe crying, screaming on and off, episodes of intense crying, crying in waves]
+     bouts of severe crying, screaming on and off, episodes of intense crying, crying in waves,
+     crying spells then goes pale, sleepy between crying episodes, sudden crying attacks,
+     crying fits that come and go, tummy pain that comes in waves, doubles up screaming then stops]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: Waves of severe pain need emergency care
+      instruction: >-
+        Go to the ER now, and give nothing to eat or drink. Severe pain that comes in waves can be a
+        bowel blockage, even if your child seems fine in between.
 
 - id: high-pitched-cry
   name: Shrill, high-pitched cry
@@ -98,7 +110,7 @@
   synonyms:
     [sleepy, sleeping more, drowsy, sleeping a lot, extra naps, dozy, sleeping all day, long naps,
      sleeps through feeds, falls asleep while feeding, groggy, very sleepy, needs waking for feeds,
-     somnolent]
+     somnolent, sleeping more than usual, quieter than usual]
 
 - id: hard-to-wake
   name: Hard to wake or not responding
@@ -109,7 +121,8 @@
     [hard to wake, won’t wake up, unresponsive, lethargic, lethargy, listless, can’t stay awake,
      difficult to rouse, unconscious, not responding, barely responsive, can’t wake him, out of it,
      unusually drowsy, extremely sleepy, too sleepy to feed, very sleepy and hard to wake,
-     not alert, lifeless]
+     not alert, lifeless, won’t wake to feed, not waking for feeds, won’t open eyes or react,
+     doesn’t react to me, can’t keep eyes open]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -141,7 +154,8 @@
   synonyms:
     [not sleeping, waking at night, won’t sleep, frequent night waking, fighting sleep, short naps,
      sleep regression, up all night, restless sleep, won’t nap, poor sleep, bedtime battles,
-     wakes up crying, crying at night, insomnia, waking more often, can’t fall asleep, early waking]
+     wakes up crying, crying at night, insomnia, waking more often, can’t fall asleep, early waking,
+     wakes every hour, waking a lot]
 
 - id: night-terrors
   name: Screams while still asleep
@@ -152,7 +166,8 @@
     [night terrors, sleep terrors, screaming in sleep, thrashing in sleep, screams but not awake,
      eyes open but asleep, wakes up screaming, doesn’t remember in the morning,
      inconsolable while asleep, sits up screaming at night, sleepwalking,
-     doesn’t recognize me at night, confusional arousal]
+     doesn’t recognize me at night, confusional arousal,
+     doesn’t know I’m there during the screaming, goes right back to sleep after screaming]
 
 - id: nightmares
   name: Wakes up scared
@@ -181,7 +196,8 @@
     [breath holding, breath holding spell, holds breath when crying, holds breath during tantrum,
      cries until blue, holds breath and passes out, silent cry then faints, holds breath when angry,
      holds breath after getting hurt, turns blue during a tantrum, cries so hard she passes out,
-     holds breath until blue]
+     holds breath until blue, fainted after crying, went limp after crying hard,
+     passed out during a tantrum]
 
 - id: head-banging
   name: Head banging or rocking
@@ -227,7 +243,8 @@
   synonyms:
     [not walking yet, not sitting up, not crawling, not rolling over, missing milestones,
      developmental delay, late walker, not pulling to stand, behind on milestones, motor delay,
-     not reaching for toys, not standing yet, always uses one hand, stiff legs, low muscle tone]
+     not reaching for toys, not standing yet, always uses one hand, stiff legs, low muscle tone,
+     not walking at 18 months, not sitting at 9 months, poor head control, still can’t hold head up]
 
 - id: loss-of-skills
   name: Losing skills
@@ -245,4 +262,5 @@
   age_bands: [3-12m, 1-3y]
   synonyms:
     [pica, eats dirt, eats paper, craves ice, eating paint chips, chews on windowsills, eats chalk,
-     eats sand, eats things that aren’t food, lead exposure, peeling paint at home, eats clay]
+     eats sand, eats things that aren’t food, lead exposure, peeling paint at home, eats clay,
+     lives in an old house]

@@ -5,7 +5,8 @@
   common_in: [0-3m, 3-12m, 1-3y]
   synonyms:
     [coughing, dry cough, mild cough, tickly cough, hacking cough, slight cough, bad cough,
-     keeps coughing, occasional cough, throat clearing, new cough, coughing a lot, little cough]
+     keeps coughing, occasional cough, throat clearing, new cough, coughing a lot, little cough,
+     cough for 2 days, cough for a few days, cough for a week, worsening cough]
 
 - id: barking-cough
   name: Barking cough
@@ -51,6 +52,13 @@
     [coughing fits, coughing spells, can’t stop coughing, coughs until red in the face,
      coughing attacks, violent coughing, paroxysmal cough, bouts of coughing, cough spasms,
      nonstop coughing, uncontrollable cough, turns red when coughing]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: Coughing fits at this age need emergency care
+      instruction: >-
+        Go to the ER now. Coughing fits at this age can be whooping cough, which can make a young
+        baby stop breathing.
 
 - id: whooping
   name: Whoop or gasp after coughing
@@ -58,8 +66,15 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [whoop, whooping cough, whooping sound, gasps after coughing, pertussis, gulps air after cough,
-     crowing after cough, high pitched gasp after coughing, 100 day cough,
-     catches breath after coughing fit, whooping noise breathing in, sucks in air after coughing]
+     crowing after cough, high pitched gasp after coughing, catches breath after coughing fit,
+     whooping noise breathing in, sucks in air after coughing]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: Coughing fits at this age need emergency care
+      instruction: >-
+        Go to the ER now. Coughing fits at this age can be whooping cough, which can make a young
+        baby stop breathing.
 
 - id: vomiting-after-cough
   name: Vomits from coughing
@@ -80,7 +95,9 @@
     [choked and now coughing, sudden cough while eating, sudden wheeze after eating nuts,
      inhaled something, choked on a peanut, went down the wrong way, coughing since choking,
      sudden coughing while playing, aspirated food, choked earlier, choking episode,
-     choked on popcorn, breathed in a small toy, wheezing on one side, sudden cough with no cold]
+     choked on popcorn, breathed in a small toy, wheezing on one side, sudden cough with no cold,
+     started coughing out of nowhere, was eating nuts then coughed,
+     gagged on food and keeps coughing]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -118,7 +135,7 @@
     [squeaky breathing, squeaks when feeding, squeaks lying on back, squeaking since birth,
      floppy voice box, laryngomalacia, squeaky noise breathing in, squeaks when excited,
      noisy breathing since birth, chirping sound, noisy breathing worse on back,
-     sounds like a squeaky toy]
+     sounds like a squeaky toy, noise is worse lying on back, noise is better on tummy]
 
 - id: stridor-when-upset
   name: Harsh breath in, only when crying
@@ -194,7 +211,8 @@
      short of breath, labored breathing, laboured breathing, working hard to breathe, breathless,
      respiratory distress, fighting for breath, can’t catch breath, breathing hard,
      too breathless to feed, breathing problems, leaning forward to breathe, tripod position,
-     dyspnea]
+     dyspnea, can’t cry or talk from breathlessness, sitting up to breathe,
+     won’t lie down to breathe, gasping]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -212,7 +230,7 @@
     [retractions, chest sucking in, ribs showing when breathing, skin pulling in between ribs,
      chest caving in, tugging at the neck, belly breathing hard, chest indrawing, recession,
      tracheal tug, head bobbing with breaths, seesaw breathing, stomach sucking in under ribs,
-     chest pulling in]
+     chest pulling in, belly breathing, tummy pulling in when breathing, neck sucking in]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -245,6 +263,13 @@
     [nasal flaring, flaring nostrils, nostrils widen, nose flaring, nostrils going in and out,
      wide nostrils when breathing, nostrils opening wide, nostrils moving,
      nose spreads with breaths, flared nose, nostrils pumping, alar flaring]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: Flaring nostrils at this age need emergency care
+      instruction: >-
+        Go to the ER now. Nostrils that flare with each breath mean your baby is working to get
+        enough air.
 
 - id: breathing-pauses
   name: Stops breathing
@@ -282,7 +307,8 @@
   synonyms:
     [blue lips, turning blue, blue face, purple lips, blue tongue, cyanosis, gray lips, grey lips,
      went blue, dusky lips, bluish skin, blue around the mouth, turns blue when coughing,
-     turns blue when feeding, face went purple, blue spells]
+     turns blue when feeding, face went purple, blue spells, turns blue when crying,
+     blue spells with crying or feeding]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

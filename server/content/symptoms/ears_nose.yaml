@@ -6,7 +6,8 @@
   synonyms:
     [snotty nose, sniffles, snot, nose running, drippy nose, clear mucus from nose, has a cold,
      cold symptoms, head cold, streaming nose, rhinorrhea, nasal discharge, clear runny nose,
-     recent cold, coryza, boogers]
+     recent cold, coryza, boogers, had a cold last week, just got over a cold, had a virus recently,
+     cold for a few days, runny nose for 2 days, runny nose for a week]
 
 - id: stuffy-nose
   name: Stuffy nose
@@ -97,7 +98,7 @@
   synonyms:
     [earache, ear hurts, sore ear, ear ache, holding ear and crying, ear infection, otalgia,
      says ear hurts, cries when lying down, painful ear, owie in ear, worse lying flat,
-     ear pressure]
+     ear pressure, holding ear]
 
 - id: ear-drainage
   name: Fluid or pus from the ear

@@ -23,7 +23,8 @@
   synonyms:
     [eye discharge, goopy eye, sticky eye, crusty eyes, gunky eye, eyes stuck shut,
      yellow eye discharge, green eye discharge, eye boogers, matted lashes, pus in eye, gooey eye,
-     eye gunk, mucus in corner of eye, eyelids glued together]
+     eye gunk, mucus in corner of eye, eyelids glued together, crusty lashes,
+     crust on eyes after sleep]
 
 - id: heavy-eye-pus
   name: Heavy eye pus with swollen lids
@@ -34,7 +35,8 @@
     [pus pouring from eye, lots of thick pus from eyes, eye swollen with pus,
      pus keeps coming back after wiping, copious eye discharge, eye oozing pus constantly,
      swollen lids with discharge, profuse eye pus, bloody eye discharge, eye full of pus,
-     ophthalmia neonatorum, severe eye infection]
+     ophthalmia neonatorum, severe eye infection, lots of pus from the eye,
+     thick pus from both eyes]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -78,7 +80,14 @@
     [red swollen eyelid, eye swollen shut, redness around the eye, hot swollen eyelid,
      one eye red and swollen, eyelid red and tender, can’t open eye from swelling,
      purple swollen eyelid, swelling spreading around eye, periorbital cellulitis, red puffy eyelid,
-     infected eyelid]
+     infected eyelid, skin around the eye is red and warm]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: A swollen, red eye at this age needs emergency care
+      instruction: >-
+        Go to the ER now. A red, swollen eyelid at this age can be an infection that threatens
+        sight.
 
 - id: eyelid-bump
   name: Bump on the eyelid
@@ -162,6 +171,13 @@
   synonyms:
     [eyes look sunken, hollow eyes, eyes sunk in, deep set eyes, dark sunken eyes, eyes sinking,
      gaunt face, drawn face, hollows under eyes, eyes look recessed, caved in eyes, pinched face]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: Losing fluid at this age needs emergency care
+      instruction: >-
+        Go to the ER now. A young baby who is losing fluid can become seriously dehydrated within
+        hours.
 
 - id: no-tears
   name: No tears when crying

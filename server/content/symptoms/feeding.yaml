@@ -7,7 +7,9 @@
     [poor appetite, not eating, eating less, off food, not hungry, loss of appetite, feeding less,
      poor feeding, not feeding well, taking less milk, not finishing bottles, won’t eat,
      shorter feeds, drinking less, decreased appetite, off her feeds, not interested in food,
-     refusing food, not eating much]
+     refusing food, not eating much, skipping feeds, taking half the usual bottles,
+     not interested in feeding, only picks at food, only takes a few ounces, no appetite,
+     slow to feed, not drinking much]
 
 - id: refusing-feeds
   name: Refusing to feed or drink
@@ -34,7 +36,7 @@
   synonyms:
     [weak sucking, poor suck, can’t suck, too weak to feed, barely sucking, feeble suck,
      milk dribbles out, lost her suck, not sucking properly, can’t hold pacifier,
-     sucking weaker than before, no strength to nurse]
+     sucking weaker than before, no strength to nurse, falls asleep after a few sucks]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er

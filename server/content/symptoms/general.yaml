@@ -9,7 +9,8 @@
     [feels hot, temperature, burning up, running a temp, feverish, febrile, pyrexia,
      low grade fever, mild fever, slight fever, low fever, hot to the touch, feels warm,
      hot forehead, raised temperature, temp of 100.4, temp of 100.5, temp of 101, fever of 101,
-     fever of 102, 38 degrees, temp of 38.5, rectal temp]
+     fever of 102, 38 degrees, temp of 38.5, rectal temp, fever with no other symptoms,
+     only a fever, fever since this morning, fever for a few hours]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -176,6 +177,12 @@
     [chills, shivering, rigors, shaking chills, teeth chattering, goosebumps, the shivers, shivery,
      can’t stop shivering, trembling with cold, hot and cold, shivering with fever]
 
+- id: body-aches
+  name: Body aches
+  body_area: general
+  age_bands: [1-3y]
+  synonyms: [achy all over, muscle aches, sore muscles, says everything hurts, myalgia, achy body]
+
 - id: looks-very-ill
   name: Looks very ill
   description: Much sicker than with any ordinary illness.
@@ -200,7 +207,7 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [pale, pale skin, looks pale, pallor, pasty, washed out, pale face, pale lips, pale gums,
-     lost color, peaky, goes pale, white as a sheet, sallow, looks anemic]
+     lost color, peaky, goes pale, white as a sheet, sallow, looks anemic, pale and tired]
 
 - id: gray-mottled-skin
   name: Gray, ashen or mottled skin
@@ -210,7 +217,8 @@
   synonyms:
     [mottled skin, gray skin, grey skin, ashen, looks gray, looks grey, marbled skin,
      blotchy and cold, pale and mottled, pale and clammy, cold and clammy, dusky skin,
-     grayish color, mottling, pale and blotchy]
+     grayish color, mottling, pale and blotchy, blotchy purple skin, blotchy bluish legs, bad color,
+     skin looks patchy and cold]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -235,7 +243,8 @@
   synonyms:
     [tired, fatigue, no energy, less active, not playing, worn out, run down, tires easily,
      exhausted, sluggish, lying around, under the weather, malaise, poorly, unwell,
-     not acting like herself, not himself, less playful, always tired, off color, achy, body aches]
+     not acting like herself, not himself, less playful, always tired, off color,
+     tired after the episode, just wants to lie down]
 
 - id: heavy-sweating
   name: Sweating a lot
@@ -253,7 +262,7 @@
   synonyms:
     [too hot outside, out in the heat, heat exhaustion, flushed from the heat, overdressed,
      overbundled, hot weather, hot and sweaty, too long in the heat, hot room, red faced from heat,
-     too many layers]
+     too many layers, hot day]
 
 - id: heatstroke-signs
   name: Unwell after a hot car or heat
@@ -351,7 +360,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [swollen legs, swollen ankles, puffy face, puffy all over, edema, oedema, retaining fluid,
-     socks leave dents, swollen body, puffy legs, sudden weight gain, water retention]
+     socks leave dents, swollen body, puffy legs, sudden weight gain, water retention, foamy urine,
+     frothy pee]
 
 - id: swollen-hands-feet
   name: Swollen or red hands and feet
@@ -369,7 +379,7 @@
   synonyms:
     [just had shots, recent vaccine, after vaccination, had jabs, immunizations yesterday,
      immunisations, got vaccinated, two month shots, after MMR, had flu shot, fussy after shots,
-     sleepy after shots, vaccine reaction]
+     sleepy after shots, vaccine reaction, rash after a vaccine, had vaccines last week]
 
 - id: injection-site-reaction
   name: Sore or red where a shot was given

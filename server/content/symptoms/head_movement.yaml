@@ -7,7 +7,9 @@
     [convulsion, having a fit, fitting, seizing, jerking and unresponsive, eyes rolled back,
      whole body shaking, went stiff and shook, rhythmic jerking, foaming at the mouth,
      seizure without fever, twitching on one side, epileptic fit, shaking uncontrollably,
-     arms and legs jerking, seizure over 5 minutes, body went stiff]
+     arms and legs jerking, seizure over 5 minutes, body went stiff,
+     twitching that doesn’t stop when held, eyes stuck to one side, shaking and not responding,
+     bicycling legs and staring, stiff and jerking, eyes rolled back and shaking]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -43,7 +45,8 @@
     [infantile spasms, head drops, jerks in clusters, repeated crunching forward,
      arms fling out repeatedly, jackknife movements, repeated startles after waking,
      head nodding spells, stiffening in clusters, spasms, salaam attacks,
-     folds forward again and again, head bobbing in clusters]
+     folds forward again and again, head bobbing in clusters, jerks over and over in a row,
+     sudden crunches, repeated stiffening spells, jerking spells when waking up]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -89,7 +92,8 @@
   synonyms:
     [floppy, went limp, like a rag doll, limp body, very weak, can’t hold head up anymore,
      lost head control, limp and weak, no muscle tone, too weak to move, hypotonia, not moving much,
-     pale and limp, muscle weakness, floppy arms and legs, limp baby, limp]
+     pale and limp, muscle weakness, floppy arms and legs, limp baby, limp, getting weaker,
+     head flops, weak all over]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -236,7 +240,8 @@
   synonyms:
     [head tilt, torticollis, always looks one way, prefers one side, wry neck,
      head leans to one side, only turns head one way, tight neck muscle, crooked neck,
-     favors one side of head, ear to shoulder, trouble turning head to one side]
+     favors one side of head, ear to shoulder, trouble turning head to one side,
+     always looks to one side, always turns head left, always looks right, lump in neck muscle]
 
 - id: limping
   name: Limping
@@ -245,7 +250,7 @@
   synonyms:
     [walks with a limp, has a limp, hobbling, favoring one leg, walking funny, uneven walk,
      limping in the morning, lame, waddling, antalgic gait, limping after a cold,
-     sudden limp when walking]
+     sudden limp when walking, walking with a limp, started to limp on one leg, slight limp]
 
 - id: refusing-to-walk
   name: Won’t stand or put weight on a leg
@@ -254,7 +259,8 @@
   synonyms:
     [refusing to walk, won’t walk, won’t bear weight, won’t stand, stopped walking,
      crawling instead of walking, cries when standing, can’t walk, holds leg up,
-     won’t put foot down, not moving one leg, non weight bearing]
+     won’t put foot down, not moving one leg, non weight bearing, went back to crawling,
+     wants to be carried instead of walking, won’t walk after a fall]
 
 - id: not-using-arm
   name: Not using one arm
@@ -264,7 +270,8 @@
     [won’t move arm, arm hanging limp, holding arm still, won’t lift arm, pulled elbow,
      nursemaid’s elbow, arm hurts after being pulled, holds arm against body,
      cries when arm is moved, arm dangling, elbow pain, swung by the arms, one arm moves less,
-     yanked by the hand, arm pain]
+     yanked by the hand, arm pain, pulled up by the arm, lifted by the wrist,
+     won’t reach with one arm, won’t bend elbow]
 
 - id: swollen-joint
   name: Swollen or hot joint

@@ -7,7 +7,8 @@
   synonyms:
     [bumped head, hit head, head bump, goose egg, bump on forehead, knocked head, banged head,
      bonked head, fell and hit head, head injury, small lump on head, bruise on forehead,
-     hit head on table, cried right away after hitting head, knot on head]
+     hit head on table, cried right away after hitting head, knot on head,
+     cried right away then fine, acting normal after the fall]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -126,7 +127,7 @@
   synonyms:
     [hurt arm, hurt leg, twisted ankle, sprain, injured wrist, landed on arm, leg caught on slide,
      swollen after fall, hurt foot, trampoline injury, twisted leg, sore arm after fall,
-     tender shin]
+     tender shin, swollen arm, swollen thigh, arm hurts after a fall]
 
 - id: deformed-limb
   name: Arm or leg looks bent or broken
@@ -160,7 +161,7 @@
   synonyms:
     [finger slammed in door, smashed finger, crushed fingertip, jammed finger, stubbed toe,
      blood under nail, trapped finger, nail torn off, dropped something on toe, squashed finger,
-     black fingernail, swollen finger after injury]
+     black fingernail, swollen finger after injury, swollen finger]
 
 - id: hair-around-digit
   name: Swollen toe or finger with a groove
@@ -305,7 +306,8 @@
   synonyms:
     [blistered burn, second degree burn, burn with blisters, scald, hot water burn,
      spilled hot coffee, hot tea spill, curling iron burn, burn bubbled up, hot soup burn,
-     partial thickness burn, burn is peeling]
+     partial thickness burn, burn is peeling, kettle spilled, hot drink spilled on skin,
+     bath water too hot]
 
 - id: serious-burn
   name: Large, deep or facial burn
@@ -381,7 +383,8 @@
   synonyms:
     [smoke inhalation, carbon monoxide, CO alarm went off, house fire, breathed fumes, gas leak,
      car exhaust in garage, soot around nose, generator fumes, faulty heater, inhaled chlorine gas,
-     everyone at home has a headache]
+     everyone at home has a headache, whole family has headaches, everyone in the house feels dizzy,
+     furnace problem, better when out of the house]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -396,7 +399,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [bug bite, mosquito bite, flea bites, bed bug bites, itchy bite, swollen bite, spider bite,
-     midge bites, chigger bites, bites on legs, gnat bite, red bump from bite, bitten by a bug]
+     midge bites, chigger bites, bites on legs, gnat bite, red bump from bite, bitten by a bug,
+     itchy bumps after playing outside, itchy red bumps on legs]
 
 - id: bee-sting
   name: Bee, wasp or fire ant sting
@@ -446,7 +450,8 @@
   synonyms:
     [button battery, ate a battery, coin battery, watch battery, missing battery, lithium battery,
      battery in nose, battery in ear, hearing aid battery, battery from remote,
-     might have swallowed a battery, battery in mouth, coin cell, swallowed a button battery]
+     might have swallowed a battery, battery in mouth, coin cell, swallowed a button battery,
+     remote was found open, playing with a key fob]
   red_flags:
     - age_bands: [0-3m, 3-12m]
       first_action: go_to_er_and_call_battery_hotline
@@ -546,7 +551,8 @@
     [swallowed pills, ate medicine, overdose, got into the medicine, double dose,
      gave too much Tylenol, wrong dose, ate vitamins, took grandma’s pills, drank cough syrup,
      ate melatonin gummies, open pill bottle, wrong medicine, ate iron tablets, too much ibuprofen,
-     swallowed medication, ate a cannabis edible]
+     swallowed medication, ate a cannabis edible, found with a pill bottle, pills are missing,
+     ate a weed gummy, pinpoint pupils, chewed a medicine patch]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_poison_control
@@ -563,7 +569,9 @@
     [drank bleach, ate a laundry pod, swallowed cleaner, drank cleaning product, swallowed poison,
      bit a detergent pod, drank hand sanitizer, swallowed vape liquid, ate a cigarette,
      drank alcohol, ate rat poison, drank essential oil, swallowed lamp oil, dishwasher tablet,
-     poisoning, swallowed chemical, drank mouthwash, drank antifreeze, Tide pod]
+     poisoning, swallowed chemical, drank mouthwash, drank antifreeze, Tide pod,
+     chemical smell on breath, got into the cleaning cupboard, swallowed drain cleaner,
+     ate a nicotine pouch, got under the sink, burns on the lips or in the mouth]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_poison_control

@@ -4,7 +4,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [drool, dribbling, drooling a lot, slobbering, soaking bibs, lots of saliva, drooly, wet chin,
-     blowing spit bubbles, excess saliva, drooling more than usual, salivating]
+     blowing spit bubbles, excess saliva, drooling more than usual, salivating, dribbling a lot,
+     soaks through shirts with drool]
 
 - id: unable-to-swallow
   name: Drooling and can’t swallow
@@ -15,7 +16,7 @@
     [can’t swallow, unable to swallow, can’t swallow saliva, drooling and won’t swallow,
      spitting out saliva, sudden drooling and gagging, trouble swallowing, difficulty swallowing,
      can’t open mouth, muffled voice, hot potato voice, food stuck and drooling,
-     drooling and leaning forward]
+     drooling and leaning forward, gags when trying to swallow]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -41,7 +42,7 @@
   synonyms:
     [chewing on hands, gnawing, biting toys, chewing fingers, fist in mouth, mouthing everything,
      gumming things, chomping, wants to bite, hands always in mouth, chewing on crib rail,
-     biting everything]
+     biting everything, biting on things, chews on toys, puts everything in mouth, sucking on fists]
 
 - id: bleeding-gums
   name: Bleeding or very red gums
@@ -60,7 +61,8 @@
   synonyms:
     [thrush, white patches inside cheeks, white spots in mouth, white patches won’t wipe off,
      cottage cheese in mouth, white patches on tongue, white inside lips, oral yeast,
-     white coating that doesn’t come off, curd like patches, oral candida, white film in mouth]
+     white coating that doesn’t come off, curd like patches, oral candida, white film in mouth,
+     doesn’t wipe off]
 
 - id: white-tongue
   name: Milky coating on the tongue only
@@ -88,7 +90,7 @@
   synonyms:
     [mouth sores, mouth ulcers, blisters in mouth, canker sore, sores on tongue, blisters in throat,
      ulcers at back of throat, painful mouth, red spots in mouth, tongue blisters, sore mouth,
-     stomatitis, sores on gums, mouth hurts]
+     stomatitis, sores on gums, mouth hurts, spots at the back of the throat]
 
 - id: cold-sore
   name: Cold sore on the lip
@@ -165,7 +167,7 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [dry lips, sticky mouth, dry tongue, parched, no saliva, tacky mouth, dehydrated, dehydration,
-     stopped drooling, mouth looks dry, cotton mouth, dry cracked lips]
+     stopped drooling, mouth looks dry, cotton mouth, dry cracked lips, skin stays up when pinched]
 
 - id: swollen-lips
   name: Swollen lips or face

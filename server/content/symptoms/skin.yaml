@@ -7,7 +7,9 @@
     [red spots, spots, red bumps, skin rash, red rash, pink rash, rash all over, blotchy rash,
      breaking out, rash on body, rash on chest, rash on tummy, bumps on skin, red dots,
      rash on face, viral rash, exanthem, widespread rash, rash on trunk,
-     rash that fades when pressed, rash on legs]
+     rash that fades when pressed, rash on legs, rash with no fever, rash that isn’t itchy,
+     flat pink spots, small pink spots, rash on back, rash on arms, spots fade when pressed,
+     rash for 2 days]
 
 - id: diaper-rash
   name: Diaper rash
@@ -27,7 +29,8 @@
     [yeast diaper rash, beefy red diaper rash, satellite spots, diaper rash won’t go away,
      diaper rash in the folds, diaper cream not working, thrush nappy rash, shiny red diaper rash,
      diaper rash with red bumps, candida rash, fungal diaper rash, bright red diaper rash,
-     small red dots around the rash]
+     diaper rash for a week, diaper rash not getting better, diaper rash after antibiotics,
+     red dots in the diaper area, diaper rash with small spots, cream isn’t helping]
 
 - id: red-ring-around-anus
   name: Bright red ring around the anus
@@ -72,7 +75,7 @@
   synonyms:
     [eczema, dry patches, rough red patches, scaly patches, dry patches on cheeks,
      rash behind knees, rash in elbow creases, atopic dermatitis, eczema flare, itchy dry patches,
-     thickened skin, red flaky patches]
+     thickened skin, red flaky patches, weepy red cheeks, itchy patches on wrists and ankles]
 
 - id: hives
   name: Hives
@@ -93,7 +96,9 @@
     [non blanching rash, petechiae, purple spots, purple rash, purpura, rash doesn’t fade,
      failed glass test, pinpoint red dots, blood spots under skin, bruise like rash,
      rash doesn’t blanch, tiny purple dots, pinprick rash, dark red spots, tumbler test,
-     purple blotches on legs]
+     purple blotches on legs, tiny red dots, spots stay when pressed,
+     rash doesn’t go away under a glass, spots don’t disappear when I press, pinprick spots,
+     red dots under the skin, raised purple spots on legs and bottom, purple rash spreading fast]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -109,7 +114,8 @@
   synonyms:
     [unexplained bruising, bruises easily, lots of bruises, bruises on back, bruises all over,
      easy bruising, random bruises, bruises in odd places, bruise on ear, big lumpy bruises,
-     covered in bruises, bruising without injury]
+     covered in bruises, bruising without injury, bruises on chest or tummy,
+     bruise on a baby who can’t crawl]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -126,7 +132,8 @@
     [rash after fever, rash after fever broke, fever gone now rash, roseola,
      pink rash after high fever, spots once temperature dropped, rash appeared when fever stopped,
      rash following three days of fever, post fever rash, fever then rash,
-     rash on trunk after fever, rash after fever went away]
+     rash on trunk after fever, rash after fever went away, fever broke, fever has stopped,
+     fever went away, spots after fever ended]
 
 - id: rash-spreading-from-face
   name: Rash spreading down from the face
@@ -154,7 +161,7 @@
   synonyms:
     [slapped cheek, red cheeks, rosy cheeks, flushed cheeks, cheeks look slapped, fifth disease,
      hot red cheeks, rash on both cheeks, fiery cheeks, flushed face, slap cheek rash,
-     scarlet cheeks]
+     scarlet cheeks, red face]
 
 - id: lacy-rash
   name: Lacy rash on arms or body
@@ -207,6 +214,13 @@
     [chickenpox, chicken pox, itchy blisters, blisters all over body, spots turning into blisters,
      blisters that scab over, crops of blisters, varicella, spots in different stages, pox,
      itchy fluid filled spots, blisters and scabs]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: A skin infection at this age needs emergency care
+      instruction: >-
+        Go to the ER now. In a young baby, a skin infection can reach the blood quickly, even
+        without a fever.
 
 - id: clustered-blisters
   name: Tight cluster of small blisters
@@ -233,7 +247,8 @@
     [punched out sores, eczema with blisters, eczema herpeticum, eczema suddenly painful,
      small holes in eczema, cold sores on eczema, round sores spreading over eczema,
      eczema rapidly worse with sores, clusters of blisters on eczema, punched out erosions,
-     bloody crusted holes in skin, herpes on eczema]
+     bloody crusted holes in skin, herpes on eczema, painful little sores,
+     sores that all look the same, eczema spreading fast]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -249,7 +264,8 @@
   synonyms:
     [honey colored crust, yellow crusty sores, impetigo, golden scabs, crusty sores around nose,
      oozing sores, weeping sores, school sores, scabs that spread, crusted sores near mouth,
-     infected eczema, yellow scabs, weepy crusty patches]
+     infected eczema, yellow scabs, weepy crusty patches, sores on the face,
+     sores that are spreading]
 
 - id: peeling-skin
   name: Peeling skin
@@ -286,7 +302,15 @@
   synonyms:
     [spreading redness, red hot swollen skin, red streaks, cellulitis, infected cut, infected bite,
      red area getting bigger, warm red patch, skin infection, red line from wound, wound with pus,
-     tender swollen red area, skin warm and swollen]
+     tender swollen red area, skin warm and swollen, redness is spreading,
+     skin is red and hot to touch]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: A skin infection at this age needs emergency care
+      instruction: >-
+        Go to the ER now. In a young baby, a skin infection can reach the blood quickly, even
+        without a fever.
 
 - id: boil
   name: Painful, pus-filled lump
@@ -295,6 +319,13 @@
   synonyms:
     [boil, abscess, pus filled bump, big painful pimple, furuncle, lump with white head,
      draining lump, MRSA, red painful lump, boil on bottom, infected hair follicle, staph bump]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: A skin infection at this age needs emergency care
+      instruction: >-
+        Go to the ER now. In a young baby, a skin infection can reach the blood quickly, even
+        without a fever.
 
 - id: ring-rash
   name: Ring-shaped scaly patch
@@ -329,7 +360,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [drool rash, dribble rash, chin rash, teething rash, red around mouth, chapped chin,
-     pacifier rash, lip licking rash, rash under dummy, red chin, spit rash, rash around mouth]
+     pacifier rash, lip licking rash, rash under dummy, red chin, spit rash, rash around mouth,
+     red around mouth after acidic food, red chin after tomatoes or strawberries]
 
 - id: contact-rash
   name: Rash where something touched
@@ -530,7 +562,7 @@
     [oozing belly button, umbilical granuloma, wet cord stump, pink lump in belly button,
      belly button discharge, navel keeps oozing, sticky navel, weeping belly button,
      red bump inside navel, yellow fluid from navel, belly button not healing,
-     moist tissue after cord fell off]
+     moist tissue after cord fell off, wet belly button, belly button still wet after cord fell off]
 
 - id: red-belly-button
   name: Redness spreading from the navel

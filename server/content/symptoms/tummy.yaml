@@ -6,7 +6,8 @@
   common_in: [0-3m]
   synonyms:
     [spit up, spits up after feeds, posseting, reflux, brings up milk, happy spitter, regurgitation,
-     wet burps, spilling, milk comes back up, spitty, curdled milk, small spit ups]
+     wet burps, spilling, milk comes back up, spitty, curdled milk, small spit ups,
+     spits up but seems happy, spitting up a lot, dribbles milk after feeds]
 
 - id: vomiting
   name: Vomiting
@@ -16,7 +17,8 @@
   synonyms:
     [throwing up, threw up, puking, being sick, vomit, barfing, emesis, spewing, upchucking,
      sick to stomach, nausea, retching, dry heaving, vomited once, queasy, stomach bug,
-     vomiting after eating, throws up after feeds]
+     vomiting after eating, throws up after feeds, feels sick, vomited after a meal,
+     vomiting since yesterday, sick in the night]
 
 - id: repeated-vomiting
   name: Can’t keep fluids down
@@ -28,6 +30,13 @@
      nonstop vomiting, throwing up all day, persistent vomiting, won’t stop throwing up,
      vomiting every feed, constant vomiting, vomited many times, vomiting all night,
      throws up every sip, vomiting for days, severe vomiting]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: Losing fluid at this age needs emergency care
+      instruction: >-
+        Go to the ER now. A young baby who is losing fluid can become seriously dehydrated within
+        hours.
 
 - id: forceful-vomiting
   name: Forceful, projectile vomiting
@@ -37,7 +46,8 @@
   synonyms:
     [projectile vomiting, forceful vomiting, vomit shoots out, vomits across the room,
      projectile after every feed, explosive vomiting, violent vomiting, vomit like a fountain,
-     projectile spit up, shooting milk, throws up with force, vomit sprays]
+     projectile spit up, shooting milk, throws up with force, vomit sprays, vomit flies out,
+     vomit goes several feet]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -87,8 +97,7 @@
   synonyms:
     [morning vomiting, throws up every morning, vomits first thing, wakes up vomiting daily,
      early morning vomiting, sick every morning, vomits before breakfast, vomiting on waking,
-     morning headache and vomiting, vomiting for weeks without diarrhea, pukes when he gets up,
-     throwing up most mornings]
+     morning headache and vomiting, vomiting for weeks without diarrhea, throwing up most mornings]
 
 - id: diarrhea
   name: Diarrhea
@@ -98,7 +107,8 @@
   synonyms:
     [diarrhoea, loose stools, watery poop, runny poop, the runs, runny poo, loose poop,
      watery stools, liquid poop, explosive poop, blowouts, pooping a lot, watery diarrhea, squits,
-     frequent stools, mushy stools]
+     frequent stools, mushy stools, diarrhea for 2 days, diarrhea for a few days,
+     diarrhea on antibiotics]
 
 - id: frequent-watery-diarrhea
   name: Very frequent watery diarrhea
@@ -108,7 +118,8 @@
   synonyms:
     [severe diarrhea, diarrhea every hour, nonstop diarrhea, constant diarrhea, ten watery diapers,
      diarrhea 10 times a day, profuse diarrhea, pouring out like water, diarrhea won’t stop,
-     diarrhea in every diaper, diarrhea all day, heavy diarrhea]
+     diarrhea in every diaper, diarrhea all day, heavy diarrhea, lots of watery poops,
+     watery poop over and over]
 
 - id: lingering-diarrhea
   name: Loose stools for over 2 weeks
@@ -116,8 +127,9 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [chronic diarrhea, diarrhea for weeks, ongoing loose stools, persistent diarrhea,
-     diarrhea for a month, always has loose poop, undigested food in poop, toddler diarrhea,
-     diarrhea keeps coming back, diarrhea after juice, diarrhea after dairy, never has a solid poop]
+     diarrhea for a month, always has loose poop, undigested food in poop,
+     diarrhea keeps coming back, diarrhea after juice, diarrhea after dairy, never has a solid poop,
+     loose stools for weeks, runny poop for months, bits of food in poop]
 
 - id: bloody-diarrhea
   name: Bloody diarrhea
@@ -127,6 +139,13 @@
     [blood in diarrhea, diarrhea with blood, bloody loose stools, dysentery, bloody watery poop,
      diarrhea with blood and mucus, bloody diarrhoea, red diarrhea, runny poop with blood,
      blood mixed in loose stool, recent bloody diarrhea, E. coli]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: Losing fluid at this age needs emergency care
+      instruction: >-
+        Go to the ER now. A young baby who is losing fluid can become seriously dehydrated within
+        hours.
 
 - id: blood-streaked-stool
   name: Streaks or specks of blood in poop
@@ -135,7 +154,8 @@
   synonyms:
     [blood in stool, blood in poop, bloody stool, blood in poo, blood when wiping,
      specks of blood in diaper, streak of blood on hard poop, bright red blood on stool,
-     flecks of blood, bloody poop, blood in nappy, red streaks in poop, blood on the wipe]
+     flecks of blood, bloody poop, blood in nappy, red streaks in poop, blood on the wipe,
+     red specks in poop, red specks in diaper]
 
 - id: jelly-stool
   name: Dark red, jelly-like poop
@@ -223,7 +243,9 @@
   synonyms:
     [constipated, hard poop, not pooping, hard stools, pellet poop, hasn’t pooped in days,
      rabbit droppings, can’t poop, backed up, infrequent stools, no bowel movement, hard poo,
-     dry stools, pebbles in diaper, blocked up, large hard stool]
+     dry stools, pebbles in diaper, blocked up, large hard stool, no poop for 2 days,
+     no poop for 4 days, no poop for a week, poops only once a week, poop won’t come out,
+     poop like little balls, pebbly poop, hard poop since starting solids]
 
 - id: painful-stools
   name: Pain when pooping
@@ -242,7 +264,7 @@
     [grunts when pooping, red face when pooping, strains then passes soft stool,
      grunting baby syndrome, infant dyschezia, cries before a soft poop, grunting and straining,
      pushes but poop is soft, turns red and grunts, soft stool after straining,
-     strains for ten minutes, soft poop]
+     strains for ten minutes, soft poop, goes red and pushes]
 
 - id: stool-withholding
   name: Holds poop in
@@ -305,7 +327,7 @@
   synonyms:
     [stomach ache, belly pain, tummy hurts, abdominal pain, stomach pain, sore tummy, bellyache,
      stomach cramps, holding tummy, upset stomach, tummy pain, stomachache, cramping,
-     points to belly]
+     points to belly, tummy ache after eating, mild tummy ache]
 
 - id: severe-tummy-pain
   name: Severe or worsening belly pain

@@ -5,7 +5,8 @@
   synonyms:
     [less pee, peeing less, fewer wet nappies, drier diapers, not many wet diapers, decreased urine,
      not peeing much, low urine output, light diapers, less wet diapers, barely peeing,
-     little urine, dry diapers, dry nappies, oliguria]
+     little urine, dry diapers, dry nappies, oliguria, only two wet diapers today,
+     only 3 wet diapers, hardly any wet diapers, diapers barely damp]
 
 - id: no-urine
   name: No pee for 8 hours or more
@@ -15,6 +16,13 @@
     [no wet diapers, not peeing, no urine, dry diaper for 8 hours, no wet diaper in 12 hours,
      hasn’t peed all day, no wet nappy, stopped peeing, no wee, dry all day, anuria, can’t pee,
      no pee since last night, only one wet diaper today]
+  red_flags:
+    - age_bands: [0-3m]
+      first_action: go_to_er
+      title: Losing fluid at this age needs emergency care
+      instruction: >-
+        Go to the ER now. A young baby who is losing fluid can become seriously dehydrated within
+        hours.
 
 - id: frequent-urination
   name: Peeing much more than usual
@@ -95,7 +103,9 @@
   synonyms:
     [groin bulge, lump in groin, inguinal hernia, groin swelling when crying,
      bulge that comes and goes, hernia, bulge near scrotum, lump in diaper crease, bulge in labia,
-     soft groin lump, bulge above privates, swelling in groin]
+     soft groin lump, bulge above privates, swelling in groin, lump appears when crying,
+     bulge gets bigger with straining, lump goes back in, lump disappears when calm,
+     lump can be pushed back]
 
 - id: hard-groin-lump
   name: Hard, painful bulge in groin or navel
@@ -105,7 +115,7 @@
     [hard lump in groin, painful groin lump, hernia won’t go back in, stuck hernia, red groin bulge,
      incarcerated hernia, strangulated hernia, purple bulge, tender groin swelling,
      firm bulge won’t push in, hernia turned hard, hard painful belly button bulge,
-     bulge won’t go away]
+     bulge won’t go away, lump won’t go back in, can’t push the bulge back, lump is hard and red]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -130,7 +140,8 @@
   synonyms:
     [testicle pain, painful swollen testicle, red swollen scrotum, purple scrotum, tender testicle,
      hard testicle, testicular torsion, balls hurt, cries when scrotum touched, dark scrotum,
-     twisted testicle, sudden scrotal swelling, blue testicle]
+     twisted testicle, sudden scrotal swelling, blue testicle, swollen purple testicle,
+     one testicle red and hard]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
