@@ -2357,11 +2357,11 @@ components:
         characteristicSymptoms:
           type: array
           items:
-            $ref: '#/components/schemas/SymptomName'
+            $ref: '#/components/schemas/RelatedSymptom'
         generalSymptoms:
           type: array
           items:
-            $ref: '#/components/schemas/SymptomName'
+            $ref: '#/components/schemas/RelatedSymptom'
         relatedDrugs:
           type: array
           items:
@@ -4122,6 +4122,21 @@ components:
       - category
       - name
       - rxcui
+    RelatedSymptom:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        isDangerSign:
+          type: boolean
+          description: Whether the symptom is a red flag in every one of its age bands.
+          readOnly: true
+      required:
+      - id
+      - isDangerSign
+      - name
     ResetCodeRequest:
       type: object
       properties:
@@ -4383,16 +4398,6 @@ components:
       - redFlags
       - results
       - urgency
-    SymptomName:
-      type: object
-      properties:
-        id:
-          type: string
-        name:
-          type: string
-      required:
-      - id
-      - name
     SymptomSelectionRequest:
       type: object
       properties:

@@ -31,6 +31,7 @@ class BandCondition:
 @dataclass(frozen=True, kw_only=True)
 class BandRule:
     symptom_groups: list[frozenset[str]]
+    symptom_ids: frozenset[str]
     advice: Advice
 
     def list_unmatched_groups(self, symptom_ids: list[str]) -> list[frozenset[str]]:
@@ -45,6 +46,9 @@ class BandCatalog:
     red_flags: dict[str, RedFlag]
     conditions: dict[str, BandCondition]
     rules: list[BandRule]
+
+    def list_rules_with_any(self, symptom_ids: list[str]) -> list[BandRule]:
+        return [rule for rule in self.rules if not rule.symptom_ids.isdisjoint(symptom_ids)]
 
 
 def build_band_condition(condition: Condition, age_band: str) -> BandCondition:
@@ -62,11 +66,13 @@ def build_band_condition(condition: Condition, age_band: str) -> BandCondition:
 
 
 def build_band_rule(rule: CareRule) -> BandRule:
+    symptom_groups = [
+        frozenset(symptom.id for symptom in group.symptoms.all())
+        for group in rule.symptom_groups.all()
+    ]
     return BandRule(
-        symptom_groups=[
-            frozenset(symptom.id for symptom in group.symptoms.all())
-            for group in rule.symptom_groups.all()
-        ],
+        symptom_groups=symptom_groups,
+        symptom_ids=frozenset().union(*symptom_groups),
         advice=Advice(
             care_level=rule.care_level,
             urgency=rule.urgency or None,
@@ -82,12 +88,7 @@ class Catalog:
         self.conditions = Condition.objects.prefetch_related(
             "care_overrides", "characteristic_symptoms__red_flags", "general_symptoms__red_flags"
         ).in_bulk()
-        # A rule without groups would apply to every check.
-        self.rules = list(
-            CareRule.objects.exclude(symptom_groups=None).prefetch_related(
-                "symptom_groups__symptoms"
-            )
-        )
+        self.rules = list(CareRule.objects.prefetch_related("symptom_groups__symptoms"))
         self.bands = {age_band: self.build_band(age_band) for age_band in AgeBand.values}
 
     def build_band(self, age_band: str) -> BandCatalog:

@@ -37,7 +37,7 @@ def calculate_separations(matches: list[Match], symptom_ids: set[str]) -> dict[s
 def find_danger_sign_ids(*, band: BandCatalog, symptom_ids: list[str]) -> set[str]:
     """Return the red flags, and the symptoms that would complete an emergency rule."""
     danger_sign_ids = set(band.red_flags)
-    for rule in band.rules:
+    for rule in band.list_rules_with_any(symptom_ids):
         if rule.advice.care_level == CareLevel.EMERGENCY:
             unmatched_groups = rule.list_unmatched_groups(symptom_ids)
             if len(unmatched_groups) == 1:

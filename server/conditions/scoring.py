@@ -11,7 +11,7 @@ MAX_RESULT_COUNT = 10
 PREVALENCES = Prevalence.values
 
 
-@dataclass(frozen=True, kw_only=True)
+@dataclass(kw_only=True, slots=True)
 class Match:
     candidate: BandCondition
     score: float

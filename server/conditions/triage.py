@@ -91,9 +91,10 @@ def list_ranking_advice(*, ranking: list[Match], symptom_ids: list[str]) -> list
 
 def choose_advice(*, band: BandCatalog, symptom_ids: list[str], ranking: list[Match]) -> Advice:
     """Return the most severe advice of the red flags, the care rules and the ranking."""
+    rules = band.list_rules_with_any(symptom_ids)
     candidates = [
         *map(build_red_flag_advice, list_red_flags(band=band, symptom_ids=symptom_ids)),
-        *(rule.advice for rule in band.rules if not rule.list_unmatched_groups(symptom_ids)),
+        *(rule.advice for rule in rules if not rule.list_unmatched_groups(symptom_ids)),
     ]
     # An editor's first action, such as Poison Control, overrides a condition's generic one.
     if not any(advice.care_level == CareLevel.EMERGENCY for advice in candidates):

@@ -47,9 +47,10 @@ strong_words: blood blue breathe burn choke purple seizure swallow
 # Each variant is replaced by its key. A variant of several words is matched after its own words
 # have been replaced, so "not stop" covers "won’t stop" and "can’t stop".
 equivalents:
-  # When a symptom began does not change which symptom it is.
+  # Neither the time of onset nor a reassurance says which symptom it is.
   '': [woke up with, woke with, this morning, this afternoon, this evening, last night, last week,
-    earlier, right now, broke out]
+    earlier, right now, broke out, still drinking, still eating, still feeding, still playing,
+    drinking fine, eating fine, feeding fine, otherwise fine, otherwise happy, otherwise well]
   yesterday: [since last night]
   not: ['no', non, none, never, without, wont, dont, doesnt, didnt, isnt, arent, wasnt, hasnt,
     havent, cant, cannot, couldnt, wouldnt, unable, refuse, refusal, zero, lack]

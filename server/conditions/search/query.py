@@ -55,8 +55,12 @@ def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
     completion_credits = get_completion_credits(words[-1], vocabulary)
     last_word = words[-1] if completion_credits else vocabulary.correct_spelling(words[-1])
     terms = extract_terms([*map(vocabulary.correct_spelling, words[:-1]), last_word])
-    is_last_word_ignored = bool(terms) and not extract_terms([last_word])
-    terms = terms or [last_word]
+    if len(words) == 1:
+        # A stop word such as "he" is also the start of "head".
+        terms = terms or [last_word]
+    if not terms:
+        return []
+    is_last_word_kept = len(words) == 1 or terms[-1] in extract_terms([last_word])
 
     denied_terms = find_denied_terms(terms)
     has_trailing_denial = terms[0] != NEGATION and not DENIAL_WORDS.isdisjoint(words)
@@ -71,6 +75,6 @@ def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
         )
         for term in terms
     ]
-    if not is_last_word_ignored:
+    if is_last_word_kept:
         query_terms[-1].credits = completion_credits | query_terms[-1].credits
     return query_terms

@@ -144,7 +144,7 @@ def test_duration_selects_its_range(text):
     assert search_ids(text)[0] == "long-fever"
 
 
-@pytest.mark.parametrize("text", ["xylophone", "?!", "a", "🙂"])
+@pytest.mark.parametrize("text", ["xylophone", "still drinking", "?!", "a", "🙂"])
 def test_unrelated_text_has_no_hits(text):
     assert search_ids(text) == []
 

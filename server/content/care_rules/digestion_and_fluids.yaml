@@ -289,3 +289,15 @@
   reason: >-
     Go to the ER now. Your child shows several signs of dehydration and may need fluids through a
     vein.
+
+- id: crying-with-legs-drawn-up-and-vomiting
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [fussiness, inconsolable-crying]
+    - [pulling-legs-up]
+    - [vomiting, repeated-vomiting, forceful-vomiting]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Past the age of colic, crying with the legs drawn up and vomiting can be a
+    bowel blockage.

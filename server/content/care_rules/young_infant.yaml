@@ -173,3 +173,11 @@
   reason: >-
     Go to the ER now. Discharge with swollen eyelids at this age can be an eye infection that harms
     sight within a day.
+
+- id: young-infant-swelling
+  age_bands: [0-3m]
+  symptom_groups:
+    - [local-swelling]
+  care_level: see_doctor
+  urgency: now
+  reason: Call the doctor now. A new swelling in a young baby can be an infection or an injury.

@@ -9,7 +9,8 @@
   specialty: urgent_care
   characteristic_symptoms: [animal-bite]
   general_symptoms:
-    [minor-cut, deep-cut, heavy-bleeding, bruise, spreading-redness, swollen-glands, fever]
+    [minor-cut, deep-cut, heavy-bleeding, bruise, spreading-redness, swollen-glands, fever,
+     local-swelling]
   summary: >-
     Any bite that breaks the skin can get infected, above all cat bites and bites to the hand or
     face. A doctor also needs to judge the risk of rabies and tetanus. A bite that leaves only a
@@ -43,7 +44,8 @@
       urgency: now
   specialty: pediatrician
   characteristic_symptoms: [bee-sting]
-  general_symptoms: [insect-bite, itchy-skin, swollen-hands-feet, puffy-eyelids, fussiness]
+  general_symptoms:
+    [insect-bite, itchy-skin, swollen-hands-feet, puffy-eyelids, fussiness, local-swelling]
   summary: >-
     A sting hurts for an hour or two, then itches. Swelling around the spot can keep growing for 2
     days and last a week. That is a local reaction to venom, not an infection or a dangerous
@@ -142,7 +144,7 @@
   characteristic_symptoms: [venomous-bite]
   general_symptoms:
     [spreading-redness, vomiting, drooling, heavy-sweating, jitteriness, inconsolable-crying,
-     struggling-to-breathe]
+     struggling-to-breathe, local-swelling]
   emergency_signs: >-
     Call 911 if a snake, scorpion or widow spider may have bitten or stung your child.
   summary: >-

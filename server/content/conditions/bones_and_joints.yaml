@@ -163,7 +163,7 @@
   general_symptoms:
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, fever-five-days,
      limping, leg-pain, not-using-arm, spreading-redness, fussiness, inconsolable-crying,
-     poor-appetite, looks-very-ill, chills]
+     poor-appetite, looks-very-ill, chills, local-swelling]
   summary: >-
     Bacteria have settled in a joint or bone, most often in the leg. A child won’t stand on or move
     the limb, cries when you move it and usually has a fever. An infected hip shows no swelling, and

@@ -310,7 +310,7 @@
   characteristic_symptoms: [recent-vaccine, injection-site-reaction, fever-after-vaccine]
   general_symptoms:
     [fever, slightly-warm, fussiness, sleepier-than-usual, tiredness, poor-appetite,
-     trouble-sleeping, rash, leg-pain, swollen-glands, fever-over-a-day]
+     trouble-sleeping, rash, leg-pain, swollen-glands, fever-over-a-day, local-swelling]
   summary: >-
     A sore leg, a mild fever and a fussy or sleepy day are common after shots and pass within 2
     days. A small, firm lump can stay for a few weeks. After the MMR or chickenpox vaccine, a fever

@@ -110,7 +110,8 @@
   specialty: pediatrician
   characteristic_symptoms: [red-penis-tip]
   general_symptoms:
-    [painful-urination, diaper-rash, tight-foreskin, fussiness, bright-red-diaper-rash]
+    [painful-urination, diaper-rash, tight-foreskin, fussiness, bright-red-diaper-rash,
+     local-swelling]
   summary: >-
     The tip of the penis or foreskin is puffy, tender and red or darker than usual, and peeing may
     sting. Mild irritation settles in a few days. Swelling or pus can mean an infection.

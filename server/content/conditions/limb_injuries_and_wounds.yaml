@@ -39,7 +39,7 @@
   characteristic_symptoms: [deformed-limb, collarbone-lump, not-using-arm]
   general_symptoms:
     [limb-injury, fall, high-fall, bruise, swollen-joint, leg-pain, limping, refusing-to-walk,
-     pain-with-diaper-change, fussiness, inconsolable-crying]
+     pain-with-diaper-change, fussiness, inconsolable-crying, local-swelling]
   summary: >-
     Young bones often bend or buckle rather than snap, so a break may show little swelling. The best
     clue is a child who won’t use the limb, or cries when one spot is touched. Most heal in 3 to 6
@@ -71,7 +71,7 @@
   urgency: now
   specialty: pediatric_orthopedics
   characteristic_symptoms: [refusing-to-walk]
-  general_symptoms: [limping, leg-pain, limb-injury, fall, fussiness, swollen-joint]
+  general_symptoms: [limping, leg-pain, limb-injury, fall, fussiness, swollen-joint, local-swelling]
   summary: >-
     A small twist can put a hairline crack in a new walker’s shin bone. The leg usually looks
     normal, but your child limps or goes back to crawling. It heals fully in about 4 weeks.
@@ -99,7 +99,7 @@
   care_level: self_care
   specialty: pediatrician
   characteristic_symptoms: [bruise, limb-injury]
-  general_symptoms: [fall, leg-pain, minor-cut]
+  general_symptoms: [fall, leg-pain, minor-cut, local-swelling]
   summary: >-
     Bruises on the shins, knees and forehead are part of learning to walk. If your child is using
     the limb normally within an hour or so, a break is unlikely. A bruise changes color and fades
@@ -133,7 +133,7 @@
       urgency: now
   specialty: urgent_care
   characteristic_symptoms: [finger-injury]
-  general_symptoms: [bruise, minor-cut, fussiness, limb-injury]
+  general_symptoms: [bruise, minor-cut, fussiness, limb-injury, local-swelling]
   summary: >-
     A pinched fingertip is very painful, but is usually only bruised. Blood may darken the nail,
     which can fall off and grow back over a few months.
@@ -164,7 +164,8 @@
   specialty: urgent_care
   characteristic_symptoms: [hair-around-digit]
   general_symptoms:
-    [inconsolable-crying, fussiness, finger-injury, red-penis-tip, swollen-hands-feet]
+    [inconsolable-crying, fussiness, finger-injury, red-penis-tip, swollen-hands-feet,
+     local-swelling]
   emergency_signs: Go to the ER if a toe, finger or the penis is swollen beyond a tight groove.
   summary: >-
     A hair or thread winds around a toe, finger or the penis and tightens until it cuts off the

@@ -219,7 +219,7 @@
   characteristic_symptoms: [swollen-glands]
   general_symptoms:
     [runny-nose, stuffy-nose, cough, sore-throat, slightly-warm, scalp-scales, eczema-patches,
-     insect-bite]
+     insect-bite, local-swelling]
   summary: >-
     Pea- or bean-sized lumps that slide under the skin of the neck or the back of the head are lymph
     nodes doing their job. They swell with a nearby infection and shrink over 2 to 4 weeks. Small
@@ -255,7 +255,8 @@
   characteristic_symptoms: [tender-neck-lump]
   general_symptoms:
     [swollen-glands, fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days,
-     spreading-redness, head-tilt, sore-throat, fussiness, poor-appetite, swollen-cheek]
+     spreading-redness, head-tilt, sore-throat, fussiness, poor-appetite, swollen-cheek,
+     local-swelling]
   summary: >-
     One gland, usually under the jaw or on the side of the neck, becomes large, warm and painful
     over a few days. Fever is common, and the skin over it may turn red.

@@ -48,7 +48,7 @@
   characteristic_symptoms: [spreading-redness, circumcision-complication]
   general_symptoms:
     [rash, fever, high-fever, chills, insect-bite, minor-cut, boil, swollen-glands, fussiness,
-     limping, leg-pain, swollen-breasts, red-belly-button]
+     limping, leg-pain, swollen-breasts, red-belly-button, local-swelling]
   summary: >-
     An area of skin that is warm, swollen, painful and getting bigger. It is red on light skin, and
     may look purple, darker or just tight and shiny on brown skin. It needs an antibiotic the same
@@ -82,7 +82,8 @@
       urgency: now
   specialty: pediatrician
   characteristic_symptoms: [boil]
-  general_symptoms: [spreading-redness, fever, fussiness, swollen-glands, diaper-rash, insect-bite]
+  general_symptoms:
+    [spreading-redness, fever, fussiness, swollen-glands, diaper-rash, insect-bite, local-swelling]
   summary: >-
     A tender lump under the skin that fills with pus, often on the bottom or thigh. It may be red,
     purple or darker than the skin around it, and is easily mistaken for a spider bite. Many need to
@@ -113,7 +114,7 @@
   urgency: within_24_hours
   specialty: pediatrician
   characteristic_symptoms: [red-nail-fold]
-  general_symptoms: [fussiness, boil, spreading-redness, finger-injury]
+  general_symptoms: [fussiness, boil, spreading-redness, finger-injury, local-swelling]
   summary: >-
     Puffy, sore, red or darkened skin beside a fingernail or toenail, sometimes with a bead of pus.
     Caught early, it often settles with warm soaks. In a small finger it can spread, so check in

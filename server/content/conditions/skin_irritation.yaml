@@ -263,7 +263,8 @@
   care_level: self_care
   specialty: pediatrician
   characteristic_symptoms: [insect-bite]
-  general_symptoms: [itchy-skin, rash, puffy-eyelids, hives, blisters, fussiness, night-itching]
+  general_symptoms:
+    [itchy-skin, rash, puffy-eyelids, hives, blisters, fussiness, night-itching, local-swelling]
   summary: >-
     Itchy, raised bumps on uncovered skin, pink on light skin and often purple or skin-colored on
     darker skin. Young children can swell a lot, especially around an eye or ear. Swelling that

@@ -53,7 +53,8 @@
      screaming and pulling knees to chest, screaming with legs drawn up, intermittent screaming,
      bouts of severe crying, screaming on and off, episodes of intense crying, crying in waves,
      crying spells then goes pale, sleepy between crying episodes, sudden crying attacks,
-     crying fits that come and go, tummy pain that comes in waves, doubles up screaming then stops]
+     crying fits that come and go, tummy pain that comes in waves, doubles up screaming then stops,
+     screams then calms down]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er

@@ -306,8 +306,7 @@
   synonyms:
     [blistered burn, second degree burn, burn with blisters, scald, hot water burn,
      spilled hot coffee, hot tea spill, curling iron burn, burn bubbled up, hot soup burn,
-     partial thickness burn, burn is peeling, kettle spilled, hot drink spilled on skin,
-     bath water too hot]
+     partial thickness burn, burn is peeling, hot drink spilled on skin, bath water too hot]
 
 - id: serious-burn
   name: Large, deep or facial burn
@@ -317,7 +316,8 @@
   synonyms:
     [large burn, severe burn, burn on face, third degree burn, charred skin, white leathery burn,
      boiling water over body, scalded chest, burn on genitals, clothes caught fire, chemical burn,
-     deep burn, bad burn, big blistering burn]
+     deep burn, bad burn, big blistering burn, spilled boiling water, pulled the kettle over,
+     hot drink spilled on chest or face, burn with big blisters]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

@@ -312,6 +312,12 @@
         Go to the ER now. In a young baby, a skin infection can reach the blood quickly, even
         without a fever.
 
+- id: local-swelling
+  name: Swelling or a lump in one spot
+  body_area: skin
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms: [swelling, swollen, a lump, swollen area, swelling at the spot]
+
 - id: boil
   name: Painful, pus-filled lump
   body_area: skin
@@ -352,7 +358,7 @@
   synonyms:
     [heat rash, prickly heat, sweat rash, miliaria, tiny red bumps on neck and chest,
      rash in hot weather, bumps under clothing, rash after sweating, tiny clear bumps,
-     rash after being bundled, heat bumps, small bumps on back after car seat]
+     rash after being bundled, heat bumps, small bumps on back after car seat, prickly rash]
 
 - id: drool-rash
   name: Rash around the mouth and chin

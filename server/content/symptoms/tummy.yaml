@@ -29,7 +29,7 @@
     [can’t keep anything down, keeps vomiting, vomiting everything, repeated vomiting,
      nonstop vomiting, throwing up all day, persistent vomiting, won’t stop throwing up,
      vomiting every feed, constant vomiting, vomited many times, vomiting all night,
-     throws up every sip, vomiting for days, severe vomiting]
+     throws up every sip, vomiting for days, severe vomiting, sick over and over]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
