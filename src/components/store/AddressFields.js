@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import { useNextField } from '../../hooks/useNextField';
+import FormTextField from '../FormTextField';
+
+const MAX_FIELD_LENGTH = 100;
+
+/** The `shipTo` fields of a useApiForm `form`. */
+const AddressFields = ({ form }) => {
+  const [line1Ref, nameProps] = useNextField();
+  const [line2Ref, line1Props] = useNextField();
+  const [cityRef, line2Props] = useNextField();
+  const [stateRef, cityProps] = useNextField();
+  const [zipRef, stateProps] = useNextField();
+  const sharedProps = {
+    form,
+    autoCapitalize: 'words',
+    autoCorrect: false,
+    maxLength: MAX_FIELD_LENGTH,
+  };
+
+  return (
+    <>
+      <FormTextField
+        {...sharedProps}
+        {...nameProps}
+        name="shipTo.name"
+        label="Full name"
+        autoComplete="name"
+        textContentType="name"
+      />
+      <FormTextField
+        {...sharedProps}
+        {...line1Props}
+        ref={line1Ref}
+        name="shipTo.line1"
+        label="Street address"
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
+      />
+      <FormTextField
+        {...sharedProps}
+        {...line2Props}
+        ref={line2Ref}
+        name="shipTo.line2"
+        label="Apartment or suite (optional)"
+        autoComplete="postal-address-extended"
+        textContentType="streetAddressLine2"
+      />
+      <FormTextField
+        {...sharedProps}
+        {...cityProps}
+        ref={cityRef}
+        name="shipTo.city"
+        label="City"
+        autoComplete="postal-address-locality"
+        textContentType="addressCity"
+      />
+      <View style={styles.row}>
+        <FormTextField
+          {...sharedProps}
+          {...stateProps}
+          ref={stateRef}
+          name="shipTo.state"
+          label="State"
+          autoCapitalize="characters"
+          autoComplete="postal-address-region"
+          textContentType="addressState"
+          style={styles.state}
+        />
+        <FormTextField
+          {...sharedProps}
+          ref={zipRef}
+          name="shipTo.zip"
+          label="ZIP code"
+          autoComplete="postal-code"
+          textContentType="postalCode"
+          inputMode="numeric"
+          enterKeyHint="done"
+          style={styles.zip}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  state: { flex: 2 },
+  zip: { flex: 3 },
+});
+
+export default AddressFields;

@@ -1,0 +1,33 @@
+import { formatCents } from '../../utils/storeText';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import Card from '../Card';
+import DividedRows from '../DividedRows';
+import ListRow from '../ListRow';
+import SectionHeader from '../SectionHeader';
+import ProductPicture from './ProductPicture';
+import TotalRow from './TotalRow';
+
+/** The lines of a cart or an order. With `onOpenProduct`, each line is a button. */
+const LineSummaryCard = ({ lines, onOpenProduct }) => (
+  <Card>
+    <SectionHeader title="Items" />
+    <DividedRows>
+      {lines.map((line) => (
+        <ListRow
+          key={line.variantId}
+          title={line.name}
+          subtitle={joinDetails(line.variantLabel, `Qty\u00A0${line.qty}`)}
+          leading={<ProductPicture url={line.imageUrl} width={56} />}
+          trailing={
+            <AppText variant="bodyStrong">{formatCents(line.qty * line.priceCents)}</AppText>
+          }
+          onPress={onOpenProduct && (() => onOpenProduct(line.productId))}
+        />
+      ))}
+      <TotalRow lines={lines} />
+    </DividedRows>
+  </Card>
+);
+
+export default LineSummaryCard;

@@ -1,0 +1,37 @@
+import { memo } from 'react';
+
+import { ORDER_STATUSES } from '../../constants/store';
+import { countUnits } from '../../utils/cart';
+import { formatCents, formatOrderDate } from '../../utils/storeText';
+import { formatCount, joinDetails } from '../../utils/text';
+import AppIcon from '../AppIcon';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import ProductPicture from './ProductPicture';
+import SplitRow from './SplitRow';
+
+const OrderCard = ({ order, onSelect }) => {
+  const [firstLine, ...otherLines] = order.lines;
+  const titleSuffix = otherLines.length > 0 ? ` and ${otherLines.length}\u00A0more` : '';
+  return (
+    <Card onPress={() => onSelect(order.id)}>
+      <SplitRow>
+        <Badge {...ORDER_STATUSES[order.status]} />
+        <AppText variant="secondary">{formatOrderDate(order.createdAt)}</AppText>
+      </SplitRow>
+      <ListRow
+        title={firstLine.name + titleSuffix}
+        subtitle={joinDetails(
+          formatCount(countUnits(order.lines), 'item'),
+          formatCents(order.totalCents),
+        )}
+        leading={<ProductPicture url={firstLine.imageUrl} width={64} />}
+        trailing={<AppIcon name="chevron-right" color="secondaryText" />}
+      />
+    </Card>
+  );
+};
+
+export default memo(OrderCard);

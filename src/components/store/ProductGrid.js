@@ -1,0 +1,38 @@
+import { useCallback } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import PagedList from '../PagedList';
+import ProductCard from './ProductCard';
+
+const SINGLE_COLUMN_FONT_SCALE = 1.4;
+
+/** Other props go to PagedList. */
+const ProductGrid = ({ onSelect, ...listProps }) => {
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+  const cardWidth = (width - 2 * SPACING.lg - (columnCount - 1) * SPACING.md) / columnCount;
+
+  const renderProduct = useCallback(
+    ({ item }) => <ProductCard product={item} width={cardWidth} onSelect={onSelect} />,
+    [cardWidth, onSelect],
+  );
+
+  return (
+    <PagedList
+      // FlatList cannot change numColumns while mounted.
+      key={columnCount}
+      numColumns={columnCount}
+      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
+      initialNumToRender={4}
+      renderItem={renderProduct}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.md },
+});
+
+export default ProductGrid;
