@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Keyboard } from 'react-native';
 import { object, string } from 'yup';
 
 import { showToast } from '../services/toast';
