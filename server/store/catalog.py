@@ -1,18 +1,33 @@
 """Catalog reads. They return dictionaries, which cost far less to build than model instances."""
 
-from collections import defaultdict
 from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
 from django.core.files.storage import default_storage
+from django.db import connection
 from django.db.models import F, QuerySet
 
 from store.limits import CURRENCY
-from store.models import Product, ProductImage, Variant
+from store.models import Product, Variant
 from store.search import search_products
 
 Row = dict[str, Any]
+
+# One row of (variants, image names) for each product id, in the order of the ids.
+DETAILS_SQL = """
+SELECT
+    to_json(ARRAY(
+        SELECT json_build_object('id', id, 'label', label, 'stock', stock) FROM store_variant
+        WHERE product_id = page.product_id ORDER BY position, label
+    )),
+    ARRAY(
+        SELECT image FROM store_productimage
+        WHERE product_id = page.product_id ORDER BY position, id
+    )
+FROM unnest(%s::text[]) WITH ORDINALITY AS page (product_id, row_index)
+ORDER BY row_index
+"""
 
 
 def list_products(*, category_id: str = "", search_text: str = "") -> QuerySet[Product, Any]:
@@ -24,36 +39,23 @@ def list_products(*, category_id: str = "", search_text: str = "") -> QuerySet[P
     return products.values("id", "category_id", "name", "description", "price_cents")
 
 
-def group_image_names(*, product_ids: list[str]) -> dict[str, list[str]]:
-    images = ProductImage.objects.filter(product_id__in=product_ids)
-    names_by_product = defaultdict(list)
-    for product_id, name in images.values_list("product_id", "image"):
-        names_by_product[product_id].append(name)
-    return names_by_product
-
-
-def group_variants(*, product_ids: list[str]) -> dict[str, list[Row]]:
-    variants = Variant.objects.filter(product_id__in=product_ids)
-    rows = variants.values_list("product_id", "id", "label", "stock")
-    variants_by_product = defaultdict(list)
-    for product_id, variant_id, label, stock in rows:
-        variants_by_product[product_id].append({"id": variant_id, "label": label, "stock": stock})
-    return variants_by_product
-
-
 def add_product_details(*, products: list[Row], build_url: Callable[[str], str]) -> list[Row]:
-    """Add the variants and images to rows of list_products. `build_url` makes a URL absolute."""
-    product_ids = [product["id"] for product in products]
-    variants = group_variants(product_ids=product_ids)
-    image_names = group_image_names(product_ids=product_ids)
+    """Return response rows for rows of list_products. `build_url` makes a URL absolute."""
+    with connection.cursor() as cursor:
+        cursor.execute(DETAILS_SQL, [[product["id"] for product in products]])
+        details = cursor.fetchall()
     return [
         {
-            **product,
+            "id": product["id"],
+            "categoryId": product["category_id"],
+            "name": product["name"],
+            "description": product["description"],
+            "priceCents": product["price_cents"],
             "currency": CURRENCY,
-            "variants": variants[product["id"]],
-            "images": [build_url(default_storage.url(name)) for name in image_names[product["id"]]],
+            "variants": variants,
+            "images": [build_url(default_storage.url(name)) for name in image_names],
         }
-        for product in products
+        for product, (variants, image_names) in zip(products, details, strict=True)
     ]
 
 

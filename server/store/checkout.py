@@ -10,9 +10,8 @@ from django.shortcuts import get_object_or_404
 
 from accounts.models import User
 from core.errors import ApiError
-from store.catalog import group_image_names
 from store.limits import MAX_ORDERS_PER_USER, MAX_UNPAID_ORDERS_PER_USER
-from store.models import Order, OrderLine, OrderStatus, Variant
+from store.models import Order, OrderLine, OrderStatus, ProductImage, Variant
 from store.money import format_cents
 from store.payments.gateway import PaymentGateway
 from store.stock import adjust_stock, lock_variants
@@ -59,11 +58,17 @@ def require_available(*, variant: Variant | None, qty: int) -> Variant:
     return variant
 
 
+def get_first_image_names(*, product_ids: list[str]) -> dict[str, str]:
+    images = ProductImage.objects.filter(product_id__in=product_ids)
+    first_images = images.order_by("product_id", "position", "id").distinct("product_id")
+    return dict(first_images.values_list("product_id", "image"))
+
+
 def build_lines(*, order: Order, cart_lines: list[CartLine]) -> list[OrderLine]:
     """Lock the variants of `cart_lines`, and return unsaved lines at the catalog's prices."""
     variants = lock_variants(variant_ids=[line["variant_id"] for line in cart_lines])
     product_ids = [variant.product_id for variant in variants.values()]
-    image_names = group_image_names(product_ids=product_ids)
+    image_names = get_first_image_names(product_ids=product_ids)
     lines = []
     for cart_line in cart_lines:
         qty = cart_line["qty"]
@@ -74,7 +79,7 @@ def build_lines(*, order: Order, cart_lines: list[CartLine]) -> list[OrderLine]:
             variant=variant,
             name=variant.product.name,
             variant_label=variant.label,
-            image=next(iter(image_names[variant.product_id]), ""),
+            image=image_names.get(variant.product_id, ""),
             qty=qty,
             price_cents=variant.product.price_cents,
         )
@@ -98,16 +103,18 @@ def place_order(
     )
     if order.user_id != user.pk:
         raise Http404
-    if is_created:
-        check_order_limits(user=user)
-        order_lines = OrderLine.objects.bulk_create(build_lines(order=order, cart_lines=lines))
-        for line in order_lines:
-            adjust_stock(variant_id=line.variant_id, change=-line.qty)
-        order.total_cents = sum(line.total_cents for line in order_lines)
-        order.save(update_fields=["total_cents"])
+    if not is_created:
+        return order, False
+    check_order_limits(user=user)
+    order_lines = build_lines(order=order, cart_lines=lines)
+    order.total_cents = sum(line.total_cents for line in order_lines)
     if order.total_cents != expected_total_cents:
         raise CartChangedError(f"Your total is now {format_cents(order.total_cents)}.")
-    return order, is_created
+    order.save(update_fields=["total_cents"])
+    OrderLine.objects.bulk_create(order_lines)
+    for line in order_lines:
+        adjust_stock(variant_id=line.variant_id, change=-line.qty)
+    return order, True
 
 
 def start_payment(*, gateway: PaymentGateway, order: Order) -> str | None:

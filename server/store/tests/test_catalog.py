@@ -25,10 +25,10 @@ def test_product_has_its_variants_and_absolute_image_urls(guest_client, variant)
     }
 
 
-def test_product_list_runs_three_queries(guest_client, django_assert_num_queries):
+def test_product_list_runs_two_queries(guest_client, django_assert_num_queries):
     VariantFactory.create_batch(4)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         assert len(list_product_ids(guest_client)) == 4
 
 

@@ -4,7 +4,7 @@ from unittest.mock import patch
 import pytest
 
 from dev.models import FakePayment
-from store.models import Order, Product
+from store.models import Order, Product, ProductImage
 from store.tests.factories import ADDRESS, OrderLineFactory, VariantFactory
 from store.tests.shopper import get_stock
 
@@ -24,6 +24,15 @@ def test_line_keeps_the_name_and_price_of_the_purchase(shopper, variant):
 
     [line] = shopper.fetch_order(order)["lines"]
     assert (line["name"], line["priceCents"]) == ("Silicone bib", 800)
+
+
+def test_line_has_the_products_first_image(shopper, variant):
+    ProductImage.objects.create(product=variant.product, image="back.jpg", position=2)
+    ProductImage.objects.create(product=variant.product, image="front.jpg", position=1)
+
+    [line] = shopper.place_order(variant)["lines"]
+
+    assert line["imageUrl"] == "http://testserver/media/front.jpg"
 
 
 def test_price_sent_by_the_client_is_ignored(shopper, variant):

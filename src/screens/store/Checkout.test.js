@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ADDRESS, buildOrder, LAVENDER_ID } from '../../../dev/api-server/fixtures/store';
 import { apiServer, renderApp, terminateApp } from '../../../dev/testing/renderApp';
