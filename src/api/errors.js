@@ -16,11 +16,11 @@ export class ApiError extends Error {
 export const createApiError = (response) => {
   if (!response?.status) return new ApiError({ kind: 'offline', message: OFFLINE_MESSAGE });
   const { status, data } = response;
-  // A 4xx without the API's error format came from a proxy, so the server has not refused it.
-  if (status >= 500 || !data?.message) {
+  // A response without the API's error format came from a proxy, so the server has not refused it.
+  if (!data?.fieldErrors || !data.message) {
     return new ApiError({ kind: 'server', status, message: UNEXPECTED_MESSAGE });
   }
-  return new ApiError({ ...data, kind: 'refused', status });
+  return new ApiError({ ...data, kind: status < 500 ? 'refused' : 'server', status });
 };
 
 /** Returns text that is fit to show to the caregiver, for any thrown value. */

@@ -44,7 +44,7 @@ const BottomSheet = ({ title, onDismiss, children }) => {
 
 const styles = StyleSheet.create({
   overlay: { flex: 1 },
-  backdrop: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
+  backdrop: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, flexShrink: 1 },
   header: {
     alignItems: 'center',
