@@ -1,4 +1,6 @@
-import { createBaby, signInAsNewUser } from '../support/accounts';
+import { DRUG_FORM_ILLUSTRATIONS } from '../../assets/illustrations/drugForms';
+import { DRUG_FORMS } from '../../src/constants/drugForms';
+import { createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { disconnectApi, stallApi } from '../support/device';
@@ -20,6 +22,10 @@ test('Drug guide', async ({ page }) => {
   await captureWithText(page, 'Acetaminophen', 'guide');
   await page.getByRole('radio', { name: 'Age warnings' }).click();
   await captureWithText(page, 'keep them locked away', 'guide-age-warnings');
+});
+
+test('Drug search', async ({ page }) => {
+  await page.goto('/drugs');
   await page.getByRole('searchbox').fill('Infants’ Tylenol');
   await captureWithText(page, 'Matches', 'search');
   await page.getByRole('searchbox').fill('amoxacilin');
@@ -30,7 +36,7 @@ test('Drug guide', async ({ page }) => {
 
 test('Drug page', async ({ page }) => {
   await page.goto('/drugs/161');
-  await captureWithText(page, 'Medically reviewed by', 'page', { height: 2300 });
+  await captureWithText(page, 'Medically reviewed by', 'page', { height: 2900 });
 });
 
 test('Drug page with an age limit for the active baby', async ({ page }) => {
@@ -38,6 +44,22 @@ test('Drug page with an age limit for the active baby', async ({ page }) => {
   await createBaby(page, account, { ageDays: 130, nickname: 'Maximiliana Wolfeschlegelstein' });
   await page.goto('/drugs/5640');
   await captureWithText(page, 'This applies to', 'page-age-limit');
+});
+
+test('Drug page of a combination', async ({ page }) => {
+  await page.goto('/drugs');
+  await page.getByRole('searchbox').fill('Bromfed');
+  await page.getByRole('button', { name: 'Bromfed' }).click();
+  await captureWithText(page, 'Active ingredients', 'page-combination');
+});
+
+test('Illustrations of the forms', async ({ page }) => {
+  const tiles = Object.values(DRUG_FORM_ILLUSTRATIONS).join('');
+  await page.setContent(
+    `<main style="display:grid;grid:auto/repeat(4,1fr);background:lavender">${tiles}</main>`,
+  );
+  await expect(page.locator('svg')).toHaveCount(Object.keys(DRUG_FORMS).length + 1);
+  await page.locator('main').screenshot({ path: 'screenshots/drugs/form-illustrations.png' });
 });
 
 test('Drug page while loading and offline', async ({ page }) => {
@@ -78,6 +100,12 @@ test('Interaction list', async ({ page }) => {
   await addToInteractionList(page, 'tylenol');
   await addToInteractionList(page, 'paracetamol');
   await captureWithText(page, 'are the same medicine', 'interactions-duplicate');
+});
+
+test('Interaction list with the baby’s medicines', async ({ page }) => {
+  await signInAsSampleParent(page);
+  await page.goto('/interactions?rxcui=20610');
+  await captureWithText(page, '’s medicines', 'interactions-baby');
 });
 
 test('Interaction results', async ({ page }) => {

@@ -11,9 +11,9 @@ MIN_DRUG_COUNT = 2
 MAX_DRUG_COUNT = 10
 
 DOUBLE_DOSE_DESCRIPTION = (
-    "Both contain {ingredients}, so giving both can be a double dose. Ask the doctor or "
-    "pharmacist before giving them together. If your child has already had both, call Poison "
-    "Control at 1-800-222-1222, even if they seem well."
+    "Both contain {ingredients}, so giving both can be a double dose. Don’t give them together "
+    "unless a doctor who knows about both told you to. If your child has already had both by "
+    "mistake, call Poison Control at 1-800-222-1222, even if they seem well."
 )
 LOCAL_DOUBLE_DOSE_DESCRIPTION = (
     "Both contain {ingredients}. A medicine for the skin, eyes or ears can add to the total that "

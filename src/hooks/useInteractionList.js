@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { getErrorMessage } from '../api/errors';
 import { MAX_INTERACTION_DRUG_COUNT } from '../constants/interactions';
 import { queryClient } from '../services/queryClient';
@@ -18,6 +20,12 @@ const getDuplicateMessage = (entry, listedEntry) =>
     ? `${entry.label} is already on your list. Don’t give two products with the same medicine together.`
     : `${entry.label} and ${listedEntry.label} are the same medicine. Don’t give them together.`;
 
+const showRejection = (message) => {
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
+  showToast(message);
+};
+
 /** Adds a search row or a drug page's drug, or explains in a toast why it cannot be added. */
 const addDrug = (drug) => {
   const entries = getStoredValue(INTERACTION_LIST);
@@ -25,24 +33,24 @@ const addDrug = (drug) => {
     rxcui: drug.rxcui,
     name: drug.name,
     label: getEnteredName(drug),
+    ageLimits: drug.ageLimits,
     hasInteractionData: drug.hasInteractionData,
   };
   const listedEntry = entries.find(({ rxcui }) => rxcui === entry.rxcui);
   if (listedEntry) {
-    showToast(getDuplicateMessage(entry, listedEntry));
+    showRejection(getDuplicateMessage(entry, listedEntry));
   } else if (entries.length >= MAX_INTERACTION_DRUG_COUNT) {
-    showToast(`You can check ${MAX_INTERACTION_DRUG_COUNT} medicines at a time. Remove one first.`);
+    showRejection(
+      `You can check ${MAX_INTERACTION_DRUG_COUNT} medicines at a time. Remove one first.`,
+    );
   } else {
     setStoredValue(INTERACTION_LIST, [...entries, entry]);
   }
 };
 
-const addDrugsByRxcui = async (rxcuis) => {
+const addDrugByRxcui = async (rxcui) => {
   try {
-    const drugs = await Promise.all(
-      rxcuis.map((rxcui) => queryClient.ensureQueryData(getDrugQueryOptions(rxcui))),
-    );
-    drugs.forEach(addDrug);
+    addDrug(await queryClient.ensureQueryData(getDrugQueryOptions(rxcui)));
   } catch (error) {
     showToast(getErrorMessage(error));
   }
@@ -58,5 +66,5 @@ export const useInteractionList = () => {
     showToast('List cleared.', { label: 'Undo', onPress: () => setEntries(entries) });
   };
 
-  return { entries, addDrug, addDrugsByRxcui, removeDrug, clearList };
+  return { entries, addDrug, addDrugByRxcui, removeDrug, clearList };
 };

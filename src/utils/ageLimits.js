@@ -4,7 +4,7 @@ import { formatCount } from './text';
 
 export const AGE_LIMIT_LEVELS = {
   do_not_give: { instruction: 'Do not give', icon: 'cancel', tone: 'danger', rank: 0 },
-  ask_doctor: { instruction: 'Ask a doctor first', icon: 'doctor', tone: 'warning', rank: 1 },
+  ask_doctor: { instruction: 'Ask a doctor', icon: 'doctor', tone: 'warning', rank: 1 },
 };
 
 /** `birthDate` and `today` are yyyy-MM-dd strings. */
@@ -25,10 +25,18 @@ export const sortAgeLimits = (ageLimits) =>
 export const getApplicableAgeLimits = (ageLimits, birthDate, today) =>
   sortAgeLimits(ageLimits).filter((ageLimit) => isUnderAgeLimit(ageLimit, birthDate, today));
 
+const getEndMonth = ({ underMonths }) => underMonths ?? Number.MAX_SAFE_INTEGER;
+
+/** Returns the one limit to show in a list: of the strictest level, the one that ends last. */
+export const getBroadestAgeLimit = (ageLimits) =>
+  sortAgeLimits(
+    [...ageLimits].sort((first, second) => getEndMonth(second) - getEndMonth(first)),
+  )[0];
+
 const formatMonths = (months) =>
   months % 12 === 0 ? formatCount(months / 12, 'year') : formatCount(months, 'month');
 
-/** Returns "Under 6 months: ask a doctor first", or "Do not give" for a limit at every age. */
+/** Returns "Under 6 months: ask a doctor", or "Do not give" for a limit at every age. */
 export const formatAgeLimit = ({ underMonths, level }) => {
   const { instruction } = AGE_LIMIT_LEVELS[level];
   if (underMonths === null) return instruction;

@@ -1,4 +1,9 @@
-import { formatAgeLimit, getApplicableAgeLimits, isUnderAgeLimit } from './ageLimits';
+import {
+  formatAgeLimit,
+  getApplicableAgeLimits,
+  getBroadestAgeLimit,
+  isUnderAgeLimit,
+} from './ageLimits';
 
 const BIRTH_DATE = '2026-02-01';
 
@@ -27,8 +32,14 @@ test('only the limits that apply are returned, the strictest first', () => {
   ]);
 });
 
+test('the broadest of two limits at one level is the one that ends last', () => {
+  const ageLimits = [3, 24].map((underMonths) => ({ underMonths, level: 'ask_doctor' }));
+
+  expect(getBroadestAgeLimit(ageLimits).underMonths).toBe(24);
+});
+
 test.each([
-  [1, 'ask_doctor', 'Under 1 month: ask a doctor first'],
+  [1, 'ask_doctor', 'Under 1 month: ask a doctor'],
   [24, 'do_not_give', 'Under 2 years: do not give'],
   [null, 'do_not_give', 'Do not give'],
 ])('formats a limit of %s months at level %s', (underMonths, level, expected) => {

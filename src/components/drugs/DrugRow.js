@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { getDrugForm } from '../../constants/drugForms';
 import { SPACING } from '../../constants/layout';
-import { AGE_LIMIT_LEVELS, formatAgeLimit, sortAgeLimits } from '../../utils/ageLimits';
+import { AGE_LIMIT_LEVELS, formatAgeLimit, getBroadestAgeLimit } from '../../utils/ageLimits';
 import { formatDrugName, getMatchedAlias } from '../../utils/drugNames';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
@@ -10,10 +10,10 @@ import Badge from '../Badge';
 import ListRow from '../ListRow';
 
 /** `drug` is a row of GET /drugs. Other props go to ListRow. */
-const DrugRow = ({ drug, ...rowProps }) => {
+const DrugRow = ({ drug, hasAgeBadge = true, ...rowProps }) => {
   const { icon, tone } = getDrugForm(drug.forms[0]);
   const alias = getMatchedAlias(drug);
-  const [ageLimit] = sortAgeLimits(drug.ageLimits);
+  const ageLimit = getBroadestAgeLimit(drug.ageLimits);
   return (
     <ListRow
       icon={icon}
@@ -27,7 +27,7 @@ const DrugRow = ({ drug, ...rowProps }) => {
           {`${drug.isSuggestion ? 'Close to' : 'Matches'} “${alias}”`}
         </AppText>
       )}
-      {ageLimit && (
+      {hasAgeBadge && ageLimit && (
         <Badge
           label={formatAgeLimit(ageLimit)}
           tone={AGE_LIMIT_LEVELS[ageLimit.level].tone}

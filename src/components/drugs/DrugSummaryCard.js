@@ -11,7 +11,8 @@ import DrugPicture from './DrugPicture';
 
 const PICTURE_SIZE = 88;
 
-const DrugSummaryCard = ({ drug, onCheckInteractions, onFindDiscounts }) => (
+/** `children` are the warnings, which go directly under the name. */
+const DrugSummaryCard = ({ drug, children, onCheckInteractions, onFindDiscounts }) => (
   <Card>
     <View style={styles.heading}>
       <DrugPicture imageUrl={drug.pillImageUrl} form={drug.forms[0]} size={PICTURE_SIZE} />
@@ -22,6 +23,7 @@ const DrugSummaryCard = ({ drug, onCheckInteractions, onFindDiscounts }) => (
         {drug.category ? <AppText color="secondaryText">{drug.category}</AppText> : null}
       </View>
     </View>
+    {children}
     <ReviewStatus reviewedBy={drug.reviewedBy} reviewedAt={drug.reviewedAt} />
     <ButtonRow>
       <AppButton
@@ -36,8 +38,9 @@ const DrugSummaryCard = ({ drug, onCheckInteractions, onFindDiscounts }) => (
 );
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
-  titles: { flex: 1 },
+  // A long name moves below the picture instead of breaking inside a word.
+  heading: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  titles: { maxWidth: '100%' },
 });
 
 export default DrugSummaryCard;

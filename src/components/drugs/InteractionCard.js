@@ -7,10 +7,13 @@ import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
 
-/** `interaction` is a row of POST /interactions. `namesByRxcui` replaces its generic names. */
+/** `interaction` is a row of POST /interactions. `namesByRxcui` has the names that were entered. */
 const InteractionCard = ({ interaction, namesByRxcui = {} }) => {
-  const nameA = namesByRxcui[interaction.rxcuiA] ?? formatDrugName(interaction.nameA);
-  const nameB = namesByRxcui[interaction.rxcuiB] ?? formatDrugName(interaction.nameB);
+  const drugs = [
+    { name: interaction.nameA, label: namesByRxcui[interaction.rxcuiA] },
+    { name: interaction.nameB, label: namesByRxcui[interaction.rxcuiB] },
+  ];
+  const renamedDrugs = drugs.filter(({ name, label }) => label && label !== formatDrugName(name));
   return (
     <Card style={styles.card}>
       <View style={styles.badges}>
@@ -20,9 +23,14 @@ const InteractionCard = ({ interaction, namesByRxcui = {} }) => {
         )}
       </View>
       <AppText role="heading" variant="cardTitle">
-        {`${nameA} with ${nameB}`}
+        {drugs.map(({ name, label }) => label ?? formatDrugName(name)).join(' with ')}
       </AppText>
       <AppText>{interaction.description}</AppText>
+      {renamedDrugs.length > 0 && (
+        <AppText variant="secondary">
+          {renamedDrugs.map(({ name, label }) => `${label}: ${name}`).join('\n')}
+        </AppText>
+      )}
     </Card>
   );
 };

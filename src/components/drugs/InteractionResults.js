@@ -1,3 +1,4 @@
+import { formatAgeLimit, getBroadestAgeLimit } from '../../utils/ageLimits';
 import { formatCount, formatList } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -7,17 +8,19 @@ import SectionHeader from '../SectionHeader';
 import InteractionCard from './InteractionCard';
 import PoisonControlCard from './PoisonControlCard';
 
-const formatEntryName = ({ label, name }) =>
-  label.toLowerCase().includes(name.toLowerCase()) ? label : `${label} (${name})`;
+const listAgeWarnings = (entries) =>
+  entries.flatMap(({ label, ageLimits }) => {
+    const ageLimit = getBroadestAgeLimit(ageLimits);
+    return ageLimit?.level === 'do_not_give' ? [`${label}. ${formatAgeLimit(ageLimit)}.`] : [];
+  });
 
 /** `entries` are the checked drugs, from useInteractionList. */
 const InteractionResults = ({ entries, interactions }) => {
   const uncoveredLabels = entries
     .filter((entry) => !entry.hasInteractionData)
     .map((entry) => entry.label);
-  const namesByRxcui = Object.fromEntries(
-    entries.map((entry) => [entry.rxcui, formatEntryName(entry)]),
-  );
+  const namesByRxcui = Object.fromEntries(entries.map((entry) => [entry.rxcui, entry.label]));
+  const ageWarnings = listAgeWarnings(entries);
 
   return (
     <>
@@ -47,6 +50,14 @@ const InteractionResults = ({ entries, interactions }) => {
           namesByRxcui={namesByRxcui}
         />
       ))}
+      {ageWarnings.length > 0 && (
+        <Notice
+          tone="danger"
+          icon="cancel"
+          title="Also check the age, unless a doctor prescribed it"
+          message={ageWarnings.join('\n')}
+        />
+      )}
       <AppText variant="secondary">
         This information is not a diagnosis. Don’t stop a prescribed medicine without asking your
         child’s doctor.

@@ -1,10 +1,10 @@
 import { flattenPages } from '../../api/pagination';
+import AppIcon from '../../components/AppIcon';
 import Card from '../../components/Card';
-import Chip from '../../components/Chip';
-import ChipGroup from '../../components/ChipGroup';
+import DividedRows from '../../components/DividedRows';
+import DrugRow from '../../components/drugs/DrugRow';
 import SectionHeader from '../../components/SectionHeader';
 import { useDrugCollectionQuery } from '../../hooks/drugs';
-import { formatDrugName } from '../../utils/drugNames';
 
 /** One-tap shortcuts. The search field does the same job, so a failure shows nothing. */
 const CommonDrugsCard = ({ listedRxcuis, onSelect }) => {
@@ -14,16 +14,17 @@ const CommonDrugsCard = ({ listedRxcuis, onSelect }) => {
   return (
     <Card>
       <SectionHeader title="Common medicines" />
-      <ChipGroup>
+      <DividedRows>
         {drugs.map((drug) => (
-          <Chip
+          <DrugRow
             key={drug.rxcui}
-            label={formatDrugName(drug.name)}
-            accessibilityLabel={`Add ${drug.name}`}
+            drug={drug}
+            hasAgeBadge={false}
+            trailing={<AppIcon name="plus" color="primary" />}
             onPress={() => onSelect(drug)}
           />
         ))}
-      </ChipGroup>
+      </DividedRows>
     </Card>
   );
 };

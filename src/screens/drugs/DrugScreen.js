@@ -1,25 +1,25 @@
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Chip from '../../components/Chip';
-import ChipGroup from '../../components/ChipGroup';
-import AgeLimitsCard from '../../components/drugs/AgeLimitsCard';
+import AgeLimitNotices from '../../components/drugs/AgeLimitNotices';
 import DrugLabelCard from '../../components/drugs/DrugLabelCard';
 import DrugNoteCards from '../../components/drugs/DrugNoteCards';
 import DrugSummaryCard from '../../components/drugs/DrugSummaryCard';
 import PoisonControlCard from '../../components/drugs/PoisonControlCard';
+import RelatedConditionsCard from '../../components/drugs/RelatedConditionsCard';
 import Notice from '../../components/Notice';
 import PageSkeleton from '../../components/PageSkeleton';
 import QueryView from '../../components/QueryView';
 import SaveButton from '../../components/saved/SaveButton';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
-import SectionHeader from '../../components/SectionHeader';
 import SourcesCard from '../../components/SourcesCard';
 import { useDrugQuery } from '../../hooks/drugs';
 import { useActiveBaby } from '../../hooks/useActiveBaby';
 import { getCalendarDate } from '../../utils/dateFormat';
 import { formatDrugName } from '../../utils/drugNames';
+
+/** Puts a no-break space in "5 mL", so that an amount never ends a line without its unit. */
+const bindUnitsToAmounts = (text) => text.replace(/(\d) (mg|mcg|mL|units)\b/g, '$1\u00A0$2');
 
 const DrugScreen = ({ navigation, route }) => {
   const { rxcui } = route.params;
@@ -48,41 +48,32 @@ const DrugScreen = ({ navigation, route }) => {
       <QueryView query={query} skeleton={<PageSkeleton />} errorFooter={<PoisonControlCard />}>
         {(drug) => (
           <ScreenScrollView onRefresh={query.refetch}>
-            <AgeLimitsCard
-              ageLimits={drug.ageLimits}
-              baby={activeBaby}
-              today={getCalendarDate(new Date(), activeBaby?.timeZone)}
-            />
             <DrugSummaryCard
               drug={drug}
               onCheckInteractions={() => navigation.navigate('Interactions', { rxcui })}
               onFindDiscounts={() => navigation.navigate('Discounts', { rxcui })}
-            />
-            {drug.strengthWarning ? (
-              <Notice
-                tone="warning"
-                icon="scale-unbalanced"
-                title="Check the strength"
-                message={drug.strengthWarning}
+            >
+              <AgeLimitNotices
+                ageLimits={drug.ageLimits}
+                baby={activeBaby}
+                today={getCalendarDate(new Date(), activeBaby?.timeZone)}
               />
-            ) : null}
-            <DrugNoteCards note={drug.note} />
+              {drug.strengthWarning ? (
+                <Notice
+                  tone="tertiary"
+                  icon="scale-unbalanced"
+                  title="Check the strength"
+                  message={bindUnitsToAmounts(drug.strengthWarning)}
+                />
+              ) : null}
+            </DrugSummaryCard>
+            <DrugNoteCards note={bindUnitsToAmounts(drug.note)} />
             <PoisonControlCard />
             <DrugLabelCard drug={drug} />
-            {drug.relatedConditions.length > 0 && (
-              <Card>
-                <SectionHeader title="Related conditions" />
-                <ChipGroup>
-                  {drug.relatedConditions.map(({ id, title }) => (
-                    <Chip
-                      key={id}
-                      label={title}
-                      onPress={() => navigation.navigate('Condition', { conditionId: id })}
-                    />
-                  ))}
-                </ChipGroup>
-              </Card>
-            )}
+            <RelatedConditionsCard
+              conditions={drug.relatedConditions}
+              onSelect={(conditionId) => navigation.navigate('Condition', { conditionId })}
+            />
             <SourcesCard sources={drug.sources} />
             <AppText variant="secondary">
               Tendling never recommends a dose. Follow the label, or what your child’s doctor or

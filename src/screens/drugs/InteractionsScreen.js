@@ -8,17 +8,20 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import SearchField from '../../components/SearchField';
 import StatePanel from '../../components/StatePanel';
 import { MIN_INTERACTION_DRUG_COUNT } from '../../constants/interactions';
+import { useActiveBaby } from '../../hooks/useActiveBaby';
 import { useInteractionList } from '../../hooks/useInteractionList';
+import BabyMedicinesCard from './BabyMedicinesCard';
 import CommonDrugsCard from './CommonDrugsCard';
 import DrugSuggestions from './DrugSuggestions';
 import InteractionCheck from './InteractionCheck';
 
-// How much of the list stays visible above the results.
-const VISIBLE_LIST_HEIGHT = 190;
+// Results that start further down than this are scrolled to the top.
+const MAX_RESULTS_OFFSET = 260;
 
 const InteractionsScreen = ({ navigation, route }) => {
   const linkedRxcui = route.params?.rxcui;
-  const { entries, addDrug, addDrugsByRxcui, removeDrug, clearList } = useInteractionList();
+  const { entries, addDrug, addDrugByRxcui, removeDrug, clearList } = useInteractionList();
+  const { activeBaby } = useActiveBaby();
   const [searchText, setSearchText] = useState('');
   // Any change replaces `entries`, so a result is never shown for another list.
   const [checkedEntries, setCheckedEntries] = useState(null);
@@ -28,22 +31,27 @@ const InteractionsScreen = ({ navigation, route }) => {
 
   useEffect(() => {
     if (!linkedRxcui) return;
-    addDrugsByRxcui([linkedRxcui]);
+    addDrugByRxcui(linkedRxcui);
     navigation.setParams({ rxcui: undefined });
-  }, [linkedRxcui, addDrugsByRxcui, navigation]);
+  }, [linkedRxcui, addDrugByRxcui, navigation]);
 
   const selectSuggestion = (drug) => {
     setSearchText('');
     addDrug(drug);
   };
 
+  const selectMedication = ({ rxcui, displayName }) =>
+    rxcui ? addDrugByRxcui(rxcui) : setSearchText(displayName);
+
   const checkList = () => {
     Keyboard.dismiss();
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     setCheckedEntries(entries);
   };
 
-  const scrollToResults = ({ nativeEvent }) =>
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - VISIBLE_LIST_HEIGHT) });
+  const scrollToResults = ({ nativeEvent: { layout } }) => {
+    if (layout.y > MAX_RESULTS_OFFSET) scrollViewRef.current?.scrollTo({ y: layout.y });
+  };
 
   return (
     <Screen
@@ -79,7 +87,16 @@ const InteractionsScreen = ({ navigation, route }) => {
           {checkedEntries === entries ? (
             <InteractionCheck entries={entries} onLayout={scrollToResults} />
           ) : (
-            <CommonDrugsCard listedRxcuis={listedRxcuis} onSelect={addDrug} />
+            <>
+              {activeBaby && (
+                <BabyMedicinesCard
+                  baby={activeBaby}
+                  listedRxcuis={listedRxcuis}
+                  onSelect={selectMedication}
+                />
+              )}
+              <CommonDrugsCard listedRxcuis={listedRxcuis} onSelect={addDrug} />
+            </>
           )}
         </ScreenScrollView>
       )}

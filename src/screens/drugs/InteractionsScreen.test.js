@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildBaby } from '../../../dev/api-server/fixtures/babies';
 import { buildDrug, buildInteraction } from '../../../dev/api-server/fixtures/drugs';
+import { buildMedication } from '../../../dev/api-server/fixtures/medications';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const IBUPROFEN = buildDrug({ rxcui: '5640', name: 'ibuprofen', matchedName: 'Advil' });
@@ -27,97 +29,130 @@ const checkDrugs = async (...drugs) => {
   fireEvent.press(getCheckButton());
 };
 
-beforeEach(() => renderApp({ path: 'interactions' }));
+describe('as a guest', () => {
+  beforeEach(() => renderApp({ path: 'interactions' }));
 
-test('Check is disabled with one drug', async () => {
-  await addDrugs(IBUPROFEN);
+  test('Check is disabled with one drug', async () => {
+    await addDrugs(IBUPROFEN);
 
-  expect(getCheckButton()).toBeDisabled();
+    expect(getCheckButton()).toBeDisabled();
+  });
+
+  test('a pair has its severity, its explanation and the names that were entered', async () => {
+    const interaction = buildInteraction(WARFARIN, IBUPROFEN);
+    apiServer.tables.interactions.push(interaction);
+
+    await checkDrugs(IBUPROFEN, WARFARIN);
+
+    expect(await screen.findByText('Major')).toBeOnTheScreen();
+    expect(screen.getByText('Coumadin (warfarin) with Advil (ibuprofen)')).toBeOnTheScreen();
+    expect(screen.getByText(interaction.description)).toBeOnTheScreen();
+  });
+
+  test('a result without pairs still says that it is not a diagnosis', async () => {
+    await checkDrugs(IBUPROFEN, WARFARIN);
+
+    expect(await screen.findByText(NO_INTERACTIONS)).toBeOnTheScreen();
+    expect(screen.getByText(/not a diagnosis/)).toBeOnTheScreen();
+  });
+
+  test('the result names a drug that the data does not cover', async () => {
+    await checkDrugs(IBUPROFEN, { ...WARFARIN, hasInteractionData: false });
+
+    expect(await screen.findByText(/does not cover Coumadin\./)).toBeOnTheScreen();
+  });
+
+  test('the result repeats a do-not-give age limit', async () => {
+    const ageLimits = [{ underMonths: 6, level: 'do_not_give', message: 'It harms the kidneys.' }];
+
+    await checkDrugs({ ...IBUPROFEN, ageLimits }, WARFARIN);
+
+    expect(await screen.findByText('Advil. Under 6 months: do not give.')).toBeOnTheScreen();
+  });
+
+  test('a second brand of a listed drug is rejected with a toast', async () => {
+    await addDrugs(IBUPROFEN);
+
+    await selectDrug({ ...IBUPROFEN, matchedName: 'Motrin' });
+
+    expect(
+      await screen.findByText('Motrin and Advil are the same medicine. Don’t give them together.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+  });
+
+  test('an eleventh drug is rejected with a toast', async () => {
+    const drugs = Array.from({ length: 10 }, (_, index) =>
+      buildDrug({ rxcui: String(index), matchedName: `Brand ${index}` }),
+    );
+    await addDrugs(...drugs);
+
+    await selectDrug(IBUPROFEN);
+
+    expect(await screen.findByText(/You can check 10 medicines at a time/)).toBeOnTheScreen();
+    expect(screen.getByText('10 of 10')).toBeOnTheScreen();
+  });
+
+  test('changing the list removes the previous result', async () => {
+    await checkDrugs(IBUPROFEN, WARFARIN);
+    await screen.findByText(NO_INTERACTIONS);
+
+    await addDrugs(buildDrug({ matchedName: 'Tylenol' }));
+
+    expect(screen.queryByText(NO_INTERACTIONS)).toBeNull();
+  });
+
+  test('a failed check is not shown as a result without interactions', async () => {
+    apiServer.dropRequests('POST /interactions');
+
+    await checkDrugs(IBUPROFEN, WARFARIN);
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    expect(screen.queryByText(NO_INTERACTIONS)).toBeNull();
+  });
+
+  test('a failed search can be retried', async () => {
+    apiServer.tables.drugLists.set('advil', [IBUPROFEN]);
+    apiServer.dropRequests();
+    fireEvent.changeText(screen.getByLabelText('Add a medicine'), 'advil');
+    await screen.findByText('We can’t search right now');
+
+    apiServer.clearFaults();
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Matches “Advil”')).toBeOnTheScreen();
+  });
+
+  test('Undo restores a cleared list', async () => {
+    await addDrugs(IBUPROFEN);
+    fireEvent.press(screen.getByRole('button', { name: 'Clear the list' }));
+    await waitFor(() => expect(screen.queryByLabelText('Remove Advil')).not.toBeOnTheScreen());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+    expect(await screen.findByLabelText('Remove Advil')).toBeOnTheScreen();
+  });
 });
 
-test('a pair has its severity, its explanation and the names that were entered', async () => {
-  const interaction = buildInteraction(WARFARIN, IBUPROFEN);
-  apiServer.tables.interactions.push(interaction);
+describe('with a baby who takes a medication', () => {
+  const pressMedication = async (overrides) => {
+    apiServer.tables.babies.push(buildBaby());
+    apiServer.tables.medications.push(buildMedication({ displayName: 'Advil', ...overrides }));
+    await renderApp({ path: 'interactions', isSignedIn: true });
+    fireEvent.press(await screen.findByLabelText('Add Advil'));
+  };
 
-  await checkDrugs(IBUPROFEN, WARFARIN);
+  test('one tap adds its drug', async () => {
+    apiServer.tables.drugs.push(IBUPROFEN);
 
-  expect(await screen.findByText('Major')).toBeOnTheScreen();
-  expect(screen.getByText('Coumadin (warfarin) with Advil (ibuprofen)')).toBeOnTheScreen();
-  expect(screen.getByText(interaction.description)).toBeOnTheScreen();
-});
+    await pressMedication({ rxcui: IBUPROFEN.rxcui });
 
-test('a result without pairs still says that it is not a diagnosis', async () => {
-  await checkDrugs(IBUPROFEN, WARFARIN);
+    expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(NO_INTERACTIONS)).toBeOnTheScreen();
-  expect(screen.getByText(/not a diagnosis/)).toBeOnTheScreen();
-});
+  test('a free-text medication starts a search for its name', async () => {
+    await pressMedication({ rxcui: null });
 
-test('the result names a drug that the data does not cover', async () => {
-  await checkDrugs(IBUPROFEN, { ...WARFARIN, hasInteractionData: false });
-
-  expect(await screen.findByText(/does not cover Coumadin\./)).toBeOnTheScreen();
-});
-
-test('a second brand of a listed drug is rejected with a toast', async () => {
-  await addDrugs(IBUPROFEN);
-
-  await selectDrug({ ...IBUPROFEN, matchedName: 'Motrin' });
-
-  expect(
-    await screen.findByText('Motrin and Advil are the same medicine. Don’t give them together.'),
-  ).toBeOnTheScreen();
-  expect(screen.getByText('1 of 10')).toBeOnTheScreen();
-});
-
-test('an eleventh drug is rejected with a toast', async () => {
-  const drugs = Array.from({ length: 10 }, (_, index) =>
-    buildDrug({ rxcui: String(index), matchedName: `Brand ${index}` }),
-  );
-  await addDrugs(...drugs);
-
-  await selectDrug(IBUPROFEN);
-
-  expect(await screen.findByText(/You can check 10 medicines at a time/)).toBeOnTheScreen();
-  expect(screen.getByText('10 of 10')).toBeOnTheScreen();
-});
-
-test('changing the list removes the previous result', async () => {
-  await checkDrugs(IBUPROFEN, WARFARIN);
-  await screen.findByText(NO_INTERACTIONS);
-
-  await addDrugs(buildDrug({ matchedName: 'Tylenol' }));
-
-  expect(screen.queryByText(NO_INTERACTIONS)).toBeNull();
-});
-
-test('a failed check is not shown as a result without interactions', async () => {
-  apiServer.dropRequests('POST /interactions');
-
-  await checkDrugs(IBUPROFEN, WARFARIN);
-
-  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
-  expect(screen.queryByText(NO_INTERACTIONS)).toBeNull();
-});
-
-test('a failed search can be retried', async () => {
-  apiServer.tables.drugLists.set('advil', [IBUPROFEN]);
-  apiServer.dropRequests();
-  fireEvent.changeText(screen.getByLabelText('Add a medicine'), 'advil');
-  await screen.findByText('We can’t search right now');
-
-  apiServer.clearFaults();
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-
-  expect(await screen.findByText('Matches “Advil”')).toBeOnTheScreen();
-});
-
-test('Undo restores a cleared list', async () => {
-  await addDrugs(IBUPROFEN);
-  fireEvent.press(screen.getByRole('button', { name: 'Clear the list' }));
-  await waitFor(() => expect(screen.queryByLabelText('Remove Advil')).not.toBeOnTheScreen());
-
-  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
-
-  expect(await screen.findByLabelText('Remove Advil')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Add a medicine')).toHaveDisplayValue('Advil');
+  });
 });
