@@ -68,3 +68,12 @@
   description: >-
     Clindamycin and {second} compete for the same target in bacteria, so each may work less well.
     Check that the prescriber intends both.
+
+# RxNorm has no concept for infant multivitamins with iron, so they are listed under their iron.
+- id: multivitamin-with-iron-and-vitamin-d
+  first: ['group:iron-supplements']
+  second: [cholecalciferol]
+  severity: minor
+  description: >-
+    Plain iron and vitamin D can be given together. A multivitamin with iron, such as Poly-Vi-Sol
+    with Iron, already has vitamin D, so check the label and ask the doctor before adding more.
