@@ -22,13 +22,19 @@ class Term:
         return max(map(self.scores_by_word.__getitem__, matched_words)) if matched_words else 0
 
 
+def is_split_name(first_word: str, second_word: str, index: SearchIndex) -> bool:
+    if first_word in LABEL_WORD_WEIGHTS or second_word in LABEL_WORD_WEIGHTS:
+        return False
+    joined_word = first_word + second_word
+    return len(joined_word) >= MIN_JOINED_LENGTH and joined_word in index.name_words
+
+
 def join_split_words(words: list[str], index: SearchIndex) -> list[str]:
     """Rejoin a name that was typed as two words, such as "mira lax"."""
     joined_words: list[str] = []
     for word in words:
-        joined_word = joined_words[-1] + word if joined_words else ""
-        if len(joined_word) >= MIN_JOINED_LENGTH and joined_word in index.name_words:
-            joined_words[-1] = joined_word
+        if joined_words and is_split_name(joined_words[-1], word, index):
+            joined_words[-1] += word
         else:
             joined_words.append(word)
     return joined_words

@@ -11,6 +11,7 @@ from rapidfuzz.distance import OSA, JaroWinkler
 
 MAX_COMPLETION_COUNT = 30
 CORRECTION_CANDIDATE_COUNT = 8
+MIN_CANDIDATE_SIMILARITY = 0.6
 MIN_CORRECTION_LENGTH = 4
 MIN_CORRECTION_SIMILARITY = 0.72
 MIN_UNFINISHED_CORRECTION_LENGTH = 5
@@ -42,7 +43,7 @@ def find_nearest_keys(typed_key: str, keys: list[str], scorer: Callable[..., flo
         typed_key,
         keys,
         scorer=scorer,
-        score_cutoff=MIN_CORRECTION_SIMILARITY,
+        score_cutoff=MIN_CANDIDATE_SIMILARITY,
         limit=CORRECTION_CANDIDATE_COUNT,
     )
     return [key for key, _, _ in matches]
@@ -53,7 +54,9 @@ def calculate_similarity(typed_word: str, typed_key: str, word: str, key: str) -
 
     def compare_with(other_word: str, other_key: str) -> float:
         spelling_similarity = OSA.normalized_similarity(typed_word, other_word)
-        return (spelling_similarity + OSA.normalized_similarity(typed_key, other_key)) / 2
+        sound_similarity = OSA.normalized_similarity(typed_key, other_key)
+        # A mistyped letter can change the sound entirely, so the sound only ever raises the result.
+        return max(spelling_similarity, (spelling_similarity + sound_similarity) / 2)
 
     if len(typed_word) < MIN_UNFINISHED_CORRECTION_LENGTH:
         return compare_with(word, key)

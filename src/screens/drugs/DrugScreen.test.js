@@ -74,7 +74,7 @@ test('Find discounts opens Discounts for the drug', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Find discounts' }));
 
   expect(await screen.findByRole('heading', { name: 'Discounts' })).toBeOnTheScreen();
-  expect(await screen.findByText('Acetaminophen')).toBeOnTheScreen();
+  expect(await screen.findByText(/no coupon for acetaminophen/)).toBeOnTheScreen();
 });
 
 test('Show all reveals the remaining related conditions', async () => {

@@ -45,7 +45,8 @@ describe('as a guest', () => {
     await checkDrugs(IBUPROFEN, WARFARIN);
 
     expect(await screen.findByText('Major')).toBeOnTheScreen();
-    expect(screen.getByText('Coumadin (warfarin) with Advil (ibuprofen)')).toBeOnTheScreen();
+    expect(screen.getByText('Coumadin with Advil')).toBeOnTheScreen();
+    expect(screen.getByText(/Advil: ibuprofen/)).toBeOnTheScreen();
     expect(screen.getByText(interaction.description)).toBeOnTheScreen();
   });
 
