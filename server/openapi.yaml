@@ -2362,11 +2362,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RelatedSymptom'
-        relatedDrugs:
-          type: array
-          items:
-            $ref: '#/components/schemas/RelatedDrug'
-          readOnly: true
         sources:
           type: array
           items:
@@ -2378,6 +2373,10 @@ components:
           - string
           - 'null'
           format: date
+        relatedDrugs:
+          type: array
+          items:
+            $ref: '#/components/schemas/RelatedDrug'
       required:
       - careByAgeBand
       - careLevel

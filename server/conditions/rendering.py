@@ -2,21 +2,22 @@
 
 from collections.abc import Iterable
 from functools import lru_cache
+from typing import Any
 
 from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 from rest_framework.serializers import BaseSerializer
 
 from conditions.catalog import Catalog
 from conditions.choices import AgeBand
+from conditions.models import Condition
 from conditions.serializers import (
-    ConditionSerializer,
+    ConditionContentSerializer,
     ConditionSummarySerializer,
     SymptomCheckSerializer,
     SymptomSerializer,
 )
 
 # A serializer builds its fields once per instance, and to_representation keeps no state.
-CONDITION_SERIALIZER = ConditionSerializer()
 CHECK_SERIALIZERS = {
     age_band: SymptomCheckSerializer(context={"age_band": age_band}) for age_band in AgeBand.values
 }
@@ -38,6 +39,18 @@ def render_symptom_rows(catalog: Catalog, age_band: str | None) -> dict[str, byt
 @lru_cache(maxsize=1)
 def render_condition_rows(catalog: Catalog) -> dict[str, bytes]:
     return render_rows_by_id(ConditionSummarySerializer(catalog.conditions.values(), many=True))
+
+
+@lru_cache(maxsize=1)
+def serialize_condition_contents(catalog: Catalog) -> dict[str, dict[str, Any]]:
+    serializer = ConditionContentSerializer(catalog.conditions.values(), many=True)
+    return {content["id"]: content for content in serializer.data}
+
+
+def serialize_condition(catalog: Catalog, condition: Condition) -> dict[str, Any]:
+    """Drugs are read on each call, because the catalog's version does not cover them."""
+    drugs = condition.related_drugs.order_by("name").values("rxcui", "name", "category")
+    return {**serialize_condition_contents(catalog)[condition.id], "related_drugs": list(drugs)}
 
 
 def join_rows(rows: Iterable[bytes]) -> bytes:

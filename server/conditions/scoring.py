@@ -21,7 +21,7 @@ class Match:
     @property
     def is_unconfirmed_emergency(self) -> bool:
         """Whether this is an emergency condition that matches only general symptoms."""
-        return self.candidate.care_level == CareLevel.EMERGENCY and not self.characteristic_count
+        return not self.characteristic_count and self.candidate.care_level == CareLevel.EMERGENCY
 
     @property
     def is_serious(self) -> bool:
@@ -54,8 +54,9 @@ def get_rank_key(match: Match) -> tuple[float | str, ...]:
         -match.characteristic_count,
         lacks_defining_symptom,
         PREVALENCES.index(candidate.condition.prevalence),
-        missing_characteristic_count,
-        len(candidate.symptom_ids),
+        missing_characteristic_count > 0,
+        # A characteristic symptom suggests the narrowest condition, and general ones the broadest.
+        len(candidate.symptom_ids) * (1 if match.characteristic_count else -1),
         # Keeps the order of otherwise equal conditions stable without favoring a title.
         candidate.condition.icd_code,
     )

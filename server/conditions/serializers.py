@@ -121,7 +121,7 @@ class ConditionSourceSerializer(serializers.Serializer):
     url = serializers.CharField()
 
 
-class ConditionSerializer(ConditionSummarySerializer):
+class ConditionContentSerializer(ConditionSummarySerializer):
     synonyms = serializers.ListField(child=serializers.CharField())
     causes = serializers.CharField()
     treatments = serializers.CharField()
@@ -132,7 +132,6 @@ class ConditionSerializer(ConditionSummarySerializer):
     symptom_ids = serializers.SerializerMethodField()
     characteristic_symptoms = RelatedSymptomSerializer(many=True)
     general_symptoms = RelatedSymptomSerializer(many=True)
-    related_drugs = serializers.SerializerMethodField()
     sources = ConditionSourceSerializer(many=True)
     reviewed_by = serializers.CharField()
     reviewed_at = serializers.DateField(allow_null=True)
@@ -147,6 +146,6 @@ class ConditionSerializer(ConditionSummarySerializer):
         symptoms = [*condition.characteristic_symptoms.all(), *condition.general_symptoms.all()]
         return [symptom.id for symptom in symptoms]
 
-    @extend_schema_field(RelatedDrugSerializer(many=True))
-    def get_related_drugs(self, condition: Condition) -> Any:
-        return list(condition.related_drugs.order_by("name").values("rxcui", "name", "category"))
+
+class ConditionSerializer(ConditionContentSerializer):
+    related_drugs = RelatedDrugSerializer(many=True)

@@ -14,10 +14,10 @@ from conditions.lookup import find_conditions, find_symptoms
 from conditions.models import Condition
 from conditions.rendering import (
     CHECK_SERIALIZERS,
-    CONDITION_SERIALIZER,
     join_rows,
     render_condition_rows,
     render_symptom_rows,
+    serialize_condition,
 )
 from conditions.serializers import (
     ConditionSerializer,
@@ -79,7 +79,8 @@ class ConditionViewSet(GuestAccessMixin, viewsets.GenericViewSet):
 
     @extend_schema(responses=ConditionSerializer)
     def retrieve(self, request: Request, pk: str) -> Response:
-        condition = get_catalog().conditions.get(pk)
+        catalog = get_catalog()
+        condition = catalog.conditions.get(pk)
         if condition is None:
             raise Http404
-        return Response(CONDITION_SERIALIZER.to_representation(condition))
+        return Response(serialize_condition(catalog, condition))

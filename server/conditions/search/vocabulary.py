@@ -29,6 +29,7 @@ PHONETIC_RULES = [
         (r"[ts]ion", "shun"),
         (r"c(?=[eiy])|z", "s"),
         (r"ck|c(?!h)|q", "k"),
+        (r"x", "ks"),
         (r"oa", "o"),
         (r"oo", "u"),
         (r"ea|ei|ie", "e"),

@@ -212,7 +212,7 @@
      respiratory distress, fighting for breath, can’t catch breath, breathing hard,
      too breathless to feed, breathing problems, leaning forward to breathe, tripod position,
      dyspnea, can’t cry or talk from breathlessness, sitting up to breathe,
-     won’t lie down to breathe, gasping]
+     won’t lie down to breathe, gasping, breathing]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

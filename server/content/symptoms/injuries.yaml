@@ -524,7 +524,8 @@
     [swallowed something, swallowed an object, don’t know what she swallowed,
      ate something off the floor, foreign body ingestion, might have swallowed something,
      swallowed something metal, swallowed something shiny, swallowed part of a toy,
-     gulped something down, foreign object swallowed, put something in mouth and it’s gone]
+     gulped something down, foreign object swallowed, put something in mouth and it’s gone,
+     swallowed]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er_and_call_battery_hotline
