@@ -1,0 +1,15 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Does not await the press handler, whose promise stays pending while a dialog is open. */
+export const pressButton = async (name) => {
+  fireEvent.press(await screen.findByRole('button', { name }));
+};
+
+export const findHeading = (name) => screen.findByRole('heading', { name });
+
+/** `textByLabel` maps the label of each text field to its new text. */
+export const fillFields = async (textByLabel) => {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+};

@@ -1,0 +1,118 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildBaby } from '../../../dev/api-server/fixtures/babies';
+import { SESSION_TOKEN } from '../../../dev/api-server/responses';
+import { fillFields, pressButton } from '../../../dev/testing/interactions';
+import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+import { useUnsentDoseCount } from '../../hooks/useUnsentDoseCount';
+
+jest.mock('../../hooks/useUnsentDoseCount', () => ({ useUnsentDoseCount: jest.fn() }));
+
+const openAccount = () => renderApp({ path: 'account', isSignedIn: true });
+
+const openDeletionDialog = async () => {
+  await pressButton('Delete account');
+  await fillFields({ Password: 'correct-horse-battery' });
+  await pressButton('Delete my account');
+};
+
+beforeEach(() => {
+  useUnsentDoseCount.mockReturnValue(0);
+  apiServer.tables.babies.push(buildBaby({ isShared: true }));
+});
+
+test('signing out returns to the guest state and revokes the token', async () => {
+  await openAccount();
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  expect(await screen.findByText('Sign in or create an account')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(apiServer.listRequests('POST /auth/sign-out')).toMatchObject([
+      { headers: { authorization: `Bearer ${SESSION_TOKEN}` } },
+    ]),
+  );
+});
+
+test('signing out with unsent dose records warns first', async () => {
+  useUnsentDoseCount.mockReturnValue(2);
+  const { services } = await openAccount();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/You’ll lose 2 dose records/)).toBeOnTheScreen();
+  expect(await services.tokenStorage.readToken()).toBe(SESSION_TOKEN);
+});
+
+test('choosing metric units shows the weight in kilograms', async () => {
+  await openAccount();
+
+  fireEvent.press(screen.getByRole('radio', { name: /Metric/ }));
+
+  expect(await screen.findByText(/8\skg/)).toBeOnTheScreen();
+});
+
+test('a new display name appears after saving', async () => {
+  await openAccount();
+
+  await pressButton(/alex@example.com/);
+  await fillFields({ 'Your name': 'Mama' });
+  await pressButton('Save name');
+
+  expect(await screen.findByText('Mama')).toBeOnTheScreen();
+});
+
+test('changing the password sends both passwords and confirms', async () => {
+  await openAccount();
+
+  await pressButton('Change password');
+  await fillFields({ 'Current password': 'old-password', 'New password': ' new password ' });
+  await pressButton('Save password');
+
+  expect(await screen.findByText('Your password is changed.')).toBeOnTheScreen();
+  expect(apiServer.listRequests('POST /auth/change-password')[0].body).toEqual({
+    currentPassword: 'old-password',
+    newPassword: ' new password ',
+  });
+});
+
+test('the deletion dialog names shared babies and refunds', async () => {
+  await openAccount();
+  await screen.findByText('Bean');
+
+  await openDeletionDialog();
+
+  expect(
+    await screen.findByText(/Other caregivers lose .* for Bean.* cancelled and refunded/),
+  ).toBeOnTheScreen();
+});
+
+test('deleting the account returns to Home as a guest', async () => {
+  const { services } = await openAccount();
+
+  await openDeletionDialog();
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText('Add your baby')).toBeOnTheScreen();
+  expect(await services.tokenStorage.readToken()).toBeNull();
+});
+
+test('a refused deletion keeps the session', async () => {
+  const { services } = await openAccount();
+  apiServer.refuseRequests({ status: 400, message: 'That password isn’t right.' }, 'POST');
+
+  await openDeletionDialog();
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText('That password isn’t right.')).toBeOnTheScreen();
+  expect(await services.tokenStorage.readToken()).toBe(SESSION_TOKEN);
+});
+
+test('About shows a guest the statement that NLM requires', async () => {
+  await renderApp({ path: 'account' });
+
+  await pressButton('About Tendling');
+
+  expect(await screen.findByText(/NLM is not responsible for the product/)).toBeOnTheScreen();
+});

@@ -1,0 +1,103 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import {
+  buildBaby,
+  buildInvitation,
+  buildMember,
+  INVITATION_CODE,
+} from '../../../dev/api-server/fixtures/babies';
+import { fillFields, findHeading, pressButton } from '../../../dev/testing/interactions';
+import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+import { buildInvitationMessage } from '../../utils/invitations';
+
+const sam = buildMember({
+  id: '00000000-0000-4000-8000-0000000000c2',
+  displayName: 'Sam',
+  isOwner: false,
+  isCurrentUser: false,
+});
+
+const openCaregivers = async (overrides) => {
+  apiServer.tables.babies.push(buildBaby(overrides));
+  await renderApp({ path: `caregivers/${buildBaby().id}`, isSignedIn: true });
+  await findHeading('Who has access');
+};
+
+test('the owner sends a code through the share sheet', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({});
+  await openCaregivers();
+
+  await pressButton('Invite a caregiver');
+  await pressButton('Send invitation');
+
+  expect(Share.share).toHaveBeenCalledWith({ message: expect.stringContaining(INVITATION_CODE) });
+});
+
+test('a refused invitation shows the server’s message', async () => {
+  await openCaregivers();
+  apiServer.refuseRequests({ status: 400, message: 'Cancel one first.' }, 'POST');
+
+  await pressButton('Invite a caregiver');
+
+  expect(await screen.findByText('Cancel one first.')).toBeOnTheScreen();
+});
+
+test('the owner cancels an unused invitation', async () => {
+  apiServer.tables.invitations.push(buildInvitation());
+  await openCaregivers();
+
+  await pressButton('Cancel invitation');
+
+  await waitFor(() => expect(screen.queryByText('Unused code')).not.toBeOnTheScreen());
+});
+
+test('the owner removes a member', async () => {
+  apiServer.tables.members.push(sam);
+  await openCaregivers({ isShared: true });
+
+  await pressButton('Remove Sam');
+  await pressButton('Remove caregiver');
+
+  await waitFor(() => expect(screen.queryByText('Sam')).not.toBeOnTheScreen());
+});
+
+test('a member is offered neither invitation nor removal', async () => {
+  apiServer.tables.members = [buildMember({ isOwner: false }), sam];
+
+  await openCaregivers({ isOwner: false, isShared: true });
+
+  expect(screen.queryAllByRole('button', { name: /^(Invite|Remove)/ })).toHaveLength(0);
+});
+
+test('leaving removes the baby from Home, also when the refetch fails', async () => {
+  apiServer.tables.members = [buildMember({ isOwner: false })];
+  await openCaregivers({ isOwner: false, isShared: true });
+  apiServer.dropRequests('GET');
+
+  await pressButton('Leave this profile');
+  await pressButton('Yes, leave');
+
+  expect(await screen.findByText('Add your baby')).toBeOnTheScreen();
+});
+
+test('a pasted invitation message joins with its code', async () => {
+  const message = buildInvitationMessage(buildBaby(), buildInvitation({ code: INVITATION_CODE }));
+  await renderApp({ path: 'join', isSignedIn: true });
+
+  await fillFields({ 'Invitation code': message });
+  await pressButton('Join');
+
+  expect(await screen.findByText('Check Bean’s symptoms')).toBeOnTheScreen();
+  expect(apiServer.listRequests('POST /invitations')[0].body).toEqual({ code: INVITATION_CODE });
+});
+
+test('an invitation link keeps its code while a guest signs in', async () => {
+  await renderApp({ path: `join?code=${INVITATION_CODE}` });
+
+  await pressButton('Sign in');
+  await fillFields({ Email: 'alex@example.com', Password: 'correct-horse-battery' });
+  await pressButton('Sign in');
+
+  expect(await screen.findByLabelText('Invitation code')).toHaveDisplayValue(INVITATION_CODE);
+});
