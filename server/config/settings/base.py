@@ -81,7 +81,16 @@ CACHES = {
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [{"address": env.str("REDIS_URL"), "socket_connect_timeout": 1}]},
+        "CONFIG": {
+            "hosts": [
+                {
+                    "address": env.str("REDIS_URL"),
+                    "socket_connect_timeout": 1,
+                    # redis-py's default equals the layer's 5 s blocking read, and drops idle sockets.
+                    "socket_timeout": 15,
+                }
+            ]
+        },
     }
 }
 

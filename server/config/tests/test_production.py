@@ -1,8 +1,10 @@
 import json
 
 import pytest
+from channels_redis.core import RedisChannelLayer
 
 from accounts.sessions import create_session
+from config.settings.base import CHANNEL_LAYERS
 
 FAILING_WORKER_SCRIPT = """
 import django
@@ -38,6 +40,12 @@ def test_passwords_are_hashed_with_argon2(run_python):
     script = "from django.contrib.auth.hashers import make_password; print(make_password('a'))"
 
     assert run_python("-c", script).stdout.startswith("argon2$argon2id$")
+
+
+def test_the_redis_read_timeout_outlasts_the_wait_for_an_event():
+    (host,) = CHANNEL_LAYERS["default"]["CONFIG"]["hosts"]
+
+    assert host["socket_timeout"] > RedisChannelLayer.brpop_timeout
 
 
 def test_only_plain_http_at_the_proxy_is_redirected(server):
