@@ -5,7 +5,7 @@ from accounts.models import User
 from accounts.sessions import revoke_sessions
 from babies.profiles import delete_baby
 from babies.sharing import publish_caregiver_change
-from store.account_closure import cancel_unshipped_orders
+from store.account_closure import block_new_orders, cancel_unshipped_orders
 
 
 def delete_account(*, user: User, password: str) -> None:
@@ -14,6 +14,7 @@ def delete_account(*, user: User, password: str) -> None:
     # This calls the payment gateway, so it runs outside the transaction.
     cancel_unshipped_orders(user=user)
     with transaction.atomic():
+        block_new_orders(user=user)
         for baby in user.owned_babies.order_by("pk"):
             delete_baby(baby_id=baby.pk)
         publish_caregiver_change(user=user)
