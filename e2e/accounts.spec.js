@@ -87,6 +87,7 @@ test('an invited caregiver joins and is removed, live on both phones', async ({
   await fillFields(page, { 'Your name': 'Alex' });
   await tapButton(page, 'Save name');
   const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
+  await tapButton(page, 'Close');
 
   const partnerPage = await browser.newPage();
   const partnerErrors = collectErrors(partnerPage.context());

@@ -1,8 +1,8 @@
 import { apiClient } from './client';
 
 /** @returns {Promise<import('./schema').components['schemas']['Session']>} */
-export const signUp = async ({ email, password, displayName }) => {
-  const response = await apiClient.post('/auth/sign-up', { email, password, displayName });
+export const signUp = async ({ email, password }) => {
+  const response = await apiClient.post('/auth/sign-up', { email, password });
   return response.data;
 };
 

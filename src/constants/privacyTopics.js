@@ -24,7 +24,7 @@ export const PRIVACY_TOPICS = [
     title: 'On this phone',
     paragraphs: [
       'A copy of your profiles, schedule, health log and saved pages stays here so that it opens offline. Your screen lock protects it, and signing out removes it.',
-      'Your units, cart and last search area stay on the phone. Reminders name your baby and the medicine, and can show on the lock screen.',
+      'Your units, cart, recent coupons and last search area stay here after you sign out. Reminders name your baby and the medicine, and can show on the lock screen.',
     ],
   },
   {

@@ -1,7 +1,5 @@
 // Each function returns the argument of requestConfirmation for one destructive action.
-import { formatCount, formatList } from './text';
-
-const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');
+import { formatCount, formatList, joinSentences } from './text';
 
 const getUnsentDoseWarning = (unsentDoseCount) =>
   unsentDoseCount > 0 &&

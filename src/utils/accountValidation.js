@@ -3,7 +3,7 @@ import { string } from 'yup';
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_NAME_LENGTH = 30;
 
-export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters. A few words work well.`;
+export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters. Try a few words.`;
 
 export const emailSchema = string()
   .trim()

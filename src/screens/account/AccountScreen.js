@@ -1,3 +1,4 @@
+import AppButton from '../../components/AppButton';
 import Card from '../../components/Card';
 import ChoiceChips from '../../components/ChoiceChips';
 import DividedRows from '../../components/DividedRows';
@@ -15,9 +16,11 @@ import ExpiredSessionNotice from './ExpiredSessionNotice';
 import UserCard from './UserCard';
 
 const UNIT_OPTIONS = [
-  { value: 'us', label: 'US · lb, °F, mi' },
-  { value: 'metric', label: 'Metric · kg, °C, km' },
+  { value: 'us', label: 'US' },
+  { value: 'metric', label: 'Metric' },
 ];
+
+const UNIT_NAMES = { us: 'lb, °F, miles', metric: 'kg, °C, km' };
 
 const GUEST_LINKS = [
   { routeName: 'Privacy', title: 'Privacy', icon: 'shield-check', tone: 'primary' },
@@ -51,10 +54,16 @@ const AccountScreen = ({ navigation }) => {
             title="Care for your baby together"
             message="A free account adds dose reminders, a health log, saved pages, and sharing with another caregiver."
             action={{ label: 'Sign in or create an account', onPress: requireSignIn }}
-          />
+          >
+            <AppButton
+              variant="text"
+              label="Join with a code"
+              onPress={() => navigation.navigate('JoinBaby')}
+            />
+          </StatePanel>
         )}
         <Card>
-          <SectionHeader title="Units" />
+          <SectionHeader title="Units" detail={UNIT_NAMES[unitSystem]} />
           <ChoiceChips
             label="Units"
             options={UNIT_OPTIONS}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import AppIcon from '../../components/AppIcon';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import RoundAvatar from '../../components/RoundAvatar';
@@ -14,13 +15,16 @@ const UserCard = ({ user }) => {
     <>
       <Card>
         <ListRow
-          leading={<RoundAvatar icon="account" tone="primary" size={56} />}
+          leading={<RoundAvatar icon="account" tone="primary" />}
           title={user.displayName || 'Add your name'}
-          subtitle={user.email}
           trailing={<AppIcon name="pencil" color="secondaryText" size={20} />}
           accessibilityHint="Changes your name"
           onPress={() => setIsEditing(true)}
-        />
+        >
+          <AppText variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </AppText>
+        </ListRow>
       </Card>
       {isEditing && (
         <DisplayNameSheet displayName={user.displayName} onDismiss={() => setIsEditing(false)} />
