@@ -10,6 +10,7 @@ from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from accounts.locking import lock_user
 from accounts.models import User
 from babies.models import BabyMember, BabyProfile
 from core.errors import ApiError
@@ -23,11 +24,6 @@ MAX_AGE_YEARS = 18
 
 def lock_baby(*, baby_id: UUID) -> BabyProfile:
     return get_object_or_404(BabyProfile.objects.select_for_update(no_key=True), pk=baby_id)
-
-
-def lock_user(*, user: User) -> None:
-    """Serialize changes to the memberships of `user`. Take this lock before a baby's."""
-    get_object_or_404(User.objects.select_for_update(no_key=True), pk=user.pk)
 
 
 def require_owner(*, baby: BabyProfile, user: User) -> None:

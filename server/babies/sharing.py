@@ -9,9 +9,10 @@ from django.utils import timezone
 from django.utils.crypto import get_random_string
 
 from accounts.codes import hash_code
+from accounts.locking import lock_user
 from accounts.models import User
 from babies.models import BabyMember, BabyProfile, Invitation
-from babies.profiles import add_member, lock_baby, lock_user, require_owner
+from babies.profiles import add_member, lock_baby, require_owner
 from core.errors import ApiError
 from live_updates.publishing import publish_baby_change, publish_change
 

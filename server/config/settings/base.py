@@ -86,7 +86,7 @@ CHANNEL_LAYERS: dict[str, Any] = {
                 {
                     "address": env.str("REDIS_URL"),
                     "socket_connect_timeout": 1,
-                    # redis-py's default equals the layer's 5 s blocking read, and drops idle sockets.
+                    # Must exceed the layer's 5 s blocking read, or idle sockets are dropped.
                     "socket_timeout": 15,
                 }
             ]
