@@ -79,3 +79,15 @@ test('Sharing a baby with a long nickname', async ({ page }) => {
   await tapButton(page, 'Close');
   await captureScreen(page, 'babies/caregivers-owner');
 });
+
+test('Caregivers offline, and for a removed baby', async ({ page }) => {
+  const account = await signInAsNewUser(page);
+  const baby = await createBaby(page, account);
+  await disconnectApi(page, `/babies/${baby.id}/members`);
+  await page.goto(`/caregivers/${baby.id}`);
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await captureScreen(page, 'babies/caregivers-offline', SHORT_SCREEN);
+  await callApi(page, 'DELETE', `/babies/${baby.id}`, account);
+  await expect(page.getByText(/no longer shared with you/)).toBeVisible();
+  await captureScreen(page, 'babies/removed');
+});

@@ -44,7 +44,8 @@ export const useBabyForm = ({ baby, onSaved }) => {
 
   const saveBaby = async (fields) => {
     if (baby) {
-      await updateBabyMutation.mutateAsync({ id: baby.id, ...fields });
+      const changes = Object.entries(fields).filter(([name, value]) => value !== baby[name]);
+      await updateBabyMutation.mutateAsync({ id: baby.id, ...Object.fromEntries(changes) });
     } else {
       await createBabyMutation.mutateAsync({
         id: newBabyId,

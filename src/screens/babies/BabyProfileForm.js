@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import AppText from '../../components/AppText';
 import WeightFields from '../../components/babies/WeightFields';
@@ -16,7 +17,12 @@ import { useDiscardChangesGuard } from '../../hooks/useDiscardChangesGuard';
 const BabyProfileForm = ({ baby, children }) => {
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
-  const form = useBabyForm({ baby, onSaved: () => navigation.isFocused() && navigation.goBack() });
+  // Edits are relative to this copy, because another caregiver can change `baby` meanwhile.
+  const [initialBaby] = useState(baby);
+  const form = useBabyForm({
+    baby: initialBaby,
+    onSaved: () => navigation.isFocused() && navigation.goBack(),
+  });
   useDiscardChangesGuard(form);
 
   return (
@@ -29,7 +35,7 @@ const BabyProfileForm = ({ baby, children }) => {
         {!baby && (
           <FormIntro
             illustration="baby"
-            message="We use the birth date to give advice that fits your baby’s age."
+            message="The birth date lets us fit the advice to your baby’s age."
           />
         )}
         <FormTextField
@@ -53,7 +59,7 @@ const BabyProfileForm = ({ baby, children }) => {
       </Card>
       <Card>
         <SectionHeader title="Weight" detail="Optional" />
-        <WeightFields form={form} savedWeightKg={baby?.weightKg} />
+        <WeightFields form={form} savedWeightKg={initialBaby?.weightKg} />
         <AppText variant="secondary">A recent weight helps us spot a mistyped dose.</AppText>
       </Card>
       {children}

@@ -16,7 +16,7 @@ const CaregiverList = ({ baby }) => {
           <Card>
             <FormIntro
               illustration="medicine"
-              message="Everyone here shares this baby’s medications, reminders and health log, and nothing else."
+              message="Caregivers share this baby’s doses, reminders and health log. The rest stays private."
             />
           </Card>
           <MembersCard baby={baby} members={members} />

@@ -33,7 +33,7 @@ const NoBabyCard = () => {
       ) : (
         <BabyCardHeader
           title="Add your baby"
-          subtitle="For dose reminders and advice by age"
+          subtitle="Reminders and advice by age"
           trailingIcon="plus"
           onPress={user ? openBabyForm : signInToAddBaby}
         />
