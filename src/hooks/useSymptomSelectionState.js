@@ -1,4 +1,4 @@
-import { useCallback, useReducer } from 'react';
+import { useCallback, useState } from 'react';
 
 import { AGE_BANDS, MAX_SYMPTOM_COUNT } from '../constants/symptoms';
 import { showToast } from '../services/toast';
@@ -12,28 +12,35 @@ const createState = ({ ageBand, babyId } = {}) => {
   return { chosenAgeBand, isAgeConfirmed: Boolean(chosenAgeBand ?? babyId), symptoms: [] };
 };
 
-const mergeState = (state, changes) => ({ ...state, ...changes });
-
 /** The age band and the symptoms of one check. `initialParams` is `{ ageBand, babyId }`. */
 export const useSymptomSelectionState = (initialParams) => {
   const babyAgeBand = useActiveBabyAgeBand();
-  const [state, updateState] = useReducer(mergeState, initialParams, createState);
+  const [state, setState] = useState(() => createState(initialParams));
+  const updateState = (changes) => setState((previous) => ({ ...previous, ...changes }));
 
   const ageBand = state.chosenAgeBand ?? babyAgeBand;
   const symptoms = state.symptoms.filter((symptom) => symptom.ageBands.includes(ageBand));
 
   const isSelected = (symptom) => symptoms.some(({ id }) => id === symptom.id);
 
-  // Past the limit a red flag is not checked, but it is kept so that it raises the banner.
-  const addSymptom = (symptom) => {
-    const isFull = symptoms.length >= MAX_SYMPTOM_COUNT;
-    if (isFull) showToast(LIMIT_MESSAGE);
-    if (isFull && !findRedFlag(symptom, ageBand)) return;
-    updateState({ symptoms: [...symptoms, symptom] });
-  };
+  const isFull = symptoms.length >= MAX_SYMPTOM_COUNT;
 
-  const removeSymptom = (symptom) =>
-    updateState({ symptoms: symptoms.filter(({ id }) => id !== symptom.id) });
+  const setSelected = useCallback(
+    (symptom, shouldSelect) => {
+      if (shouldSelect && isFull) {
+        showToast(LIMIT_MESSAGE);
+        // A red flag past the limit is not checked, but it is kept so that it raises the banner.
+        if (!findRedFlag(symptom, ageBand)) return;
+      }
+      setState((previous) => {
+        const others = previous.symptoms.filter(
+          ({ id, ageBands }) => id !== symptom.id && ageBands.includes(ageBand),
+        );
+        return { ...previous, symptoms: shouldSelect ? [...others, symptom] : others };
+      });
+    },
+    [ageBand, isFull],
+  );
 
   const clearSymptoms = () => {
     updateState({ symptoms: [] });
@@ -48,8 +55,7 @@ export const useSymptomSelectionState = (initialParams) => {
     checkedSymptoms: symptoms.slice(0, MAX_SYMPTOM_COUNT),
     excessRedFlagSymptoms: symptoms.slice(MAX_SYMPTOM_COUNT),
     isSelected,
-    toggleSymptom: (symptom) =>
-      isSelected(symptom) ? removeSymptom(symptom) : addSymptom(symptom),
+    setSelected,
     clearSymptoms,
     confirmAgeBand: (chosenAgeBand) => updateState({ chosenAgeBand, isAgeConfirmed: true }),
     editAgeBand: () => updateState({ isAgeConfirmed: false }),

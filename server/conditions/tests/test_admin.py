@@ -1,9 +1,11 @@
 from datetime import date
 
 import pytest
+from django.contrib.auth.models import Permission
 
 from conditions.models import CareRule, Symptom
 from conditions.tests.factories import SymptomFactory, create_condition
+from core.staff_groups import CONTENT_EDITOR_GROUP
 
 pytestmark = pytest.mark.django_db
 
@@ -59,6 +61,16 @@ def add_care_rule(client, *groups, **fields):
 @pytest.mark.parametrize("page", ["?q=cough", "add/"])
 def test_editor_opens_page(editor_client, croup, model_name, page):
     assert editor_client.get(f"/admin/conditions/{model_name}/{page}").status_code == 200
+
+
+def test_editor_has_no_permission_on_caregiver_data():
+    app_labels = ["accounts", "babies", "health_log", "medications", "saved_items"]
+
+    permissions = Permission.objects.filter(
+        group__name=CONTENT_EDITOR_GROUP, content_type__app_label__in=app_labels
+    )
+
+    assert list(permissions) == []
 
 
 def test_save_without_changes_does_not_mark_row(edit_croup, croup):

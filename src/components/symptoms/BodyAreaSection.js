@@ -5,7 +5,7 @@ import AppIcon from '../AppIcon';
 import ListRow from '../ListRow';
 import SymptomChecklist from './SymptomChecklist';
 
-const BodyAreaSection = ({ area, symptoms, ageBand, isSelected, onToggle }) => {
+const BodyAreaSection = ({ area, symptoms, ageBand, isSelected, onChange }) => {
   const [isExpanded, setIsExpanded] = useState(false);
   const selectedCount = symptoms.filter(isSelected).length;
   return (
@@ -27,7 +27,7 @@ const BodyAreaSection = ({ area, symptoms, ageBand, isSelected, onToggle }) => {
           symptoms={symptoms}
           ageBand={ageBand}
           isSelected={isSelected}
-          onToggle={onToggle}
+          onChange={onChange}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
@@ -10,24 +11,35 @@ import ListRow from '../ListRow';
 const CHECKED_ICON = <AppIcon name="check-circle" color="primary" size={28} />;
 const UNCHECKED_ICON = <AppIcon name="plus-circle-outline" color="secondaryText" size={28} />;
 
-/** `isSelected` is a predicate on a symptom. */
-const SymptomChecklist = ({ symptoms, ageBand, isSelected, onToggle }) => (
+const SymptomRow = memo(function SymptomRow({ symptom, ageBand, isChecked, onChange }) {
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isChecked}
+      title={symptom.name}
+      subtitle={symptom.description}
+      trailing={isChecked ? CHECKED_ICON : UNCHECKED_ICON}
+      onPress={() => onChange(symptom, !isChecked)}
+    >
+      {findRedFlag(symptom, ageBand) && (
+        <Badge label="Danger sign" icon="alert" tone="danger" style={styles.badge} />
+      )}
+    </ListRow>
+  );
+});
+
+/** `isSelected` is a predicate on a symptom. `onChange` receives a symptom and its new state. */
+const SymptomChecklist = ({ symptoms, ageBand, isSelected, onChange }) => (
   <View style={styles.list}>
     <DividedRows>
       {symptoms.map((symptom) => (
-        <ListRow
+        <SymptomRow
           key={symptom.id}
-          role="checkbox"
-          aria-checked={isSelected(symptom)}
-          title={symptom.name}
-          subtitle={symptom.description}
-          trailing={isSelected(symptom) ? CHECKED_ICON : UNCHECKED_ICON}
-          onPress={() => onToggle(symptom)}
-        >
-          {findRedFlag(symptom, ageBand) && (
-            <Badge label="Danger sign" icon="alert" tone="danger" style={styles.badge} />
-          )}
-        </ListRow>
+          symptom={symptom}
+          ageBand={ageBand}
+          isChecked={isSelected(symptom)}
+          onChange={onChange}
+        />
       ))}
     </DividedRows>
   </View>

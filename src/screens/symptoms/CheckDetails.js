@@ -19,7 +19,7 @@ const LEADING_RESULT_COUNT = 3;
 /** Everything on the Results screen that follows the overall care level. */
 const CheckDetails = ({ check }) => {
   const navigation = useNavigation();
-  const { ageBand, checkedSymptoms, isSelected, toggleSymptom, startCheck } = useSymptomSelection();
+  const { ageBand, checkedSymptoms, isSelected, setSelected, startCheck } = useSymptomSelection();
   const { data: allSymptoms = [] } = useSymptomListQuery();
   const { results, omittedSeriousConditions, emergencySigns, feverNote } = check;
   const followUpSymptoms = check.followUpSymptoms
@@ -67,7 +67,11 @@ const CheckDetails = ({ check }) => {
         />
       )}
       {followUpSymptoms.length > 0 && (
-        <FollowUpCard symptoms={followUpSymptoms} ageBand={ageBand} onAdd={toggleSymptom} />
+        <FollowUpCard
+          symptoms={followUpSymptoms}
+          ageBand={ageBand}
+          onAdd={(symptom) => setSelected(symptom, true)}
+        />
       )}
       {results.length > LEADING_RESULT_COUNT && <SectionHeader title="Other possible causes" />}
       {results.slice(LEADING_RESULT_COUNT).map(renderMatch)}

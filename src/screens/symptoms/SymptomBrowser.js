@@ -14,7 +14,7 @@ const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 const SymptomBrowser = ({ bandSymptoms, header }) => {
   const selection = useSymptomSelection();
-  const { ageBand, isSelected, toggleSymptom } = selection;
+  const { ageBand, isSelected, setSelected } = selection;
   // Chips of similar length fill their rows.
   const commonSymptoms = bandSymptoms
     .filter((symptom) => symptom.commonIn.includes(ageBand))
@@ -30,7 +30,7 @@ const SymptomBrowser = ({ bandSymptoms, header }) => {
       <SelectedSymptomsCard
         symptoms={selection.checkedSymptoms}
         excessSymptoms={selection.excessRedFlagSymptoms}
-        onRemove={toggleSymptom}
+        onRemove={(symptom) => setSelected(symptom, false)}
         onClear={selection.clearSymptoms}
       />
       {commonSymptoms.length > 0 && (
@@ -43,7 +43,7 @@ const SymptomBrowser = ({ bandSymptoms, header }) => {
                 role="checkbox"
                 label={symptom.name}
                 isSelected={isSelected(symptom)}
-                onPress={() => toggleSymptom(symptom)}
+                onPress={() => setSelected(symptom, !isSelected(symptom))}
               />
             ))}
           </ChipGroup>
@@ -58,7 +58,7 @@ const SymptomBrowser = ({ bandSymptoms, header }) => {
               symptoms={symptoms}
               ageBand={ageBand}
               isSelected={isSelected}
-              onToggle={toggleSymptom}
+              onChange={setSelected}
             />
           ))}
         </DividedRows>

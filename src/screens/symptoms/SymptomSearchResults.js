@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import Card from '../../components/Card';
 import ErrorPanel from '../../components/ErrorPanel';
@@ -15,7 +15,7 @@ import EmergencyHelpButton from './EmergencyHelpButton';
 
 /** The server's matches for `text`, or until it answers, the matches among `cachedSymptoms`. */
 const SymptomSearchResults = ({ text, cachedSymptoms, onClose }) => {
-  const { ageBand, isSelected, toggleSymptom } = useSymptomSelection();
+  const { ageBand, isSelected, setSelected } = useSymptomSelection();
   const debouncedText = useDebouncedValue(text);
   const { data, error, isFetching, refetch } = useSymptomSearchQuery({
     ageBand,
@@ -26,10 +26,13 @@ const SymptomSearchResults = ({ text, cachedSymptoms, onClose }) => {
     [data, cachedSymptoms, debouncedText],
   );
 
-  const toggleAndClose = (symptom) => {
-    toggleSymptom(symptom);
-    onClose();
-  };
+  const selectAndClose = useCallback(
+    (symptom, shouldSelect) => {
+      setSelected(symptom, shouldSelect);
+      onClose();
+    },
+    [setSelected, onClose],
+  );
 
   const renderContent = () => {
     if (matches.length > 0) {
@@ -39,7 +42,7 @@ const SymptomSearchResults = ({ text, cachedSymptoms, onClose }) => {
             symptoms={matches}
             ageBand={ageBand}
             isSelected={isSelected}
-            onToggle={toggleAndClose}
+            onChange={selectAndClose}
           />
         </Card>
       );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import AppButton from '../../components/AppButton';
 import Chip from '../../components/Chip';
@@ -23,6 +23,7 @@ const SymptomStepScreen = ({ navigation }) => {
   const isOnline = useIsOnline();
   const listQuery = useSymptomListQuery();
   const [searchText, setSearchText] = useState('');
+  const clearSearch = useCallback(() => setSearchText(''), []);
 
   const bandSymptoms = useMemo(
     () => listQuery.data?.filter((symptom) => symptom.ageBands.includes(ageBand)) ?? [],
@@ -77,7 +78,7 @@ const SymptomStepScreen = ({ navigation }) => {
         <SymptomSearchResults
           text={searchText.trim()}
           cachedSymptoms={bandSymptoms}
-          onClose={() => setSearchText('')}
+          onClose={clearSearch}
         />
       ) : (
         <QueryView
