@@ -36,10 +36,10 @@ modifiers: >
 
 # Modifiers that also count for less than their rarity suggests.
 weak_words: >
-  day week month yesterday morning fine normal
-  across again around away bad before between during each every feel first inside keep last look lot
-  many much near new next odd off one only other out outside over own right slight sometimes still
-  thing things through time too two until usual very way well whole yet
+  across again around away bad before between day during each every feel fine first inside keep last
+  look lot many month morning much near new next normal odd off one only other out outside over own
+  right slight sometimes still thing things through time too two until usual very way week well
+  whole yesterday yet
 
 # These can turn a mild symptom into a danger sign, so they count for more.
 strong_words: blood blue breathe burn choke purple seizure swallow
@@ -101,7 +101,7 @@ equivalents:
   penis: [willy]
   vagina: [vaginal]
   diaper: [nappy]
-  pain: [painful, hurt, ache, achy, ouch]
+  pain: [painful, hurt, ache, achy, ouch, owie]
   ear pain: [earache]
   tooth pain: [toothache]
   head pain: [headache]
@@ -121,7 +121,7 @@ equivalents:
   eyelid: [eye lid, lid]
   eyelash: [eye lash, lash]
   pink eye: [pinkeye]
-  discharge: [goop, goopy, gunk, gunky, goo, gooey, drainage, drain]
+  discharge: [goop, goopy, gunk, gunky, goo, gooey, icky, crud, drainage, drain]
   fontanelle: [fontanel, soft spot]
   foot: [feet]
   blood: [bloody, bleed, bled]
@@ -132,16 +132,18 @@ equivalents:
   scale: [scaly, scaley]
   blotch: [blotchy, splotch, splotchy]
   patch: [patchy]
-  spot: [spotty, dot, speck]
+  spot: [spotty, dot, speck, macule, macular]
+  blister: [vesicle, vesicular]
+  pus: [purulent]
   bump: [bumpy]
   lump: [lumpy]
-  pimple: [pimply, zit]
+  pimple: [pimply, zit, pustule]
   smell: [smelly, stink, stinky, odor, odour, foul]
   gray: [grey, grayish, greyish]
   blue: [bluish, blueish]
   yellow: [yellowish, yellowy]
   green: [greenish]
-  red: [reddish, reddened]
+  red: [reddish, reddened, erythematous]
   pink: [pinkish]
   purple: [purplish]
   white: [whitish]

@@ -47,9 +47,26 @@ def get_completion_credits(prefix: str, vocabulary: Vocabulary) -> dict[str, flo
     }
 
 
+def build_query_terms(terms: list[str], words: list[str]) -> list[QueryTerm]:
+    denied_terms = find_denied_terms(terms)
+    has_trailing_denial = terms[0] != NEGATION and not DENIAL_WORDS.isdisjoint(words)
+    secondary_terms = denied_terms | {NEGATION} if has_trailing_denial else frozenset()
+    return [
+        QueryTerm(
+            term=term,
+            credits=get_credits(term),
+            weight=DENIAL_WEIGHT if term in secondary_terms else 1,
+            is_denied=term in denied_terms,
+            is_modifier=term in MODIFIER_TERMS,
+        )
+        for term in terms
+    ]
+
+
 def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
     """The last word of `text` may be incomplete, so it also matches its completions."""
     words = [word for word in split_words(text) if len(word) >= MIN_PREFIX_LENGTH][:MAX_WORD_COUNT]
+    words = [part for word in words for part in vocabulary.split_compound(word)]
     if not words:
         return []
     completion_credits = get_completion_credits(words[-1], vocabulary)
@@ -60,21 +77,8 @@ def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
         terms = terms or [last_word]
     if not terms:
         return []
-    is_last_word_kept = len(words) == 1 or terms[-1] in extract_terms([last_word])
 
-    denied_terms = find_denied_terms(terms)
-    has_trailing_denial = terms[0] != NEGATION and not DENIAL_WORDS.isdisjoint(words)
-    denial_terms = denied_terms | {NEGATION} if has_trailing_denial else frozenset()
-    query_terms = [
-        QueryTerm(
-            term=term,
-            credits=get_credits(term),
-            weight=DENIAL_WEIGHT if term in denial_terms else 1,
-            is_denied=term in denied_terms,
-            is_modifier=term in MODIFIER_TERMS,
-        )
-        for term in terms
-    ]
-    if is_last_word_kept:
+    query_terms = build_query_terms(terms, words)
+    if len(words) == 1 or terms[-1] in extract_terms([last_word]):
         query_terms[-1].credits = completion_credits | query_terms[-1].credits
     return query_terms

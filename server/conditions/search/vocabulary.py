@@ -23,7 +23,8 @@ PHONETIC_RULES = [
         (r"ph", "f"),
         (r"igh", "i"),
         (r"^[kp]n", "n"),
-        (r"(?<=[wr])h", ""),
+        (r"(?<=[wr])h|(?<=[aeiou])h$", ""),
+        (r"ier", "iar"),
         (r"tch", "ch"),
         (r"ache", "ake"),
         (r"[ts]ion", "shun"),
@@ -82,6 +83,15 @@ class Vocabulary:
     def list_completions(self, prefix: str) -> list[str]:
         following_words = self.words[bisect_left(self.words, prefix) :]
         return list(takewhile(lambda word: word.startswith(prefix), following_words))
+
+    def split_compound(self, word: str) -> list[str]:
+        """Return the two words of a compound such as "runnynose", or else only `word`."""
+        if self.is_valid(word) or self.list_completions(word):
+            return [word]
+        indexes = range(MIN_CORRECTED_LENGTH, len(word) - MIN_CORRECTED_LENGTH + 1)
+        splits = ([word[:index], word[index:]] for index in indexes)
+        parts = next((each for each in splits if self.word_counts.keys() >= set(each)), None)
+        return parts if parts and self.correct_spelling(word) == word else [word]
 
     def correct_spelling(self, word: str) -> str:
         """Return the closest word by spelling and sound, or `word` if it is valid or has none."""

@@ -58,6 +58,8 @@ def test_ignores_word_forms_and_extra_words(text, expected_id):
     ("text", "expected_id"),
     [
         ("diarea", "diarrhea"),
+        ("diareah", "diarrhea"),
+        ("sorethroat", "sore-throat"),
         ("coff", "cough"),
         ("feaver", "fever"),
         ("sore throte", "sore-throat"),

@@ -7,7 +7,8 @@
   synonyms:
     [fussy, crying, cranky, irritable, crying a lot, crying more than usual, clingy, grumpy, whiny,
      unsettled, grizzly, miserable, wants to be held, whingy, fretful, hard to settle, moody, upset,
-     restless, cries when put down, seems to be in pain, uncomfortable, won’t settle, screaming]
+     restless, cries when put down, seems to be in pain, uncomfortable, won’t settle, screaming,
+     grizzling]
 
 - id: evening-crying
   name: Long crying spells, fine in between
@@ -245,7 +246,8 @@
     [not walking yet, not sitting up, not crawling, not rolling over, missing milestones,
      developmental delay, late walker, not pulling to stand, behind on milestones, motor delay,
      not reaching for toys, not standing yet, always uses one hand, stiff legs, low muscle tone,
-     not walking at 18 months, not sitting at 9 months, poor head control, still can’t hold head up]
+     not walking at 18 months, not sitting at 9 months, poor head control, still can’t hold head up,
+     hypertonia, high muscle tone]
 
 - id: loss-of-skills
   name: Losing skills

@@ -124,7 +124,7 @@
   synonyms:
     [rattly breathing, loud breathing, snorting, snuffly breathing, gurgly breathing,
      rattle in chest, sounds congested, raspy breathing, sounds like a pig, ruttly,
-     breathing sounds funny, stertor, crackly breathing]
+     breathing sounds funny, stertor, crackly breathing, rhonchi, crackles]
 
 - id: squeaky-breathing
   name: Squeaky breathing, but comfortable

@@ -7,7 +7,7 @@
     [snotty nose, sniffles, snot, nose running, drippy nose, clear mucus from nose, has a cold,
      cold symptoms, head cold, streaming nose, rhinorrhea, nasal discharge, clear runny nose,
      recent cold, coryza, boogers, had a cold last week, just got over a cold, had a virus recently,
-     cold for a few days, runny nose for 2 days, runny nose for a week]
+     cold for a few days, runny nose for 2 days, runny nose for a week, rhinitis]
 
 - id: stuffy-nose
   name: Stuffy nose

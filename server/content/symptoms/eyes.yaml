@@ -5,7 +5,7 @@
   synonyms:
     [red eye, pink eye, pinkeye, bloodshot eyes, conjunctivitis, whites of eyes are red,
      irritated eye, sore eyes, red eyes without discharge, both eyes red, inflamed eye, eye redness,
-     eye infection]
+     eye infection, conjunctival injection]
 
 - id: red-spot-in-eye
   name: Red spot on the white of the eye

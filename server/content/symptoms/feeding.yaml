@@ -9,7 +9,7 @@
      shorter feeds, drinking less, decreased appetite, off her feeds, not interested in food,
      refusing food, not eating much, skipping feeds, taking half the usual bottles,
      not interested in feeding, only picks at food, only takes a few ounces, no appetite,
-     slow to feed, not drinking much]
+     slow to feed, not drinking much, anorexia, poor oral intake]
 
 - id: refusing-feeds
   name: Refusing to feed or drink
@@ -70,7 +70,7 @@
   synonyms:
     [arching back, arches after eating, back arching, arches and cries,
      throws head back when feeding, stiffens during feeds, bends backward, heartburn, silent reflux,
-     arches away from bottle, sour face after feeds, acid reflux]
+     arches away from bottle, sour face after feeds, acid reflux, opisthotonos]
 
 - id: coughing-with-feeds
   name: Coughs or sputters during feeds

@@ -221,7 +221,7 @@
   synonyms:
     [bruise, bruised, black and blue, bruises on shins, contusion, bruised knee,
      purple mark after bump, bruise after falling, small bruise, bruised leg, bruised arm,
-     bruise on cheek]
+     bruise on cheek, ecchymosis, hematoma]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er

@@ -5,7 +5,7 @@
   synonyms:
     [drool, dribbling, drooling a lot, slobbering, soaking bibs, lots of saliva, drooly, wet chin,
      blowing spit bubbles, excess saliva, drooling more than usual, salivating, dribbling a lot,
-     soaks through shirts with drool]
+     soaks through shirts with drool, sialorrhea]
 
 - id: unable-to-swallow
   name: Drooling and can’t swallow
@@ -16,7 +16,7 @@
     [can’t swallow, unable to swallow, can’t swallow saliva, drooling and won’t swallow,
      spitting out saliva, sudden drooling and gagging, trouble swallowing, difficulty swallowing,
      can’t open mouth, muffled voice, hot potato voice, food stuck and drooling,
-     drooling and leaning forward, gags when trying to swallow]
+     drooling and leaning forward, gags when trying to swallow, dysphagia]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -116,7 +116,7 @@
   synonyms:
     [throat hurts, red throat, painful swallowing, hurts to swallow, scratchy throat,
      cries when swallowing, pharyngitis, throat pain, strep, raw throat, winces when eating,
-     throat infection]
+     throat infection, odynophagia]
 
 - id: swollen-tonsils
   name: Large or spotty tonsils

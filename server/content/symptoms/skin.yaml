@@ -9,7 +9,7 @@
      rash on face, viral rash, exanthem, widespread rash, rash on trunk,
      rash that fades when pressed, rash on legs, rash with no fever, rash that isn’t itchy,
      flat pink spots, small pink spots, rash on back, rash on arms, spots fade when pressed,
-     rash for 2 days]
+     rash for 2 days, erythema, maculopapular rash, papules, red skin]
 
 - id: diaper-rash
   name: Diaper rash

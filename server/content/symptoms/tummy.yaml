@@ -18,7 +18,7 @@
     [throwing up, threw up, puking, being sick, vomit, barfing, emesis, spewing, upchucking,
      sick to stomach, nausea, retching, dry heaving, vomited once, queasy, stomach bug,
      vomiting after eating, throws up after feeds, feels sick, vomited after a meal,
-     vomiting since yesterday, sick in the night]
+     vomiting since yesterday, sick in the night, sicky, vomits]
 
 - id: repeated-vomiting
   name: Can’t keep fluids down
@@ -108,7 +108,7 @@
     [diarrhoea, loose stools, watery poop, runny poop, the runs, runny poo, loose poop,
      watery stools, liquid poop, explosive poop, blowouts, pooping a lot, watery diarrhea, squits,
      frequent stools, mushy stools, diarrhea for 2 days, diarrhea for a few days,
-     diarrhea on antibiotics]
+     diarrhea on antibiotics, the trots, runny nappies]
 
 - id: frequent-watery-diarrhea
   name: Very frequent watery diarrhea
@@ -291,7 +291,7 @@
   common_in: [0-3m]
   synonyms:
     [gassy, farting, wind, trapped wind, passing gas, windy, flatulence, burping a lot, gas pains,
-     tooting, gurgling tummy, hard to burp, rumbling stomach]
+     tooting, gurgling tummy, hard to burp, rumbling stomach, flatus]
 
 - id: bloating
   name: Bloated belly
