@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from articles.views import ArticleViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("articles", ArticleViewSet, basename="article")
+
+urlpatterns = router.urls

@@ -1,5 +1,7 @@
 // React Query's own persister expires its snapshot and drops a query after one failed refetch.
 // This one stores each query that opts in under its own key, for as long as it has data.
+import { hashKey, QueryObserver } from '@tanstack/react-query';
+
 import { queryClient } from './queryClient';
 import { getDeviceKey, getUserKey, listKeys, readValue, removeValue, writeValue } from './storage';
 
@@ -10,6 +12,7 @@ export const PERSIST_FOR_DEVICE = { gcTime: Infinity, meta: { persistence: 'devi
 export const PERSIST_FOR_USER = { gcTime: Infinity, meta: { persistence: 'user' } };
 
 const KEY_PREFIX = 'query:';
+const PINNED_KEY_PREFIX = 'pinned-query:';
 
 let unsubscribe = () => {};
 
@@ -26,6 +29,11 @@ export const setPersistedQueryData = (options, updater, updatedAt) => {
   queryClient.setQueryData(options.queryKey, updater, { updatedAt });
 };
 
+const storeQuery = async (storageKey, queryKey) => {
+  const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  if (data !== undefined) await writeValue(storageKey, { queryKey, data, dataUpdatedAt });
+};
+
 const restoreQuery = async (storageKey, options) => {
   const { queryKey, data, dataUpdatedAt } = await readValue(storageKey);
   if (queryClient.getQueryData(queryKey) !== undefined) return;
@@ -36,9 +44,11 @@ const restoreQuery = async (storageKey, options) => {
 export const restoreQueries = async ({ userId, onError }) => {
   const deviceKeys = await listKeys(getDeviceKey(KEY_PREFIX));
   const userKeys = userId ? await listKeys(getUserKey(userId, KEY_PREFIX)) : [];
+  const pinnedKeys = userId ? await listKeys(getUserKey(userId, PINNED_KEY_PREFIX)) : [];
   await Promise.all([
     ...deviceKeys.map((key) => restoreQuery(key, PERSIST_FOR_DEVICE).catch(onError)),
     ...userKeys.map((key) => restoreQuery(key, PERSIST_FOR_USER).catch(onError)),
+    ...pinnedKeys.map((key) => restoreQuery(key, { gcTime: Infinity }).catch(onError)),
   ]);
 };
 
@@ -52,10 +62,49 @@ export const startPersistingQueries = ({ getUserId, onError }) => {
     if (type === 'removed') {
       removeValue(storageKey).catch(onError);
     } else if (type === 'updated' && action.type === 'success') {
-      const { data, dataUpdatedAt } = query.state;
-      writeValue(storageKey, { queryKey: query.queryKey, data, dataUpdatedAt }).catch(onError);
+      storeQuery(storageKey, query.queryKey).catch(onError);
     }
   });
+};
+
+/** The observer never fetches. It prevents garbage collection until it is unsubscribed. */
+const subscribeToData = (queryKey, listener) =>
+  new QueryObserver(queryClient, {
+    queryKey,
+    enabled: false,
+    notifyOnChangeProps: ['data', 'dataUpdatedAt'],
+  }).subscribe(listener);
+
+/**
+ * Persists the queries of `queryKeys` for the user, and deletes all other pinned queries from
+ * storage. Returns a function that stops storing updates.
+ *
+ * A pin cannot be part of `meta`, which each useQuery of the same key replaces with its own.
+ */
+export const pinQueries = ({ userId, queryKeys, onError }) => {
+  const prefix = getUserKey(userId, PINNED_KEY_PREFIX);
+  const pins = new Map(queryKeys.map((queryKey) => [prefix + hashKey(queryKey), queryKey]));
+  const subscriptions = [...pins].map(([storageKey, queryKey]) =>
+    subscribeToData(queryKey, () => storeQuery(storageKey, queryKey).catch(onError)),
+  );
+  let isStopped = false;
+
+  const reconcileStorage = async () => {
+    const storedKeys = await listKeys(prefix);
+    if (isStopped) return;
+    const obsoleteKeys = storedKeys.filter((key) => !pins.has(key));
+    const missingKeys = [...pins.keys()].filter((key) => !storedKeys.includes(key));
+    await Promise.all([
+      ...obsoleteKeys.map((key) => removeValue(key)),
+      ...missingKeys.map((key) => storeQuery(key, pins.get(key))),
+    ]);
+  };
+  reconcileStorage().catch(onError);
+
+  return () => {
+    isStopped = true;
+    subscriptions.forEach((endSubscription) => endSubscription());
+  };
 };
 
 export const removeUserQueries = () =>

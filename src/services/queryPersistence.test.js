@@ -4,6 +4,7 @@ import { queryClient } from './queryClient';
 import {
   PERSIST_FOR_DEVICE,
   PERSIST_FOR_USER,
+  pinQueries,
   restoreQueries,
   setPersistedQueryData,
   startPersistingQueries,
@@ -12,6 +13,8 @@ import {
 
 const queryKey = ['example'];
 const onError = jest.fn();
+
+const waitForTimers = () => new Promise((resolve) => setTimeout(resolve));
 
 const discardMemory = () => {
   stopPersistingQueries();
@@ -81,4 +84,55 @@ test('a corrupt entry does not prevent the others from loading', async () => {
   await AsyncStorage.setItem('v1:device:query:corrupt', '{');
 
   expect(await readAfterRestart()).toBe('cached');
+});
+
+describe('pinned queries', () => {
+  const pinAndWait = async (queryKeys) => {
+    const stopStoring = pinQueries({ userId: 'first-user', queryKeys, onError });
+    await waitForTimers();
+    return stopStoring;
+  };
+
+  test('stores data that was loaded before the pin', async () => {
+    queryClient.setQueryData(queryKey, 'cached');
+
+    await pinAndWait([queryKey]);
+
+    expect(await readAfterRestart()).toBe('cached');
+  });
+
+  test('stores the result of a later fetch that has no persistence options', async () => {
+    queryClient.setQueryData(queryKey, 'cached');
+    await pinAndWait([queryKey]);
+
+    await queryClient.prefetchQuery({ queryKey, queryFn: () => 'refetched', staleTime: 0 });
+
+    expect(await readAfterRestart()).toBe('refetched');
+  });
+
+  test('prevents garbage collection', async () => {
+    setPersistedQueryData({ queryKey, gcTime: 0 }, 'cached');
+
+    await pinAndWait([queryKey]);
+
+    expect(queryClient.getQueryData(queryKey)).toBe('cached');
+  });
+
+  test('deletes a query that is no longer pinned', async () => {
+    queryClient.setQueryData(queryKey, 'cached');
+    const stopStoring = await pinAndWait([queryKey]);
+
+    stopStoring();
+    await pinAndWait([]);
+
+    expect(await readAfterRestart()).toBeUndefined();
+  });
+
+  test('does not restore them for another user', async () => {
+    queryClient.setQueryData(queryKey, 'cached');
+
+    await pinAndWait([queryKey]);
+
+    expect(await readAfterRestart('second-user')).toBeUndefined();
+  });
 });

@@ -1,1 +1,3 @@
-export const savedRoutes = [];
+import SavedScreen from '../../screens/saved/SavedScreen';
+
+export const savedRoutes = [{ name: 'Saved', component: SavedScreen, path: 'saved' }];
