@@ -1,0 +1,81 @@
+import { createAccount, PASSWORD, signInAsNewUser } from './support/accounts';
+import { disconnectApi } from './support/device';
+import { expect, test } from './support/fixtures';
+import { dragLeft, listSavedRefIds, saveItem } from './support/savedItems';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+const openSavedWithCroup = async (page) => {
+  const account = await signInAsNewUser(page);
+  await saveItem(page, account, 'condition', 'croup');
+  await page.goto('/saved');
+  const row = page.getByRole('button', { name: /^Croup.*voice box/ });
+  await expect(row).toBeVisible();
+  return { account, row };
+};
+
+test('check 7: a guest’s save completes after sign-in, under Conditions', async ({ page }) => {
+  const { user } = await createAccount(page);
+  await page.goto('/conditions/croup');
+
+  await getButton(page, 'Save Croup').click();
+  await expect(page.getByText(/^Sign in to save pages/)).toBeVisible();
+  await page.getByLabel('Email', { exact: true }).fill(user.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await getButton(page, 'Sign in').click();
+  await getButton(page, 'View').click();
+
+  await expect(page.getByRole('radio', { name: 'Conditions · 1' })).toBeChecked();
+  await expect(page.getByRole('button', { name: /^Croup.*voice box/ })).toBeVisible();
+});
+
+test('check 8: a second tap on Save removes the item from the list', async ({ page }) => {
+  const { account, row } = await openSavedWithCroup(page);
+  await row.click();
+  await expect(getButton(page, 'Find a doctor')).toBeVisible();
+
+  await getButton(page, 'Remove Croup from Saved').click();
+  await expect(getButton(page, 'Save Croup')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByText('No saved conditions')).toBeVisible();
+  await expect.poll(() => listSavedRefIds(page, account)).toEqual([]);
+});
+
+test('Undo restores an item that a swipe removed', async ({ page }) => {
+  const { account, row } = await openSavedWithCroup(page);
+  await dragLeft(page, row, 180);
+  await page.mouse.up();
+  await expect.poll(() => listSavedRefIds(page, account)).toEqual([]);
+
+  await getButton(page, 'Undo').click();
+
+  await expect(row).toBeVisible();
+  await expect.poll(() => listSavedRefIds(page, account)).toEqual(['croup']);
+});
+
+test('a short swipe neither removes nor opens the item', async ({ page }) => {
+  const { account, row } = await openSavedWithCroup(page);
+
+  await dragLeft(page, row, 60);
+  await page.mouse.up();
+
+  await expect(row).toBeEnabled();
+  await expect(page).toHaveURL(/\/saved$/);
+  expect(await listSavedRefIds(page, account)).toEqual(['croup']);
+});
+
+test('an article saved on another device opens offline after a restart', async ({ page }) => {
+  const account = await signInAsNewUser(page);
+  await page.goto('/saved?type=article');
+  await expect(page.getByText('No saved articles')).toBeVisible();
+  await saveItem(page, account, 'article', 'safe-sleep');
+  const row = page.getByRole('button', { name: /^Safe sleep.*min\sread/ });
+  await expect(row).toBeVisible();
+
+  await disconnectApi(page);
+  await page.reload();
+  await row.click();
+
+  await expect(page.getByText('Leave the crib empty.')).toBeVisible();
+});
