@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from articles.choices import Cover, Tag
-from core.content.files import SourceSerializer
+from conditions.serializers import ConditionSourceSerializer
 from core.text_search import SearchQuerySerializer
 
 
@@ -27,6 +27,6 @@ class ArticleConditionSerializer(serializers.Serializer):
 class ArticleSerializer(ArticleSummarySerializer):
     body = serializers.CharField()
     conditions = ArticleConditionSerializer(many=True)
-    sources = SourceSerializer(many=True)
+    sources = ConditionSourceSerializer(many=True)
     reviewed_by = serializers.CharField(allow_blank=True)
     reviewed_at = serializers.DateField(allow_null=True)

@@ -31,6 +31,14 @@ export const HEALTH_COVERS = {
       drawCircle(60, 59, 4, ROSE),
     ]),
   ]),
+  checklist: createCover('success', [
+    drawRectangle([30, 24, 60, 76], 8, BLUE),
+    drawRectangle([36, 32, 48, 62], 4, WHITE),
+    drawRectangle([47, 19, 26, 15], 5, HONEY),
+    drawLine('M42 47l4 4 7-8M42 64l4 4 7-8', VIOLET, 3.5),
+    drawCircle(47, 81, 4, PINK),
+    drawLine('M60 48h17M60 65h17M60 81h17', SLATE, 3.5),
+  ]),
   dropper: createCover('tertiary', [
     drawRectangle([36, 42, 20, 12], 3, VIOLET),
     drawRectangle([26, 51, 40, 46], 10, HONEY),
@@ -53,6 +61,13 @@ export const HEALTH_COVERS = {
     drawRectangle([27, 82, 66, 15], 7, VIOLET),
     drawCircle(60, 89.5, 3.5, AMBER),
     drawSmile(60, 67),
+  ]),
+  lotion: createCover('success', [
+    drawLine('M46 42V26h17v5', VIOLET, 6),
+    drawRectangle([26, 40, 40, 56], 11, WHITE),
+    drawSmile(46, 62),
+    drawRectangle([60, 74, 38, 22], 7, PINK),
+    drawRectangle([58, 66, 42, 11], 4, ROSE),
   ]),
   lungs: createCover('primary', [
     drawShape(
