@@ -1,43 +1,28 @@
 """Look-up of the row that a saved item refers to."""
 
-from typing import Any
+from django.db import connection
+from django.db.models.expressions import RawSQL
 
-from django.db.models import Case, OuterRef, QuerySet, Subquery, When
+from saved_items.models import SavedItem
 
-from articles.models import Article
-from conditions.models import Condition
-from drugs.models import Drug
-from places.models import Place
-from saved_items.models import SavedItem, SavedType
+# NULL when the target does not exist. The ORM takes longer to compile these four subqueries than
+# PostgreSQL takes to run them.
+TARGET_TITLE_SQL = """
+CASE type
+    WHEN 'condition' THEN (SELECT title FROM conditions_condition WHERE id = ref_id)
+    WHEN 'drug' THEN (SELECT name FROM drugs_drug WHERE rxcui = ref_id)
+    WHEN 'article' THEN (SELECT title FROM articles_article WHERE id = ref_id)
+    ELSE (SELECT name FROM places_place WHERE place_id = ref_id AND kind = type)
+END
+"""
 
-TITLES_BY_TYPE: dict[str, QuerySet[Any, str]] = {
-    SavedType.CONDITION: Condition.objects.values_list("title", flat=True),
-    SavedType.DRUG: Drug.objects.values_list("name", flat=True),
-    SavedType.ARTICLE: Article.objects.values_list("title", flat=True),
-}
-
-
-def select_place_names(*, kind: str | OuterRef) -> QuerySet[Any, str]:
-    """The saved types that TITLES_BY_TYPE lacks are the kinds of Place."""
-    return Place.objects.filter(kind=kind).values_list("name", flat=True)
+ITEMS_WITH_CURRENT_TITLE = SavedItem.objects.annotate(current_title=RawSQL(TARGET_TITLE_SQL, []))
 
 
 def find_target_title(*, item_type: str, ref_id: str) -> str | None:
-    titles = TITLES_BY_TYPE.get(item_type, select_place_names(kind=item_type))
-    return titles.filter(pk=ref_id).first()
-
-
-def build_title_subquery(titles: QuerySet[Any, str]) -> Subquery:
-    return Subquery(titles.filter(pk=OuterRef("ref_id")).order_by())
-
-
-# `current_title` is None when the target has been deleted.
-ITEMS_WITH_CURRENT_TITLE = SavedItem.objects.annotate(
-    current_title=Case(
-        *(
-            When(type=item_type, then=build_title_subquery(titles))
-            for item_type, titles in TITLES_BY_TYPE.items()
-        ),
-        default=build_title_subquery(select_place_names(kind=OuterRef("type"))),
-    )
-)
+    with connection.cursor() as cursor:
+        cursor.execute(
+            f"SELECT {TARGET_TITLE_SQL} FROM (VALUES (%s, %s)) AS target (type, ref_id)",
+            [item_type, ref_id],
+        )
+        return cursor.fetchone()[0]

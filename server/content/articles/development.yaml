@@ -5,7 +5,8 @@
   cover: blocks
   tags: [development]
   keywords:
-    [development, walking, talking, first words, sitting up, late talker, early intervention, delay]
+    [development, toddler, screen time, walking, talking, first words, sitting up, late talker,
+     early intervention, delay]
   conditions: [speech-delay, motor-delay, autism, hearing-loss]
   body: |-
     The checklists that US pediatricians use show what at least three in four children do by each

@@ -6,7 +6,8 @@
   tags: [feeding]
   position: 35
   keywords:
-    [breastfeeding, nursing, milk supply, latch, wet diapers, cluster feeding, newborn weight loss]
+    [breastfeeding, nursing, vitamin D, milk supply, latch, wet diapers, cluster feeding,
+     newborn weight loss]
   conditions:
     [newborn-underfeeding, cluster-feeding, tongue-tie, slow-weight-gain, newborn-jaundice,
      urate-crystals]
@@ -182,7 +183,8 @@
   cover: vegetables
   tags: [feeding, development]
   keywords:
-    [picky eater, won’t eat, fussy eating, refuses vegetables, toddler meals, snacks, too much milk]
+    [picky eater, toddler, won’t eat, fussy eating, refuses vegetables, toddler meals, snacks,
+     too much milk]
   conditions: [picky-eating, iron-deficiency-anemia, constipation, toddler-diarrhea]
   body: |-
     Growth slows sharply after the first birthday, and appetite drops with it. At the same time,

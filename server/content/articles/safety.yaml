@@ -116,8 +116,8 @@
   cover: battery
   tags: [safety]
   keywords:
-    [baby proofing, poison control, button batteries, magnets, laundry pods, stair gates, falls,
-     burns]
+    [baby proofing, toddler, poison control, button batteries, magnets, laundry pods, stair gates,
+     falls, burns]
   conditions:
     [button-battery, swallowed-magnets, swallowed-water-beads, medicine-poisoning,
      household-poisoning, scald, carbon-monoxide-poisoning, lead-poisoning]

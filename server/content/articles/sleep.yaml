@@ -63,7 +63,8 @@
   cover: moon
   tags: [sleep, development]
   keywords:
-    [naps, bedtime routine, sleep schedule, sleep regression, won’t sleep, night waking, melatonin]
+    [naps, toddler, bedtime routine, sleep schedule, sleep regression, won’t sleep, night waking,
+     melatonin]
   conditions: [night-waking, night-terrors, nightmares, sleep-apnea]
   body: |-
     Healthy children differ by several hours a day. A child who wakes up cheerful, feeds well and is
