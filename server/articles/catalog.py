@@ -4,7 +4,9 @@ import re
 from functools import cached_property, lru_cache
 
 from articles.models import Article
+from articles.serializers import ArticleSummarySerializer
 from conditions.catalog import Catalog, get_catalog
+from conditions.rendering import render_rows_by_id
 from conditions.search.index import Document, SearchIndex
 from core.text_search import normalize_search_text
 
@@ -35,6 +37,10 @@ class ArticleCatalog:
     def index(self) -> SearchIndex:
         documents = [build_document(article) for article in self.articles.values()]
         return SearchIndex(documents, other_valid_words=self.condition_catalog.prose_words)
+
+    @cached_property
+    def rendered_summaries(self) -> dict[str, bytes]:
+        return render_rows_by_id(ArticleSummarySerializer(self.articles.values(), many=True))
 
     def find_articles(
         self, *, text: str, tag: str | None = None, condition_id: str | None = None

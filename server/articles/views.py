@@ -1,4 +1,6 @@
-from django.http import Http404
+import json
+
+from django.http import Http404, HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,7 +9,9 @@ from rest_framework.viewsets import GenericViewSet
 from articles.catalog import get_article_catalog
 from articles.models import Article
 from articles.serializers import ArticleQuerySerializer, ArticleSerializer, ArticleSummarySerializer
+from conditions.rendering import join_rows
 from core.api import GuestAccessMixin, validate_query
+from core.pagination import NextPagePagination
 
 
 class ArticleViewSet(GuestAccessMixin, GenericViewSet):
@@ -17,11 +21,15 @@ class ArticleViewSet(GuestAccessMixin, GenericViewSet):
     @extend_schema(
         parameters=[ArticleQuerySerializer], responses=ArticleSummarySerializer(many=True)
     )
-    def list(self, request: Request) -> Response:
+    def list(self, request: Request) -> HttpResponse:
         filters = validate_query(request, ArticleQuerySerializer)
-        articles = get_article_catalog().find_articles(text=filters.pop("q"), **filters)
-        serializer = ArticleSummarySerializer(self.paginate_queryset(articles), many=True)
-        return self.get_paginated_response(serializer.data)
+        catalog = get_article_catalog()
+        articles = catalog.find_articles(text=filters.pop("q"), **filters)
+        paginator = NextPagePagination()
+        page = paginator.paginate_queryset(articles, request)
+        results = join_rows(catalog.rendered_summaries[article.id] for article in page)
+        body = b'{"results":%b,"next":%b}' % (results, json.dumps(paginator.next_url).encode())
+        return HttpResponse(body, "application/json")
 
     @extend_schema(responses=ArticleSerializer)
     def retrieve(self, request: Request, pk: str) -> Response:
