@@ -5,6 +5,8 @@ import { dragLeft, listSavedRefIds, saveItem } from './support/savedItems';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
+const getBackdrop = (page) => page.getByText('Remove', { exact: true });
+
 const openSavedWithCroup = async (page) => {
   const account = await signInAsNewUser(page);
   await saveItem(page, account, 'condition', 'croup');
@@ -25,7 +27,7 @@ test('check 7: a guest’s save completes after sign-in, under Conditions', asyn
   await getButton(page, 'Sign in').click();
   await getButton(page, 'View').click();
 
-  await expect(page.getByRole('radio', { name: 'Conditions · 1' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Conditions, 1 saved' })).toBeChecked();
   await expect(page.getByRole('button', { name: /^Croup.*voice box/ })).toBeVisible();
 });
 
@@ -51,6 +53,7 @@ test('Undo restores an item that a swipe removed', async ({ page }) => {
   await getButton(page, 'Undo').click();
 
   await expect(row).toBeVisible();
+  await expect(getBackdrop(page)).toBeHidden();
   await expect.poll(() => listSavedRefIds(page, account)).toEqual(['croup']);
 });
 
@@ -58,9 +61,10 @@ test('a short swipe neither removes nor opens the item', async ({ page }) => {
   const { account, row } = await openSavedWithCroup(page);
 
   await dragLeft(page, row, 60);
+  await expect(getBackdrop(page)).toBeVisible();
   await page.mouse.up();
 
-  await expect(row).toBeEnabled();
+  await expect(getBackdrop(page)).toBeHidden();
   await expect(page).toHaveURL(/\/saved$/);
   expect(await listSavedRefIds(page, account)).toEqual(['croup']);
 });

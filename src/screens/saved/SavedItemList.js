@@ -3,7 +3,7 @@ import { SwipeListView } from 'react-native-swipe-list-view';
 
 import AppText from '../../components/AppText';
 import RemovalBackdrop from '../../components/saved/RemovalBackdrop';
-import SavedTypeChips from '../../components/saved/SavedTypeChips';
+import SavedTypeSegments from '../../components/saved/SavedTypeSegments';
 import { useSaveActions } from '../../hooks/useSaveActions';
 import { useScreenScrollProps } from '../../hooks/useScreenScrollProps';
 import { getTargetKey, listItemsOfType } from '../../utils/savedItems';
@@ -52,7 +52,7 @@ const SavedItemList = ({ items, initialType, onRefresh }) => {
       onRowDidClose={(key) =>
         setSwipedKey((currentKey) => (currentKey === key ? null : currentKey))
       }
-      ListHeaderComponent={<SavedTypeChips items={items} value={type} onChange={setType} />}
+      ListHeaderComponent={<SavedTypeSegments items={items} value={type} onChange={setType} />}
       ListEmptyComponent={<NoSavedItemsPanel type={type} />}
       ListFooterComponent={
         visibleItems.length > 0 ? (

@@ -19,6 +19,10 @@ const SavedItemRow = ({ item, isSwiped, onRemove }) => {
   const title = formatSavedTitle(item);
   const subtitle = page ? getSubtitle(page) : 'Not downloaded yet';
 
+  const openPage = () => {
+    if (!isSwiped) navigation.navigate(...getRoute(item.refId));
+  };
+
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -28,8 +32,8 @@ const SavedItemRow = ({ item, isSwiped, onRemove }) => {
             tone={tone}
             leading={page?.cover && <ArticleCover name={page.cover} size={56} />}
             title={title}
-            disabled={isSwiped}
-            onPress={() => navigation.navigate(...getRoute(item.refId))}
+            trailing={null}
+            onPress={openPage}
           >
             {subtitle ? (
               <AppText variant="secondary" numberOfLines={2}>

@@ -97,7 +97,7 @@ describe('Saved screen', () => {
   test('an empty type links to the pages that can fill it', async () => {
     await openWithItems('saved');
 
-    await pressControl('radio', 'Articles');
+    await pressControl('radio', 'Articles, 0 saved');
     await pressControl('button', 'Browse articles');
 
     expect(await screen.findByText('Safe sleep')).toBeOnTheScreen();
