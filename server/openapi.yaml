@@ -3,6 +3,105 @@ info:
   title: Tendling API
   version: 1.0.0
 paths:
+  /articles:
+    get:
+      operationId: articlesList
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      parameters:
+      - in: query
+        name: conditionId
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 80
+          pattern: ^[-a-zA-Z0-9_]+$
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: tag
+        schema:
+          enum:
+          - illness
+          - sleep
+          - feeding
+          - safety
+          - research
+          - medicine
+          - daily_care
+          - development
+          - caregiver
+          type: string
+          minLength: 1
+      tags:
+      - articles
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedArticleSummaryList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /articles/{id}:
+    get:
+      operationId: articlesRetrieve
+      description: Opts a view out of authentication, so that an expired token does
+        not cause a 401.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        description: A unique value identifying this article.
+        required: true
+      tags:
+      - articles
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/change-password:
     post:
       operationId: authChangePasswordCreate
@@ -2053,6 +2152,138 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /saved-items:
+    get:
+      operationId: savedItemsList
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      tags:
+      - saved-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSavedItemList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: savedItemsCreate
+      tags:
+      - saved-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSavedItemRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedItem'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedItem'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /saved-items/{id}:
+    get:
+      operationId: savedItemsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedItem'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: savedItemsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-items
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /symptom-checks:
     post:
       operationId: symptomChecksCreate
@@ -2191,6 +2422,178 @@ components:
       - level
       - message
       - underMonths
+    Article:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        summary:
+          type: string
+        cover:
+          enum:
+          - ball
+          - bandage
+          - battery
+          - bib
+          - blocks
+          - book
+          - bottle
+          - bowl
+          - car
+          - checklist
+          - clock
+          - crib
+          - cup
+          - diaper
+          - drop
+          - dropper
+          - duck
+          - ear
+          - grapes
+          - heart
+          - humidifier
+          - lotion
+          - lungs
+          - moon
+          - mug
+          - pacifier
+          - peanut
+          - potty
+          - sun
+          - syringe
+          - thermometer
+          - tissues
+          - tooth
+          - vegetables
+          - vials
+          type: string
+        tags:
+          type: array
+          items:
+            enum:
+            - illness
+            - sleep
+            - feeding
+            - safety
+            - research
+            - medicine
+            - daily_care
+            - development
+            - caregiver
+            type: string
+        readingMinutes:
+          type: integer
+        body:
+          type: string
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArticleCondition'
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionSource'
+        reviewedBy:
+          type: string
+        reviewedAt:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - body
+      - conditions
+      - cover
+      - id
+      - readingMinutes
+      - reviewedAt
+      - reviewedBy
+      - sources
+      - summary
+      - tags
+      - title
+    ArticleCondition:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+      required:
+      - id
+      - title
+    ArticleSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        summary:
+          type: string
+        cover:
+          enum:
+          - ball
+          - bandage
+          - battery
+          - bib
+          - blocks
+          - book
+          - bottle
+          - bowl
+          - car
+          - checklist
+          - clock
+          - crib
+          - cup
+          - diaper
+          - drop
+          - dropper
+          - duck
+          - ear
+          - grapes
+          - heart
+          - humidifier
+          - lotion
+          - lungs
+          - moon
+          - mug
+          - pacifier
+          - peanut
+          - potty
+          - sun
+          - syringe
+          - thermometer
+          - tissues
+          - tooth
+          - vegetables
+          - vials
+          type: string
+        tags:
+          type: array
+          items:
+            enum:
+            - illness
+            - sleep
+            - feeding
+            - safety
+            - research
+            - medicine
+            - daily_care
+            - development
+            - caregiver
+            type: string
+        readingMinutes:
+          type: integer
+      required:
+      - cover
+      - id
+      - readingMinutes
+      - summary
+      - tags
+      - title
     BabyMember:
       type: object
       properties:
@@ -3423,6 +3826,25 @@ components:
       - doseAmount
       - doseUnit
       - startDate
+    NewSavedItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - condition
+          - drug
+          - doctor
+          - hospital
+          - pharmacy
+          - article
+          type: string
+        refId:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - refId
+      - type
     OpeningPeriod:
       type: object
       properties:
@@ -3547,6 +3969,20 @@ components:
       - qty
       - variantId
       - variantLabel
+    PaginatedArticleSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArticleSummary'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedBabyProfileList:
       type: object
       required:
@@ -3669,6 +4105,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Product'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedSavedItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedItem'
         next:
           type:
           - string
@@ -4146,6 +4596,45 @@ components:
           maxLength: 254
       required:
       - email
+    SavedItem:
+      type: object
+      description: Serializes a row of ITEMS_WITH_CURRENT_TITLE.
+      properties:
+        type:
+          enum:
+          - condition
+          - drug
+          - doctor
+          - hospital
+          - pharmacy
+          - article
+          type: string
+        refId:
+          type: string
+          maxLength: 80
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          readOnly: true
+        isAvailable:
+          type: boolean
+          readOnly: true
+        savedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - isAvailable
+      - refId
+      - savedAt
+      - title
+      - type
+      - userId
     Session:
       type: object
       properties:

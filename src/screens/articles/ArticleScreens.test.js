@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildArticle } from '../../../dev/api-server/fixtures/articles';
 import { buildCondition } from '../../../dev/api-server/fixtures/conditions';
+import { pressButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/symptomChecker';
 
@@ -15,7 +16,8 @@ const CROUP_ARTICLE = buildArticle({
   reviewedAt: '2026-11-02',
 });
 
-const searchArticles = (text) => fireEvent.changeText(screen.getByLabelText('Search articles'), text);
+const searchArticles = (text) =>
+  fireEvent.changeText(screen.getByLabelText('Search articles'), text);
 
 beforeEach(() => {
   apiServer.tables.articles.push(buildArticle(), CROUP_ARTICLE);
@@ -51,7 +53,7 @@ describe('list', () => {
     await renderApp({ path: 'articles' });
     searchArticles('xylophone');
 
-    await pressControl('button', 'Show all articles');
+    await pressButton('Show all articles');
 
     expect(await screen.findByText('Safe sleep')).toBeOnTheScreen();
   });
@@ -62,7 +64,7 @@ describe('list', () => {
     await screen.findByText('You’re offline');
 
     apiServer.clearFaults();
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Safe sleep')).toBeOnTheScreen();
   });

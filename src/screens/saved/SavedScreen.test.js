@@ -6,6 +6,7 @@ import { buildDrug } from '../../../dev/api-server/fixtures/drugs';
 import { buildPlace } from '../../../dev/api-server/fixtures/places';
 import { buildSavedItem } from '../../../dev/api-server/fixtures/savedItems';
 import { buildUser } from '../../../dev/api-server/fixtures/users';
+import { fillFields, pressButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/symptomChecker';
 import { signOut } from '../../services/session';
@@ -38,11 +39,10 @@ beforeEach(() => {
 describe('Save button', () => {
   test('completes the save of a guest after sign-in', async () => {
     await renderApp({ path: 'conditions/croup' });
-    await pressControl('button', SAVE_LABEL);
+    await pressButton(SAVE_LABEL);
 
-    fireEvent.changeText(await screen.findByLabelText('Email'), 'alex@example.com');
-    fireEvent.changeText(screen.getByLabelText('Password'), 'correct-horse-battery');
-    await pressControl('button', 'Sign in');
+    await fillFields({ Email: 'alex@example.com', Password: 'correct-horse-battery' });
+    await pressButton('Sign in');
 
     await waitFor(() => expect(apiServer.tables.savedItems).toMatchObject([{ refId: 'croup' }]));
   });
@@ -51,7 +51,7 @@ describe('Save button', () => {
     apiServer.delayRequests(60_000, 'POST /saved-items');
     await openWithItems('conditions/croup');
 
-    await pressControl('button', SAVE_LABEL);
+    await pressButton(SAVE_LABEL);
 
     expect(await findButton(REMOVE_LABEL)).toBeOnTheScreen();
   });
@@ -60,8 +60,8 @@ describe('Save button', () => {
     apiServer.delayRequests(1000, 'POST /saved-items');
     await openWithItems('conditions/croup');
 
-    await pressControl('button', SAVE_LABEL);
-    await pressControl('button', REMOVE_LABEL);
+    await pressButton(SAVE_LABEL);
+    await pressButton(REMOVE_LABEL);
 
     await waitFor(() => expect(apiServer.listRequests('DELETE /saved-items')).toHaveLength(1));
     expect(apiServer.tables.savedItems).toEqual([]);
@@ -71,7 +71,7 @@ describe('Save button', () => {
     apiServer.refuseRequests({ status: 400, message: 'Remove one first.' }, 'POST /saved-items');
     await openWithItems('conditions/croup');
 
-    await pressControl('button', SAVE_LABEL);
+    await pressButton(SAVE_LABEL);
 
     expect(await screen.findByText('Not saved. Remove one first.')).toBeOnTheScreen();
     expect(await findButton(SAVE_LABEL)).toBeOnTheScreen();
@@ -98,14 +98,14 @@ describe('Saved screen', () => {
     await openWithItems('saved');
 
     await pressControl('radio', 'Articles, 0 saved');
-    await pressControl('button', 'Browse articles');
+    await pressButton('Browse articles');
 
     expect(await screen.findByText('Safe sleep')).toBeOnTheScreen();
   });
 
   test('Undo saves a removed item again', async () => {
     await openWithItems('saved', buildSavedItem());
-    await pressControl('button', REMOVE_LABEL);
+    await pressButton(REMOVE_LABEL);
     await waitFor(() => expect(apiServer.tables.savedItems).toEqual([]));
 
     fireEvent.press(await screen.findByText('Undo'));
@@ -118,7 +118,7 @@ describe('Saved screen', () => {
     apiServer.failRequests('DELETE /saved-items');
     await openWithItems('saved', buildSavedItem());
 
-    await pressControl('button', REMOVE_LABEL);
+    await pressButton(REMOVE_LABEL);
 
     expect(await screen.findByText(/^Not removed\./)).toBeOnTheScreen();
     expect(await screen.findByText('Croup')).toBeOnTheScreen();
@@ -129,7 +129,7 @@ describe('Saved screen', () => {
     await waitForStoredPageCount(1);
     apiServer.tables.savedItems = [];
 
-    await pressControl('button', REMOVE_LABEL);
+    await pressButton(REMOVE_LABEL);
 
     await waitForStoredPageCount(0);
     expect(screen.queryByText(/^Not removed\./)).toBeNull();
@@ -144,7 +144,7 @@ describe('Saved screen', () => {
   test('offers no Undo for a page that an editor deleted', async () => {
     await openWithItems('saved', buildSavedItem({ isAvailable: false }));
 
-    await pressControl('button', REMOVE_LABEL);
+    await pressButton(REMOVE_LABEL);
 
     await screen.findByText('Removed “Croup”');
     expect(screen.queryByText('Undo')).toBeNull();
@@ -174,7 +174,7 @@ describe('offline pages', () => {
   test('stores the open page when it is saved', async () => {
     await openWithItems('conditions/croup');
 
-    await pressControl('button', SAVE_LABEL);
+    await pressButton(SAVE_LABEL);
 
     await waitForStoredPageCount(1);
     expect(apiServer.listRequests('GET /conditions/croup')).toHaveLength(1);
