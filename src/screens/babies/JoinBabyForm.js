@@ -6,9 +6,9 @@ import Card from '../../components/Card';
 import FormIntro from '../../components/FormIntro';
 import FormScreen from '../../components/FormScreen';
 import FormTextField from '../../components/FormTextField';
-import { useServices } from '../../context/ServicesContext';
 import { useUpdateUserMutation } from '../../hooks/accounts';
 import { useAcceptInvitationMutation } from '../../hooks/caregivers';
+import { useRequestReminderPermissionMutation } from '../../hooks/reminderPermissions';
 import { useActiveBaby } from '../../hooks/useActiveBaby';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useNextField } from '../../hooks/useNextField';
@@ -23,10 +23,10 @@ const validationSchema = object({
 
 const JoinBabyForm = ({ initialCode, displayName }) => {
   const navigation = useNavigation();
-  const { notifications } = useServices();
   const { setActiveBabyId } = useActiveBaby();
   const updateUserMutation = useUpdateUserMutation();
   const acceptMutation = useAcceptInvitationMutation();
+  const requestPermissionMutation = useRequestReminderPermissionMutation();
   const [displayNameRef, codeProps] = useNextField();
 
   const form = useApiForm({
@@ -39,7 +39,7 @@ const JoinBabyForm = ({ initialCode, displayName }) => {
       showToast(`You now share ${baby.nickname}’s care.`);
       if (navigation.isFocused()) navigation.goBack();
       // A member gets reminders without ever saving a medication, which is when owners are asked.
-      await notifications.requestPermission();
+      requestPermissionMutation.mutate();
     },
   });
 
