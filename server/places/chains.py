@@ -30,7 +30,7 @@ CHAIN_PATTERNS = {
     "Ralphs": r"ralphs grocery",
     "Rite Aid": r"rite ?aid( of .+)?",
     "Safeway": r"safeway",
-    "Sam’s Club": r"sams (club|east|west)",
+    "Sam’s Club": r"sams (club|east|west|pharmacy 10)",
     "ShopRite": r"shop ?rite",
     "Stop & Shop": r"stop (and )?shop( supermarket)?",
     "Vons": r"vons( companies)?",
@@ -47,7 +47,7 @@ CHAIN_REGEXES = {
 
 def find_chain(business_name: str) -> str:
     """Return the national chain that `business_name` denotes, or an empty string."""
-    name = normalize_search_text(business_name)
+    name = normalize_search_text(business_name.replace(".", ""))
     return next((chain for chain, regex in CHAIN_REGEXES.items() if regex.fullmatch(name)), "")
 
 

@@ -14,7 +14,9 @@ from places.search import DEFAULT_RADIUS_KM, MAX_RADIUS_KM
 class CoordinateField(serializers.FloatField):
     def __init__(self, *, limit: int, **kwargs: Any) -> None:
         message = f"Must be a number from -{limit} to {limit}."
-        error_messages = dict.fromkeys(["invalid", "min_value", "max_value"], message)
+        error_messages: dict[str, Any] = dict.fromkeys(
+            ["invalid", "min_value", "max_value"], message
+        )
         super().__init__(min_value=-limit, max_value=limit, error_messages=error_messages, **kwargs)
 
     def to_internal_value(self, data: Any) -> float:

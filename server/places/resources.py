@@ -7,6 +7,7 @@ from functools import partial
 from typing import Any
 
 from django.utils.text import slugify
+from tablib import Dataset
 
 from core.specialties import Specialty
 from core.spreadsheets.cells import (
@@ -82,10 +83,14 @@ class PlaceResource(SpreadsheetResource):
             *("rating", "hours", "specialties", "chain", "hospital_type", "emergency_services"),
         ]
 
+    def before_import(self, dataset: Dataset, **kwargs: Any) -> None:
+        if "place_id" not in dataset.headers:
+            dataset.append_col([""] * len(dataset), header="place_id")
+
     def before_import_row(self, row: dict[str, str], **kwargs: Any) -> None:
         # An invalid zip code is reported when its column is imported.
         with suppress(ValueError):
-            row["place_id"] = row.get("place_id") or build_place_id(
+            row["place_id"] = row["place_id"] or build_place_id(
                 name=row["name"], street=row["street"], zip_code=parse_zip_code(row["zip"])
             )
 

@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import viewsets
@@ -52,7 +54,12 @@ class PlaceViewSet(GuestAccessMixin, viewsets.ViewSet):
             resolution = Resolution(location=None, choices=[])
             origin = Coordinates(query["lat"], query["lng"])
 
-        page = {**vars(resolution), "results": [], "next": None, "wider_radius_km": None}
+        page: dict[str, Any] = {
+            **vars(resolution),
+            "results": [],
+            "next": None,
+            "wider_radius_km": None,
+        }
         if origin:
             places = filter_places(kind=query.get("kind"), specialty=query.get("specialty"))
             search = RadiusSearch(places, origin=origin, radius_km=query["radius_km"])

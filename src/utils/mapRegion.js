@@ -1,5 +1,7 @@
 // Leaves room for the pins at the edges.
 const SPAN_FACTOR = 1.6;
+// A pin stands above its position, so the north edge needs the most room.
+const NORTHWARD_SHIFT = 0.08;
 const MIN_SPAN_DEGREES = 0.02;
 const MAX_SPAN_DEGREES = 80;
 
@@ -15,7 +17,7 @@ export const calculateRegion = (points) => {
   const latitude = calculateAxis(points.map((point) => point.lat));
   const longitude = calculateAxis(points.map((point) => point.lng));
   return {
-    latitude: latitude.center,
+    latitude: latitude.center + latitude.span * NORTHWARD_SHIFT,
     longitude: longitude.center,
     latitudeDelta: latitude.span,
     longitudeDelta: longitude.span,

@@ -8,6 +8,9 @@ export const formatCategory = (place) =>
   joinDetails(...place.specialties.map((specialty) => SPECIALTY_LABELS[specialty])) ||
   PLACE_KINDS[place.kind].label;
 
+/** Puts the city, state and zip code on a second line. */
+export const formatAddress = (address) => address.replace(/, (?=[^,]+, [^,]+$)/, '\n');
+
 const formatPeriod = ({ opens, closes }) =>
   opens === '00:00' && closes === '00:00'
     ? 'Open 24 hours'

@@ -15,8 +15,8 @@ export const buildDeviceLocation = ({ lat, lng }) => ({
 export const isOutdated = (location) =>
   Boolean(location?.locatedAt) && Date.now() - location.locatedAt > MAX_POSITION_AGE_MS;
 
-/** Returns "near you" or "near Austin, TX". */
-export const formatVicinity = (location) => `near ${location.locatedAt ? 'you' : location.label}`;
+/** Returns "you" or "Austin, TX", to follow a word such as "near". */
+export const formatOrigin = (location) => (location.locatedAt ? 'you' : location.label);
 
 /** Returns the error message for trimmed `text`, or null. */
 export const validateLocationText = (text) => {

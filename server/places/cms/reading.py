@@ -2,6 +2,7 @@
 
 import csv
 from collections.abc import Iterator, Mapping
+from itertools import chain
 from pathlib import Path
 from typing import Any
 
@@ -9,9 +10,7 @@ from django.core.management import CommandError
 from tqdm import tqdm
 
 from core.spreadsheets.cells import normalize_label
-from core.spreadsheets.formats import create_csv_reader, detect_delimiter
-
-PROGRESS_INTERVAL_ROW_COUNT = 1000
+from core.spreadsheets.formats import detect_delimiter
 
 Record = dict[str, str]
 
@@ -24,36 +23,35 @@ def find_column_indexes(header: list[str], headings: Mapping[str, str]) -> dict[
     return {key: labels.index(normalize_label(heading)) for key, heading in headings.items()}
 
 
+def read_lines(path: Path, *, shows_progress: bool) -> Iterator[str]:
+    size = path.stat().st_size
+    progress = tqdm(
+        total=size, unit="B", unit_scale=True, mininterval=1, disable=not shows_progress
+    )
+    with progress, path.open(encoding="utf-8-sig", newline="") as file:
+        for line in file:
+            progress.update(len(line))
+            yield line
+
+
+def parse_records(lines: Iterator[str], *, headings: Mapping[str, str]) -> Iterator[Record | None]:
+    header_line = next(lines, "")
+    rows = csv.reader(chain([header_line], lines), delimiter=detect_delimiter(header_line))
+    header = next(rows)
+    indexes = find_column_indexes(header, headings)
+    for row in filter(any, rows):
+        if len(row) == len(header):
+            yield {key: row[index].strip() for key, index in indexes.items()}
+        else:
+            yield None
+
+
 def read_records(
-    path: Path, *, headings: Mapping[str, str], progress_output: Any
+    path: Path, *, headings: Mapping[str, str], shows_progress: bool
 ) -> Iterator[Record | None]:
     """Yield each row's cells under the keys of `headings`, or None for a malformed row."""
     try:
-        with (
-            path.open(encoding="utf-8-sig", newline="") as file,
-            tqdm(
-                total=path.stat().st_size,
-                unit="B",
-                unit_scale=True,
-                mininterval=1,
-                file=progress_output,
-                disable=progress_output is None,
-            ) as progress,
-        ):
-            header_line = file.readline(csv.field_size_limit())
-            delimiter = detect_delimiter(header_line)
-            header = next(create_csv_reader(header_line, delimiter), [])
-            indexes = find_column_indexes(header, headings)
-            for row_index, row in enumerate(csv.reader(file, delimiter=delimiter)):
-                if row_index % PROGRESS_INTERVAL_ROW_COUNT == 0:
-                    progress.update(file.buffer.tell() - progress.n)
-                if not any(row):
-                    continue
-                if len(row) == len(header):
-                    yield {key: row[index].strip() for key, index in indexes.items()}
-                else:
-                    yield None
-            progress.update(progress.total - progress.n)
+        yield from parse_records(read_lines(path, shows_progress=shows_progress), headings=headings)
     except UnicodeDecodeError:
         raise CommandError(f"{path} is not UTF-8 text. Use the unzipped CSV file.") from None
     except (OSError, csv.Error) as error:

@@ -1,4 +1,5 @@
 import { formatDistanceAway } from '../../utils/distance';
+import { formatAddress } from '../../utils/placeFormat';
 import AppText from '../AppText';
 import Card from '../Card';
 import ListRow from '../ListRow';
@@ -10,7 +11,7 @@ const EmergencyRoomCard = ({ hospital, unitSystem, isNearest, onOpen }) => (
       icon="hospital-building"
       tone="danger"
       title={hospital.name}
-      subtitle={hospital.address}
+      subtitle={formatAddress(hospital.address)}
       onPress={() => onOpen(hospital)}
     >
       <AppText variant="label">{formatDistanceAway(hospital, unitSystem)}</AppText>

@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import AppText from '../AppText';
 import Badge from '../Badge';
 
-const PlaceBadges = ({ place, showsOpenStatus }) => {
+/** The line under a place's name. `distanceText` is optional. */
+const PlaceBadges = ({ place, distanceText, showsOpenStatus }) => {
   const hasStatus = showsOpenStatus && place.isOpen !== null;
-  if (!hasStatus && !place.hasEmergencyRoom) return null;
   return (
     <View style={styles.badges}>
+      {distanceText && <AppText variant="label">{distanceText}</AppText>}
       {hasStatus && place.isOpen && <Badge tone="success" label="Open now" />}
       {hasStatus && !place.isOpen && <Badge label="Closed now" />}
       {place.hasEmergencyRoom && <Badge tone="danger" label="Emergency room" />}
@@ -16,7 +18,14 @@ const PlaceBadges = ({ place, showsOpenStatus }) => {
 };
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
+  badges: {
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: 2,
+    rowGap: SPACING.xs,
+  },
 });
 
 export default PlaceBadges;

@@ -26,12 +26,15 @@ const PlaceCard = ({ place, unitSystem, isSelected, showsOpenStatus, onSelect, o
           subtitle={joinDetails(
             formatCategory(place),
             place.rating && `★\u00A0${place.rating.toFixed(1)}`,
-            formatDistance(place, unitSystem),
           )}
           trailing={null}
           onPress={() => (isSelected ? onOpen(place) : onSelect(place))}
         >
-          <PlaceBadges place={place} showsOpenStatus={showsOpenStatus} />
+          <PlaceBadges
+            place={place}
+            distanceText={formatDistance(place, unitSystem)}
+            showsOpenStatus={showsOpenStatus}
+          />
         </ListRow>
       </View>
       <RoundButton

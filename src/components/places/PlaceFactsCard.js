@@ -1,3 +1,4 @@
+import { formatAddress } from '../../utils/placeFormat';
 import Card from '../Card';
 import DividedRows from '../DividedRows';
 import ListRow from '../ListRow';
@@ -7,7 +8,7 @@ const PlaceFactsCard = ({ place }) => (
     <DividedRows>
       <ListRow
         icon="map-marker"
-        title={place.address}
+        title={formatAddress(place.address)}
         subtitle={
           place.isApproximate
             ? 'The distance and map pin are approximate. Directions go to this address.'

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { PLACE_KINDS } from '../../constants/places';
 import { formatCategory } from '../../utils/placeFormat';
-import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconTile from '../IconTile';
@@ -15,8 +14,8 @@ const PlaceOverviewCard = ({ place, distanceText, showsOpenStatus }) => (
       <AppText role="heading" variant="heading">
         {place.name}
       </AppText>
-      <AppText variant="secondary">{joinDetails(formatCategory(place), distanceText)}</AppText>
-      <PlaceBadges place={place} showsOpenStatus={showsOpenStatus} />
+      <AppText variant="secondary">{formatCategory(place)}</AppText>
+      <PlaceBadges place={place} distanceText={distanceText} showsOpenStatus={showsOpenStatus} />
     </View>
   </Card>
 );

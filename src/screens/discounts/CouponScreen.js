@@ -10,6 +10,7 @@ import StatePanel from '../../components/StatePanel';
 import { removeCoupon, storeCoupon, useOpenedCoupons } from '../../hooks/useOpenedCoupons';
 import { showToast } from '../../services/toast';
 import { formatCalendarDate } from '../../utils/dateFormat';
+import { formatAddress } from '../../utils/placeFormat';
 import { formatPrescription } from '../../utils/prescriptionFormat';
 
 /** Reads only the phone's storage, because pharmacy counters often have no signal. */
@@ -41,7 +42,7 @@ const CouponScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      title="Show the pharmacist"
+      title="Coupon"
       actions={<RoundButton icon="delete-outline" label="Remove coupon" onPress={removeAndClose} />}
     >
       <ScreenScrollView>
@@ -54,7 +55,8 @@ const CouponScreen = ({ navigation, route }) => {
             {`Valid through ${formatCalendarDate(coupon.validUntil)}`}
           </AppText>
           <AppText variant="secondary">
-            This is not insurance. The coupon stays on this phone, so it opens without a connection.
+            Show these codes to the pharmacist. This is not insurance. The coupon stays on this
+            phone, so it opens offline.
           </AppText>
         </CouponCard>
         <Card>
@@ -62,7 +64,7 @@ const CouponScreen = ({ navigation, route }) => {
             icon="store"
             tone="success"
             title={pharmacy.name}
-            subtitle={pharmacy.address}
+            subtitle={formatAddress(pharmacy.address)}
             onPress={() => navigation.navigate('Place', { placeId: pharmacy.placeId })}
           />
           <PlaceActions place={pharmacy} />

@@ -9,9 +9,6 @@ import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import StatePanel from '../../components/StatePanel';
 import { useSearchLocation } from '../../hooks/useSearchLocation';
-import { formatPrescription } from '../../utils/prescriptionFormat';
-import { formatVicinity } from '../../utils/searchLocation';
-import { joinDetails } from '../../utils/text';
 import OfferResults from './OfferResults';
 
 const isSameOption = (first, second) =>
@@ -47,18 +44,13 @@ const DrugDiscounts = ({ drug, options, onChangeDrug }) => {
   // The form stays until its typed location has been resolved.
   if (isSubmitted && location && !hasDraft) {
     return (
-      <Screen
-        title="Discounts"
-        pinned={
-          <DrugSummaryCard
-            drug={drug}
-            details={joinDetails(formatPrescription(option), formatVicinity(location))}
-            actionLabel="Edit search"
-            onPress={() => setIsSubmitted(false)}
-          />
-        }
-      >
-        <OfferResults drug={drug} option={option} location={location} />
+      <Screen title="Discounts">
+        <OfferResults
+          drug={drug}
+          option={option}
+          location={location}
+          onEdit={() => setIsSubmitted(false)}
+        />
       </Screen>
     );
   }

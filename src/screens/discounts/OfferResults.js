@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
+import DrugSummaryCard from '../../components/discounts/DrugSummaryCard';
 import NotInsuranceNote from '../../components/discounts/NotInsuranceNote';
 import OfferCard from '../../components/discounts/OfferCard';
 import PagedList from '../../components/PagedList';
@@ -13,9 +14,11 @@ import { storeCoupon } from '../../hooks/useOpenedCoupons';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { formatWholeDistance } from '../../utils/distance';
 import { formatDrugName } from '../../utils/drugNames';
+import { formatPrescription } from '../../utils/prescriptionFormat';
+import { formatOrigin } from '../../utils/searchLocation';
 import OpenedCouponsCard from './OpenedCouponsCard';
 
-const OfferResults = ({ drug, option, location }) => {
+const OfferResults = ({ drug, option, location, onEdit }) => {
   const navigation = useNavigation();
   const [unitSystem] = useUnitSystem();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
@@ -49,6 +52,14 @@ const OfferResults = ({ drug, option, location }) => {
               onOpen={openCoupon}
             />
           )}
+          ListHeaderComponent={
+            <DrugSummaryCard
+              drug={drug}
+              details={`${formatPrescription(option)}\nNear ${formatOrigin(location)}`}
+              actionLabel="Edit search"
+              onPress={onEdit}
+            />
+          }
           ListEmptyComponent={
             <StatePanel
               illustration="search"

@@ -6,7 +6,7 @@ import StatePanel from '../../components/StatePanel';
 import { useEmergencyRoomsQuery } from '../../hooks/places';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
-import { formatVicinity } from '../../utils/searchLocation';
+import { formatOrigin } from '../../utils/searchLocation';
 
 const EmergencyRoomResults = ({ location }) => {
   const query = useEmergencyRoomsQuery(location);
@@ -28,7 +28,7 @@ const EmergencyRoomResults = ({ location }) => {
               tone="danger"
               icon="alert"
               title="Call 911 if your baby is struggling to breathe or won’t wake up"
-              message={`These are the ERs we know ${formatVicinity(location)}. Maps may show a closer one.`}
+              message={`These are the nearest to ${formatOrigin(location)} in our list. Maps may show a closer ER.`}
             />
           )}
           {hospitals.map((hospital, index) => (

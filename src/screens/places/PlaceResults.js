@@ -22,6 +22,7 @@ import { useScrollToRow } from '../../hooks/useScrollToRow';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { searchMaps } from '../../services/placeLinks';
 import { formatWholeDistance } from '../../utils/distance';
+import { formatOrigin } from '../../utils/searchLocation';
 
 const PlaceResults = ({ location, kind, specialty, showsMap }) => {
   const navigation = useNavigation();
@@ -98,7 +99,7 @@ const PlaceResults = ({ location, kind, specialty, showsMap }) => {
               <StatePanel
                 illustration="search"
                 title="No places found; widen your search."
-                message={`We looked within ${formatWholeDistance(radiusKm, unitSystem)}.`}
+                message={`We looked within ${formatWholeDistance(radiusKm, unitSystem)} of ${formatOrigin(location)}.`}
               >
                 {widenButton}
                 <AppButton

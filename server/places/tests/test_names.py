@@ -1,0 +1,58 @@
+import pytest
+
+from places.chains import find_chain
+from places.cms.capitalization import fix_capitalization
+from places.cms.names import format_person_name
+
+
+@pytest.mark.parametrize(
+    "expected_text",
+    [
+        "St Mary's Hospital of McAllen",
+        "The Children's Clinic",
+        "UPMC Passavant",
+        "O'Brien-Smith III",
+        "1401 10th Ave NW, Ste 2B",
+        "CVS Pharmacy #0421",
+        "Peña Blvd",
+    ],
+)
+def test_upper_case_is_fixed(expected_text):
+    assert fix_capitalization(expected_text.upper()) == expected_text
+
+
+def test_mixed_case_is_kept():
+    assert fix_capitalization("AdventHealth DeLand") == "AdventHealth DeLand"
+
+
+@pytest.mark.parametrize(
+    ("credentials", "expected_name"),
+    [
+        ("M.D.", "Ann Lee, MD"),
+        ("M. D., F.A.A.P.", "Ann Lee, MD"),
+        ("DDS, MS", "Ann Lee, DDS"),
+        ("DOCTOR", "Ann Lee"),
+    ],
+)
+def test_person_name_keeps_the_leading_degree(credentials, expected_name):
+    name = format_person_name(first_name="ANN", last_name="LEE", suffix="", credentials=credentials)
+
+    assert name == expected_name
+
+
+@pytest.mark.parametrize(
+    ("business_name", "expected_chain"),
+    [
+        ("CVS/PHARMACY #00421", "CVS"),
+        ("GARFIELD BEACH CVS LLC", "CVS"),
+        ("HOLIDAY CVS, L.L.C.", "CVS"),
+        ("WALGREEN CO", "Walgreens"),
+        ("WAL-MART PHARMACY 10-1234", "Walmart"),
+        ("SAM'S PHARMACY 10-4702", "Sam’s Club"),
+        ("HEB PHARMACY #12", "H-E-B"),
+        ("HEBRON PHARMACY", ""),
+        ("WALGREENS INFUSION SERVICES", ""),
+    ],
+)
+def test_chain_is_found_in_business_name(business_name, expected_chain):
+    assert find_chain(business_name) == expected_chain

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import { buildLocation, buildPlace } from '../../../dev/api-server/fixtures/places';
+import { pressButton, searchLocation } from '../../../dev/testing/placeSearch';
+import { apiServer, renderApp, terminateApp } from '../../../dev/testing/renderApp';
+
+const HOSPITAL_NAME = 'Bluebird Medical Center';
+
+const expectEmergencyActions = () => {
+  expect(screen.getByRole('button', { name: 'Call 911' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Find ER in Maps' })).toBeOnTheScreen();
+};
+
+beforeEach(() => {
+  apiServer.tables.emergencyRooms = [buildPlace({ kind: 'hospital', name: HOSPITAL_NAME })];
+});
+
+describe('offers 911 and Maps', () => {
+  test('with results', async () => {
+    await renderApp({ path: 'nearest-er' });
+    await screen.findByText(HOSPITAL_NAME);
+
+    expectEmergencyActions();
+  });
+
+  test('while loading', async () => {
+    apiServer.delayRequests(60_000);
+    await renderApp({ path: 'nearest-er' });
+    await screen.findByRole('progressbar', { name: 'Loading' });
+
+    expectEmergencyActions();
+  });
+
+  test('without results', async () => {
+    apiServer.tables.emergencyRooms = [];
+    await renderApp({ path: 'nearest-er' });
+    await screen.findByText('No emergency room in our list');
+
+    expectEmergencyActions();
+  });
+
+  test('offline', async () => {
+    apiServer.dropRequests();
+    await renderApp({ path: 'nearest-er' });
+    await screen.findByText('You’re offline');
+
+    expectEmergencyActions();
+  });
+
+  test('without a location', async () => {
+    await renderApp({ path: 'nearest-er', permissions: { location: 'denied' } });
+    await screen.findByText('Where are you?');
+
+    expectEmergencyActions();
+  });
+});
+
+test.each([
+  ['Call 911', /^tel:911$/],
+  ['Find ER in Maps', /=emergency%20room$/],
+])('%s opens its URL', async (label, expectedUrl) => {
+  await renderApp({ path: 'nearest-er' });
+
+  await pressButton(label);
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(expectedUrl));
+});
+
+test('searches from the phone’s position, not from the remembered city', async () => {
+  apiServer.tables.locations.set('Boston', { location: buildLocation({ lat: 42.3 }), choices: [] });
+  await renderApp({ path: 'doctors' });
+  await searchLocation('Boston');
+  await screen.findByText('Nearest first');
+  terminateApp();
+
+  await renderApp({ path: 'nearest-er' });
+  await screen.findByText(HOSPITAL_NAME);
+
+  const requests = apiServer.listRequests('GET /emergency-rooms');
+  expect(requests.map(({ query }) => query.lat)).toEqual(['30.267']);
+});
+
+test('discards an earlier position that the phone can no longer confirm', async () => {
+  await renderApp({ path: 'nearest-er' });
+  await screen.findByText(HOSPITAL_NAME);
+  terminateApp();
+
+  await renderApp({ path: 'nearest-er', permissions: { location: 'unavailable' } });
+
+  expect(await screen.findByText('Where are you?')).toBeOnTheScreen();
+});
