@@ -1,4 +1,5 @@
 import re
+import unicodedata
 from decimal import Decimal
 
 UNIT_SPELLINGS = {"ml": "mL", "meq": "mEq", "iu": "IU", "ug": "mcg", "μg": "mcg", "gm": "g"}
@@ -7,7 +8,8 @@ NUMBER = re.compile(rf"{GROUPED_NUMBER}\b|[0-9]*\.[0-9]+|[0-9]+(,[0-9]+)?")
 
 
 def normalize_unit(text: str) -> str:
-    return UNIT_SPELLINGS.get(text.casefold(), text.casefold())
+    unit = unicodedata.normalize("NFKC", text).casefold().removesuffix(".")
+    return UNIT_SPELLINGS.get(unit, unit)
 
 
 def parse_number(text: str) -> Decimal:

@@ -14,9 +14,9 @@ from core.spreadsheets.cells import (
     normalize_label,
     parse_boolean,
     parse_choice,
-    parse_float,
     parse_identifier,
     parse_line,
+    parse_small_float,
 )
 from core.spreadsheets.columns import Column
 from core.spreadsheets.resources import SpreadsheetResource
@@ -53,10 +53,12 @@ class PlaceResource(SpreadsheetResource):
     zip = Column(
         "zip_code", parse=parse_zip_code, is_required=True, aliases=["zip code", "postal code"]
     )
-    lat = Column("lat", parse=parse_float, blank_value=None, aliases=["latitude"])
-    lng = Column("lng", parse=parse_float, blank_value=None, aliases=["longitude", "lon", "long"])
+    lat = Column("lat", parse=parse_small_float, blank_value=None, aliases=["latitude"])
+    lng = Column(
+        "lng", parse=parse_small_float, blank_value=None, aliases=["longitude", "lon", "long"]
+    )
     phone = Column("phone", parse=parse_phone_number, aliases=["phone number", "telephone"])
-    rating = Column("rating", parse=parse_float, blank_value=None)
+    rating = Column("rating", parse=parse_small_float, blank_value=None)
     hours = Column("hours", parse=parse_line)
     specialties = Column(
         "specialties",

@@ -1,6 +1,7 @@
 """Parsers for the text of a cell that is not blank. Each raises ValueError with the fix."""
 
 import re
+import unicodedata
 from contextlib import suppress
 from datetime import date, datetime
 from decimal import Decimal
@@ -46,18 +47,19 @@ def parse_choice(text: str, *, choices: type[models.TextChoices]) -> str:
 
 def parse_decimal(text: str) -> Decimal:
     """Read "1,234.50" and "7,40". Refuse "1,234", whose comma can mean either."""
-    number = text.replace("−", "-")
+    number = unicodedata.normalize("NFKC", text).replace("−", "-").upper()
     if re.fullmatch(r"[-+]?[1-9]\d{0,2},\d{3}", number):
         raise ValueError("The comma is ambiguous. Remove it, or use a decimal point.")
     if re.fullmatch(r"[-+]?\d+,\d+", number):
         return Decimal(number.replace(",", "."))
-    if re.fullmatch(r"[-+]?(\d+\.?\d*|\.\d+|\d{1,3}(,\d{3})+(\.\d+)?)", number):
+    if re.fullmatch(r"[-+]?(\d+\.?\d*|\.\d+|\d{1,3}(,\d{3})+(\.\d+)?)(E[-+]?\d{1,2})?", number):
         return Decimal(number.replace(",", ""))
     raise ValueError("Enter a number such as 7.4.")
 
 
-def parse_float(text: str) -> float:
-    return float(parse_decimal(text))
+def parse_small_float(text: str) -> float:
+    """Read a value below 1000, such as a coordinate, whose comma can only be a decimal comma."""
+    return float(parse_decimal(text.replace(",", ".")))
 
 
 def parse_integer(text: str) -> int:
@@ -88,7 +90,7 @@ def parse_identifier(text: str) -> str:
     """Read a code that a spreadsheet may have mistaken for a number."""
     if re.fullmatch(r"(?i)\d([.,]\d+)?e\+\d+", text):
         raise ValueError("The spreadsheet rounded this code. Format the column as text; retype it.")
-    return re.sub(r"^(\d+)\.0$", r"\1", parse_line(text))
+    return re.sub(r"^(\d+)\.0$", r"\1", parse_line(unicodedata.normalize("NFKC", text)))
 
 
 def parse_digits(text: str, *, length: int) -> str:

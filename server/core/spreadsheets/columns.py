@@ -1,3 +1,4 @@
+import re
 from collections.abc import Callable, Mapping, Sequence
 from typing import Any
 
@@ -5,6 +6,7 @@ from django.utils.text import Truncator
 from import_export.fields import Field
 
 MAX_QUOTED_LENGTH = 60
+CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f]")
 
 
 class Column(Field):
@@ -38,8 +40,8 @@ class Column(Field):
             raise ValueError("Enter a value.")
         if not text:
             return self.blank_value
-        if "\0" in text:
-            raise ValueError("Remove the NUL character.")
+        if CONTROL_CHARACTER.search(text):
+            raise ValueError("The cell contains an invisible control character. Retype it.")
         try:
             return self.parse(text)
         except ValueError as error:

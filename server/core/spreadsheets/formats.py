@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+import unicodedata
 import zipfile
 from collections.abc import Iterable, Sequence
 from datetime import datetime
@@ -34,6 +35,7 @@ class SpreadsheetError(ValueError):
 
 def clean_cell(text: str) -> str:
     text = text.replace("\r\n", "\n").replace("\xa0", " ").replace("\u200b", "").strip()
+    text = unicodedata.normalize("NFC", text)
     marked = TEXT_MARKER.fullmatch(text)
     return (marked[1] or marked[2]) if marked else text
 

@@ -1,8 +1,6 @@
 """The rows of the Hospital General Information file."""
 
-import re
-
-from core.spreadsheets.cells import normalize_label, parse_boolean
+from core.spreadsheets.cells import normalize_label, parse_boolean, parse_small_float
 from places.choices import HospitalType, PlaceKind
 from places.cms.names import format_organization_name, format_street
 from places.cms.reading import Record
@@ -45,20 +43,27 @@ def parse_hospital_type(text: str) -> HospitalType:
     return HOSPITAL_TYPES_BY_LABEL[label]
 
 
+def parse_star_rating(text: str) -> float | None:
+    """Return None for text such as "Not Available": a hospital is listed without its rating."""
+    try:
+        rating = parse_small_float(text)
+    except ValueError:
+        return None
+    return rating if 1 <= rating <= 5 else None
+
+
 def build_hospital(record: Record) -> Place:
     hospital_type = parse_hospital_type(record["type"])
     try:
         has_emergency_services = parse_boolean(record["emergency_services"])
     except ValueError:
         raise InvalidRowError("Emergency Services is neither Yes nor No") from None
-    # An unrated hospital has "Not Available".
-    star_count = re.fullmatch(r"([1-5])([.,]0+)?", record["rating"])
     return build_place_from_record(
         record,
         kind=PlaceKind.HOSPITAL,
         name=format_organization_name(record["name"]),
         street=format_street(record["street"]),
-        rating=float(star_count[1]) if star_count else None,
+        rating=parse_star_rating(record["rating"]),
         hospital_type=hospital_type,
         has_emergency_services=has_emergency_services,
     )

@@ -4,7 +4,6 @@ import csv
 from collections.abc import Iterator, Mapping
 from itertools import chain
 from pathlib import Path
-from typing import Any
 
 from django.core.management import CommandError
 from tqdm import tqdm
@@ -39,7 +38,9 @@ def parse_records(lines: Iterator[str], *, headings: Mapping[str, str]) -> Itera
     rows = csv.reader(chain([header_line], lines), delimiter=detect_delimiter(header_line))
     header = next(rows)
     indexes = find_column_indexes(header, headings)
-    for row in filter(any, rows):
+    for row in rows:
+        if not any(cell.strip() for cell in row):
+            continue
         if len(row) == len(header):
             yield {key: row[index].strip() for key, index in indexes.items()}
         else:

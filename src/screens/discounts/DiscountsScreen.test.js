@@ -4,11 +4,17 @@ import { subDays } from 'date-fns/subDays';
 import { buildDiscountOption, buildOffer } from '../../../dev/api-server/fixtures/discounts';
 import { buildDrug } from '../../../dev/api-server/fixtures/drugs';
 import { buildLocation } from '../../../dev/api-server/fixtures/places';
-import { pressButton, searchLocation, typeLocation } from '../../../dev/testing/placeSearch';
+import { pressButton } from '../../../dev/testing/interactions';
+import { searchLocation, typeLocation } from '../../../dev/testing/placeSearch';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
 import { getCalendarDate } from '../../utils/dateFormat';
 
 const AMOXICILLIN_PATH = 'discounts?rxcui=723';
+
+const selectAmoxicillin = async () => {
+  fireEvent.changeText(await screen.findByLabelText('Medicine name'), 'amox');
+  fireEvent.press(await screen.findByText('Amoxicillin'));
+};
 
 const submitForm = async () => {
   await typeLocation('78701');
@@ -45,8 +51,7 @@ beforeEach(() => {
 describe('search', () => {
   test('sends the chosen drug, strength, quantity and location', async () => {
     await renderApp({ path: 'discounts' });
-    fireEvent.changeText(screen.getByLabelText('Medicine name'), 'amox');
-    fireEvent.press(await screen.findByText('Amoxicillin'));
+    await selectAmoxicillin();
     fireEvent.press(await screen.findByRole('radio', { name: '400 mg/5 mL' }));
     fireEvent.press(screen.getByRole('radio', { name: '100 mL' }));
 
@@ -81,9 +86,10 @@ describe('search', () => {
     await renderApp({ path: 'doctors' });
     await searchLocation('78701');
     await screen.findByText('Nearest first');
-    terminateApp();
 
-    await renderApp({ path: AMOXICILLIN_PATH });
+    fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
+    await pressButton('Discounts');
+    await selectAmoxicillin();
 
     expect(await screen.findByDisplayValue('Austin, TX 78701')).toBeOnTheScreen();
   });

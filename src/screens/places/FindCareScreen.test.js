@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { buildLocation, buildPlace } from '../../../dev/api-server/fixtures/places';
-import { pressButton, searchLocation } from '../../../dev/testing/placeSearch';
+import { pressButton } from '../../../dev/testing/interactions';
+import { searchLocation } from '../../../dev/testing/placeSearch';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
 
 const getLastSearch = () => apiServer.listRequests('GET /places').at(-1).query;
@@ -87,6 +88,7 @@ describe('location', () => {
     await searchLocation('78701');
     await screen.findByText('Juniper Pediatrics');
     terminateApp();
+    await setOffline(true);
 
     await renderApp({ path: 'doctors' });
 

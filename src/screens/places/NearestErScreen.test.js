@@ -1,15 +1,22 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { buildLocation, buildPlace } from '../../../dev/api-server/fixtures/places';
-import { pressButton, searchLocation } from '../../../dev/testing/placeSearch';
-import { apiServer, renderApp, terminateApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/interactions';
+import { searchLocation } from '../../../dev/testing/placeSearch';
+import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const HOSPITAL_NAME = 'Bluebird Medical Center';
 
 const expectEmergencyActions = () => {
   expect(screen.getByRole('button', { name: 'Call 911' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Find ER in Maps' })).toBeOnTheScreen();
+};
+
+const openFromDoctorsTab = async () => {
+  await screen.findByText('Nearest first');
+  fireEvent.press(screen.getByRole('radio', { name: 'Hospitals' }));
+  await pressButton('Nearest ER');
 };
 
 beforeEach(() => {
@@ -71,10 +78,8 @@ test('searches from the phone’s position, not from the remembered city', async
   apiServer.tables.locations.set('Boston', { location: buildLocation({ lat: 42.3 }), choices: [] });
   await renderApp({ path: 'doctors' });
   await searchLocation('Boston');
-  await screen.findByText('Nearest first');
-  terminateApp();
 
-  await renderApp({ path: 'nearest-er' });
+  await openFromDoctorsTab();
   await screen.findByText(HOSPITAL_NAME);
 
   const requests = apiServer.listRequests('GET /emergency-rooms');
@@ -82,11 +87,12 @@ test('searches from the phone’s position, not from the remembered city', async
 });
 
 test('discards an earlier position that the phone can no longer confirm', async () => {
-  await renderApp({ path: 'nearest-er' });
-  await screen.findByText(HOSPITAL_NAME);
-  terminateApp();
+  const { services } = await renderApp({ path: 'doctors' });
+  await pressButton('Use my location');
+  await screen.findByDisplayValue('Current location');
+  services.location.setStatus('unavailable');
 
-  await renderApp({ path: 'nearest-er', permissions: { location: 'unavailable' } });
+  await openFromDoctorsTab();
 
   expect(await screen.findByText('Where are you?')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { buildPlace } from '../../../dev/api-server/fixtures/places';
-import { pressButton } from '../../../dev/testing/placeSearch';
+import { pressButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 import { placeKeys } from '../../hooks/places';
 import { queryClient } from '../../services/queryClient';
