@@ -18,6 +18,8 @@ from discounts.strengths import normalize_strength, normalize_unit
 from drugs.models import Drug
 from places.chains import normalize_chain
 
+VARIABLE_LENGTH_CODES = ["pcn", "group", "member_id"]
+
 
 def parse_rxcui(text: str) -> str:
     rxcui = parse_identifier(text)
@@ -61,3 +63,11 @@ class DiscountOfferResource(SpreadsheetResource):
         columns = [self.fields[name] for name in self.get_import_id_fields()]
         offer = DiscountOffer(**{column.attribute: column.clean(row) for column in columns})
         return offer.find_same_offers().first()
+
+    def import_instance(self, instance: DiscountOffer, row: dict[str, str], **kwargs: Any) -> None:
+        # A spreadsheet that opens a CSV export drops the leading zeros of the stored codes.
+        for name in VARIABLE_LENGTH_CODES:
+            stored_code = getattr(instance, name)
+            if row[name] and row[name].zfill(len(stored_code)) == stored_code:
+                row[name] = stored_code
+        super().import_instance(instance, row, **kwargs)

@@ -92,6 +92,14 @@ def test_second_import_updates_the_offer_despite_the_case_of_its_chain():
     assert DiscountOffer.objects.get().price == 9
 
 
+def test_second_import_keeps_leading_zeros_that_a_spreadsheet_dropped():
+    import_offers(CLEAN_FILE)
+
+    import_offers(CLEAN_FILE.replace("000123", "123"))
+
+    assert DiscountOffer.objects.get().member_id == "000123"
+
+
 def test_command_imports_no_file_when_one_fails(tmp_path):
     valid_path, invalid_path = tmp_path / "valid.csv", tmp_path / "invalid.csv"
     valid_path.write_text(CLEAN_FILE)
