@@ -10,6 +10,7 @@ from django.core.files.storage import default_storage
 from django.db import models
 from django.http import Http404
 
+from conditions.choices import Prevalence
 from drugs.choices import AgeLimitLevel
 from drugs.models import SUMMARY_FIELDS, Drug
 from drugs.search.ranking import search_drugs
@@ -27,6 +28,8 @@ PAGE_FIELDS = (
     "reviewed_by",
     "reviewed_at",
 )
+
+CONDITION_FIELDS = ("conditions", "conditions__title", "conditions__prevalence")
 
 COLLECTION_FILTERS = {
     "all": models.Q(),
@@ -59,9 +62,7 @@ def list_search_rows(*, query: str) -> list[dict[str, Any]]:
 def get_drug_page(*, rxcui: str, build_absolute_url: Callable[[str], str]) -> dict[str, Any]:
     drugs = Drug.objects.filter(rxcui=rxcui).order_by("conditions__title")
     # The join returns one row for each related condition, or one row without any.
-    rows: list[Any] = list(
-        drugs.values(*PAGE_FIELDS, "pill_image", "conditions", "conditions__title")
-    )
+    rows: list[Any] = list(drugs.values(*PAGE_FIELDS, "pill_image", *CONDITION_FIELDS))
     if not rows:
         raise Http404
     image_name = rows[0]["pill_image"]
@@ -72,7 +73,8 @@ def get_drug_page(*, rxcui: str, build_absolute_url: Callable[[str], str]) -> di
         else None,
         "related_conditions": [
             {"id": row["conditions"], "title": row["conditions__title"]}
+            for prevalence in Prevalence.values
             for row in rows
-            if row["conditions"]
+            if row["conditions__prevalence"] == prevalence
         ],
     }

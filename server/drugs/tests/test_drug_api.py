@@ -85,6 +85,18 @@ def test_page_lists_related_conditions_in_one_query(guest_client, django_assert_
     ]
 
 
+def test_most_common_related_condition_is_first(guest_client):
+    drug = DrugFactory()
+    drug.conditions.add(
+        ConditionFactory(title="Burn", prevalence="uncommon"),
+        ConditionFactory(title="Cold", prevalence="very_common"),
+    )
+
+    conditions = guest_client.get(f"/drugs/{drug.rxcui}").json()["relatedConditions"]
+
+    assert [condition["title"] for condition in conditions] == ["Cold", "Burn"]
+
+
 def test_page_without_related_conditions_has_an_empty_list(guest_client):
     assert guest_client.get(f"/drugs/{DrugFactory().rxcui}").json()["relatedConditions"] == []
 

@@ -117,6 +117,13 @@ def test_text_without_a_drug_name_finds_nothing(guest_client, query):
     assert search_rows(guest_client, query) == []
 
 
+def test_label_words_are_not_joined_into_a_brand(guest_client):
+    DrugFactory(name="sodium fluoride", brand_names=["Allday"])
+    DrugFactory(name="loratadine", synonyms=["all day allergy"])
+
+    assert search_names(guest_client, "all day allergy")[0] == "loratadine"
+
+
 def test_changed_drug_is_found_by_its_new_brand(guest_client, acetaminophen):
     search_rows(guest_client, "calpol")
     acetaminophen.brand_names = ["Calpol"]

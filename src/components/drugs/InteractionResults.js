@@ -54,7 +54,7 @@ const InteractionResults = ({ entries, interactions }) => {
         <Notice
           tone="danger"
           icon="cancel"
-          title="Also check the age, unless a doctor prescribed it"
+          title="Also check the age"
           message={ageWarnings.join('\n')}
         />
       )}

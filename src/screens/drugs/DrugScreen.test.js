@@ -68,6 +68,14 @@ test('Add to interaction check opens the checker with the drug', async () => {
   expect(await screen.findByLabelText('Remove Acetaminophen')).toBeOnTheScreen();
 });
 
+test('Add to reminders opens the medication form with the drug', async () => {
+  await openDrug({}, { baby: buildBaby() });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add to reminders' }));
+
+  expect(await screen.findByDisplayValue('Acetaminophen')).toBeOnTheScreen();
+});
+
 test('Find discounts opens Discounts for the drug', async () => {
   await openDrug();
 
