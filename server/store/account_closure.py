@@ -2,10 +2,10 @@
 
 from django.db.models import Q, QuerySet
 
+from accounts.locking import lock_user
 from accounts.models import User
 from core.errors import ApiError
 from store.cancellation import cancel_order
-from store.checkout import lock_user
 from store.models import Order, OrderStatus, RefundStatus
 
 

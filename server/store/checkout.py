@@ -6,8 +6,8 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import Count, Q
 from django.http import Http404
-from django.shortcuts import get_object_or_404
 
+from accounts.locking import lock_user
 from accounts.models import User
 from core.errors import ApiError
 from store.limits import MAX_ORDERS_PER_USER, MAX_UNPAID_ORDERS_PER_USER
@@ -27,11 +27,6 @@ class CartChangedError(ApiError):
         super().__init__(
             f"{change} You haven’t been charged.", code="cart_changed", status_code=409
         )
-
-
-def lock_user(*, user: User) -> None:
-    """Serialize the checkouts of `user` with each other and with the account's deletion."""
-    get_object_or_404(User.objects.select_for_update(no_key=True).only("pk"), pk=user.pk)
 
 
 def check_order_limits(*, user: User) -> None:
