@@ -2,8 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from './renderApp';
 
-export const pressButton = async (name) =>
+/** Does not return the handler's promise, which stays pending while a sheet or dialog is open. */
+export const pressButton = async (name) => {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+};
 
 /** Launches the app, adds one Lavender bib and opens the cart. `options` go to renderApp. */
 export const renderCartWithBib = async (options) => {
