@@ -3,9 +3,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { addCalendarDays } from '../../utils/doses/calendar';
 import { countCourseDays } from '../../utils/medicationForm/schedule';
 import Card from '../Card';
-import ChoiceChips from '../ChoiceChips';
 import DateTimeField from '../DateTimeField';
 import SectionHeader from '../SectionHeader';
+import SegmentedChoice from '../SegmentedChoice';
 import FieldGrid from './FieldGrid';
 
 const PRESET_DAY_COUNTS = [5, 7, 10];
@@ -32,7 +32,7 @@ const CourseDatesCard = ({ form }) => {
   return (
     <Card>
       <SectionHeader title="How long" />
-      <ChoiceChips
+      <SegmentedChoice
         label="How long"
         options={DURATION_OPTIONS}
         value={courseDayCount}

@@ -1,11 +1,10 @@
 import { applyForm } from '../../utils/medicationForm/values';
 import Card from '../Card';
-import ChoiceChips from '../ChoiceChips';
 import FieldFrame from '../FieldFrame';
 import FormTextField from '../FormTextField';
 import SectionHeader from '../SectionHeader';
+import SegmentedChoice from '../SegmentedChoice';
 import DrugFormField from './DrugFormField';
-import FieldGrid from './FieldGrid';
 import StrengthField from './StrengthField';
 
 const UNIT_OPTIONS = [
@@ -18,25 +17,23 @@ const UNIT_OPTIONS = [
 const DoseAmountCard = ({ form, drug }) => (
   <Card>
     <SectionHeader title="How much" />
-    <FieldGrid minColumnWidth={150}>
-      <StrengthField form={form} drug={drug} />
-      <DrugFormField
-        value={form.values.form}
-        usualForms={drug?.forms}
-        onChange={(drugForm) => form.setValues(applyForm(form.values, drugForm))}
-      />
-    </FieldGrid>
+    <StrengthField form={form} drug={drug} />
+    <DrugFormField
+      value={form.values.form}
+      usualForms={drug?.forms}
+      onChange={(drugForm) => form.setValues(applyForm(form.values, drugForm))}
+    />
     <FormTextField
       form={form}
       name="doseAmount"
       label="Amount per dose"
-      hint="Copy it from the label or the doctor’s note."
+      hint="As the label or the doctor says."
       inputMode="decimal"
       autoComplete="off"
       enterKeyHint="done"
     />
     <FieldFrame label="Unit" error={form.getFieldError('doseUnit')}>
-      <ChoiceChips
+      <SegmentedChoice
         label="Unit"
         options={UNIT_OPTIONS}
         value={form.values.doseUnit}

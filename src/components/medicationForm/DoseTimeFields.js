@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { RADIUS, SPACING } from '../../constants/layout';
 import {
   formatFrequency,
   MAX_TIMES_PER_DAY,
@@ -21,7 +21,7 @@ const DoseTimeFields = ({ times, hint, error, onChange }) => {
 
   return (
     <FieldFrame label="Times per day" hint={hint} error={error}>
-      <View style={[styles.stepper, { backgroundColor: colors.primaryContainer }]}>
+      <View style={[styles.stepper, { backgroundColor: colors.neutralContainer }]}>
         <RoundButton
           icon="minus"
           label="Fewer times a day"
@@ -58,7 +58,7 @@ const DoseTimeFields = ({ times, hint, error, onChange }) => {
 const styles = StyleSheet.create({
   stepper: {
     alignItems: 'center',
-    borderRadius: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.control,
     flexDirection: 'row',
     marginBottom: SPACING.sm,
     padding: SPACING.xs,

@@ -9,6 +9,7 @@ const NOTICE_PROPS_BY_LEVEL = {
   serious: { tone: 'danger', icon: 'alert-octagon', role: 'alert' },
   caution: { tone: 'warning', icon: 'alert' },
   unchecked: { tone: 'warning', icon: 'help-circle' },
+  note: { tone: 'primary', icon: 'information' },
   clear: { tone: 'neutral', icon: 'text-search' },
 };
 

@@ -2,8 +2,8 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getDeviceTimeZone } from '../../services/locale';
 import { formatTimeZone, hasSameOffset } from '../../utils/doses/calendar';
 import Card from '../Card';
-import ChoiceChips from '../ChoiceChips';
 import SectionHeader from '../SectionHeader';
+import SegmentedChoice from '../SegmentedChoice';
 import AsNeededFields from './AsNeededFields';
 import DoseTimeFields from './DoseTimeFields';
 
@@ -18,7 +18,7 @@ const FrequencyCard = ({ form, timeZone }) => {
   return (
     <Card>
       <SectionHeader title="How often" />
-      <ChoiceChips
+      <SegmentedChoice
         label="How often"
         options={MODE_OPTIONS}
         value={form.values.isAsNeeded}

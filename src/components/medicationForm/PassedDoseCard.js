@@ -1,9 +1,9 @@
 import { formatClockTime } from '../../utils/dateFormat';
 import Card from '../Card';
-import ChoiceChips from '../ChoiceChips';
 import DateTimeField from '../DateTimeField';
 import FieldFrame from '../FieldFrame';
 import ListRow from '../ListRow';
+import SegmentedChoice from '../SegmentedChoice';
 
 const ANSWER_OPTIONS = [
   { value: 'yes', label: 'Yes' },
@@ -31,7 +31,7 @@ const PassedDoseCard = ({ form, name, time, doseTitle, isDue }) => {
         hint={getHint(answer, isDue)}
         error={form.getFieldError(`${name}.answer`)}
       >
-        <ChoiceChips
+        <SegmentedChoice
           label={question}
           options={ANSWER_OPTIONS}
           value={answer}

@@ -15,7 +15,6 @@ const CachedPhoto = ({ uri }) => {
     <Image
       // Remounting on reconnection retries a download that failed.
       key={String(isOnline)}
-      accessible
       accessibilityLabel="Photo of the medicine"
       source={source}
       cachePolicy="memory-disk"
@@ -25,12 +24,10 @@ const CachedPhoto = ({ uri }) => {
   );
 };
 
-/** The caregiver's photo, over an illustration of the form that shows while there is none. */
+/** Decorative. The caregiver's photo covers an illustration of the form once it has loaded. */
 const MedicationPicture = ({ medication: { form, pillPhotoUri }, size = 44 }) => (
-  <View style={[styles.frame, { height: size, width: size }]}>
-    <View aria-hidden>
-      <DrugPicture form={form} size={size} />
-    </View>
+  <View aria-hidden style={[styles.frame, { height: size, width: size }]}>
+    <DrugPicture form={form} size={size} />
     {pillPhotoUri ? <CachedPhoto uri={pillPhotoUri} /> : null}
   </View>
 );

@@ -21,7 +21,7 @@ const FIELDS_BY_SECTION = {
   details: ['instructions'],
 };
 
-const DetailsStep = ({ title, form, drug, baby, canChangeBaby }) => {
+const DetailsStep = ({ title, form, drug, baby, canChangeBaby, canChangeDrug }) => {
   const { babies } = useActiveBaby();
   const scrollViewRef = useRef(null);
   const sectionOffsetsRef = useRef({});
@@ -59,7 +59,7 @@ const DetailsStep = ({ title, form, drug, baby, canChangeBaby }) => {
           />
         )}
         <FormSection name="name" onOffsetChange={saveOffset}>
-          <DrugNameSection form={form} drug={drug} />
+          <DrugNameSection form={form} drug={drug} canChangeDrug={canChangeDrug} />
         </FormSection>
         <FormSection name="amount" onOffsetChange={saveOffset}>
           <DoseAmountCard form={form} drug={drug} />

@@ -14,7 +14,7 @@ import { applyDrug, removeDrug } from '../../utils/medicationForm/values';
 import DrugSuggestions from '../drugs/DrugSuggestions';
 
 /** `drug` is undefined until it has loaded. */
-const SelectedDrugCard = ({ form, drug }) => (
+const SelectedDrugCard = ({ form, drug, canChangeDrug }) => (
   <Card>
     <FieldFrame label="Medicine" error={form.getFieldError('rxcui')}>
       <ListRow
@@ -22,12 +22,14 @@ const SelectedDrugCard = ({ form, drug }) => (
         title={drug ? formatDrugName(drug.name) : form.values.displayName}
         subtitle={drug?.category || 'From the drug guide'}
         trailing={
-          <RoundButton
-            icon="close"
-            label="Change medicine"
-            background="neutralContainer"
-            onPress={() => form.setValues(removeDrug(form.values))}
-          />
+          canChangeDrug && (
+            <RoundButton
+              icon="close"
+              label="Change medicine"
+              background="neutralContainer"
+              onPress={() => form.setValues(removeDrug(form.values))}
+            />
+          )
         }
       />
     </FieldFrame>
@@ -84,7 +86,7 @@ const DrugSearch = ({ form }) => {
   );
 };
 
-const DrugNameSection = ({ form, drug }) =>
-  form.values.rxcui ? <SelectedDrugCard form={form} drug={drug} /> : <DrugSearch form={form} />;
+const DrugNameSection = ({ form, ...drugProps }) =>
+  form.values.rxcui ? <SelectedDrugCard form={form} {...drugProps} /> : <DrugSearch form={form} />;
 
 export default DrugNameSection;

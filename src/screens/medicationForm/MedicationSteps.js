@@ -57,8 +57,16 @@ const MedicationSteps = ({ title, savedMedication, getInitialValues }) => {
   if (isReviewing) {
     return <ReviewStep savedMedication={savedMedication} onBack={closeReview} {...stepProps} />;
   }
-  // A save that timed out may have created the medication, which cannot move to another baby.
-  return <DetailsStep title={title} canChangeBaby={isNew && !hasAttemptedSave} {...stepProps} />;
+  return (
+    <DetailsStep
+      title={title}
+      // A save that timed out may have created the medication, which cannot move to another baby.
+      canChangeBaby={isNew && !hasAttemptedSave}
+      // Recorded doses would otherwise count toward the limits of another ingredient.
+      canChangeDrug={!savedMedication?.rxcui}
+      {...stepProps}
+    />
+  );
 };
 
 export default MedicationSteps;

@@ -1,14 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
 
 import AppButton from '../../components/AppButton';
-import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
 import InteractionCard from '../../components/drugs/InteractionCard';
-import FormSubmitButton from '../../components/FormSubmitButton';
-import ListRow from '../../components/ListRow';
 import ListSkeleton from '../../components/ListSkeleton';
 import FindingsCard from '../../components/medicationForm/FindingsCard';
+import ReviewFooter from '../../components/medicationForm/ReviewFooter';
 import ReviewSummaryCard from '../../components/medicationForm/ReviewSummaryCard';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -23,53 +20,48 @@ const TITLE = 'Check and save';
 const ReviewStep = ({ form, drug, baby, savedMedication, onBack }) => {
   const medication = convertToMedication(form.values);
   const review = useMedicationReview({ medication, savedMedication, baby });
-  const { findings, interactions, isLoading } = review;
-  // Keys instead of a boolean, so that a warning that arrives later needs its own acknowledgement.
-  const [acknowledgedKeys, setAcknowledgedKeys] = useState([]);
-  const warningKeys = listSeriousWarningKeys(review);
-  const isAcknowledged = warningKeys.every((key) => acknowledgedKeys.includes(key));
+  const filterFindings = (...levels) =>
+    review.findings.filter(({ level }) => levels.includes(level));
 
   useAnnouncement(TITLE);
   usePreventRemove(true, () => {
     if (!form.isSubmitting) onBack();
   });
 
-  const footer = (
-    <>
-      {warningKeys.length > 0 && (
-        <ListRow
-          role="checkbox"
-          aria-checked={isAcknowledged}
-          title="I’ve checked this with the label or the doctor"
-          leading={
-            <AppIcon
-              name={isAcknowledged ? 'checkbox-marked' : 'checkbox-blank-outline'}
-              color="primary"
-              size={28}
-            />
-          }
-          trailing={null}
-          onPress={() => setAcknowledgedKeys(isAcknowledged ? [] : warningKeys)}
-        />
-      )}
-      <FormSubmitButton
-        form={form}
-        label={isLoading ? 'Checking…' : 'Save medication'}
-        isDisabled={isLoading || !isAcknowledged}
-      />
-    </>
-  );
-
   return (
-    <Screen title={TITLE} overline={`For ${baby.nickname}`} footer={footer}>
+    <Screen
+      title={TITLE}
+      overline={`For ${baby.nickname}`}
+      footer={
+        <ReviewFooter
+          form={form}
+          warningKeys={listSeriousWarningKeys(review)}
+          isChecking={review.isLoading}
+        />
+      }
+    >
       <ScreenScrollView>
-        <FindingsCard findings={findings.filter(({ level }) => level === 'serious')} />
-        {interactions.map((interaction) => (
+        <FindingsCard findings={filterFindings('serious')} />
+        {review.interactions.map((interaction) => (
           <InteractionCard
             key={`${interaction.rxcuiA}-${interaction.rxcuiB}`}
             interaction={interaction}
           />
         ))}
+        {review.isLoading ? (
+          <ListSkeleton rowCount={1} />
+        ) : (
+          <FindingsCard findings={filterFindings('caution', 'unchecked')}>
+            {review.hasFailed && (
+              <AppButton
+                variant="tonal"
+                icon="refresh"
+                label="Check again"
+                onPress={review.retryChecks}
+              />
+            )}
+          </FindingsCard>
+        )}
         <ReviewSummaryCard
           medication={medication}
           photo={form.values.photo}
@@ -82,20 +74,7 @@ const ReviewStep = ({ form, drug, baby, savedMedication, onBack }) => {
             message="Reminders stay off until you resume this medication."
           />
         )}
-        {isLoading ? (
-          <ListSkeleton rowCount={2} />
-        ) : (
-          <FindingsCard findings={findings.filter(({ level }) => level !== 'serious')}>
-            {review.hasFailed && (
-              <AppButton
-                variant="tonal"
-                icon="refresh"
-                label="Check again"
-                onPress={review.retryChecks}
-              />
-            )}
-          </FindingsCard>
-        )}
+        <FindingsCard findings={filterFindings('note', 'clear')} />
         <AppText variant="secondary">
           These checks are not a diagnosis, and can’t tell you that a dose is right. Follow the
           label and your child’s doctor.

@@ -1,5 +1,6 @@
 // Compares a medication with its entry in the drug reference. Each check returns a finding or null.
 import { formatAgeLimit, getApplicableAgeLimits } from '../ageLimits';
+import { getAgeBand } from '../babyAge';
 import { formatCount, formatList } from '../text';
 import { getShortestIntervalHours } from './schedule';
 import { isMeasuredInMl } from './strength';
@@ -24,8 +25,9 @@ export const checkAgeLimit = ({ drug, baby, today }) => {
   if (!drug) return null;
   const [ageLimit] = getApplicableAgeLimits(drug.ageLimits, baby.birthDate, today);
   if (ageLimit) {
+    const isYoungInfant = getAgeBand(baby.birthDate, today) === '0-3m';
     return {
-      level: ageLimit.level === 'do_not_give' ? 'serious' : 'caution',
+      level: ageLimit.level === 'do_not_give' || isYoungInfant ? 'serious' : 'caution',
       title: formatAgeLimit(ageLimit),
       message: `This applies to ${baby.nickname}. ${ageLimit.message}`,
     };
@@ -72,5 +74,5 @@ export const checkDropsUnit = ({ medication: { doseUnit, form, strength } }) => 
 
 export const checkStrengthWarning = ({ drug }) =>
   drug?.strengthWarning
-    ? { level: 'caution', title: 'Check the strength', message: drug.strengthWarning }
+    ? { level: 'note', title: 'Check the strength', message: drug.strengthWarning }
     : null;

@@ -23,6 +23,10 @@ describe('checkAgeLimit', () => {
     expect(getLevel(buildDrug({ ageLimits }), birthDate)).toBe(expectedLevel);
   });
 
+  test('"ask a doctor" is serious in the youngest age band', () => {
+    expect(getLevel(buildDrug({ ageLimits: [ageLimits[0]] }), '2026-12-01')).toBe('serious');
+  });
+
   test('a drug without editorial content is unchecked', () => {
     expect(getLevel(buildDrug({ note: '' }), '2026-07-09')).toBe('unchecked');
   });

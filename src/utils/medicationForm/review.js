@@ -12,16 +12,16 @@ const CHECKS = [
   checkAmount,
   checkDuplicate,
   checkDrugAvailability,
+  checkStrengthWarning,
   checkAgeLimit,
   checkFrequency,
   checkInteractionCoverage,
   checkDropsUnit,
-  checkStrengthWarning,
 ];
 
 /**
  * Returns findings, each `{ level, title, message }`. `level` is `serious`, `caution`, `unchecked`
- * (the check could not run) or `clear`. useMedicationReview builds `context`.
+ * (the check could not run), `note` or `clear`. useMedicationReview builds `context`.
  */
 export const listFindings = (context) =>
   CHECKS.map((runCheck) => runCheck(context)).filter(Boolean);

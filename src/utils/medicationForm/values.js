@@ -2,7 +2,7 @@
 // photo, or `{ uri, file }` for one that has yet to be uploaded.
 import { getCalendarDate } from '../dateFormat';
 import { parseDecimalInput } from '../decimalInput';
-import { getEnteredName } from '../drugNames';
+import { formatDrugName } from '../drugNames';
 import { proposeTimes } from './schedule';
 import { findFormOfStrength, isMeasuredInMl } from './strength';
 
@@ -22,6 +22,10 @@ const formatNumber = (number) => String(number ?? '');
 
 const parseNumber = (text) => parseDecimalInput(text).value ?? null;
 
+/** Keeps a matched brand name, but not a synonym, which can be an abbreviation such as "APAP". */
+const getDisplayName = ({ name, matchedName, brandNames }) =>
+  brandNames.includes(matchedName) ? matchedName : formatDrugName(name);
+
 /** The unit follows `form` only until an amount is typed, because it would then change the dose. */
 export const applyForm = (values, form) => {
   if (values.doseAmount.trim() !== '') return { ...values, form };
@@ -34,7 +38,7 @@ export const applyStrength = (values, strength, drug) =>
 
 export const applyDrug = (values, drug) =>
   applyForm(
-    { ...values, rxcui: drug.rxcui, displayName: getEnteredName(drug) },
+    { ...values, rxcui: drug.rxcui, displayName: getDisplayName(drug) },
     drug.forms[0] ?? values.form,
   );
 

@@ -47,6 +47,15 @@ test('selecting a drug leaves the amount blank', () => {
   expect(applyDrug(NEW_VALUES, buildDrug({ maxMgPerKgPerDose: 15 })).doseAmount).toBe('');
 });
 
+test.each([
+  ['Tylenol', 'Tylenol'],
+  ['APAP', 'Acetaminophen'],
+])('a drug that matched "%s" is named %s', (matchedName, expectedName) => {
+  const drug = buildDrug({ brandNames: ['Tylenol'], matchedName });
+
+  expect(applyDrug(NEW_VALUES, drug).displayName).toBe(expectedName);
+});
+
 test('removing a drug clears its strength, amount and limits', () => {
   expect(removeDrug(convertToValues(buildAsNeededMedication()))).toMatchObject({
     rxcui: null,

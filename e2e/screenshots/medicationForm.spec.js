@@ -1,0 +1,115 @@
+import { createBaby, signInAsNewUser } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { restoreClock, setClock } from '../support/clock';
+import { disconnectApi, setPermissions, stallApi } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import {
+  pickDrug,
+  pickStrength,
+  reviewAmount,
+  saveMedication,
+  setTimesPerDay,
+} from '../support/medicationForm';
+import { createMedication } from '../support/medications';
+
+const FULL_FORM = { height: 1900 };
+
+test.afterEach(({ page }) => restoreClock(page));
+
+test('Medication form before there is a baby', async ({ page }) => {
+  await page.goto('/medication-form');
+  await expect(page.getByText('Get a reminder for every dose')).toBeVisible();
+  await captureScreen(page, 'medication-form/guest');
+
+  await signInAsNewUser(page);
+  await page.goto('/medication-form');
+  await expect(page.getByText(/^Add your baby to get started/)).toBeVisible();
+  await captureScreen(page, 'medication-form/no-baby');
+});
+
+test('Medication form for a course', async ({ page }) => {
+  await setClock(page, '20:30');
+  await createBaby(page, await signInAsNewUser(page));
+  await page.goto('/medication-form');
+  await expect(page.getByLabel('Medicine name')).toBeVisible();
+  await captureScreen(page, 'medication-form/empty');
+
+  await page.getByLabel('Medicine name').fill('amox');
+  await expect(page.getByRole('button', { name: /^Amoxicillin/ }).first()).toBeVisible();
+  await captureScreen(page, 'medication-form/suggestions');
+
+  await pickDrug(page, 'Amoxicillin');
+  await page.getByRole('button', { name: /^Strength/ }).click();
+  await captureScreen(page, 'medication-form/strengths');
+
+  await page.getByRole('radio', { name: '400 mg/5 mL' }).click();
+  await setTimesPerDay(page, 2);
+  await page.getByRole('radio', { name: '10 days' }).click();
+  await page.getByLabel('Instructions').fill('Shake well. Keep it in the fridge.');
+  await page.getByRole('button', { name: 'Library' }).click();
+  await page.getByLabel('Amount per dose').fill('4.5');
+  await captureScreen(page, 'medication-form/filled', FULL_FORM);
+
+  await reviewAmount(page, '4.5');
+  await expect(page.getByRole('button', { name: 'Save medication' })).toBeVisible();
+  await captureScreen(page, 'medication-form/review');
+
+  await page.route('**/photo', (route) => route.abort('internetdisconnected'));
+  await saveMedication(page);
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'medication-form/photo-failed');
+
+  await page.getByRole('button', { name: 'Skip for now' }).click();
+  await page.getByRole('radio', { name: 'Yes' }).first().click();
+  await page.getByRole('radio', { name: 'No', exact: true }).last().click();
+  await captureScreen(page, 'medication-form/passed-doses');
+});
+
+test('Medication form with errors and warnings', async ({ page }) => {
+  const account = await signInAsNewUser(page);
+  const baby = await createBaby(page, account, {
+    nickname: 'Maximiliana Wilhelmina Rosalie',
+    ageDays: 130,
+    weightKg: 6,
+  });
+  await createBaby(page, account, { nickname: 'Pip', ageDays: 100 });
+  await createMedication(page, account, baby, { displayName: 'Warfarin', rxcui: '11289' });
+  await createMedication(page, account, baby, { displayName: 'Herbal tea', rxcui: null });
+  await setPermissions(page, { camera: 'denied' });
+  await page.goto('/medication-form?rxcui=5640');
+
+  await page.getByRole('radio', { name: baby.nickname }).click();
+  await pickStrength(page, '50 mg/1.25 mL');
+  await page.getByRole('radio', { name: 'As needed' }).click();
+  await page.getByRole('button', { name: 'Camera' }).click();
+  await reviewAmount(page, '1/2');
+  await expect(page.getByText(/not a fraction/)).toBeInViewport();
+  await captureScreen(page, 'medication-form/as-needed-errors', { height: 2200 });
+
+  await reviewAmount(page, '12.5');
+  await expect(page.getByText('Some interactions not checked')).toBeVisible();
+  await captureScreen(page, 'medication-form/review-warnings', { height: 1500 });
+});
+
+test('Medication form without a connection', async ({ page }) => {
+  const account = await signInAsNewUser(page);
+  const baby = await createBaby(page, account);
+  const medication = await createMedication(page, account, baby);
+  await stallApi(page, '/drugs');
+  await page.goto('/medication-form?rxcui=161');
+  await expect(page.getByRole('heading', { name: 'Add medication' })).toBeVisible();
+  await captureScreen(page, 'medication-form/loading');
+
+  await disconnectApi(page, '/drugs');
+  await page.goto(`/medication-form?medicationId=${medication.id}`);
+  await reviewAmount(page, '5');
+  await disconnectApi(page);
+  await saveMedication(page);
+  await expect(page.getByText(/We can’t connect right now/)).toBeVisible();
+  await captureScreen(page, 'medication-form/review-offline');
+
+  await page.goto('/medication-form');
+  await page.getByLabel('Medicine name').fill('Pharmacy mix');
+  await page.getByRole('button', { name: 'Use the name as typed' }).click();
+  await captureScreen(page, 'medication-form/free-text');
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple, useTheme } from 'react-native-paper';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
+import AppText from './AppText';
+
+/** A single choice among a few short `options`, each `{ value, label }`, that fill one row. */
+const SegmentedChoice = ({ label, options, value, onChange }) => {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.neutralContainer }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <TouchableRipple
+            key={String(option.value)}
+            borderless
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
+          >
+            <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} align="center">
+              {option.label}
+            </AppText>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  track: { borderRadius: RADIUS.control, flexDirection: 'row', flexWrap: 'wrap' },
+  segment: {
+    borderRadius: RADIUS.control,
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    padding: SPACING.xs,
+  },
+});
+
+export default SegmentedChoice;
