@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { callApi } from './accounts';
+import { callApi, createAccount } from './accounts';
 import { getDate } from './clock';
 
 /** Creates 4.5 mL of amoxicillin at 08:00 and 20:00 from today, unless `fields` differ. */
@@ -29,3 +29,22 @@ export const createDoseRecord = (page, { token }, medication, fields) =>
 /** Returns the fake notification service's triggers, soonest first. */
 export const listScheduledNotifications = (page) =>
   page.evaluate(() => globalThis.devServices.notifications.listScheduled());
+
+export const AS_NEEDED_FIELDS = {
+  displayName: 'Acetaminophen',
+  rxcui: '161',
+  doseAmount: 2.5,
+  times: [],
+  isAsNeeded: true,
+  minIntervalHours: 4,
+  maxDosesPerDay: 5,
+};
+
+/** Returns the `{ token, user }` of Sam, who has accepted an invitation to `baby`. */
+export const addSecondCaregiver = async (page, owner, baby) => {
+  const { token } = await createAccount(page);
+  const user = await callApi(page, 'PATCH', '/me', { token, data: { displayName: 'Sam' } });
+  const { code } = await callApi(page, 'POST', `/babies/${baby.id}/invitations`, owner);
+  await callApi(page, 'POST', '/invitations/accept', { token, data: { code } });
+  return { token, user };
+};

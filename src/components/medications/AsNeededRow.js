@@ -18,8 +18,8 @@ import MedicationListRow from './MedicationListRow';
 
 const formatDoseCount = ({ doseCount, maxDosesPerDay }) =>
   Number.isFinite(maxDosesPerDay)
-    ? `${doseCount} of ${formatCount(maxDosesPerDay, 'dose')} in the last 24 hours`
-    : `${formatCount(doseCount, 'dose')} in the last 24 hours`;
+    ? `${doseCount} of ${formatCount(maxDosesPerDay, 'dose')} in 24 hours`
+    : `${formatCount(doseCount, 'dose')} in 24 hours`;
 
 const AsNeededRow = ({ medication, records, viewer, onOpen, onRecord, onRecordEarlier }) => {
   const dose = createUnscheduledDose(medication);
@@ -36,6 +36,7 @@ const AsNeededRow = ({ medication, records, viewer, onOpen, onRecord, onRecordEa
           describeLastDose(medication, lastRecord, viewer),
           lastRecord?.isUnsent && 'not synced yet',
         )}
+        accessory={null}
         onPress={() => onOpen(medication)}
       >
         <AppText variant="secondary">{formatDoseCount(usage)}</AppText>

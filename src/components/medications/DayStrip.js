@@ -8,13 +8,19 @@ import { addCalendarDays } from '../../utils/doses/calendar';
 import AppText from '../AppText';
 import Card from '../Card';
 
+/** Fits an odd number of whole days, so that none is cut off while today is centered. */
+const getDayWidth = (visibleWidth, minDayWidth) => {
+  const dayCountPerSide = Math.max(Math.floor((visibleWidth / minDayWidth - 1) / 2), 0);
+  return Math.max(visibleWidth / (2 * dayCountPerSide + 1), minDayWidth);
+};
+
 /** Scrolls through `dayRadius` days on each side of `today`, which starts in the middle. */
 const DayStrip = ({ today, dayRadius, selectedDate, onSelect }) => {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
   const [visibleWidth, setVisibleWidth] = useState(0);
-  const dayWidth = MIN_TOUCH_SIZE * Math.max(fontScale, 1);
+  const dayWidth = getDayWidth(visibleWidth, MIN_TOUCH_SIZE * Math.max(fontScale, 1));
   const dates = Array.from({ length: 2 * dayRadius + 1 }, (_, index) =>
     addCalendarDays(today, index - dayRadius),
   );

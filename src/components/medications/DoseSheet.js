@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { formatDose } from '../../utils/doseFormat';
 import {
   formatDoseTitle,
   formatRecorderAndTime,
@@ -22,6 +23,8 @@ import MedicationListRow from './MedicationListRow';
 const DoseSheet = ({ dose, viewer, actions, onDismiss }) => {
   const { medication, scheduledAt, status, records = [], timestamp = viewer.now } = dose;
   const [isChoosingTime, setIsChoosingTime] = useState(!scheduledAt);
+  const { doseAmount, doseUnit } = medication;
+  const hasAmountChanged = doseAmount !== dose.doseAmount || doseUnit !== dose.doseUnit;
 
   // A warning dialog would open under the sheet.
   const dismissAndRun = (action, ...actionArguments) => {
@@ -65,14 +68,17 @@ const DoseSheet = ({ dose, viewer, actions, onDismiss }) => {
         {status === 'missed' && (
           <Notice
             tone="warning"
-            title="Never give two doses to catch up"
+            title="Never double up on doses"
             message="Not sure whether to give it late? Ask your pharmacist or doctor."
           />
+        )}
+        {hasAmountChanged && (
+          <Notice title={`The amount is now ${formatDose(doseAmount, doseUnit)}`} />
         )}
         <AppButton
           icon="check"
           label="Given just now"
-          onPress={() => dismissAndRun(actions.markTaken, dose)}
+          onPress={() => dismissAndRun(actions.markTaken, { ...dose, doseAmount, doseUnit })}
         />
         <ButtonRow>
           <AppButton

@@ -16,12 +16,12 @@ const DoubleDoseAlert = ({ description, onReview, onDismiss }) => {
       <ListRow icon="alert" tone="danger" title="Possible double dose" />
       <AppText>{description}</AppText>
       <AppText variant="secondary">
-        {`If that’s right, call Poison Control at ${POISON_CONTROL_NUMBER} now, even if your baby seems well. Call ${EMERGENCY_NUMBER} if your baby is hard to wake or is struggling to breathe.`}
+        {`If that’s right, call Poison Control now, even if your baby seems well. Call ${EMERGENCY_NUMBER} if your baby is hard to wake or is struggling to breathe.`}
       </AppText>
       <AppButton
         variant="danger"
         icon="phone"
-        label="Call Poison Control"
+        label={`Call ${POISON_CONTROL_NUMBER}`}
         onPress={() => callPhoneNumber(POISON_CONTROL_NUMBER)}
       />
       <ButtonRow>

@@ -6,7 +6,10 @@ import MedicationPicture from './MedicationPicture';
 
 const MIN_WIDTH_FOR_TRAILING = 370;
 
-/** A ListRow with a picture. `accessory` trails the text, or sits under it when room is short. */
+/**
+ * A ListRow with a picture. `accessory` trails the text, or is under it on a narrow screen. It
+ * defaults to ListRow's chevron, which null removes.
+ */
 const MedicationListRow = ({ medication, accessory, children, ...rowProps }) => {
   const { width, fontScale } = useWindowDimensions();
   const isStacked = Boolean(accessory) && width / fontScale < MIN_WIDTH_FOR_TRAILING;

@@ -27,6 +27,7 @@ const RecentAsNeededCard = ({ doseLog: { medications, records }, viewer, onOpen 
             medication={medication}
             title={medication.displayName}
             subtitle={describeLastDose(medication, lastRecord, viewer)}
+            accessory={null}
             onPress={onOpen}
           >
             {nextTimestamp > viewer.now && (

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
 import AppButton from '../../components/AppButton';
 import Card from '../../components/Card';
@@ -13,7 +11,6 @@ import MedicationListCard from '../../components/medications/MedicationListCard'
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SectionHeader from '../../components/SectionHeader';
 import StatePanel from '../../components/StatePanel';
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { SCHEDULE_DAY_RADIUS } from '../../hooks/doses';
 import { useDoseActions } from '../../hooks/useDoseActions';
 import { useSelectedDose } from '../../hooks/useSelectedDose';
@@ -29,7 +26,6 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
   const { baby, medications, records } = doseLog;
   const { now, timeZone, today } = viewer;
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const actions = useDoseActions(baby);
   const doses = listDoses(doseLog, now);
   const [selectedDose, selectDose] = useSelectedDose(doses);
@@ -103,13 +99,10 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
             </DividedRows>
           </Card>
         )}
+        {/* A floating button would cover the buttons that record a dose. */}
+        <AppButton {...addAction} />
         <MedicationListCard medications={medications} today={today} onOpen={openMedication} />
-        <View style={styles.addButtonClearance} />
       </ScreenScrollView>
-      <AppButton
-        {...addAction}
-        style={[styles.addButton, { boxShadow: `0 4px 12px -2px ${colors.backdrop}` }]}
-      />
       {selectedDose && (
         <DoseSheet
           dose={selectedDose}
@@ -121,16 +114,5 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  addButton: {
-    bottom: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.lg,
-    position: 'absolute',
-    right: SPACING.lg,
-  },
-  addButtonClearance: { height: MIN_TOUCH_SIZE + SPACING.sm },
-});
 
 export default BabySchedule;

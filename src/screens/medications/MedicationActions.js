@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../api/errors';
 import AppButton from '../../components/AppButton';
 import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useDeleteMedicationMutation, useUpdateMedicationMutation } from '../../hooks/medications';
-import { showToast } from '../../services/toast';
+import { showErrorToast, showToast } from '../../services/toast';
 import { getMedicationState } from '../../utils/doses/course';
 
 const MedicationActions = ({ medication, today, onRecordDose }) => {
@@ -59,7 +58,7 @@ const MedicationActions = ({ medication, today, onRecordDose }) => {
     isLoading: pendingLabel === label,
     onPress: async () => {
       setPendingLabel(label);
-      await action().catch((error) => showToast(getErrorMessage(error)));
+      await action().catch(showErrorToast);
       setPendingLabel(null);
     },
   });
@@ -71,7 +70,7 @@ const MedicationActions = ({ medication, today, onRecordDose }) => {
       <AppButton
         variant="tonal"
         icon="plus"
-        label={isAsNeeded ? 'Record a dose' : 'Record an unscheduled dose'}
+        label={isAsNeeded ? 'Record a dose' : 'Record an extra dose'}
         onPress={onRecordDose}
       />
       <ButtonRow>

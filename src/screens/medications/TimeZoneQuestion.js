@@ -1,4 +1,3 @@
-import { getErrorMessage } from '../../api/errors';
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -7,7 +6,7 @@ import { useUpdateBabyMutation } from '../../hooks/babies';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { getDeviceTimeZone } from '../../services/locale';
 import { PERSIST_FOR_USER } from '../../services/queryPersistence';
-import { showToast } from '../../services/toast';
+import { showErrorToast } from '../../services/toast';
 import { formatTimeZone, hasSameOffset } from '../../utils/doses/calendar';
 
 // By baby id, the move that the caregiver last declined.
@@ -32,7 +31,7 @@ const TimeZoneQuestion = ({ baby, now }) => {
   const moveSchedule = () =>
     updateBabyMutation.mutate(
       { id: baby.id, timeZone: deviceTimeZone },
-      { onError: (error) => showToast(getErrorMessage(error)) },
+      { onError: showErrorToast },
     );
 
   if (declinedMoves[baby.id] === move) {
@@ -50,7 +49,7 @@ const TimeZoneQuestion = ({ baby, now }) => {
     <Card>
       <ListRow icon="earth" title={`Move doses to ${deviceZoneName}?`} />
       <AppText variant="secondary">
-        {`${baby.nickname}’s schedule follows ${babyZoneName}. Moving it keeps the same clock times where you are now, for every caregiver. Doses already given aren’t repeated.`}
+        {`${baby.nickname}’s schedule follows ${babyZoneName}. Moving it keeps the same clock times, for every caregiver. No dose is repeated.`}
       </AppText>
       <AppButton
         label="Move the schedule"

@@ -2,6 +2,7 @@
 import { babiesQueryOptions, babyKeys } from '../../hooks/babies';
 import { getScheduleQueryOptions } from '../../hooks/doses';
 import { getMedicationsQueryOptions } from '../../hooks/medications';
+import { getDoseKey } from '../../utils/doses/doseList';
 import { recordDose, synchronizeDoses } from '../doses/recordDose';
 import { queryClient } from '../queryClient';
 import { getSession, restoreSession } from '../session';
@@ -13,7 +14,7 @@ const applyAction = async (services, { actionId, notification }) => {
   await restoreSession(services);
   if (!getSession().user) return;
   if (actionId === 'snooze') {
-    snoozeReminder(notification.id);
+    snoozeReminder(getDoseKey(notification.data));
     await services.notifications.cancel([notification.id]);
     return;
   }

@@ -6,14 +6,14 @@ import { PERSIST_FOR_USER } from '../queryPersistence';
 
 const SNOOZES = { name: 'reminderSnoozes', defaultValue: {}, persistence: PERSIST_FOR_USER };
 
-/** Returns the timestamp at which each snoozed reminder repeats, by notification id. */
+/** Returns the timestamp at which each snoozed reminder repeats, by dose key. */
 export const getSnoozes = () => getStoredValue(SNOOZES);
 
-export const snoozeReminder = (notificationId) => {
+export const snoozeReminder = (doseKey) => {
   const now = Date.now();
   const activeSnoozes = Object.entries(getSnoozes()).filter(([, timestamp]) => timestamp > now);
   setStoredValue(SNOOZES, {
     ...Object.fromEntries(activeSnoozes),
-    [notificationId]: now + SNOOZE_MINUTES * millisecondsInMinute,
+    [doseKey]: now + SNOOZE_MINUTES * millisecondsInMinute,
   });
 };

@@ -2,8 +2,6 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { listDoses, omitSupersededDoses } from './doseList';
 
-const MAX_PENDING_COUNT = 2;
-
 const isCurrent = ({ status, timestamp, record }, now) => {
   // A recorded dose stays for a while, so that the next caregiver sees that it was given.
   if (record) return now - Date.parse(record.actedAt) < millisecondsInHour;
@@ -16,11 +14,10 @@ export const listNextDoses = (doseLog, now) => {
     (dose) => dose.scheduledAt && dose.medication.active,
   );
   const doses = omitSupersededDoses(scheduledDoses, now);
+  const currentDoses = doses.filter((dose) => isCurrent(dose, now));
   const pendingDoses = doses.filter(({ status }) => status === 'pending');
+  const pendingCount = currentDoses.length === 0 ? 2 : 1;
   // Doses that share a time appear together.
-  const lastTimestamp = pendingDoses.slice(0, MAX_PENDING_COUNT).at(-1)?.timestamp;
-  return doses.filter(
-    (dose) =>
-      isCurrent(dose, now) || (dose.status === 'pending' && dose.timestamp <= lastTimestamp),
-  );
+  const lastTimestamp = pendingDoses.slice(0, pendingCount).at(-1)?.timestamp;
+  return [...currentDoses, ...pendingDoses.filter(({ timestamp }) => timestamp <= lastTimestamp)];
 };

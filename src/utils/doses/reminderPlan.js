@@ -9,14 +9,15 @@ const compareTimestamps = (first, second) => first.timestamp - second.timestamp;
 
 /**
  * Returns `{ id, timestamp, dose, doseLog }` for each unrecorded dose. One whose `timestamp` has
- * passed may still be on screen. `snoozes` maps a reminder's id to its later timestamp.
+ * passed may still be on screen. `snoozes` maps a dose's key to a later timestamp.
  */
 export const listReminders = ({ doseLog, snoozes, now }) =>
   omitSupersededDoses(listDoses(doseLog, now), now)
     .filter((dose) => !dose.record && dose.medication.active)
     .map((dose) => {
-      const id = `dose:${doseLog.baby.id}:${dose.key}`;
-      return { id, timestamp: snoozes[id] ?? dose.timestamp, dose, doseLog };
+      // With the amount in the id, a correction removes a displayed reminder of the old amount.
+      const id = `dose:${doseLog.baby.id}:${dose.key}:${dose.doseAmount}${dose.doseUnit}`;
+      return { id, timestamp: snoozes[dose.key] ?? dose.timestamp, dose, doseLog };
     });
 
 const getAdvice = ({ timestamp, dose: { medication }, doseLog: { baby, records } }) => {

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { POISON_CONTROL_NUMBER } from '../../constants/phoneNumbers';
-import { formatCount } from '../text';
+import { formatCount, joinSentences } from '../text';
 import { listLimitViolations } from './doseLimits';
 import { formatRecorderAndTime, formatTimeAndDay } from './doseText';
 
@@ -22,8 +22,6 @@ const describeInterval = ({ ingredientName, minIntervalHours }) =>
 const describeCount = ({ ingredientName, doseCount, maxDosesPerDay }) =>
   `${doseCount} doses of ${ingredientName} in 24 hours. The limit is ${maxDosesPerDay}.`;
 
-const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');
-
 const describeViolation = (violation, viewer) =>
   violation.type === 'tooSoon'
     ? joinSentences(describeRecord(violation.otherRecord, viewer), describeInterval(violation))
@@ -35,7 +33,7 @@ export const getDoseWarning = ({ dose, records, actedAt, viewer }) => {
   if (violations.length > 0) {
     const paragraphs = [
       ...new Set(violations.map((violation) => describeViolation(violation, viewer))),
-      `If you haven’t given it, wait. If you already have, record it and call Poison Control at ${POISON_CONTROL_NUMBER}, even if your baby seems well.`,
+      `If you haven’t given it, wait. If you already have, record it and call Poison Control, even if your baby seems well:\n${POISON_CONTROL_NUMBER}`,
     ];
     return { title: VIOLATION_TITLES[violations[0].type], message: paragraphs.join('\n\n') };
   }
