@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from './renderApp';
 
-export const pressControl = async (role, name) =>
+export const pressControl = async (role, name) => {
   fireEvent.press(await screen.findByRole(role, { name }));
+};
 
 export const openSymptomStep = async (ageLabel = '0–3 months') => {
   await renderApp({ path: 'symptoms' });

@@ -10,7 +10,9 @@ from conditions.models import Condition, Symptom
 from core.specialties import Specialty
 from core.text_search import SearchQuerySerializer
 
-AGE_BAND_ERRORS = {"invalid_choice": f"Choose an age band: {', '.join(AgeBand.values)}."}
+AGE_BAND_ERRORS: dict[str, Any] = {
+    "invalid_choice": f"Choose an age band: {', '.join(AgeBand.values)}."
+}
 
 
 class SymptomQuerySerializer(SearchQuerySerializer):

@@ -77,7 +77,9 @@ REPLACEMENTS = {
     for key, variants in LEXICON["equivalents"].items()
     for variant in variants
 }
-WORD_REPLACEMENTS = {variant: key for variant, key in REPLACEMENTS.items() if len(variant) == 1}
+WORD_REPLACEMENTS: dict[Terms, Terms] = {
+    variant: key for variant, key in REPLACEMENTS.items() if len(variant) == 1
+}
 EXPRESSION_REPLACEMENTS = {
     replace_variants(variant, WORD_REPLACEMENTS): key
     for variant, key in REPLACEMENTS.items()

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { buildBaby } from '../../../dev/api-server/fixtures/babies';
@@ -26,6 +26,7 @@ const pickEightSymptoms = async () => {
 const restartOffline = async () => {
   await openSymptomStep();
   await screen.findByRole('checkbox', { name: 'Fever' });
+  await cleanupAsync();
   terminateApp();
   await setOffline(true);
   await openSymptomStep();
