@@ -43,8 +43,9 @@
     4. Look in every 5 to 10 minutes, and pick your baby up once you are calm.
 
     **Never shake a baby.** A few seconds can cause brain damage or death. Tell everyone who
-    babysits that they may always put the baby down and call you. Counselors at Childhelp answer all
-    night at [1-800-422-4453](tel:18004224453).
+    babysits that they may always put the baby down and call you. If you fear losing control,
+    counselors at the Childhelp abuse prevention hotline answer all night at
+    [1-800-422-4453](tel:18004224453).
 
     ## When crying means illness
 

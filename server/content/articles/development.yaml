@@ -150,8 +150,8 @@
     things, doesn’t turn to their name, or seldom shares smiles.
 
     When you fill in the form, answer for what your child usually does, not for their best day.
-    Nothing you did as a parent causes autism, and an evaluation takes nothing away from your child.
-    It shows how they learn and what would help.
+    Parenting doesn’t cause autism, and an evaluation takes nothing away from your child. It shows
+    how they learn and what would help.
 
     > **Call the doctor promptly** if your child loses words or social skills at any age.
   sources:
