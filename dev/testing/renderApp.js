@@ -1,7 +1,7 @@
 // Importing this module gives each test an empty phone and a new stand-in API server.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { apiClient } from '../../src/api/client';
@@ -34,7 +34,7 @@ export let apiServer;
 
 /** Unmounts the app and discards its memory. Storage stays, as after a process exit. */
 export const terminateApp = () => {
-  cleanup();
+  if (!screen.isDetached) screen.unmount();
   stopPersistingQueries();
   queryClient.clear();
 };
