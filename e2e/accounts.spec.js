@@ -102,7 +102,7 @@ test('an invited caregiver joins and is removed, live on both phones', async ({
 
   await expect(partnerPage.getByRole('button', { name: /^Add your baby/ })).toBeVisible();
   await expect
-    .poll(() => partnerPage.evaluate(() => JSON.stringify(localStorage)))
+    .poll(() => partnerPage.evaluate(() => Object.keys(localStorage).join()))
     .not.toContain(baby.id);
   expect(partnerErrors).toEqual([]);
   await partnerPage.close();

@@ -26,17 +26,17 @@ class AttemptThrottle(SimpleRateThrottle):
     def __init__(self, *, scope: str, identifier: str) -> None:
         self.rate = settings.THROTTLE_RATES[scope]
         # The hash keeps email and IP addresses out of the cache table.
-        self.key = salted_hmac(f"throttle.{scope}", identifier, algorithm="sha256").hexdigest()
+        self.digest = salted_hmac(f"throttle.{scope}", identifier, algorithm="sha256").hexdigest()
         super().__init__()
 
     def get_cache_key(self, request: Request, view: APIView) -> str:
-        return self.key
+        return self.digest
 
     @transaction.atomic
     def record_attempt(self, request: Request) -> None:
         # allow_request reads and then writes the history, which loses concurrent attempts.
         with connection.cursor() as cursor:
-            cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [self.key])
+            cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [self.digest])
         if not self.allow_request(request, APIView()):
             raise TooManyAttemptsError(wait_seconds=self.wait() or 1)
 
