@@ -37,7 +37,7 @@ test('the baby’s symptom check preselects its age band', async () => {
 test('after the fourth birthday the checker says that it is for younger children', async () => {
   await checkSymptomsAtAge(1500);
 
-  expect(await screen.findByText(/younger children/)).toBeOnTheScreen();
+  expect(await screen.findByText(/for children under 4/)).toBeOnTheScreen();
 });
 
 test('the chosen baby stays active after an offline restart', async () => {
