@@ -1179,6 +1179,145 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /health-log-entries:
+    get:
+      operationId: healthLogEntriesList
+      description: The baby's entries of the last 31 days, oldest first.
+      parameters:
+      - in: query
+        name: babyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 1000
+      tags:
+      - health-log-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHealthLogEntryList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: healthLogEntriesCreate
+      description: A repeated `id` changes nothing, even after a deletion, and has
+        status 200.
+      tags:
+      - health-log-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewHealthLogEntryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HealthLogEntry'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HealthLogEntry'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health-log-entries/{id}:
+    delete:
+      operationId: healthLogEntriesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - health-log-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health-log-entries/{id}/restore:
+    post:
+      operationId: healthLogEntriesRestoreCreate
+      description: Undo the entry's deletion.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - health-log-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /interactions:
     post:
       operationId: interactionsCreate
@@ -3316,6 +3455,41 @@ components:
           type: string
       required:
       - status
+    HealthLogEntry:
+      type: object
+      description: '`recordedBy` is null after the recorder''s account is deleted.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        babyId:
+          type: string
+          format: uuid
+        observedAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+        temperature:
+          oneOf:
+          - $ref: '#/components/schemas/Temperature'
+          - type: 'null'
+        symptomCheck:
+          oneOf:
+          - $ref: '#/components/schemas/KeptSymptomCheck'
+          - type: 'null'
+        recordedBy:
+          oneOf:
+          - $ref: '#/components/schemas/DoseRecorder'
+          - type: 'null'
+      required:
+      - babyId
+      - id
+      - note
+      - observedAt
+      - recordedBy
+      - symptomCheck
+      - temperature
     Interaction:
       type: object
       properties:
@@ -3381,6 +3555,71 @@ components:
           maxLength: 32
       required:
       - code
+    KeptSymptomCheck:
+      type: object
+      properties:
+        symptomNames:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 8
+          minItems: 1
+        hasFever:
+          type: boolean
+        careLevel:
+          enum:
+          - self_care
+          - see_doctor
+          - emergency
+          type: string
+        urgency:
+          enum:
+          - within_days
+          - within_24_hours
+          - now
+          - null
+          type:
+          - string
+          - 'null'
+      required:
+      - careLevel
+      - hasFever
+      - symptomNames
+      - urgency
+    KeptSymptomCheckRequest:
+      type: object
+      properties:
+        symptomNames:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 8
+          minItems: 1
+        hasFever:
+          type: boolean
+        careLevel:
+          enum:
+          - self_care
+          - see_doctor
+          - emergency
+          type: string
+        urgency:
+          enum:
+          - within_days
+          - within_24_hours
+          - now
+          - null
+          type:
+          - string
+          - 'null'
+      required:
+      - careLevel
+      - hasFever
+      - symptomNames
+      - urgency
     Location:
       type: object
       properties:
@@ -3715,6 +3954,35 @@ components:
       - id
       - medicationId
       - status
+    NewHealthLogEntryRequest:
+      type: object
+      description: Exactly one of `temperature` and `symptomCheck` is set.
+      properties:
+        id:
+          type: string
+          format: uuid
+        babyId:
+          type: string
+          format: uuid
+        observedAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          default: ''
+          maxLength: 300
+        temperature:
+          oneOf:
+          - $ref: '#/components/schemas/TemperatureRequest'
+          - type: 'null'
+        symptomCheck:
+          oneOf:
+          - $ref: '#/components/schemas/KeptSymptomCheckRequest'
+          - type: 'null'
+      required:
+      - babyId
+      - id
+      - observedAt
     NewInvitation:
       type: object
       properties:
@@ -4063,6 +4331,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/DrugRow'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedHealthLogEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HealthLogEntry'
         next:
           type:
           - string
@@ -4922,6 +5204,60 @@ components:
       - id
       - name
       - redFlag
+    Temperature:
+      type: object
+      properties:
+        degrees:
+          type: number
+          format: double
+          exclusiveMaximum: 1000
+          exclusiveMinimum: -1000
+        unit:
+          enum:
+          - F
+          - C
+          type: string
+        method:
+          enum:
+          - rectal
+          - forehead
+          - ear
+          - armpit
+          - null
+          type:
+          - string
+          - 'null'
+      required:
+      - degrees
+      - method
+      - unit
+    TemperatureRequest:
+      type: object
+      properties:
+        degrees:
+          type: number
+          format: double
+          exclusiveMaximum: 1000
+          exclusiveMinimum: -1000
+        unit:
+          enum:
+          - F
+          - C
+          type: string
+        method:
+          enum:
+          - rectal
+          - forehead
+          - ear
+          - armpit
+          - null
+          type:
+          - string
+          - 'null'
+      required:
+      - degrees
+      - method
+      - unit
     User:
       type: object
       properties:

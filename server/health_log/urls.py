@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from health_log.views import HealthLogEntryViewSet
+
+router = SimpleRouter(trailing_slash=False, use_regex_path=False)
+router.register("health-log-entries", HealthLogEntryViewSet, basename="health-log-entry")
+
+urlpatterns = router.urls
