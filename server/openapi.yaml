@@ -4902,10 +4902,8 @@ components:
           format: uuid
         title:
           type: string
-          readOnly: true
         isAvailable:
           type: boolean
-          readOnly: true
         savedAt:
           type: string
           format: date-time

@@ -15,12 +15,18 @@ class SavedItemSerializer(NewSavedItemSerializer):
 
     id = serializers.UUIDField()
     user_id = serializers.UUIDField()
-    title = serializers.SerializerMethodField()
-    is_available = serializers.SerializerMethodField()
+    title = serializers.CharField()
+    is_available = serializers.BooleanField()
     saved_at = serializers.DateTimeField()
 
-    def get_title(self, item: Any) -> str:
-        return item.current_title or item.title
-
-    def get_is_available(self, item: Any) -> bool:
-        return item.current_title is not None
+    def to_representation(self, item: Any) -> dict[str, Any]:
+        # For a full list, the generic field loop and key conversion cost more than the query.
+        return {
+            "id": str(item.id),
+            "userId": str(item.user_id),
+            "type": item.type,
+            "refId": item.ref_id,
+            "title": item.current_title or item.title,
+            "isAvailable": item.current_title is not None,
+            "savedAt": item.saved_at.isoformat(),
+        }

@@ -1,10 +1,11 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
+from django.http import JsonResponse
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
@@ -23,7 +24,7 @@ class SavedItemPagination(NextPagePagination):
     page_size = MAX_SAVED_ITEM_COUNT
 
 
-class SavedItemViewSet(ListModelMixin, RetrieveModelMixin, GenericViewSet):
+class SavedItemViewSet(RetrieveModelMixin, GenericViewSet):
     queryset = ITEMS_WITH_CURRENT_TITLE.order_by("-saved_at", "pk")
     serializer_class = SavedItemSerializer
     pagination_class = SavedItemPagination
@@ -31,6 +32,12 @@ class SavedItemViewSet(ListModelMixin, RetrieveModelMixin, GenericViewSet):
 
     def get_queryset(self) -> QuerySet[SavedItem]:
         return super().get_queryset().filter(user=get_request_user(self.request))
+
+    def list(self, request: Request) -> JsonResponse:
+        paginator = SavedItemPagination()
+        items = paginator.paginate_queryset(self.get_queryset(), request)
+        results = SavedItemSerializer(items, many=True).data
+        return JsonResponse({"results": results, "next": paginator.next_url})
 
     @extend_schema(
         request=NewSavedItemSerializer,
