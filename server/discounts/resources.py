@@ -50,6 +50,8 @@ class DiscountOfferResource(SpreadsheetResource):
     member_id = Column("member_id", parse=parse_identifier, is_required=True)
     valid_until = Column("valid_until", parse=parse_date, is_required=True)
 
+    validates_constraints = False
+
     class Meta:
         model = DiscountOffer
         import_id_fields = ["rxcui", "strength", "quantity", "pharmacy_chain", "bin"]

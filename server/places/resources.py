@@ -77,6 +77,8 @@ class PlaceResource(SpreadsheetResource):
         aliases=["has emergency services"],
     )
 
+    validates_constraints = False
+
     class Meta:
         model = Place
         import_id_fields = ["place_id"]

@@ -20,8 +20,10 @@ class SpreadsheetResult(Result):
 class SpreadsheetResource(ModelResource):
     """Imports every row of a file or none. Subclasses declare a Column for each of Meta.fields."""
 
+    # Each constraint costs a query for every row. Turn this off if Model.clean covers them all.
+    validates_constraints = True
+
     class Meta:
-        clean_model_instances = True
         skip_unchanged = True
 
     @classmethod
@@ -51,13 +53,14 @@ class SpreadsheetResource(ModelResource):
             # import_instance parses the invalid key again, and reports it with its column.
             return self.init_instance(row), True
 
-    def validate_instance(
-        self, instance: Any, import_validation_errors: Any = None, validate_unique: bool = True
-    ) -> None:
+    def validate_instance(self, instance: Any, import_validation_errors: Any = None) -> None:
         # Model validation of a partly parsed row would add misleading errors.
         if import_validation_errors:
             raise ValidationError(import_validation_errors)
-        super().validate_instance(instance, validate_unique=validate_unique)
+        instance.full_clean(
+            validate_unique=self.validates_constraints,
+            validate_constraints=self.validates_constraints,
+        )
 
     def after_import_row(self, row: dict[str, str], row_result: RowResult, **kwargs: Any) -> None:
         row_number = self.row_numbers[kwargs["row_number"] - 1]
