@@ -55,14 +55,13 @@ const PlaceCard = ({ place, unitSystem, isSelected, showsOpenStatus, onSelect, o
   </Card>
 );
 
-// The negative margins align the icons, rather than their touch targets, with the card's padding.
+// The round buttons have their own padding, and at 320 dp Call and Directions need the room.
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', flexDirection: 'row', marginRight: -SPACING.md },
+  summary: { alignItems: 'center', flexDirection: 'row', marginRight: -SPACING.lg },
   actions: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: SPACING.xs,
-    marginRight: -SPACING.md,
+    marginRight: -SPACING.lg,
   },
   fill: { flex: 1 },
 });

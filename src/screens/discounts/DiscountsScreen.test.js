@@ -1,4 +1,4 @@
-import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { buildDiscountOption, buildOffer } from '../../../dev/api-server/fixtures/discounts';
@@ -31,8 +31,7 @@ const openCouponAndRestartOffline = async (path) => {
   await openResults();
   await pressButton('Show at the counter');
   await screen.findByText(/^Valid through/);
-  await cleanupAsync();
-  terminateApp();
+  await terminateApp();
   await setOffline(true);
   await renderApp({ path });
 };

@@ -1,4 +1,4 @@
-import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { buildLocation, buildPlace } from '../../../dev/api-server/fixtures/places';
@@ -87,8 +87,7 @@ describe('location', () => {
     await renderApp({ path: 'doctors' });
     await searchLocation('78701');
     await screen.findByText('Juniper Pediatrics');
-    await cleanupAsync();
-    terminateApp();
+    await terminateApp();
     await setOffline(true);
 
     await renderApp({ path: 'doctors' });
