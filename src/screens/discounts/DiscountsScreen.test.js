@@ -31,7 +31,7 @@ const openCouponAndRestartOffline = async (path) => {
   await openResults();
   await pressButton('Show at the counter');
   await screen.findByText(/^Valid through/);
-  await terminateApp();
+  terminateApp();
   await setOffline(true);
   await renderApp({ path });
 };

@@ -87,7 +87,7 @@ describe('location', () => {
     await renderApp({ path: 'doctors' });
     await searchLocation('78701');
     await screen.findByText('Juniper Pediatrics');
-    await terminateApp();
+    terminateApp();
     await setOffline(true);
 
     await renderApp({ path: 'doctors' });
