@@ -1,13 +1,13 @@
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { fetchDoseEvents, fetchDoseRecords } from '../api/doses';
 import { fetchMedicationHistory } from '../api/medications';
 import { flattenPages, PAGINATION_OPTIONS } from '../api/pagination';
-import { useSession } from '../context/SessionContext';
-import { getDoseQueueKey, readDoseQueue } from '../services/doses/doseQueue';
+import { doseQueue, readDoseQueue } from '../services/doses/doseQueue';
 import { PERSIST_FOR_USER } from '../services/queryPersistence';
 import { getCalendarDate } from '../utils/dateFormat';
 import { addCalendarDays, convertToInstant } from '../utils/doses/calendar';
+import { useQueueQuery } from './queues';
 
 /** The schedule holds this many days before today, and as many after it. */
 export const SCHEDULE_DAY_RADIUS = 7;
@@ -81,12 +81,4 @@ export const useMedicationHistoryQuery = ({ id, babyId }) =>
     ...PAGINATION_OPTIONS,
   });
 
-/** Mirrors the stored queue. updateDoseQueue keeps it current. */
-export const useDoseQueueQuery = () => {
-  const { user } = useSession();
-  return useQuery({
-    queryKey: getDoseQueueKey(user?.id),
-    queryFn: user ? readDoseQueue : skipToken,
-    staleTime: Infinity,
-  });
-};
+export const useDoseQueueQuery = () => useQueueQuery(doseQueue);

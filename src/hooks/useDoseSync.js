@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { focusManager, onlineManager, useQueries } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { doseQueue } from '../services/doses/doseQueue';
 import { synchronizeDoses } from '../services/doses/recordDose';
 import { sendDoseQueue } from '../services/doses/sendDoseQueue';
 import { subscribeToNotificationPresses } from '../services/reminders/notificationPresses';
 import { reconcileReminders } from '../services/reminders/reconcileReminders';
 import { useBabiesQuery } from './babies';
-import { getScheduleQueryOptions, useDoseQueueQuery } from './doses';
+import { getScheduleQueryOptions } from './doses';
 import { getMedicationsQueryOptions } from './medications';
+import { RETRY_INTERVAL_MS, useLifecycleSync, useQueueRetry } from './queues';
 
-const RETRY_INTERVAL_MS = 30_000;
 // Covers a live update that was lost, and a date change while the app stays open.
 const REFETCH_INTERVAL_MS = 5 * 60_000;
 
@@ -36,33 +37,6 @@ const useScheduleReconciliation = (services) => {
   }, [services, babies, scheduleData]);
 };
 
-/** Synchronizes on launch, sign-in, sign-out, foreground and reconnection. */
-const useLifecycleSync = (services) => {
-  const { user, isSignedIn } = useSession();
-  const userId = user?.id;
-
-  useEffect(() => {
-    synchronizeDoses(services);
-    const handleChange = (isAvailable) => isAvailable && synchronizeDoses(services);
-    const subscriptions = [focusManager, onlineManager].map((manager) =>
-      manager.subscribe(handleChange),
-    );
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [services, userId, isSignedIn]);
-};
-
-/** A timeout or a server error is followed by no connectivity event, so the queue is polled. */
-const useQueueRetry = ({ crashReporter }) => {
-  const hasOperations = useDoseQueueQuery().data?.length > 0;
-
-  useEffect(() => {
-    if (!hasOperations) return undefined;
-    const retryQueue = () => sendDoseQueue().catch(crashReporter.reportError);
-    const timer = setInterval(retryQueue, RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [hasOperations, crashReporter]);
-};
-
 const useNotificationNavigation = ({ notifications, crashReporter }) => {
   const navigation = useNavigation();
 
@@ -79,7 +53,7 @@ const useNotificationNavigation = ({ notifications, crashReporter }) => {
 export const useDoseSync = () => {
   const services = useServices();
   useScheduleReconciliation(services);
-  useLifecycleSync(services);
-  useQueueRetry(services);
+  useLifecycleSync(synchronizeDoses);
+  useQueueRetry(doseQueue, sendDoseQueue);
   useNotificationNavigation(services);
 };

@@ -1,4 +1,5 @@
 import { useDoseSync } from '../hooks/useDoseSync';
+import { useHealthLogSync } from '../hooks/useHealthLogSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { usePendingOrderSync } from '../hooks/usePendingOrderSync';
 import { useRemovedBabyCleanup } from '../hooks/useRemovedBabyCleanup';
@@ -8,6 +9,7 @@ import { useSymptomListPrefetch } from '../hooks/useSymptomListPrefetch';
 /** Work that continues on every screen. It is a component so that it re-renders no navigator. */
 const AppSync = () => {
   useDoseSync();
+  useHealthLogSync();
   useLiveUpdates();
   usePendingOrderSync();
   useRemovedBabyCleanup();

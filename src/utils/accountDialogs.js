@@ -1,12 +1,22 @@
 // Each function returns the argument of requestConfirmation for one destructive action.
 import { formatCount, formatList, joinSentences } from './text';
 
-const getUnsentDoseWarning = (unsentDoseCount) =>
-  unsentDoseCount > 0 &&
-  `You’ll lose ${formatCount(unsentDoseCount, 'dose record')} that this phone hasn’t sent yet.`;
+const describeUnsentRecords = ({ doseCount, entryCount }) =>
+  formatList(
+    [
+      doseCount > 0 && formatCount(doseCount, 'dose record'),
+      entryCount > 0 && formatCount(entryCount, 'health log entry', 'health log entries'),
+    ].filter(Boolean),
+  );
 
-export const getSignOutDialog = (unsentDoseCount) => {
-  if (unsentDoseCount === 0) {
+const hasUnsentRecords = ({ doseCount, entryCount }) => doseCount + entryCount > 0;
+
+const getUnsentWarning = (unsentCounts) =>
+  hasUnsentRecords(unsentCounts) &&
+  `You’ll lose ${describeUnsentRecords(unsentCounts)} that this phone hasn’t sent yet.`;
+
+export const getSignOutDialog = (unsentCounts) => {
+  if (!hasUnsentRecords(unsentCounts)) {
     return {
       title: 'Sign out?',
       message: 'Dose reminders stop on this phone. Everything stays in your account.',
@@ -14,9 +24,9 @@ export const getSignOutDialog = (unsentDoseCount) => {
     };
   }
   return {
-    title: 'Sign out and lose unsent doses?',
+    title: `Sign out and lose unsent ${unsentCounts.doseCount > 0 ? 'doses' : 'entries'}?`,
     message: joinSentences(
-      getUnsentDoseWarning(unsentDoseCount),
+      getUnsentWarning(unsentCounts),
       'To keep everything, get back online first.',
     ),
     confirmLabel: 'Sign out anyway',
@@ -24,7 +34,7 @@ export const getSignOutDialog = (unsentDoseCount) => {
   };
 };
 
-export const getAccountDeletionDialog = ({ babies, unsentDoseCount }) => {
+export const getAccountDeletionDialog = ({ babies, unsentCounts }) => {
   const sharedNicknames = babies
     .filter((baby) => baby.isOwner && baby.isShared)
     .map((baby) => baby.nickname);
@@ -34,7 +44,7 @@ export const getAccountDeletionDialog = ({ babies, unsentDoseCount }) => {
       'The baby profiles you created are deleted for everyone.',
       sharedNicknames.length > 0 &&
         `Other caregivers lose the records and reminders for ${formatList(sharedNicknames)}.`,
-      getUnsentDoseWarning(unsentDoseCount),
+      getUnsentWarning(unsentCounts),
       'Unshipped orders are cancelled and refunded. This can’t be undone.',
     ),
     confirmLabel: 'Delete for good',
@@ -62,12 +72,12 @@ export const getMemberRemovalDialog = ({ nickname }, memberName) => ({
   isDestructive: true,
 });
 
-export const getLeaveDialog = ({ nickname }, unsentDoseCount) => ({
+export const getLeaveDialog = ({ nickname }, unsentCounts) => ({
   title: `Leave ${nickname}’s profile?`,
   message: joinSentences(
     'Its reminders stop on this phone, and you’ll need a new invitation to come back.',
-    unsentDoseCount > 0
-      ? 'Doses that this phone hasn’t sent yet for this baby will be lost.'
+    hasUnsentRecords(unsentCounts)
+      ? 'Doses and health log entries that this phone hasn’t sent yet for this baby will be lost.'
       : 'What you recorded stays.',
   ),
   confirmLabel: 'Yes, leave',

@@ -5,7 +5,7 @@ import DividedRows from '../../components/DividedRows';
 import ListRow from '../../components/ListRow';
 import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useServices } from '../../context/ServicesContext';
-import { useUnsentDoseCount } from '../../hooks/useUnsentDoseCount';
+import { useUnsentCounts } from '../../hooks/useUnsentCounts';
 import { signOut } from '../../services/session';
 import { showToast } from '../../services/toast';
 import { getSignOutDialog } from '../../utils/accountDialogs';
@@ -14,10 +14,10 @@ const AccountActionsCard = () => {
   const navigation = useNavigation();
   const services = useServices();
   const requestConfirmation = useConfirmDialog();
-  const unsentDoseCount = useUnsentDoseCount();
+  const unsentCounts = useUnsentCounts();
 
   const confirmSignOut = async () => {
-    if (!(await requestConfirmation(getSignOutDialog(unsentDoseCount)))) return;
+    if (!(await requestConfirmation(getSignOutDialog(unsentCounts)))) return;
     await signOut(services);
     showToast('You’re signed out.');
   };

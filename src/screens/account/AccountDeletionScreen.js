@@ -10,7 +10,7 @@ import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useDeleteAccountMutation } from '../../hooks/accounts';
 import { useActiveBaby } from '../../hooks/useActiveBaby';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useUnsentDoseCount } from '../../hooks/useUnsentDoseCount';
+import { useUnsentCounts } from '../../hooks/useUnsentCounts';
 import { openTab } from '../../navigation/openTab';
 import { showToast } from '../../services/toast';
 import { getAccountDeletionDialog } from '../../utils/accountDialogs';
@@ -21,7 +21,7 @@ const validationSchema = object({ password: currentPasswordSchema });
 
 const AccountDeletionScreen = ({ navigation }) => {
   const { babies } = useActiveBaby();
-  const unsentDoseCount = useUnsentDoseCount();
+  const unsentCounts = useUnsentCounts();
   const requestConfirmation = useConfirmDialog();
   const deleteAccountMutation = useDeleteAccountMutation();
   const joinedNicknames = babies.filter((baby) => !baby.isOwner).map((baby) => baby.nickname);
@@ -30,7 +30,7 @@ const AccountDeletionScreen = ({ navigation }) => {
     initialValues: { password: '' },
     validationSchema,
     onSubmit: async (values) => {
-      const dialog = getAccountDeletionDialog({ babies, unsentDoseCount });
+      const dialog = getAccountDeletionDialog({ babies, unsentCounts });
       if (!(await requestConfirmation(dialog))) return;
       await deleteAccountMutation.mutateAsync(values);
       showToast('Your account is deleted.');

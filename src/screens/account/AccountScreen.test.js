@@ -4,9 +4,9 @@ import { buildBaby } from '../../../dev/api-server/fixtures/babies';
 import { SESSION_TOKEN } from '../../../dev/api-server/responses';
 import { fillFields, pressButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
-import { useUnsentDoseCount } from '../../hooks/useUnsentDoseCount';
+import { useUnsentCounts } from '../../hooks/useUnsentCounts';
 
-jest.mock('../../hooks/useUnsentDoseCount', () => ({ useUnsentDoseCount: jest.fn() }));
+jest.mock('../../hooks/useUnsentCounts', () => ({ useUnsentCounts: jest.fn() }));
 
 const openAccount = () => renderApp({ path: 'account', isSignedIn: true });
 
@@ -17,7 +17,7 @@ const openDeletionDialog = async () => {
 };
 
 beforeEach(() => {
-  useUnsentDoseCount.mockReturnValue(0);
+  useUnsentCounts.mockReturnValue({ doseCount: 0, entryCount: 0 });
   apiServer.tables.babies.push(buildBaby({ isShared: true }));
 });
 
@@ -36,7 +36,7 @@ test('signing out returns to the guest state and revokes the token', async () =>
 });
 
 test('signing out with unsent dose records warns first', async () => {
-  useUnsentDoseCount.mockReturnValue(2);
+  useUnsentCounts.mockReturnValue({ doseCount: 2, entryCount: 0 });
   const { services } = await openAccount();
 
   await pressButton('Sign out');

@@ -8,7 +8,7 @@ import RoundAvatar from '../../components/RoundAvatar';
 import SectionHeader from '../../components/SectionHeader';
 import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useLeaveBabyMutation, useRemoveMemberMutation } from '../../hooks/caregivers';
-import { useUnsentDoseCount } from '../../hooks/useUnsentDoseCount';
+import { useUnsentCounts } from '../../hooks/useUnsentCounts';
 import { openTab } from '../../navigation/openTab';
 import { getLeaveDialog, getMemberRemovalDialog } from '../../utils/accountDialogs';
 import { formatCalendarDate, getCalendarDate } from '../../utils/dateFormat';
@@ -24,7 +24,7 @@ const getMemberRole = ({ isOwner, joinedAt }) =>
 const MembersCard = ({ baby, members }) => {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmDialog();
-  const unsentDoseCount = useUnsentDoseCount();
+  const unsentCounts = useUnsentCounts();
   const removeMutation = useRemoveMemberMutation();
   const leaveMutation = useLeaveBabyMutation({ onSuccess: () => openTab(navigation, 'Home') });
 
@@ -34,7 +34,7 @@ const MembersCard = ({ baby, members }) => {
   };
 
   const confirmLeaving = async () => {
-    if (!(await requestConfirmation(getLeaveDialog(baby, unsentDoseCount)))) return;
+    if (!(await requestConfirmation(getLeaveDialog(baby, unsentCounts)))) return;
     const ownMembership = members.find((member) => member.isCurrentUser);
     leaveMutation.mutate({ babyId: baby.id, memberId: ownMembership.id });
   };

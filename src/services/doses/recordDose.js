@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { reconcileReminders } from '../reminders/reconcileReminders';
 import { getSession } from '../session';
-import { updateDoseQueue } from './doseQueue';
+import { doseQueue } from './doseQueue';
 import { sendDoseQueue } from './sendDoseQueue';
 
 /** Updates the reminders and sends the queue. A failure is reported and never thrown. */
@@ -13,10 +13,7 @@ export const synchronizeDoses = async (services) => {
 };
 
 const enqueueOperation = async (services, operation) => {
-  await updateDoseQueue((operations) => [
-    ...operations,
-    { ...operation, id: randomUUID(), isSent: false, refusalMessage: null },
-  ]);
+  await doseQueue.appendOperation(operation);
   synchronizeDoses(services);
 };
 

@@ -1,0 +1,72 @@
+import { createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { disconnectApi } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { saveTemperature, shareSummary, typeTemperature } from '../support/healthLog';
+import { openResults, pickSymptoms } from '../support/symptoms';
+
+const LONG_NICKNAME = 'Maximiliana Wolfeschlegelstein';
+
+test('health log three days into a fever', async ({ page }) => {
+  await signInAsSampleParent(page);
+  await page.goto('/health-log');
+  await expect(page.getByRole('img', { name: /Chart of 16 temperatures and [1-9]/ })).toBeVisible();
+  await captureScreen(page, 'health-log/fever', { height: 1500 });
+
+  await page.getByRole('button', { name: 'Share with the doctor' }).click();
+  await captureScreen(page, 'health-log/share');
+  const summaryPage = await shareSummary(page);
+  await summaryPage.pdf({ path: 'screenshots/health-log/summary.pdf', format: 'Letter' });
+  await summaryPage.close();
+
+  for (const dayCount of [7, 30]) {
+    await page.getByRole('radio', { name: `${dayCount} days` }).click();
+    await captureScreen(page, `health-log/${dayCount}-days`, { height: 1100 });
+  }
+});
+
+test('health log of a newborn', async ({ page }) => {
+  await createBaby(page, await signInAsNewUser(page), { ageDays: 40, nickname: LONG_NICKNAME });
+  await page.goto('/health-log');
+  await expect(page.getByText('No temperatures in the last 3 days')).toBeVisible();
+  await captureScreen(page, 'health-log/empty');
+
+  await disconnectApi(page);
+  await typeTemperature(page, '38.2');
+  await page.getByRole('radio', { name: 'Earlier' }).click();
+  await saveTemperature(page);
+  await captureScreen(page, 'health-log/form-error', { height: 1000 });
+
+  await page.getByRole('radio', { name: '°C' }).click();
+  await captureScreen(page, 'health-log/form-emergency');
+
+  await saveTemperature(page);
+  const row = page.getByRole('button', { name: /not synced yet/ });
+  await expect(row).toBeVisible();
+  await captureScreen(page, 'health-log/emergency-offline', { height: 1300 });
+
+  await row.click();
+  await captureScreen(page, 'health-log/entry');
+});
+
+test('health log of a guest', async ({ page }) => {
+  await page.goto('/health-log');
+  await expect(page.getByText('Know what to tell the doctor')).toBeVisible();
+  await captureScreen(page, 'health-log/guest');
+});
+
+test('keeping a symptom check for a twin', async ({ page }) => {
+  const account = await signInAsNewUser(page);
+  await createBaby(page, account);
+  await createBaby(page, account, { nickname: LONG_NICKNAME });
+  await page.goto('/symptoms?ageBand=3-12m');
+  await pickSymptoms(page, 'Fever', 'Cough');
+  await openResults(page);
+  await page.getByRole('button', { name: 'Keep in the health log' }).click();
+  await captureScreen(page, 'health-log/keep-check');
+
+  await page.getByRole('radio', { name: LONG_NICKNAME }).click();
+  await page.getByRole('button', { name: /^Kept/ }).click();
+  await expect(page.getByText(/Advice then/)).toBeVisible();
+  await captureScreen(page, 'health-log/kept-check', { height: 1300 });
+});

@@ -1,0 +1,66 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
+
+import { METHOD_LABELS } from '../../constants/healthLog';
+import { formatTimeZone } from '../../utils/doses/calendar';
+import Card from '../Card';
+import ChoiceChips from '../ChoiceChips';
+import DateTimeField from '../DateTimeField';
+import FieldFrame from '../FieldFrame';
+import FormTextField from '../FormTextField';
+
+const METHOD_OPTIONS = Object.entries(METHOD_LABELS).map(([value, label]) => ({ value, label }));
+const TIME_OPTIONS = [
+  { value: false, label: 'Just now' },
+  { value: true, label: 'Earlier' },
+];
+
+/** The method, time and note of a useTemperatureForm `form`. */
+const ReadingDetailsCard = ({ form, timeZone, today }) => {
+  const getChoiceProps = (name) => ({
+    value: form.values[name],
+    onChange: (value) => form.setFieldValue(name, value),
+  });
+
+  return (
+    <Card>
+      <FieldFrame label="How you measured">
+        <ChoiceChips
+          label="How you measured"
+          options={METHOD_OPTIONS}
+          {...getChoiceProps('method')}
+        />
+      </FieldFrame>
+      <FieldFrame label="When">
+        <ChoiceChips label="When" options={TIME_OPTIONS} {...getChoiceProps('isEarlier')} />
+      </FieldFrame>
+      {form.values.isEarlier && (
+        <>
+          <DateTimeField
+            mode="date"
+            label="Day"
+            maximumDate={endOfDay(parseISO(today))}
+            error={form.getFieldError('date')}
+            {...getChoiceProps('date')}
+          />
+          <DateTimeField
+            mode="time"
+            label="Time"
+            hint={formatTimeZone(timeZone)}
+            error={form.getFieldError('clockTime')}
+            {...getChoiceProps('clockTime')}
+          />
+        </>
+      )}
+      <FormTextField
+        multiline
+        form={form}
+        name="note"
+        label="Note (optional)"
+        placeholder="Feeding, diapers, mood"
+      />
+    </Card>
+  );
+};
+
+export default ReadingDetailsCard;

@@ -1,0 +1,19 @@
+import PageSkeleton from '../../components/PageSkeleton';
+import QueryView from '../../components/QueryView';
+import { useHealthLogQuery } from '../../hooks/healthLog';
+import HealthTimeline from './HealthTimeline';
+
+const BabyHealthLog = ({ baby }) => {
+  const query = useHealthLogQuery(baby);
+  return (
+    <QueryView
+      query={query}
+      skeleton={<PageSkeleton />}
+      staleDetail="What you add will sync later."
+    >
+      {(healthLog) => <HealthTimeline healthLog={healthLog} query={query} />}
+    </QueryView>
+  );
+};
+
+export default BabyHealthLog;

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+
+import Card from '../../components/Card';
+import ChoiceChips from '../../components/ChoiceChips';
+import FormScreen from '../../components/FormScreen';
+import FormTextField from '../../components/FormTextField';
+import ReadingDetailsCard from '../../components/healthLog/ReadingDetailsCard';
+import TemperatureAdvice from '../../components/healthLog/TemperatureAdvice';
+import { useEntriesQuery } from '../../hooks/healthLog';
+import { useDiscardChangesGuard } from '../../hooks/useDiscardChangesGuard';
+import { useDoseViewer } from '../../hooks/useDoseViewer';
+import { useTemperatureForm } from '../../hooks/useTemperatureForm';
+import { showToast } from '../../services/toast';
+import { getTemperatureAdvice } from '../../utils/healthLog/advice';
+import { formatTemperature } from '../../utils/healthLog/temperature';
+import { convertFormToReading, parseTemperatureInput } from '../../utils/healthLog/temperatureForm';
+import { sortByObservedAt } from '../../utils/healthLog/timeline';
+
+const UNIT_OPTIONS = [
+  { value: 'F', label: '°F' },
+  { value: 'C', label: '°C' },
+];
+
+const TemperatureForm = ({ baby }) => {
+  const navigation = useNavigation();
+  const { now, today } = useDoseViewer(baby);
+  const { data: entries = [] } = useEntriesQuery(baby.id);
+  const form = useTemperatureForm({
+    baby,
+    lastTemperature: entries.filter((entry) => entry.temperature).at(-1)?.temperature,
+    onSaved: ({ temperature }) => {
+      showToast(`${formatTemperature(temperature)} saved for ${baby.nickname}.`);
+      navigation.popTo('HealthLog');
+    },
+  });
+  useDiscardChangesGuard(form);
+
+  const input = parseTemperatureInput(form.values.degrees, form.values.unit);
+  const reading = convertFormToReading(form.values, { baby, now });
+  // Evaluated at the time of the reading, so that one from an earlier day also gets its advice.
+  const advice =
+    reading &&
+    getTemperatureAdvice({
+      baby,
+      entries: sortByObservedAt([...entries, reading]),
+      now: new Date(reading.observedAt),
+    });
+
+  return (
+    <FormScreen form={form} title="Add temperature" submitLabel="Save">
+      <Card>
+        <FormTextField
+          autoFocus
+          form={form}
+          name="degrees"
+          label={`${baby.nickname}’s temperature`}
+          hint={input.isOtherUnit && input.error}
+          inputMode="decimal"
+          enterKeyHint="done"
+          autoComplete="off"
+        />
+        <ChoiceChips
+          label="Unit"
+          options={UNIT_OPTIONS}
+          value={form.values.unit}
+          onChange={(unit) => form.setFieldValue('unit', unit)}
+        />
+      </Card>
+      {advice && (
+        <TemperatureAdvice
+          advice={advice}
+          onOpenNearestEr={() => navigation.navigate('NearestEr')}
+        />
+      )}
+      <ReadingDetailsCard form={form} timeZone={baby.timeZone} today={today} />
+    </FormScreen>
+  );
+};
+
+export default TemperatureForm;
