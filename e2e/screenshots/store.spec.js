@@ -111,6 +111,7 @@ test('Orders', async ({ page, browser }) => {
   await markOrderInAdmin(browser, shippedId, 'Shipped');
   await createOrder(page, account, ['first-spoons'], VALID_CARD);
   await createOrder(page, account, ['cloth-book']);
+  await page.reload();
   await captureWithText(page, 'orders', 'Awaiting payment');
 
   await pressButton(page, 'Shipped');

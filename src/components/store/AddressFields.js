@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { useNextField } from '../../hooks/useNextField';
@@ -6,7 +6,10 @@ import FormTextField from '../FormTextField';
 
 const MAX_FIELD_LENGTH = 100;
 
-/** The `shipTo` fields of a useApiForm `form`. */
+/**
+ * The `shipTo` fields of a useApiForm `form`. The `postal-address-*` autofill hints exist only on
+ * Android, and iOS reads `textContentType`.
+ */
 const AddressFields = ({ form }) => {
   const [line1Ref, nameProps] = useNextField();
   const [line2Ref, line1Props] = useNextField();
@@ -45,7 +48,7 @@ const AddressFields = ({ form }) => {
         ref={line2Ref}
         name="shipTo.line2"
         label="Apartment or suite (optional)"
-        autoComplete="postal-address-extended"
+        autoComplete={Platform.select({ android: 'postal-address-extended' })}
         textContentType="streetAddressLine2"
       />
       <FormTextField
@@ -54,7 +57,7 @@ const AddressFields = ({ form }) => {
         ref={cityRef}
         name="shipTo.city"
         label="City"
-        autoComplete="postal-address-locality"
+        autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
       />
       <View style={styles.row}>
@@ -65,7 +68,7 @@ const AddressFields = ({ form }) => {
           name="shipTo.state"
           label="State"
           autoCapitalize="characters"
-          autoComplete="postal-address-region"
+          autoComplete={Platform.select({ android: 'postal-address-region' })}
           textContentType="addressState"
           style={styles.state}
         />

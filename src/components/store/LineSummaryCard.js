@@ -1,5 +1,4 @@
 import { formatCents } from '../../utils/storeText';
-import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import DividedRows from '../DividedRows';
@@ -17,7 +16,7 @@ const LineSummaryCard = ({ lines, onOpenProduct }) => (
         <ListRow
           key={line.variantId}
           title={line.name}
-          subtitle={joinDetails(line.variantLabel, `Qty\u00A0${line.qty}`)}
+          subtitle={`${line.variantLabel}\nQty ${line.qty}`}
           leading={<ProductPicture url={line.imageUrl} width={56} />}
           trailing={
             <AppText variant="bodyStrong">{formatCents(line.qty * line.priceCents)}</AppText>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import ProductPicture from './ProductPicture';
 
-const ASPECT_RATIO = 1.25;
+const ASPECT_RATIO = 1.15;
 // Leaves the edge of the next picture visible, which shows that the row scrolls.
 const PICTURE_WIDTH_RATIO = 0.72;
 
