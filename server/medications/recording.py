@@ -22,6 +22,11 @@ def find_event(*, medication: Medication, scheduled_at: datetime | None) -> Dose
     return medication.events.filter(scheduled_at=scheduled_at).first() if scheduled_at else None
 
 
+def is_off_schedule(event: DoseEvent, medication: Medication) -> bool:
+    """Return whether an edit has since moved or removed the time of `event`."""
+    return get_daily_schedule(medication).find_close_slot(event.scheduled_at) != event.scheduled_at
+
+
 def update_event_status(event: DoseEvent) -> None:
     """Save the event's earliest taken record, or else its earliest skipped one, as its status."""
     records = DoseRecord.objects.filter(
@@ -88,10 +93,11 @@ def record_dose(
     )
     if event:
         update_event_status(event)
-        if get_daily_schedule(medication).find_close_slot(event.scheduled_at) != scheduled_at:
-            # The event is from before an edit. Once taken, it can cover an upcoming slot.
+        if is_off_schedule(event, medication):
+            # Once taken, the event can cover an upcoming slot.
             regenerate_events(medication=medication)
-    elif scheduled_at:
+    elif scheduled_at and status == DoseStatus.TAKEN:
+        # Skipping a reminder of the time before an edit must not remove the dose at the new time.
         restore_event(record=record, scheduled_at=scheduled_at)
     publish_baby_change(baby_id=medication.baby_id, resource="doses")
     return record, True
@@ -105,8 +111,9 @@ def void_record(*, user: User, record_id: UUID) -> None:
     record.is_voided = True
     record.save(update_fields=["is_voided"])
     if event := find_event(medication=medication, scheduled_at=record.scheduled_at):
+        extend_events(medication=medication)
         update_event_status(event)
-        if event.scheduled_at > timezone.now():
-            # Edits did not apply to the event while it was recorded.
+        if event.scheduled_at > timezone.now() or is_off_schedule(event, medication):
+            # While it was recorded, edits did not apply to the event, and it covered a slot.
             regenerate_events(medication=medication)
     publish_baby_change(baby_id=medication.baby_id, resource="doses")

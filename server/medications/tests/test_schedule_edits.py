@@ -96,6 +96,25 @@ def test_late_record_of_a_moved_dose_removes_its_successor(owner, missed_and_mov
     assert owner.describe_day() == ["08:00 taken"]
 
 
+def test_undo_of_a_moved_dose_restores_its_successor(owner, missed_and_moved_id):
+    record_id = owner.record_dose(missed_and_moved_id, "08:00")
+
+    owner.undo_record(record_id)
+
+    assert owner.describe_day() == ["08:00 missed", "20:00 pending"]
+
+
+def test_skipping_an_outdated_reminder_keeps_the_moved_dose(
+    owner, member, medication_id, set_clock
+):
+    owner.edit_medication(medication_id, times=["09:00", "20:00"])
+    set_clock("08:00")
+
+    member.record_dose(medication_id, "08:00", status="skipped")
+
+    assert owner.describe_day() == ["09:00 pending", "20:00 pending"]
+
+
 def test_moving_west_does_not_repeat_the_morning_dose(owner, medication_id, set_clock):
     set_clock("09:00")
     owner.record_dose(medication_id)
