@@ -49,6 +49,6 @@ test('a newborn’s fever recorded offline reaches the other caregiver and the d
   await test.step('receive the member’s deletion over the WebSocket', async () => {
     const [entry] = await listEntriesAsMember();
     await callApi(page, 'DELETE', `/health-log-entries/${entry.id}`, { token });
-    await expect(page.getByText('No temperatures in the last 3 days')).toBeVisible();
+    await expect(page.getByText('No temperatures to show')).toBeVisible();
   });
 });

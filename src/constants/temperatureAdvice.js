@@ -15,6 +15,12 @@ export const TEMPERATURE_ADVICE = {
     message:
       'Keep your baby warm and go to the ER now. Under 96.8\u00A0°F (36\u00A0°C) can be the only sign of a serious infection.',
   },
+  urgentCheck: {
+    careLevel: 'see_doctor',
+    title: 'Get care now',
+    message:
+      'A symptom check in the last 24 hours said to get care right away. Follow that advice, whatever the temperature.',
+  },
   repeatedVeryHigh: {
     careLevel: 'see_doctor',
     title: 'Call the doctor now',
@@ -58,6 +64,12 @@ export const TEMPERATURE_ADVICE = {
     careLevel: 'see_doctor',
     title: 'Call the doctor today',
     message: 'A fever that lasts more than 3 days needs a call.',
+  },
+  doctorCheck: {
+    careLevel: 'see_doctor',
+    title: 'See a doctor',
+    message:
+      'A symptom check in the last 24 hours said to see a doctor. Follow that advice, and offer fluids meanwhile.',
   },
   homeCareUnderTwo: {
     careLevel: 'self_care',

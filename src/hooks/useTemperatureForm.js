@@ -20,6 +20,7 @@ export const useTemperatureForm = ({ baby, lastTemperature, onSaved }) => {
 
   return useApiForm({
     initialValues: {
+      id: entryId,
       degrees: '',
       unit: lastTemperature?.unit ?? getTemperatureUnit(unitSystem),
       method: lastTemperature?.method ?? null,
@@ -31,7 +32,7 @@ export const useTemperatureForm = ({ baby, lastTemperature, onSaved }) => {
     validate: (values) => validateTemperatureForm(values, { baby, now: new Date() }),
     onSubmit: async (values) => {
       const reading = convertFormToReading(values, { baby, now: new Date() });
-      await addEntry(services, { id: entryId, babyId: baby.id, ...reading });
+      await addEntry(services, { babyId: baby.id, ...reading });
       services.haptics.playSuccess();
       onSaved(reading);
     },

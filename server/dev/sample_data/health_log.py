@@ -13,7 +13,10 @@ from health_log.models import HealthLogEntry, TemperatureMethod, TemperatureUnit
 
 # (hours ago, degrees Fahrenheit, note)
 READINGS = [
-    (52, "99.3", "Fussy, and pulling at the left ear."),
+    (72.5, "100.5", "Felt warm after a nap."),
+    (66, "99.6", ""),
+    (59, "100.7", ""),
+    (52, "99.9", "Fussy, and pulling at the left ear."),
     (48.5, "100.9", ""),
     (46.1, "102.1", ""),
     (43.5, "100.2", ""),

@@ -9,7 +9,11 @@ const BabyHealthLog = ({ baby }) => {
     <QueryView
       query={query}
       skeleton={<PageSkeleton />}
-      staleDetail="What you add will sync later."
+      staleDetail={
+        query.data?.isComplete
+          ? 'What you add will sync later.'
+          : 'Part of this log hasn’t loaded yet.'
+      }
     >
       {(healthLog) => <HealthTimeline healthLog={healthLog} query={query} />}
     </QueryView>

@@ -70,8 +70,8 @@ const HealthTimeline = ({ healthLog, query }) => {
       ) : (
         <StatePanel
           illustration="thermometer"
-          title={`No temperatures in the last ${dayCount} days`}
-          message={`Add one to start ${baby.nickname}’s chart and see what to do next.`}
+          title="No temperatures to show"
+          message={`${baby.nickname} has none in the last ${dayCount} days. Add one to start the chart.`}
         />
       )}
       <AppButton

@@ -37,12 +37,14 @@ const TemperatureForm = ({ baby }) => {
 
   const input = parseTemperatureInput(form.values.degrees, form.values.unit);
   const reading = convertFormToReading(form.values, { baby, now });
+  // While the screen closes, `entries` already holds the saved reading.
+  const otherEntries = entries.filter(({ id }) => id !== form.values.id);
   // Evaluated at the time of the reading, so that one from an earlier day also gets its advice.
   const advice =
     reading &&
     getTemperatureAdvice({
       baby,
-      entries: sortByObservedAt([...entries, reading]),
+      entries: sortByObservedAt([...otherEntries, reading]),
       now: new Date(reading.observedAt),
     });
 

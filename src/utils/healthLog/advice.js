@@ -1,4 +1,4 @@
-// docs/health-log.md lists these rules with their sources.
+// docs/health-log.md lists these rules.
 import { TEMPERATURE_ADVICE } from '../../constants/temperatureAdvice';
 import { getAgeBand, getAgeInMonths } from '../babyAge';
 import { getCalendarDate } from '../dateFormat';
@@ -12,6 +12,11 @@ const isLow = (entry) => getLevel(entry) === 'low';
 const isVeryHigh = (entry) => getLevel(entry) === 'veryHigh';
 
 const isAtLeastHigh = (entry) => getLevel(entry) === 'high' || isVeryHigh(entry);
+
+const isUrgentCheck = ({ symptomCheck }) =>
+  symptomCheck?.careLevel === 'emergency' || symptomCheck?.urgency === 'now';
+
+const isDoctorCheck = ({ symptomCheck }) => symptomCheck?.careLevel === 'see_doctor';
 
 /**
  * Returns the most urgent value of TEMPERATURE_ADVICE that applies, or null. `entries` are oldest
@@ -27,6 +32,7 @@ export const getTemperatureAdvice = ({ baby: { birthDate, timeZone }, entries, n
   );
   if (youngInfantEntries.some(hasFever)) return TEMPERATURE_ADVICE.youngInfantFever;
   if (youngInfantEntries.some(isLow)) return TEMPERATURE_ADVICE.youngInfantLow;
+  if (recentEntries.some(isUrgentCheck)) return TEMPERATURE_ADVICE.urgentCheck;
 
   const episode = findFeverEpisode(entries, now);
   const feverHours = countFeverHours(episode);
@@ -41,8 +47,10 @@ export const getTemperatureAdvice = ({ baby: { birthDate, timeZone }, entries, n
   if (latestReading && isLow(latestReading)) return TEMPERATURE_ADVICE.low;
   if (feversUnderSixMonths.length > 0) return TEMPERATURE_ADVICE.underSixMonths;
   if (episode.length === 0) return null;
-  if (getAgeMonths(episode[0]) < 24) {
-    return feverHours > 24 ? TEMPERATURE_ADVICE.overOneDay : TEMPERATURE_ADVICE.homeCareUnderTwo;
-  }
-  return feverHours > 72 ? TEMPERATURE_ADVICE.overThreeDays : TEMPERATURE_ADVICE.homeCareFromTwo;
+
+  const isUnderTwo = getAgeMonths(episode[0]) < 24;
+  if (isUnderTwo && feverHours > 24) return TEMPERATURE_ADVICE.overOneDay;
+  if (feverHours > 72) return TEMPERATURE_ADVICE.overThreeDays;
+  if (recentEntries.some(isDoctorCheck)) return TEMPERATURE_ADVICE.doctorCheck;
+  return isUnderTwo ? TEMPERATURE_ADVICE.homeCareUnderTwo : TEMPERATURE_ADVICE.homeCareFromTwo;
 };

@@ -52,3 +52,13 @@ test('a fever reported in a symptom check counts toward the duration', () => {
 
   expect(getAdviceName(400, [check, buildReading({ now })])).toBe('overOneDay');
 });
+
+test.each([
+  ['emergency', null, 'urgentCheck'],
+  ['see_doctor', 'now', 'urgentCheck'],
+  ['see_doctor', 'within_24_hours', 'doctorCheck'],
+])('a mild fever does not downgrade a kept check of %s, %s', (careLevel, urgency, expectedName) => {
+  const check = buildKeptCheck({ careLevel, urgency, hoursAgo: 1, now });
+
+  expect(getAdviceName(400, [check, buildReading({ now })])).toBe(expectedName);
+});

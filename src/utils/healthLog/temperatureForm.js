@@ -1,4 +1,4 @@
-// The form's values are `{ degrees, unit, method, isEarlier, date, clockTime, note }`.
+// The form's values are `{ id, degrees, unit, method, isEarlier, date, clockTime, note }`.
 import { MAX_NOTE_LENGTH, MAX_PERIOD_DAY_COUNT } from '../../constants/healthLog';
 import { parseDecimalInput } from '../decimalInput';
 import { convertToInstant } from '../doses/calendar';
@@ -62,11 +62,12 @@ export const validateTemperatureForm = (values, { baby, now }) => {
   return errors;
 };
 
-/** Returns `{ observedAt, note, temperature }`, or null while the temperature is invalid. */
+/** Returns `{ id, observedAt, note, temperature }`, or null while the temperature is invalid. */
 export const convertFormToReading = (values, { baby, now }) => {
   const { value: degrees, error } = parseTemperatureInput(values.degrees, values.unit);
   if (error) return null;
   return {
+    id: values.id,
     observedAt: getObservedTime(values, { baby, now }).toISOString(),
     note: values.note.trim(),
     temperature: { degrees, unit: values.unit, method: values.method },
