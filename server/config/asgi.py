@@ -7,9 +7,10 @@ from django.urls import path, re_path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-# This loads the app registry, which the consumer's model imports need.
+# This loads the app registry, which the imports below need.
 http_application = get_asgi_application()
 
+from core.body_limits import BodyLimitMiddleware  # noqa: E402
 from live_updates.consumers import LiveUpdateConsumer  # noqa: E402
 
 # There is no Origin check, because the socket is authenticated by a token and not by a cookie.
@@ -17,4 +18,6 @@ websocket_application = URLRouter(
     [path("live-updates", LiveUpdateConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
 )
 
-application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})
+application = ProtocolTypeRouter(
+    {"http": BodyLimitMiddleware(http_application), "websocket": websocket_application}
+)

@@ -13,12 +13,13 @@ IMAGE_CONTENT_TYPE = "image/jpeg"
 MAX_IMAGE_MEGABYTES = 10
 MAX_IMAGE_MEGAPIXELS = 50
 MAX_STORED_SIZE = (1200, 1200)
+FILE_SIZE_MESSAGE = f"Choose a photo of {MAX_IMAGE_MEGABYTES} MB or less."
 
 
 def reencode_image(upload: File) -> ContentFile:
     """Return `upload` as an upright JPEG with no metadata and a random name."""
     if upload.size > MAX_IMAGE_MEGABYTES * 1024 * 1024:
-        raise ValidationError(f"Choose a photo of {MAX_IMAGE_MEGABYTES} MB or less.")
+        raise ValidationError(FILE_SIZE_MESSAGE)
     pixel_count_message = f"Choose a photo of {MAX_IMAGE_MEGAPIXELS} megapixels or less."
     try:
         with Image.open(upload, formats=["JPEG", "PNG", "WEBP"]) as source:

@@ -3,7 +3,7 @@ import io
 import pytest
 from rest_framework.exceptions import ParseError
 
-from core.parsers import MAX_JSON_BYTES, BodyTooLargeError, StrictCamelCaseJSONParser
+from core.parsers import StrictCamelCaseJSONParser
 
 
 def parse_body(body):
@@ -22,8 +22,3 @@ def test_converts_keys_to_snake_case():
 def test_rejects_malformed_json(body):
     with pytest.raises(ParseError):
         parse_body(body)
-
-
-def test_rejects_an_oversized_body():
-    with pytest.raises(BodyTooLargeError):
-        parse_body(b" " * (MAX_JSON_BYTES + 1))
