@@ -1,15 +1,22 @@
 """The API's error format: {code, message, fieldErrors}."""
 
+import logging
 from collections.abc import Iterator
 from typing import Any
 
 from django.core.exceptions import PermissionDenied
+from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
 
+from core.connection_pool import discard_stale_connections
+
+logger = logging.getLogger(__name__)
+
+UNAVAILABLE_MESSAGE = "Tendling is unavailable right now. Please try again in a moment."
 NOT_FOUND_MESSAGE = "We couldn’t find that. It may have been removed."
 FIELD_LABELS = {"q": "search", "lat": "latitude", "lng": "longitude"}
 
@@ -36,7 +43,8 @@ def flatten_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[st
             is_message = isinstance(value, str)
             yield from flatten_errors(value, path if is_message else (*path, str(index)))
     else:
-        yield ".".join(path), str(detail)
+        # A message can quote the input, and UTF-8 cannot encode a lone surrogate in it.
+        yield ".".join(path), str(detail).encode(errors="replace").decode()
 
 
 def add_field_label(field_path: str, message: str) -> str:
@@ -69,6 +77,10 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
         error = exceptions.NotFound(NOT_FOUND_MESSAGE)
     elif isinstance(error, PermissionDenied):
         error = exceptions.PermissionDenied()
+    elif isinstance(error, InterfaceError | OperationalError):
+        logger.error("A database operation failed", exc_info=error)
+        discard_stale_connections(error)
+        error = ApiError(UNAVAILABLE_MESSAGE, code="unavailable", status_code=503)
     response = exception_handler(error, context)
     if response is not None and isinstance(error, exceptions.APIException):
         response.data = build_error_body(error)

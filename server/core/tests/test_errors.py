@@ -1,3 +1,6 @@
+from unittest.mock import patch
+
+from django.db import OperationalError
 from rest_framework.exceptions import ValidationError
 
 from core.errors import ApiError, build_error_body
@@ -41,3 +44,10 @@ def test_unknown_path_returns_the_error_format(guest_client):
     response = guest_client.get("/no-such-path")
 
     assert (response.status_code, response.json()["code"]) == (404, "not_found")
+
+
+def test_a_database_failure_during_authentication_is_a_503(user_client):
+    with patch("accounts.authentication.resume_session", side_effect=OperationalError):
+        response = user_client.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
