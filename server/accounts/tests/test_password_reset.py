@@ -148,6 +148,18 @@ def test_a_code_is_sent_again_after_an_smtp_failure(request_code, submit_code):
     assert submit_code(read_last_code()).status_code == 200
 
 
+def test_a_request_stays_unsent_until_smtp_has_accepted_the_email(request_code):
+    sent_times = []
+
+    def record_sent_time(*arguments):
+        sent_times.append(PasswordReset.objects.get().sent_at)
+
+    with patch("accounts.tasks.send_mail", record_sent_time):
+        request_code()
+
+    assert sent_times == [None]
+
+
 def test_a_repeated_task_sends_no_second_email(request_code):
     request_code()
 
