@@ -7,6 +7,9 @@ from accounts.sessions import create_session
 from accounts.tests.factories import UserFactory
 from core.staff_groups import CONTENT_EDITOR_GROUP
 
+# These start their own services, so they run only when named: see `npm run test:faults`.
+collect_ignore = ["system_tests"]
+
 
 @pytest.fixture
 def guest_client(db):
