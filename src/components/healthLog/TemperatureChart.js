@@ -54,7 +54,6 @@ const TemperatureChart = ({ model, description }) => {
       {width > 0 && (
         <LineChart
           connectNulls
-          showVerticalGridLines
           data={rows}
           xKey="time"
           series={listSeries(model, colors)}
@@ -82,7 +81,6 @@ const TemperatureChart = ({ model, description }) => {
             background: colors.surface,
             plotBackground: colors.surface,
             axis: colors.divider,
-            grid: colors.divider,
             text: colors.text,
             mutedText: colors.secondaryText,
             typography: { fontFamily: FONT_FAMILY.bold, axisLabelSize: 12 },
