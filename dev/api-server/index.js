@@ -19,6 +19,9 @@ export const startApiServer = async () => {
     const { method, path, query, body, headers } = request;
     const record = { method, path, query: { ...query }, body, headers };
     requests.push(record);
+    response.on('close', () => {
+      record.isAborted = !response.writableEnded;
+    });
     const sendJson = response.json.bind(response);
     response.json = (responseBody) => {
       record.response = { status: response.statusCode, text: JSON.stringify(responseBody) };
@@ -51,6 +54,8 @@ export const startApiServer = async () => {
         const timer = setTimeout(next, delayMs);
         response.on('close', () => clearTimeout(timer));
       }),
+    /** Never responds. */
+    stallRequests: (prefix) => addFault(prefix, () => {}),
     failRequests: (prefix) => addFault(prefix, (request, response) => response.sendStatus(500)),
     /** `error` is `{ status, message, code, fieldErrors }`. */
     refuseRequests: (error, prefix) =>

@@ -4,6 +4,7 @@ import { AGE_BANDS, MAX_SYMPTOM_COUNT } from '../constants/symptoms';
 import { showToast } from '../services/toast';
 import { findRedFlag } from '../utils/emergencyAlerts';
 import { useActiveBabyAgeBand } from './useActiveBabyAgeBand';
+import { useStableCallback } from './useStableCallback';
 
 const LIMIT_MESSAGE = `You can pick up to ${MAX_SYMPTOM_COUNT} symptoms. Remove one to add another.`;
 
@@ -25,22 +26,19 @@ export const useSymptomSelectionState = (initialParams) => {
 
   const isFull = symptoms.length >= MAX_SYMPTOM_COUNT;
 
-  const setSelected = useCallback(
-    (symptom, shouldSelect) => {
-      if (shouldSelect && isFull) {
-        showToast(LIMIT_MESSAGE);
-        // A red flag past the limit is not checked, but it is kept so that it raises the banner.
-        if (!findRedFlag(symptom, ageBand)) return;
-      }
-      setState((previous) => {
-        const others = previous.symptoms.filter(
-          ({ id, ageBands }) => id !== symptom.id && ageBands.includes(ageBand),
-        );
-        return { ...previous, symptoms: shouldSelect ? [...others, symptom] : others };
-      });
-    },
-    [ageBand, isFull],
-  );
+  const setSelected = useStableCallback((symptom, shouldSelect) => {
+    if (shouldSelect && isFull) {
+      showToast(LIMIT_MESSAGE);
+      // A red flag past the limit is not checked, but it is kept so that it raises the banner.
+      if (!findRedFlag(symptom, ageBand)) return;
+    }
+    setState((previous) => {
+      const others = previous.symptoms.filter(
+        ({ id, ageBands }) => id !== symptom.id && ageBands.includes(ageBand),
+      );
+      return { ...previous, symptoms: shouldSelect ? [...others, symptom] : others };
+    });
+  });
 
   const clearSymptoms = () => {
     updateState({ symptoms: [] });

@@ -1,8 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { formatArticleDetails } from '../../utils/articles';
+import { memoizeByValue } from '../../utils/memoizeByValue';
 import AppText from '../AppText';
 import Card from '../Card';
 import ArticleCover from './ArticleCover';
@@ -36,4 +36,4 @@ const styles = StyleSheet.create({
   textUnderCover: { paddingBottom: SPACING.xs, paddingHorizontal: SPACING.xs },
 });
 
-export default memo(ArticleCard);
+export default memoizeByValue(ArticleCard);

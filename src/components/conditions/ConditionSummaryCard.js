@@ -1,5 +1,4 @@
-import { memo } from 'react';
-
+import { memoizeByValue } from '../../utils/memoizeByValue';
 import AppText from '../AppText';
 import Card from '../Card';
 
@@ -12,4 +11,4 @@ const ConditionSummaryCard = ({ condition, onOpen }) => (
   </Card>
 );
 
-export default memo(ConditionSummaryCard);
+export default memoizeByValue(ConditionSummaryCard);

@@ -1,5 +1,4 @@
-import { memo } from 'react';
-
+import { memoizeByValue } from '../../utils/memoizeByValue';
 import Card from '../Card';
 import DrugRow from './DrugRow';
 
@@ -9,4 +8,4 @@ const DrugCard = ({ drug, onSelect }) => (
   </Card>
 );
 
-export default memo(DrugCard);
+export default memoizeByValue(DrugCard);

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { getUsageSummary } from '../../utils/doses/doseLimits';
 import { createUnscheduledDose } from '../../utils/doses/doseList';
 import {
   describeLastDose,
@@ -9,6 +8,7 @@ import {
   formatDuration,
   formatTimeAndDay,
 } from '../../utils/doses/doseText';
+import { memoizeByValue } from '../../utils/memoizeByValue';
 import { formatCount, joinDetails } from '../../utils/text';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
@@ -21,9 +21,9 @@ const formatDoseCount = ({ doseCount, maxDosesPerDay }) =>
     ? `${doseCount} of ${formatCount(maxDosesPerDay, 'dose')} in 24 hours`
     : `${formatCount(doseCount, 'dose')} in 24 hours`;
 
-const AsNeededRow = ({ medication, records, viewer, onOpen, onRecord, onRecordEarlier }) => {
+/** `usage` is the result of getUsageSummary. */
+const AsNeededRow = ({ medication, usage, viewer, onOpen, onRecord, onRecordEarlier }) => {
   const dose = createUnscheduledDose(medication);
-  const usage = getUsageSummary({ medication, records, now: viewer.now });
   const { lastRecord, nextTimestamp } = usage;
   const remainingMs = nextTimestamp - viewer.now;
 
@@ -87,4 +87,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default AsNeededRow;
+export default memoizeByValue(AsNeededRow);

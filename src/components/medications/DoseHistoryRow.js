@@ -1,10 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { formatCalendarDate, formatTime, getCalendarDate } from '../../utils/dateFormat';
 import { formatDose } from '../../utils/doseFormat';
 import { formatRecordSummary, getRelativeDayName } from '../../utils/doses/doseText';
+import { memoizeByValue } from '../../utils/memoizeByValue';
 import { capitalizeFirstLetter, joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -37,4 +37,4 @@ const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.sm },
 });
 
-export default memo(DoseHistoryRow);
+export default memoizeByValue(DoseHistoryRow);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { formatDose } from '../../utils/doseFormat';
 import { getMedicationState } from '../../utils/doses/course';
@@ -56,4 +56,4 @@ const MedicationListCard = ({ medications, today, onOpen }) => {
   );
 };
 
-export default MedicationListCard;
+export default memo(MedicationListCard);

@@ -6,6 +6,7 @@ import {
   formatRecorderAndTime,
   formatTimeAndDay,
 } from '../../utils/doses/doseText';
+import { memoizeByValue } from '../../utils/memoizeByValue';
 import { joinDetails } from '../../utils/text';
 import AppButton from '../AppButton';
 import DoseStatusBadge from './DoseStatusBadge';
@@ -45,4 +46,4 @@ const NextDoseRow = ({ dose, viewer, onOpen, onMarkTaken }) => {
   return <MedicationListRow {...rowProps} accessory={badge} onPress={onOpen} />;
 };
 
-export default NextDoseRow;
+export default memoizeByValue(NextDoseRow);

@@ -1,7 +1,7 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { memoizeByValue } from '../../utils/memoizeByValue';
 import { formatCents } from '../../utils/storeText';
 import AppText from '../AppText';
 import Badge from '../Badge';
@@ -38,4 +38,4 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, gap: 2, justifyContent: 'space-between', padding: SPACING.xs },
 });
 
-export default memo(ProductCard);
+export default memoizeByValue(ProductCard);

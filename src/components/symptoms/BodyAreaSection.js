@@ -1,13 +1,15 @@
 import { useState } from 'react';
 
+import { memoizeByValue } from '../../utils/memoizeByValue';
 import { formatCount, joinDetails } from '../../utils/text';
 import AppIcon from '../AppIcon';
 import ListRow from '../ListRow';
 import SymptomChecklist from './SymptomChecklist';
 
-const BodyAreaSection = ({ area, symptoms, ageBand, isSelected, onChange }) => {
+/** `selectedIds` holds only the ids of the selected ones among `symptoms`. */
+const BodyAreaSection = ({ area, symptoms, ageBand, selectedIds, onChange }) => {
   const [isExpanded, setIsExpanded] = useState(false);
-  const selectedCount = symptoms.filter(isSelected).length;
+  const selectedCount = selectedIds.length;
   return (
     <>
       <ListRow
@@ -26,7 +28,7 @@ const BodyAreaSection = ({ area, symptoms, ageBand, isSelected, onChange }) => {
         <SymptomChecklist
           symptoms={symptoms}
           ageBand={ageBand}
-          isSelected={isSelected}
+          isSelected={({ id }) => selectedIds.includes(id)}
           onChange={onChange}
         />
       )}
@@ -34,4 +36,4 @@ const BodyAreaSection = ({ area, symptoms, ageBand, isSelected, onChange }) => {
   );
 };
 
-export default BodyAreaSection;
+export default memoizeByValue(BodyAreaSection);

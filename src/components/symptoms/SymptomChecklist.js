@@ -1,8 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { findRedFlag } from '../../utils/emergencyAlerts';
+import { memoizeByValue } from '../../utils/memoizeByValue';
 import AppIcon from '../AppIcon';
 import Badge from '../Badge';
 import DividedRows from '../DividedRows';
@@ -11,7 +11,7 @@ import ListRow from '../ListRow';
 const CHECKED_ICON = <AppIcon name="check-circle" color="primary" size={28} />;
 const UNCHECKED_ICON = <AppIcon name="plus-circle-outline" color="secondaryText" size={28} />;
 
-const SymptomRow = memo(function SymptomRow({ symptom, ageBand, isChecked, onChange }) {
+const SymptomRow = memoizeByValue(function SymptomRow({ symptom, ageBand, isChecked, onChange }) {
   return (
     <ListRow
       role="checkbox"

@@ -12,6 +12,7 @@ import StatePanel from '../../components/StatePanel';
 import { ARTICLE_TAG_LABELS } from '../../constants/articleTags';
 import { useArticleListQuery } from '../../hooks/articles';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useScrollReset } from '../../hooks/useScrollReset';
 
 const TAG_OPTIONS = [
   { value: null, label: 'All' },
@@ -23,6 +24,7 @@ const ArticleListScreen = ({ navigation }) => {
   const [tag, setTag] = useState(null);
   const text = useDebouncedValue(searchText.trim());
   const query = useArticleListQuery({ text, tag });
+  const scrollRef = useScrollReset(`${tag}:${text}`);
   const openArticle = useCallback(
     (articleId) => navigation.navigate('Article', { articleId }),
     [navigation],
@@ -74,7 +76,7 @@ const ArticleListScreen = ({ navigation }) => {
       <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {() => (
           <PagedList
-            key={`${tag}:${text}`}
+            ref={scrollRef}
             query={query}
             renderItem={({ item, index }) => (
               <ArticleCard article={item} isFeatured={index === 0 && !text} onOpen={openArticle} />

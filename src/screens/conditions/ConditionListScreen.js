@@ -10,11 +10,13 @@ import SearchField from '../../components/SearchField';
 import StatePanel from '../../components/StatePanel';
 import { useConditionListQuery } from '../../hooks/conditions';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { openTab } from '../../navigation/openTab';
 
 const ConditionListScreen = ({ navigation }) => {
   const [searchText, setSearchText] = useState('');
   const query = useConditionListQuery(useDebouncedValue(searchText.trim()));
+  const scrollRef = useScrollReset(query.data?.text);
   const openCondition = useCallback(
     (conditionId) => navigation.navigate('Condition', { conditionId }),
     [navigation],
@@ -49,7 +51,7 @@ const ConditionListScreen = ({ navigation }) => {
         {({ text, conditions }) =>
           text ? (
             <ScreenList
-              key={text}
+              ref={scrollRef}
               data={conditions}
               renderItem={({ item }) => (
                 <ConditionSummaryCard condition={item} onOpen={openCondition} />

@@ -7,11 +7,18 @@ import ListRow from '../../components/ListRow';
 import ListSkeleton from '../../components/ListSkeleton';
 import Notice from '../../components/Notice';
 import { useDrugSearchQuery } from '../../hooks/drugs';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { memoizeByValue } from '../../utils/memoizeByValue';
 
 const MAX_SUGGESTION_COUNT = 6;
 
+const SuggestionRow = memoizeByValue(function SuggestionRow({ drug, onSelect }) {
+  return <DrugRow drug={drug} trailing={null} onPress={() => onSelect(drug)} />;
+});
+
 const SuggestionList = ({ text, onSelect }) => {
   const { data: drugs, error, refetch } = useDrugSearchQuery(text);
+  const selectDrug = useStableCallback(onSelect);
 
   if (!drugs && !error) return <ListSkeleton rowCount={2} />;
   if (!drugs) {
@@ -38,7 +45,7 @@ const SuggestionList = ({ text, onSelect }) => {
       {drugs[0]?.isSuggestion && <InexactMatchNotice />}
       <DividedRows>
         {drugs.slice(0, MAX_SUGGESTION_COUNT).map((drug) => (
-          <DrugRow key={drug.rxcui} drug={drug} trailing={null} onPress={() => onSelect(drug)} />
+          <SuggestionRow key={drug.rxcui} drug={drug} onSelect={selectDrug} />
         ))}
       </DividedRows>
     </Card>

@@ -13,6 +13,7 @@ import { useDoseActions } from '../../hooks/useDoseActions';
 import { useDoseLogQuery } from '../../hooks/useDoseLogQuery';
 import { useDoseViewer } from '../../hooks/useDoseViewer';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { listNextDoses } from '../../utils/doses/nextDoses';
 import { describeLastSync } from '../../utils/doses/warningText';
 import DoseAlerts from '../medications/DoseAlerts';
@@ -22,7 +23,8 @@ const BabyNextDoses = ({ baby }) => {
   const query = useDoseLogQuery(baby);
   const viewer = useDoseViewer(baby);
   const isOnline = useIsOnline();
-  const { markTaken } = useDoseActions(baby);
+  const markTaken = useStableCallback(useDoseActions(baby).markTaken);
+  const openSchedule = useStableCallback(() => navigation.navigate('Medications'));
   const { data: doseLog, error, syncedAt } = query;
 
   if (!doseLog && !error) return <ListSkeleton rowCount={1} />;
@@ -40,7 +42,6 @@ const BabyNextDoses = ({ baby }) => {
 
   const doses = listNextDoses(doseLog, viewer.now);
   const isStale = Boolean(error) || !isOnline;
-  const openSchedule = () => navigation.navigate('Medications');
   return (
     <>
       <DoseAlerts doseLog={doseLog} query={query} viewer={viewer} />

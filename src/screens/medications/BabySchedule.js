@@ -14,9 +14,11 @@ import StatePanel from '../../components/StatePanel';
 import { SCHEDULE_DAY_RADIUS } from '../../hooks/doses';
 import { useDoseActions } from '../../hooks/useDoseActions';
 import { useSelectedDose } from '../../hooks/useSelectedDose';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { getCalendarDate } from '../../utils/dateFormat';
 import { addCalendarDays } from '../../utils/doses/calendar';
 import { listAsNeededMedications } from '../../utils/doses/course';
+import { getUsageSummary } from '../../utils/doses/doseLimits';
 import { listDoses, selectDayDoses } from '../../utils/doses/doseList';
 import DoseAlerts from './DoseAlerts';
 import TimeZoneQuestion from './TimeZoneQuestion';
@@ -27,6 +29,8 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
   const { now, timeZone, today } = viewer;
   const navigation = useNavigation();
   const actions = useDoseActions(baby);
+  const markTaken = useStableCallback(actions.markTaken);
+  const markSkipped = useStableCallback(actions.markSkipped);
   const doses = listDoses(doseLog, now);
   const [selectedDose, selectDose] = useSelectedDose(doses);
 
@@ -35,7 +39,9 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
     icon: 'plus',
     onPress: () => navigation.navigate('MedicationForm'),
   };
-  const openMedication = ({ id }) => navigation.navigate('Medication', { medicationId: id });
+  const openMedication = useStableCallback(({ id }) =>
+    navigation.navigate('Medication', { medicationId: id }),
+  );
 
   if (medications.length === 0) {
     return (
@@ -78,8 +84,8 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
           }
           viewer={viewer}
           onSelect={selectDose}
-          onMarkTaken={actions.markTaken}
-          onSkip={actions.markSkipped}
+          onMarkTaken={markTaken}
+          onSkip={markSkipped}
         />
         {date === today && asNeededMedications.length > 0 && (
           <Card>
@@ -89,10 +95,10 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
                 <AsNeededRow
                   key={medication.id}
                   medication={medication}
-                  records={records}
+                  usage={getUsageSummary({ medication, records, now })}
                   viewer={viewer}
                   onOpen={openMedication}
-                  onRecord={actions.markTaken}
+                  onRecord={markTaken}
                   onRecordEarlier={selectDose}
                 />
               ))}

@@ -10,6 +10,7 @@ import ProductGrid from '../../components/store/ProductGrid';
 import ProductGridSkeleton from '../../components/store/ProductGridSkeleton';
 import { refetchProducts, useProductCategoriesQuery, useProductsQuery } from '../../hooks/products';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import CartButton from './CartButton';
 
 const ALL_CATEGORIES_OPTION = { value: null, label: 'All' };
@@ -21,6 +22,7 @@ const StoreTabScreen = ({ navigation }) => {
   const { data: categories = [] } = useProductCategoriesQuery();
   // Retry and pull to refresh also reload the categories.
   const query = { ...useProductsQuery({ categoryId, searchText }), refetch: refetchProducts };
+  const scrollRef = useScrollReset(`${categoryId}:${searchText}`);
   const categoryOptions = categories.map(({ id, name }) => ({ value: id, label: name }));
 
   const openProduct = useCallback(
@@ -83,8 +85,7 @@ const StoreTabScreen = ({ navigation }) => {
       <QueryView query={query} skeleton={<ProductGridSkeleton />}>
         {() => (
           <ProductGrid
-            // Resets the scroll position when the filters change.
-            key={`${categoryId}:${searchText}`}
+            ref={scrollRef}
             query={query}
             onSelect={openProduct}
             ListEmptyComponent={query.isPlaceholderData ? <ProductGridSkeleton /> : emptyPanel}

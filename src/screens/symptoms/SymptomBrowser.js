@@ -1,11 +1,11 @@
 import Card from '../../components/Card';
-import Chip from '../../components/Chip';
 import ChipGroup from '../../components/ChipGroup';
 import DividedRows from '../../components/DividedRows';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SectionHeader from '../../components/SectionHeader';
 import BodyAreaSection from '../../components/symptoms/BodyAreaSection';
 import SelectedSymptomsCard from '../../components/symptoms/SelectedSymptomsCard';
+import SymptomChip from '../../components/symptoms/SymptomChip';
 import { BODY_AREAS } from '../../constants/symptoms';
 import { useSymptomSelection } from '../../context/SymptomSelectionContext';
 
@@ -38,12 +38,11 @@ const SymptomBrowser = ({ bandSymptoms, header }) => {
           <SectionHeader title="Common at this age" />
           <ChipGroup>
             {commonSymptoms.map((symptom) => (
-              <Chip
+              <SymptomChip
                 key={symptom.id}
-                role="checkbox"
-                label={symptom.name}
+                symptom={symptom}
                 isSelected={isSelected(symptom)}
-                onPress={() => setSelected(symptom, !isSelected(symptom))}
+                onChange={setSelected}
               />
             ))}
           </ChipGroup>
@@ -57,7 +56,7 @@ const SymptomBrowser = ({ bandSymptoms, header }) => {
               area={area}
               symptoms={symptoms}
               ageBand={ageBand}
-              isSelected={isSelected}
+              selectedIds={symptoms.filter(isSelected).map(({ id }) => id)}
               onChange={setSelected}
             />
           ))}

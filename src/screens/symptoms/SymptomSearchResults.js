@@ -10,6 +10,7 @@ import SymptomChecklist from '../../components/symptoms/SymptomChecklist';
 import { useSymptomSelection } from '../../context/SymptomSelectionContext';
 import { useSymptomSearchQuery } from '../../hooks/symptoms';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { filterSymptoms } from '../../utils/symptomFilter';
 import EmergencyHelpButton from './EmergencyHelpButton';
 
@@ -21,6 +22,7 @@ const SymptomSearchResults = ({ text, cachedSymptoms, onClose }) => {
     ageBand,
     text: debouncedText,
   });
+  const scrollRef = useScrollReset(debouncedText);
   const matches = useMemo(
     () => data ?? filterSymptoms(cachedSymptoms, debouncedText),
     [data, cachedSymptoms, debouncedText],
@@ -64,7 +66,7 @@ const SymptomSearchResults = ({ text, cachedSymptoms, onClose }) => {
       {error && matches.length > 0 && (
         <StaleDataNotice error={error} detail="Search needs exact spelling." onRetry={refetch} />
       )}
-      <ScreenScrollView key={debouncedText} keyboardDismissMode="on-drag">
+      <ScreenScrollView ref={scrollRef} keyboardDismissMode="on-drag">
         {renderContent()}
         {error && <EmergencyHelpButton />}
       </ScreenScrollView>
