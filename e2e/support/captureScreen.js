@@ -22,14 +22,16 @@ const listSeriousViolations = async (page) => {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
 };
 
+// Shared by all captures, because each new page starts a browser process.
+let sheet;
+
 const saveSideBySide = async (browser, images, path) => {
-  const sheet = await browser.newPage({ viewport: { width: 1500, height: 400 } });
+  sheet ??= await browser.newPage({ viewport: { width: 1500, height: 400 } });
   const tags = images.map(
     (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
   );
   await sheet.setContent(`<main style="display:inline-flex;gap:12px">${tags.join('')}</main>`);
   await sheet.locator('main').screenshot({ path });
-  await sheet.close();
 };
 
 /**

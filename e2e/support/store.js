@@ -32,7 +32,7 @@ export const fillAddress = async (page) => {
   await page.getByLabel('Street address').fill(ADDRESS.line1);
   await page.getByLabel('City').fill(ADDRESS.city);
   await page.getByLabel('State').fill(ADDRESS.state);
-  await page.getByLabel('ZIP code').fill(ADDRESS.zip);
+  await page.getByLabel('Zip code').fill(ADDRESS.zip);
 };
 
 export const payByCard = async (page, cardNumber) => {

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 
@@ -31,6 +32,7 @@ const AppButton = ({
 }) => {
   const { colors } = useTheme();
   const { background, content, border } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const showsIcon = !useHasLargeText() && !isLoading;
   return (
     <TouchableRipple
       borderless
@@ -48,7 +50,7 @@ const AppButton = ({
     >
       <>
         {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-        {icon && !isLoading && <AppIcon name={icon} color={content} size={20} />}
+        {icon && showsIcon && <AppIcon name={icon} color={content} size={20} />}
         <AppText variant="bodyStrong" color={content} align="center" style={styles.label}>
           {label}
         </AppText>

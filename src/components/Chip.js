@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 
-/** `role` is `button`, `checkbox` or `radio`. */
+/** `role` is `button`, `checkbox` or `radio`. A label wider than `maxWidth` is truncated. */
 const Chip = ({
   label,
   accessibilityLabel = label,
@@ -13,6 +13,7 @@ const Chip = ({
   icon,
   trailingIcon,
   isSelected = false,
+  maxWidth,
   onPress,
 }) => {
   const { colors } = useTheme();
@@ -27,11 +28,16 @@ const Chip = ({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, colorStyle]}
+      style={[styles.chip, colorStyle, maxWidth && { maxWidth }]}
     >
       <>
         {icon && <AppIcon name={icon} color={contentColor} size={18} />}
-        <AppText variant="label" color={contentColor} style={styles.label}>
+        <AppText
+          variant="label"
+          color={contentColor}
+          numberOfLines={maxWidth && 1}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon && <AppIcon name={trailingIcon} color={contentColor} size={18} />}

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { getErrorMessage } from '../api/errors';
 import { useSession } from '../context/SessionContext';
 import StatePanel from './StatePanel';
@@ -10,17 +12,21 @@ const getHeading = (error) => {
 };
 
 const ErrorPanel = ({ error, onRetry }) => {
+  const navigation = useNavigation();
   const { requireSignIn } = useSession();
   const isUnauthorized = error.status === 401;
+
+  const getAction = () => {
+    if (isUnauthorized) return { label: 'Sign in', onPress: requireSignIn };
+    if (error.code === 'not_found') return { label: 'Go back', onPress: navigation.goBack };
+    return { label: 'Retry', icon: 'refresh', onPress: onRetry };
+  };
+
   return (
     <StatePanel
       {...getHeading(error)}
       message={isUnauthorized ? 'Sign in again to see this.' : getErrorMessage(error)}
-      action={
-        isUnauthorized
-          ? { label: 'Sign in', onPress: requireSignIn }
-          : { label: 'Retry', icon: 'refresh', onPress: onRetry }
-      }
+      action={getAction()}
     />
   );
 };

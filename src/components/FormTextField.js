@@ -17,6 +17,8 @@ const FormTextField = ({ form, name, label, hint, style, ...inputProps }) => {
         value={form.getFieldMeta(name).value}
         onChangeText={(text) => form.setFieldValue(name, text)}
         error={Boolean(error)}
+        // Paper's default is 1.5.
+        maxFontSizeMultiplier={2}
         placeholderTextColor={colors.secondaryText}
         contentStyle={styles.content}
         outlineStyle={styles.outline}

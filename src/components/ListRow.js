@@ -1,9 +1,9 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import IconTile from './IconTile';
+import MediaRow from './MediaRow';
 
 /**
  * A row inside a Card. `leading` replaces the icon tile. With `onPress` the row is a button, and
@@ -16,27 +16,24 @@ const ListRow = ({
   tone,
   onPress,
   leading = icon && <IconTile icon={icon} tone={tone} />,
+  isLeadingEssential,
   trailing = onPress && <AppIcon name="chevron-right" color="secondaryText" />,
   children,
   ...accessibilityProps
 }) => {
   const content = (
-    <>
-      {leading}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
-        {children}
-      </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
-    </>
+    <MediaRow leading={leading} isLeadingEssential={isLeadingEssential} trailing={trailing}>
+      <AppText variant="bodyStrong">{title}</AppText>
+      {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+      {children}
+    </MediaRow>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return content;
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => pressed && styles.pressed}
       {...accessibilityProps}
     >
       {content}
@@ -45,10 +42,7 @@ const ListRow = ({
 };
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
   pressed: { opacity: 0.6 },
-  text: { flex: 1 },
-  trailing: { maxWidth: '50%' },
 });
 
 export default ListRow;

@@ -6,6 +6,9 @@ import AppButton from './AppButton';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 
+// A hexadecimal opacity. The border separates a pale tint from the gradient behind it.
+const BORDER_ALPHA = '33';
+
 /** A tinted message. `action` is an optional `{ label, onPress }`. */
 const Notice = ({
   tone = 'primary',
@@ -16,8 +19,12 @@ const Notice = ({
   ...viewProps
 }) => {
   const { colors } = useTheme();
+  const colorStyle = {
+    backgroundColor: colors[`${tone}Container`],
+    borderColor: colors[tone] + BORDER_ALPHA,
+  };
   return (
-    <View style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]} {...viewProps}>
+    <View style={[styles.notice, colorStyle]} {...viewProps}>
       <View style={styles.row}>
         <AppIcon name={icon} color={tone} size={20} />
         <View style={styles.text}>
@@ -39,7 +46,7 @@ const Notice = ({
 };
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: RADIUS.control, gap: SPACING.sm, padding: SPACING.md },
+  notice: { borderRadius: RADIUS.control, borderWidth: 1, gap: SPACING.sm, padding: SPACING.md },
   row: { flexDirection: 'row', gap: SPACING.sm },
   text: { flex: 1, gap: 2 },
 });

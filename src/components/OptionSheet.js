@@ -38,7 +38,7 @@ const OptionSheet = ({ title, options, value, onSelect, onDismiss, children }) =
 };
 
 const styles = StyleSheet.create({
-  options: { gap: SPACING.xs },
+  options: { gap: SPACING.sm },
 });
 
 export default OptionSheet;

@@ -5,6 +5,8 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/layout';
+import { FIXED_AREA_MAX_FONT_SCALE } from '../constants/typography';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import GradientBackground from './GradientBackground';
 import ScreenHeader from './ScreenHeader';
 
@@ -21,11 +23,17 @@ const Screen = ({ pinned, footer, children, ...headerProps }) => {
   return (
     <GradientBackground>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
-        <ScreenHeader {...headerProps} />
-        {pinned && <View style={styles.pinned}>{pinned}</View>}
+        <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+          <ScreenHeader {...headerProps} />
+          {pinned && <View style={styles.pinned}>{pinned}</View>}
+        </MaxFontScaleContext>
         <View style={styles.fill}>{children}</View>
         <View style={[{ paddingBottom: isAboveTabBar ? 0 : insets.bottom }, footerStyle]}>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+            {footer && (
+              <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>
+            )}
+          </MaxFontScaleContext>
         </View>
       </KeyboardAvoidingView>
     </GradientBackground>
@@ -35,7 +43,12 @@ const Screen = ({ pinned, footer, children, ...headerProps }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   pinned: { gap: SPACING.md, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });
 
 export default Screen;

@@ -1,31 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout';
 import AppText from './AppText';
 import RoundButton from './RoundButton';
 
-// The header does not scroll, so its text must leave room for the content.
-const MAX_FONT_SCALE = 1.3;
+// On a narrower screen, or with larger text, a large title wraps beside the actions.
+const MIN_WIDTH_FOR_LARGE_TITLE = 375;
 
 /** The root of a tab has a large title. Every other screen has a back button. */
 const ScreenHeader = ({ title, overline, actions, isTabRoot = false }) => {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeTitle = isTabRoot && width / fontScale >= MIN_WIDTH_FOR_LARGE_TITLE;
   return (
     <View style={styles.header}>
       {!isTabRoot && <RoundButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
       <View style={styles.titles}>
         {overline ? (
-          <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="secondary" numberOfLines={1}>
             {overline}
           </AppText>
         ) : null}
-        <AppText
-          role="heading"
-          variant={isTabRoot ? 'title' : 'heading'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          numberOfLines={2}
-        >
+        <AppText role="heading" variant={hasLargeTitle ? 'title' : 'heading'} numberOfLines={2}>
           {title}
         </AppText>
       </View>

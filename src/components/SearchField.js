@@ -2,7 +2,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
-import { FONT_FAMILY, TEXT_VARIANTS } from '../constants/typography';
+import { FIXED_AREA_MAX_FONT_SCALE, FONT_FAMILY, TEXT_VARIANTS } from '../constants/typography';
 import AppIcon from './AppIcon';
 import RoundButton from './RoundButton';
 
@@ -33,6 +33,7 @@ const SearchField = ({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         style={[styles.input, { color: colors.text }]}
         {...inputProps}

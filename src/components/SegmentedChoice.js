@@ -4,14 +4,17 @@ import { TouchableRipple, useTheme } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
 import AppText from './AppText';
 
-/** A single choice among a few short `options`, each `{ value, label }`, that fill one row. */
-const SegmentedChoice = ({ label, options, value, onChange }) => {
+/**
+ * A single choice among a few short `options`, each `{ value, label }`, that fill one row.
+ * `background` is the name of a theme color, and is `surface` outside a Card.
+ */
+const SegmentedChoice = ({ label, options, value, onChange, background = 'neutralContainer' }) => {
   const { colors } = useTheme();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.neutralContainer }]}
+      style={[styles.track, { backgroundColor: colors[background] }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/layout';
+import { FIXED_AREA_MAX_FONT_SCALE } from '../constants/typography';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { useSession } from '../context/SessionContext';
 import AppButton from './AppButton';
 import AppIcon from './AppIcon';
@@ -19,14 +21,16 @@ const StaleDataNotice = ({ error, detail = 'Showing what was last loaded.', onRe
   return (
     <View role="status" style={[styles.notice, { backgroundColor: colors.warningContainer }]}>
       <AppIcon name="cloud-off-outline" color="warning" size={20} />
-      <AppText variant="label" color="warning" style={styles.text}>
-        {`${getCause(error)} ${detail}`}
-      </AppText>
-      {error?.status === 401 ? (
-        <AppButton variant="text" label="Sign in" onPress={requireSignIn} />
-      ) : (
-        <AppButton variant="text" label="Retry" onPress={onRetry} />
-      )}
+      <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+        <AppText variant="label" color="warning" style={styles.text}>
+          {`${getCause(error)} ${detail}`}
+        </AppText>
+        {error?.status === 401 ? (
+          <AppButton variant="text" label="Sign in" onPress={requireSignIn} />
+        ) : (
+          <AppButton variant="text" label="Retry" onPress={onRetry} />
+        )}
+      </MaxFontScaleContext>
     </View>
   );
 };

@@ -10,4 +10,5 @@ export const HOME_FEATURES = [
   { label: 'Saved', icon: 'bookmark', tone: 'success', routeName: 'Saved' },
   { label: 'Health log', icon: 'thermometer', tone: 'tertiary', routeName: 'HealthLog' },
   { label: 'Store', icon: 'shopping', tone: 'tertiary', routeName: 'Store' },
+  { label: 'Orders', icon: 'receipt-text', tone: 'tertiary', routeName: 'Orders' },
 ];

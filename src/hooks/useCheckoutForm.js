@@ -14,7 +14,7 @@ const VALIDATION_SCHEMA = object({
     line1: string().trim().required('Enter the street address.'),
     city: string().trim().required('Enter the city.'),
     state: string().trim().required('Enter the state.'),
-    zip: string().trim().required('Enter the ZIP code.'),
+    zip: string().trim().required('Enter the zip code.'),
   }),
 });
 

@@ -9,6 +9,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
   const { colors, cardShadow } = useTheme();
   const barStyle = {
     backgroundColor: colors.surface,
+    borderColor: colors.divider,
     boxShadow: cardShadow,
     paddingBottom: insets.bottom,
   };
@@ -47,7 +48,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
+  bar: { borderTopWidth: StyleSheet.hairlineWidth, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
   pressed: { opacity: 0.6 },
   indicator: { borderRadius: 16, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },

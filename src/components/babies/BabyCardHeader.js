@@ -1,8 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/layout';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
+import MediaRow from '../MediaRow';
 import RoundAvatar from '../RoundAvatar';
 
 /** The top row of the baby card on Home. */
@@ -11,21 +11,20 @@ const BabyCardHeader = ({ title, subtitle, trailingIcon, onPress, accessibilityH
     role="button"
     accessibilityHint={accessibilityHint}
     onPress={() => onPress()}
-    style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    style={({ pressed }) => pressed && styles.pressed}
   >
-    <RoundAvatar icon="baby-face-outline" tone="accent" size={56} />
-    <View style={styles.text}>
+    <MediaRow
+      leading={<RoundAvatar icon="baby-face-outline" tone="accent" size={56} />}
+      trailing={<AppIcon name={trailingIcon} />}
+    >
       <AppText variant="heading">{title}</AppText>
       <AppText variant="secondary">{subtitle}</AppText>
-    </View>
-    <AppIcon name={trailingIcon} />
+    </MediaRow>
   </Pressable>
 );
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   pressed: { opacity: 0.6 },
-  text: { flex: 1 },
 });
 
 export default BabyCardHeader;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { getWeightFields, parseWeightFields } from '../../utils/weightInput';
-import ChoiceChips from '../ChoiceChips';
 import FormTextField from '../FormTextField';
+import SegmentedChoice from '../SegmentedChoice';
 
 const UNIT_OPTIONS = [
   { value: 'us', label: 'lb and oz' },
@@ -21,7 +21,7 @@ const WeightFields = ({ form, savedWeightKg }) => {
 
   return (
     <>
-      <ChoiceChips
+      <SegmentedChoice
         label="Weight unit"
         options={UNIT_OPTIONS}
         value={form.values.unitSystem}

@@ -1,26 +1,24 @@
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/layout';
 import { groupByFirstLetter } from '../../utils/alphabeticalGroups';
 import AppText from '../AppText';
 import Card from '../Card';
 import ChoiceChips from '../ChoiceChips';
 import DividedRows from '../DividedRows';
-import ListRow from '../ListRow';
 import ScreenList from '../ScreenList';
+import ConditionRow from './ConditionRow';
 
 const ALL_LETTERS = { value: null, label: 'A to Z' };
 
 const LetterCard = memo(function LetterCard({ group, onOpen }) {
   return (
-    <Card style={styles.card}>
+    <Card>
       <AppText role="heading" variant="heading" color="accent">
         {group.letter}
       </AppText>
       <DividedRows>
-        {group.rows.map(({ id, title }) => (
-          <ListRow key={id} title={title} onPress={() => onOpen(id)} />
+        {group.rows.map((condition) => (
+          <ConditionRow key={condition.id} condition={condition} onOpen={onOpen} />
         ))}
       </DividedRows>
     </Card>
@@ -36,7 +34,7 @@ const ConditionIndex = ({ conditions, onOpen, ...listProps }) => {
   return (
     <ScreenList
       data={groups.filter(({ letter }) => !selectedLetter || letter === selectedLetter)}
-      initialNumToRender={3}
+      initialNumToRender={2}
       keyExtractor={(group) => group.letter}
       renderItem={({ item }) => <LetterCard group={item} onOpen={onOpen} />}
       ListHeaderComponent={
@@ -52,9 +50,5 @@ const ConditionIndex = ({ conditions, onOpen, ...listProps }) => {
     />
   );
 };
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingBottom: SPACING.sm },
-});
 
 export default ConditionIndex;

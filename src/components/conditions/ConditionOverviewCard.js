@@ -9,7 +9,6 @@ import ReviewStatus from '../ReviewStatus';
 
 const ConditionOverviewCard = ({ condition }) => (
   <Card>
-    <AppText>{condition.summary}</AppText>
     {groupCareByAge(condition.careByAgeBand).map(({ careLevel, headline, ages }) => (
       <ListRow
         key={headline}
@@ -20,6 +19,7 @@ const ConditionOverviewCard = ({ condition }) => (
       />
     ))}
     <Divider />
+    <AppText>{condition.summary}</AppText>
     <ReviewStatus reviewedBy={condition.reviewedBy} reviewedAt={condition.reviewedAt} />
   </Card>
 );

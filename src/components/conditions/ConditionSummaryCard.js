@@ -1,13 +1,10 @@
 import { memoizeByValue } from '../../utils/memoizeByValue';
-import AppText from '../AppText';
 import Card from '../Card';
+import ConditionRow from './ConditionRow';
 
 const ConditionSummaryCard = ({ condition, onOpen }) => (
-  <Card onPress={() => onOpen(condition.id)}>
-    <AppText variant="cardTitle">{condition.title}</AppText>
-    <AppText variant="secondary" numberOfLines={3}>
-      {condition.summary}
-    </AppText>
+  <Card>
+    <ConditionRow condition={condition} onOpen={onOpen} />
   </Card>
 );
 

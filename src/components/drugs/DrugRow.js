@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { getDrugForm } from '../../constants/drugForms';
 import { SPACING } from '../../constants/layout';
 import { AGE_LIMIT_LEVELS, formatAgeLimit, getBroadestAgeLimit } from '../../utils/ageLimits';
 import { formatDrugName, getMatchedAlias } from '../../utils/drugNames';
@@ -8,16 +7,16 @@ import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import ListRow from '../ListRow';
+import DrugThumbnail from './DrugThumbnail';
 
 /** `drug` is a row of GET /drugs. Other props go to ListRow. */
 const DrugRow = ({ drug, hasAgeBadge = true, ...rowProps }) => {
-  const { icon, tone } = getDrugForm(drug.forms[0]);
   const alias = getMatchedAlias(drug);
   const ageLimit = getBroadestAgeLimit(drug.ageLimits);
   return (
     <ListRow
-      icon={icon}
-      tone={tone}
+      leading={<DrugThumbnail drug={drug} />}
+
       title={formatDrugName(drug.name)}
       subtitle={joinDetails(drug.category, !alias && drug.brandNames[0])}
       {...rowProps}

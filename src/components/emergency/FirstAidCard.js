@@ -5,8 +5,8 @@ import { FIRST_AID_CREDIT, FIRST_AID_STEPS } from '../../constants/emergencyHelp
 import { RADIUS, SPACING } from '../../constants/layout';
 import AppText from '../AppText';
 import Card from '../Card';
-import ChoiceChips from '../ChoiceChips';
 import DividedRows from '../DividedRows';
+import SegmentedChoice from '../SegmentedChoice';
 
 const AGE_GROUPS = [
   { value: 'infant', label: 'Under 1 year' },
@@ -18,7 +18,12 @@ const FirstAidCard = ({ topic, ageGroup, onChangeAgeGroup, children }) => {
   const { colors } = useTheme();
   return (
     <Card>
-      <ChoiceChips label="Age" options={AGE_GROUPS} value={ageGroup} onChange={onChangeAgeGroup} />
+      <SegmentedChoice
+        label="Age"
+        options={AGE_GROUPS}
+        value={ageGroup}
+        onChange={onChangeAgeGroup}
+      />
       <DividedRows>
         {FIRST_AID_STEPS[topic][ageGroup].map(({ title, detail }, index) => (
           <View key={title} accessible style={styles.step}>

@@ -4,10 +4,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { METHOD_LABELS } from '../../constants/healthLog';
 import { formatTimeZone } from '../../utils/doses/calendar';
 import Card from '../Card';
-import ChoiceChips from '../ChoiceChips';
 import DateTimeField from '../DateTimeField';
 import FieldFrame from '../FieldFrame';
 import FormTextField from '../FormTextField';
+import SegmentedChoice from '../SegmentedChoice';
 
 const METHOD_OPTIONS = Object.entries(METHOD_LABELS).map(([value, label]) => ({ value, label }));
 const TIME_OPTIONS = [
@@ -25,14 +25,14 @@ const ReadingDetailsCard = ({ form, timeZone, today }) => {
   return (
     <Card>
       <FieldFrame label="How you measured">
-        <ChoiceChips
+        <SegmentedChoice
           label="How you measured"
           options={METHOD_OPTIONS}
           {...getChoiceProps('method')}
         />
       </FieldFrame>
       <FieldFrame label="When">
-        <ChoiceChips label="When" options={TIME_OPTIONS} {...getChoiceProps('isEarlier')} />
+        <SegmentedChoice label="When" options={TIME_OPTIONS} {...getChoiceProps('isEarlier')} />
       </FieldFrame>
       {form.values.isEarlier && (
         <>

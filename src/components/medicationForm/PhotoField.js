@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
@@ -8,6 +8,7 @@ import AppButton from '../AppButton';
 import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
 import FieldFrame from '../FieldFrame';
+import MediaRow from '../MediaRow';
 import MedicationPicture from '../medications/MedicationPicture';
 import Notice from '../Notice';
 import RoundButton from '../RoundButton';
@@ -34,23 +35,29 @@ const PhotoField = ({ photo, drugForm, onChange }) => {
       error={status === 'failed' && 'We couldn’t get that photo. Try again, or pick another.'}
       style={styles.frame}
     >
-      <View style={styles.preview}>
-        <MedicationPicture medication={{ form: drugForm, pillPhotoUri: photo?.uri }} size={72} />
-        <AppText variant="secondary" style={styles.caption}>
+      <MediaRow
+        leading={
+          <MedicationPicture medication={{ form: drugForm, pillPhotoUri: photo?.uri }} size={72} />
+        }
+        isLeadingEssential={Boolean(photo)}
+        trailing={
+          photo && (
+            <RoundButton
+              icon="trash-can-outline"
+              label="Remove photo"
+              color="danger"
+              background="dangerContainer"
+              onPress={() => onChange(null)}
+            />
+          )
+        }
+      >
+        <AppText variant="secondary">
           {photo
             ? 'Shown with each dose.'
             : 'A photo of the bottle or pill helps everyone pick the right one.'}
         </AppText>
-        {photo && (
-          <RoundButton
-            icon="trash-can-outline"
-            label="Remove photo"
-            color="danger"
-            background="dangerContainer"
-            onPress={() => onChange(null)}
-          />
-        )}
-      </View>
+      </MediaRow>
       <ButtonRow>
         <AppButton
           variant="tonal"
@@ -81,8 +88,6 @@ const PhotoField = ({ photo, drugForm, onChange }) => {
 
 const styles = StyleSheet.create({
   frame: { gap: SPACING.sm },
-  preview: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
-  caption: { flex: 1 },
 });
 
 export default PhotoField;

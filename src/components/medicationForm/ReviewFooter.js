@@ -34,6 +34,7 @@ const ReviewFooter = ({ form, warningKeys, isChecking }) => {
               size={28}
             />
           }
+          isLeadingEssential
           trailing={null}
           onPress={() => setAcknowledgedKeys(isAcknowledged ? [] : warningKeys)}
         />

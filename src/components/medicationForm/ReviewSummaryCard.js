@@ -10,6 +10,7 @@ import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import ListRow from '../ListRow';
+import MediaRow from '../MediaRow';
 import MedicationPicture from '../medications/MedicationPicture';
 
 const ReviewSummaryCard = ({ medication, photo, drug, baby }) => {
@@ -17,17 +18,17 @@ const ReviewSummaryCard = ({ medication, photo, drug, baby }) => {
   const drugName = drug && formatDrugName(drug.name);
   return (
     <Card>
-      <View style={styles.header}>
-        <MedicationPicture medication={{ form, pillPhotoUri: photo?.uri }} size={64} />
-        <View style={styles.names}>
-          <AppText role="heading" variant="heading">
-            {displayName}
-          </AppText>
-          <AppText variant="secondary">
-            {joinDetails(drugName !== displayName && drugName, strength || getDrugForm(form).label)}
-          </AppText>
-        </View>
-      </View>
+      <MediaRow
+        leading={<MedicationPicture medication={{ form, pillPhotoUri: photo?.uri }} size={64} />}
+        isLeadingEssential={Boolean(photo)}
+      >
+        <AppText role="heading" variant="heading">
+          {displayName}
+        </AppText>
+        <AppText variant="secondary">
+          {joinDetails(drugName !== displayName && drugName, strength || getDrugForm(form).label)}
+        </AppText>
+      </MediaRow>
       <View accessible style={styles.dose}>
         <AppText variant="title" color="primary">
           {formatDose(doseAmount, doseUnit)}
@@ -47,8 +48,6 @@ const ReviewSummaryCard = ({ medication, photo, drug, baby }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
-  names: { flex: 1 },
   dose: { alignItems: 'baseline', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
   recipient: { flexShrink: 1 },
 });

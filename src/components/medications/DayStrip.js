@@ -8,10 +8,10 @@ import { addCalendarDays } from '../../utils/doses/calendar';
 import AppText from '../AppText';
 import Card from '../Card';
 
-/** Fits an odd number of whole days, so that none is cut off while today is centered. */
+/** Fits an odd number of whole days, at least 3, so that none is cut off while today is centered. */
 const getDayWidth = (visibleWidth, minDayWidth) => {
-  const dayCountPerSide = Math.max(Math.floor((visibleWidth / minDayWidth - 1) / 2), 0);
-  return Math.max(visibleWidth / (2 * dayCountPerSide + 1), minDayWidth);
+  const dayCountPerSide = Math.max(Math.floor((visibleWidth / minDayWidth - 1) / 2), 1);
+  return Math.max(visibleWidth / (2 * dayCountPerSide + 1), MIN_TOUCH_SIZE);
 };
 
 /** Scrolls through `dayRadius` days on each side of `today`, which starts in the middle. */

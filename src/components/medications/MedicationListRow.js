@@ -16,6 +16,7 @@ const MedicationListRow = ({ medication, accessory, children, ...rowProps }) => 
   return (
     <ListRow
       leading={<MedicationPicture medication={medication} />}
+      isLeadingEssential={Boolean(medication.pillPhotoUri)}
       trailing={isStacked ? null : accessory}
       {...rowProps}
     >

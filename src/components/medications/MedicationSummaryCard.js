@@ -1,7 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
 import { getDrugForm } from '../../constants/drugForms';
-import { SPACING } from '../../constants/layout';
 import { formatCalendarDate } from '../../utils/dateFormat';
 import { formatDose } from '../../utils/doseFormat';
 import { formatTimes } from '../../utils/doses/doseText';
@@ -10,6 +7,7 @@ import AppText from '../AppText';
 import Card from '../Card';
 import DividedRows from '../DividedRows';
 import ListRow from '../ListRow';
+import MediaRow from '../MediaRow';
 import Notice from '../Notice';
 import CourseProgress from './CourseProgress';
 import MedicationPicture from './MedicationPicture';
@@ -34,13 +32,13 @@ const MedicationSummaryCard = ({ medication, today, onOpenDrug }) => {
   const limits = formatLimits(medication);
   return (
     <Card>
-      <View style={styles.header}>
-        <MedicationPicture medication={medication} size={PICTURE_SIZE} />
-        <View style={styles.headerText}>
-          <AppText variant="title">{formatDose(doseAmount, doseUnit)}</AppText>
-          <AppText variant="secondary">{joinDetails(getDrugForm(form).label, strength)}</AppText>
-        </View>
-      </View>
+      <MediaRow
+        leading={<MedicationPicture medication={medication} size={PICTURE_SIZE} />}
+        isLeadingEssential
+      >
+        <AppText variant="title">{formatDose(doseAmount, doseUnit)}</AppText>
+        <AppText variant="secondary">{joinDetails(getDrugForm(form).label, strength)}</AppText>
+      </MediaRow>
       <CourseProgress medication={medication} today={today} />
       <DividedRows>
         <ListRow icon="alarm" title={formatTimes(medication)} subtitle={formatDates(medication)} />
@@ -75,10 +73,5 @@ const MedicationSummaryCard = ({ medication, today, onOpenDrug }) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.lg },
-  headerText: { flex: 1 },
-});
 
 export default MedicationSummaryCard;

@@ -3,12 +3,15 @@ import { TouchableRipple, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../constants/layout';
 import { SAVED_TYPES } from '../../constants/savedTypes';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import Card from '../Card';
 
 // The width of the longest label at the default text size. Larger text gives fewer columns.
 const MIN_SEGMENT_WIDTH = 84;
+// Keeps two columns at 320 dp. One column would push the saved items off the screen.
+const MAX_FONT_SCALE = 1.5;
 
 /** One segment for each saved type, with its number of `items`. */
 const SavedTypeSegments = ({ items, value, onChange }) => {
@@ -29,7 +32,7 @@ const SavedTypeSegments = ({ items, value, onChange }) => {
         onPress={() => onChange(type)}
         style={[
           styles.segment,
-          { minWidth: MIN_SEGMENT_WIDTH * fontScale },
+          { minWidth: MIN_SEGMENT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
           isSelected && { backgroundColor: colors.primary },
         ]}
       >
@@ -50,7 +53,9 @@ const SavedTypeSegments = ({ items, value, onChange }) => {
 
   return (
     <Card role="radiogroup" aria-label="Type" style={styles.grid}>
-      {Object.entries(SAVED_TYPES).map(renderSegment)}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        {Object.entries(SAVED_TYPES).map(renderSegment)}
+      </MaxFontScaleContext>
     </Card>
   );
 };

@@ -7,6 +7,7 @@ import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconTile from '../IconTile';
+import MediaRow from '../MediaRow';
 
 const AgeBandOptions = ({ value, onSelect }) => {
   const { colors } = useTheme();
@@ -23,15 +24,18 @@ const AgeBandOptions = ({ value, onSelect }) => {
             onPress={() => onSelect(ageBand)}
             style={[styles.option, { borderColor: isSelected ? colors.primary : colors.surface }]}
           >
-            <IconTile icon={icon} tone={tone} size={60} />
-            <View style={styles.text}>
+            <MediaRow
+              leading={<IconTile icon={icon} tone={tone} size={60} />}
+              trailing={
+                <AppIcon
+                  name={isSelected ? 'check-circle' : 'chevron-right'}
+                  color={isSelected ? 'primary' : 'secondaryText'}
+                />
+              }
+            >
               <AppText variant="heading">{label}</AppText>
               <AppText variant="secondary">{stage}</AppText>
-            </View>
-            <AppIcon
-              name={isSelected ? 'check-circle' : 'chevron-right'}
-              color={isSelected ? 'primary' : 'secondaryText'}
-            />
+            </MediaRow>
           </Card>
         );
       })}
@@ -41,8 +45,7 @@ const AgeBandOptions = ({ value, onSelect }) => {
 
 const styles = StyleSheet.create({
   options: { gap: SPACING.md },
-  option: { alignItems: 'center', borderWidth: 2, flexDirection: 'row', gap: SPACING.lg },
-  text: { flex: 1 },
+  option: { borderWidth: 2 },
 });
 
 export default AgeBandOptions;

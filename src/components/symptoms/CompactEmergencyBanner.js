@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../constants/layout';
+import { FIXED_AREA_MAX_FONT_SCALE } from '../../constants/typography';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppButton from '../AppButton';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
-
-// The banner does not scroll, so its text must leave room for the content.
-const MAX_FONT_SCALE = 1.3;
 
 /** `action` takes the props of AppButton. */
 const CompactEmergencyBanner = ({ title, action }) => {
@@ -17,15 +16,12 @@ const CompactEmergencyBanner = ({ title, action }) => {
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors.emergency }]}>
       <AppIcon name="alert" color="onEmergency" />
-      <AppText
-        variant="label"
-        color="onEmergency"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      <AppButton variant="onEmergency" style={styles.button} {...action} />
+      <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+        <AppText variant="label" color="onEmergency" style={styles.title}>
+          {title}
+        </AppText>
+        <AppButton variant="onEmergency" style={styles.button} {...action} />
+      </MaxFontScaleContext>
     </View>
   );
 };

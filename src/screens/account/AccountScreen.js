@@ -1,11 +1,11 @@
 import AppButton from '../../components/AppButton';
 import Card from '../../components/Card';
-import ChoiceChips from '../../components/ChoiceChips';
 import DividedRows from '../../components/DividedRows';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SectionHeader from '../../components/SectionHeader';
+import SegmentedChoice from '../../components/SegmentedChoice';
 import StatePanel from '../../components/StatePanel';
 import { useSession } from '../../context/SessionContext';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
@@ -29,7 +29,7 @@ const GUEST_LINKS = [
 
 const USER_LINKS = [
   { routeName: 'Saved', title: 'Saved', icon: 'bookmark', tone: 'success' },
-  { routeName: 'Orders', title: 'Orders', icon: 'package-variant-closed', tone: 'tertiary' },
+  { routeName: 'Orders', title: 'Orders', icon: 'receipt-text', tone: 'tertiary' },
   ...GUEST_LINKS,
 ];
 
@@ -64,7 +64,7 @@ const AccountScreen = ({ navigation }) => {
         )}
         <Card>
           <SectionHeader title="Units" detail={UNIT_NAMES[unitSystem]} />
-          <ChoiceChips
+          <SegmentedChoice
             label="Units"
             options={UNIT_OPTIONS}
             value={unitSystem}

@@ -9,6 +9,7 @@ import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useSession } from '../../context/SessionContext';
 import { useBaby, useDeleteBabyMutation } from '../../hooks/babies';
 import { getBabyDeletionDialog } from '../../utils/accountDialogs';
+import { formatTimeZone } from '../../utils/doses/calendar';
 import BabyProfileForm from './BabyProfileForm';
 import MissingBabyScreen from './MissingBabyScreen';
 
@@ -58,7 +59,7 @@ const BabyFormScreen = ({ navigation, route }) => {
             icon="earth"
             tone="neutral"
             title="Time zone for doses"
-            subtitle={baby.timeZone.replaceAll('_', ' ')}
+            subtitle={formatTimeZone(baby.timeZone)}
           />
         </DividedRows>
         {baby.isOwner && (

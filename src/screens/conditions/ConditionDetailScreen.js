@@ -21,9 +21,9 @@ import { NOT_A_DIAGNOSIS } from '../../utils/careText';
 import RelatedArticlesCard from '../articles/RelatedArticlesCard';
 
 const TEXT_SECTIONS = [
-  { title: 'When to call the doctor', field: 'whenToCall' },
-  { title: 'Treatment and care', field: 'treatments' },
-  { title: 'Causes', field: 'causes' },
+  { title: 'When to call the doctor', field: 'whenToCall', icon: 'phone', tone: 'accent' },
+  { title: 'Treatment and care', field: 'treatments', icon: 'hand-heart', tone: 'success' },
+  { title: 'Causes', field: 'causes', icon: 'magnify', tone: 'tertiary' },
 ];
 
 const ConditionDetailScreen = ({ navigation, route }) => {
@@ -68,10 +68,10 @@ const ConditionDetailScreen = ({ navigation, route }) => {
                 }}
               />
             ) : null}
-            {TEXT_SECTIONS.map((section) => (
-              <Card key={section.field}>
-                <SectionHeader title={section.title} />
-                <MarkdownText>{condition[section.field]}</MarkdownText>
+            {TEXT_SECTIONS.map(({ field, ...headerProps }) => (
+              <Card key={field}>
+                <SectionHeader {...headerProps} />
+                <MarkdownText>{condition[field]}</MarkdownText>
               </Card>
             ))}
             <RelatedSymptomsCard

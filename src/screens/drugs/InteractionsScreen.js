@@ -63,6 +63,7 @@ const InteractionsScreen = ({ navigation, route }) => {
         !isSearching && (
           <AppButton
             label="Check"
+            variant={checkedEntries === entries ? 'tonal' : 'filled'}
             isDisabled={entries.length < MIN_INTERACTION_DRUG_COUNT}
             onPress={checkList}
           />

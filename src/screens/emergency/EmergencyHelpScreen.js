@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import AppButton from '../../components/AppButton';
 import ButtonRow from '../../components/ButtonRow';
-import ChoiceChips from '../../components/ChoiceChips';
 import DangerSigns from '../../components/emergency/DangerSigns';
 import FirstAidCard from '../../components/emergency/FirstAidCard';
 import Hotlines from '../../components/emergency/Hotlines';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
+import SegmentedChoice from '../../components/SegmentedChoice';
 import CompactEmergencyBanner from '../../components/symptoms/CompactEmergencyBanner';
 import { FIRST_AID_STEPS } from '../../constants/emergencyHelp';
 import { EMERGENCY_NUMBER, POISON_CONTROL_NUMBER } from '../../constants/phoneNumbers';
@@ -52,7 +52,13 @@ const EmergencyHelpScreen = ({ navigation }) => {
       }
     >
       <ScreenScrollView key={topic}>
-        <ChoiceChips label="Topic" options={TOPICS} value={topic} onChange={setTopic} />
+        <SegmentedChoice
+          background="surface"
+          label="Topic"
+          options={TOPICS}
+          value={topic}
+          onChange={setTopic}
+        />
         {topic === 'dangerSigns' && <DangerSigns />}
         {topic === 'poison' && <Hotlines />}
         {topic in FIRST_AID_STEPS && (

@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import AppButton from '../../components/AppButton';
 import BottomSheet from '../../components/BottomSheet';
-import ChoiceChips from '../../components/ChoiceChips';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import SegmentedChoice from '../../components/SegmentedChoice';
 import { PERIOD_OPTIONS } from '../../constants/healthLog';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -40,7 +40,7 @@ const SummarySheet = ({ query, initialDayCount, unit, now, onDismiss }) => {
 
   return (
     <BottomSheet title="Share with the doctor" onDismiss={onDismiss}>
-      <ChoiceChips
+      <SegmentedChoice
         label="Summary period"
         options={PERIOD_OPTIONS}
         value={dayCount}

@@ -30,7 +30,8 @@ const NearestErScreen = () => {
           <AppButton
             variant="tonal"
             icon="map-search"
-            label="Find ER in Maps"
+            label="ER in Maps"
+            accessibilityLabel="Find ER in Maps"
             onPress={() => searchMaps('emergency room')}
           />
         </ButtonRow>
