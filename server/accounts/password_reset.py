@@ -18,9 +18,11 @@ MAX_FAILED_ATTEMPTS = 5
 
 def request_password_reset(*, email: str) -> None:
     if user := User.objects.filter(email=email, is_active=True).first():
-        PasswordReset.objects.update_or_create(
-            user=user,
-            defaults={"requested_at": timezone.now(), "sent_at": None, "failed_attempt_count": 0},
+        PasswordReset.objects.bulk_create(
+            [PasswordReset(user=user, requested_at=timezone.now())],
+            update_conflicts=True,
+            unique_fields=["user"],
+            update_fields=["requested_at", "sent_at", "failed_attempt_count"],
         )
     # Also for an unknown email, so that the broker's latency does not reveal a registered one.
     enqueue_on_commit(send_pending_reset_codes)

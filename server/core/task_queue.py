@@ -4,6 +4,7 @@ from typing import Any
 
 from celery import Task
 from django.db import transaction
+from kombu import pools
 
 BROKER_TIMEOUT_SECONDS = 1
 
@@ -23,7 +24,9 @@ def enqueue_on_commit(task: Task, *args: Any, **kwargs: Any) -> None:
     """
 
     def enqueue_task() -> None:
-        with task.app.connection_for_write(transport_options=FAIL_FAST_OPTIONS) as connection:
+        broker = task.app.connection_for_write(transport_options=FAIL_FAST_OPTIONS)
+        pool = pools.connections[broker]
+        with pool.acquire(block=True, timeout=BROKER_TIMEOUT_SECONDS) as connection:
             task.apply_async(args, kwargs, connection=connection, retry=False)
 
     transaction.on_commit(enqueue_task, robust=True)

@@ -1,11 +1,10 @@
 from datetime import timedelta
 
 import pytest
-from django.core.cache import cache
-from django.db import connection
 from django.utils import timezone
 from rest_framework.test import APIClient
 
+from accounts.models import AttemptHistory
 from accounts.tests.factories import PASSWORD, UserFactory
 from core.tests.concurrency import run_concurrently
 
@@ -32,8 +31,6 @@ def allow_one_attempt(db, settings):
     def set_rate(scope):
         settings.THROTTLE_RATES = {**settings.THROTTLE_RATES, scope: "1/hour"}
 
-    # The flush after a transactional test skips the cache table.
-    cache.clear()
     return set_rate
 
 
@@ -127,7 +124,6 @@ def test_limits_the_admin_login(client, allow_one_attempt, scope):
 def test_counters_hold_no_email_or_ip_address(db):
     sign_in("alex@example.com", REMOTE_ADDR="192.0.2.1")
 
-    with connection.cursor() as cursor:
-        (keys,) = cursor.execute("SELECT string_agg(cache_key, ' ') FROM core_cache").fetchone()
+    keys = " ".join(AttemptHistory.objects.values_list("digest", flat=True))
     assert "alex" not in keys
     assert "192.0.2.1" not in keys
