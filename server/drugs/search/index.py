@@ -1,10 +1,10 @@
 """The inverted index of drug names, which each server process keeps in memory."""
 
+import sys
 import threading
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
-from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -15,8 +15,6 @@ from drugs.search.vocabulary import Vocabulary
 from drugs.search.words import split_words
 
 MAX_JOINED_NAME_LENGTH = 12
-
-build_lock = threading.Lock()
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,9 +28,12 @@ class IndexedDrug:
     # The values of SUMMARY_FIELDS, so that a search needs no second query.
     summary: dict[str, Any]
     has_note: bool
+    # The names as they are spelled, followed by those of list_joined_names.
     names: list[IndexedName]
+    spelled_name_count: int
     # The words of every name, the category and the forms.
     words: tuple[str, ...]
+    row_hash: int
 
 
 @dataclass(frozen=True)
@@ -45,9 +46,14 @@ class SearchIndex:
     name_words: set[str]
 
 
+def split_shared_words(text: str) -> tuple[str, ...]:
+    """Intern the words, so that memory holds each of them once."""
+    return tuple(map(sys.intern, split_words(text)))
+
+
 def list_names(row: dict[str, Any]) -> list[IndexedName]:
     texts = [row["name"], *row["brand_names"], *row["synonyms"], *row["rxnorm_names"]]
-    names = [IndexedName(text, tuple(split_words(text))) for text in dict.fromkeys(texts)]
+    names = [IndexedName(text, split_shared_words(text)) for text in dict.fromkeys(texts)]
     return [name for name in names if name.words]
 
 
@@ -60,26 +66,39 @@ def list_joined_names(names: list[IndexedName]) -> list[IndexedName]:
     ]
 
 
-@lru_cache(maxsize=1)
-def build_search_index(version: UUID | None) -> SearchIndex:
-    """`version` is only the cache key."""
+def build_indexed_drug(row: dict[str, Any]) -> IndexedDrug:
+    spelled_names = list_names(row)
+    names = spelled_names + list_joined_names(spelled_names)
+    words = [word for name in names for word in name.words]
+    words += split_shared_words(" ".join([row["category"], *row["forms"]]))
+    return IndexedDrug(
+        summary={field: row[field] for field in SUMMARY_FIELDS},
+        has_note=row["has_note"],
+        names=names,
+        spelled_name_count=len(spelled_names),
+        words=tuple(dict.fromkeys(words)),
+        row_hash=hash(repr(row)),
+    )
+
+
+def load_indexed_drugs(*, previous_drugs: list[IndexedDrug]) -> list[IndexedDrug]:
+    """Reuse those of `previous_drugs` whose row has not changed."""
     rows: Iterable[Any] = (
         Drug.objects.annotate(has_note=~Q(note=""))
         .order_by("-is_common", "-has_note", "ingredients__len", "name")
         .values(*SUMMARY_FIELDS, "synonyms", "rxnorm_names", "has_note")
+        .iterator()
     )
-    drugs: list[IndexedDrug] = []
+    drugs_by_row_hash = {drug.row_hash: drug for drug in previous_drugs}
+    return [drugs_by_row_hash.get(hash(repr(row))) or build_indexed_drug(row) for row in rows]
+
+
+def build_search_index(drugs: list[IndexedDrug]) -> SearchIndex:
     drug_indexes_by_word = defaultdict(list)
     name_words: set[str] = set()
-    for drug_index, row in enumerate(rows):
-        names = list_names(row)
-        name_words.update(word for name in names for word in name.words)
-        names += list_joined_names(names)
-        words = [word for name in names for word in name.words]
-        words += split_words(" ".join([row["category"], *row["forms"]]))
-        summary = {field: row[field] for field in SUMMARY_FIELDS}
-        drug = IndexedDrug(summary, row["has_note"], names, tuple(dict.fromkeys(words)))
-        drugs.append(drug)
+    for drug_index, drug in enumerate(drugs):
+        for name in drug.names[: drug.spelled_name_count]:
+            name_words.update(name.words)
         for word in drug.words:
             drug_indexes_by_word[word].append(drug_index)
     written_words = {word for drug in drugs if drug.has_note for word in drug.words}
@@ -87,8 +106,27 @@ def build_search_index(version: UUID | None) -> SearchIndex:
     return SearchIndex(drugs, dict(drug_indexes_by_word), vocabulary, name_words)
 
 
+class SearchIndexCache:
+    """One thread rebuilds an outdated index, while the others keep searching the previous one."""
+
+    def __init__(self) -> None:
+        self.build_lock = threading.Lock()
+        self.index: SearchIndex | None = None
+        self.version: UUID | None = None
+
+    def get_index(self, version: UUID | None) -> SearchIndex:
+        if self.index and self.build_lock.locked():
+            return self.index
+        with self.build_lock:
+            if self.index is None or self.version != version:
+                drugs = load_indexed_drugs(previous_drugs=self.index.drugs if self.index else [])
+                self.index, self.version = build_search_index(drugs), version
+            return self.index
+
+
+index_cache = SearchIndexCache()
+
+
 def get_search_index() -> SearchIndex:
     """Return the current index. It costs one query unless a drug has changed."""
-    version = SearchIndexVersion.objects.values_list("value", flat=True).first()
-    with build_lock:
-        return build_search_index(version)
+    return index_cache.get_index(SearchIndexVersion.objects.values_list("value", flat=True).first())
