@@ -3653,7 +3653,6 @@ components:
       - location
     Medication:
       type: object
-      description: The context holds `request` and `ingredients`, the result of load_ingredients.
       properties:
         id:
           type: string
@@ -3757,9 +3756,9 @@ components:
           type:
           - string
           - 'null'
+          readOnly: true
           description: Needs the bearer token. The URI changes whenever the photo
             does.
-          readOnly: true
       required:
       - active
       - babyId

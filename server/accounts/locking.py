@@ -1,8 +1,14 @@
-from django.shortcuts import get_object_or_404
-
 from accounts.models import User
+from core.compiled_queries import (
+    Parameter,
+    compile_row_query,
+)
+
+LOCK_QUERY = compile_row_query(
+    User.objects.filter(id=Parameter("user_id")).select_for_update(no_key=True).values("id")
+)
 
 
 def lock_user(*, user: User) -> None:
     """Serialize the transactions that count or delete the rows of `user`. Take this lock first."""
-    get_object_or_404(User.objects.select_for_update(no_key=True).only("pk"), pk=user.pk)
+    LOCK_QUERY.bind_values(user_id=user.pk).get_first_or_404()

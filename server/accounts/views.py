@@ -12,12 +12,12 @@ from accounts.models import DeviceSession, User
 from accounts.sessions import create_session, revoke_sessions
 from accounts.throttling import throttle_attempt
 from babies.sharing import rename_caregiver
-from core.api import GuestAccessMixin, validate_body
+from core.api import GuestAccessMixin, serialize_instance, validate_body
 
 
 def respond_with_new_session(user: User, status_code: int = status.HTTP_200_OK) -> Response:
     session, token = create_session(user=user)
-    body = serializers.SessionSerializer({"token": token, "session": session}).data
+    body = serialize_instance({"token": token, "session": session}, serializers.SessionSerializer)
     return Response(body, status=status_code, headers={"Cache-Control": "no-store"})
 
 
@@ -85,7 +85,9 @@ class SignedInAuthViewSet(ViewSet):
 class CurrentUserView(APIView):
     @extend_schema(responses=serializers.UserSerializer)
     def get(self, request: Request) -> Response:
-        return Response(serializers.UserSerializer(get_request_session(request)).data)
+        return Response(
+            serialize_instance(get_request_session(request), serializers.UserSerializer)
+        )
 
     @extend_schema(request=serializers.UserUpdateSerializer, responses=serializers.UserSerializer)
     def patch(self, request: Request) -> Response:

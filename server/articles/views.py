@@ -10,7 +10,7 @@ from articles.catalog import get_article_catalog
 from articles.models import Article
 from articles.serializers import ArticleQuerySerializer, ArticleSerializer, ArticleSummarySerializer
 from conditions.rendering import join_rows
-from core.api import GuestAccessMixin, validate_query
+from core.api import GuestAccessMixin, serialize_instance, validate_query
 from core.pagination import NextPagePagination
 
 
@@ -36,4 +36,4 @@ class ArticleViewSet(GuestAccessMixin, GenericViewSet):
         article = get_article_catalog().articles.get(pk)
         if article is None:
             raise Http404
-        return Response(ArticleSerializer(article).data)
+        return Response(serialize_instance(article, ArticleSerializer))

@@ -1,11 +1,9 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -15,15 +13,12 @@ from accounts.authentication import get_request_user
 from accounts.throttling import throttle_attempt
 from babies import profiles, serializers, sharing
 from babies.models import BabyProfile
-from core.api import validate_body
-
-
-def get_visible_babies(request: Request) -> QuerySet[BabyProfile]:
-    return BabyProfile.objects.filter_by_member(get_request_user(request)).annotate_is_shared()
+from babies.queries import get_member_baby, get_profile, list_profiles
+from core.api import serialize_instances, validate_body
 
 
 def get_visible_baby(request: Request, baby_id: UUID) -> BabyProfile:
-    return get_object_or_404(get_visible_babies(request), pk=baby_id)
+    return get_member_baby(user=get_request_user(request), baby_id=baby_id)
 
 
 def get_owned_baby(request: Request, baby_id: UUID) -> BabyProfile:
@@ -35,17 +30,21 @@ def get_owned_baby(request: Request, baby_id: UUID) -> BabyProfile:
 def respond_with_baby(
     request: Request, baby_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
-    baby = get_visible_baby(request, baby_id)
+    baby = get_profile(user=get_request_user(request), baby_id=baby_id)
     body = serializers.BabyProfileSerializer(baby, context={"request": request}).data
     return Response(body, status=status_code)
 
 
-class BabyProfileViewSet(ListModelMixin, RetrieveModelMixin, GenericViewSet):
+class BabyProfileViewSet(GenericViewSet):
     serializer_class = serializers.BabyProfileSerializer
     lookup_value_converter = "uuid"
 
-    def get_queryset(self) -> QuerySet[BabyProfile]:
-        return get_visible_babies(self.request).order_by("created_at", "pk")
+    def list(self, request: Request) -> Response:
+        page = self.paginate_queryset(list_profiles(user=get_request_user(request)))
+        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        return respond_with_baby(request, pk)
 
     @extend_schema(request=serializers.NewBabyProfileSerializer)
     def create(self, request: Request) -> Response:
@@ -55,7 +54,8 @@ class BabyProfileViewSet(ListModelMixin, RetrieveModelMixin, GenericViewSet):
         return respond_with_baby(request, baby_id, status.HTTP_201_CREATED)
 
     def partial_update(self, request: Request, pk: UUID) -> Response:
-        serializer = self.get_serializer(self.get_object(), data=request.data, partial=True)
+        baby = get_visible_baby(request, pk)
+        serializer = self.get_serializer(baby, data=request.data, partial=True)
         serializer.is_valid(raise_exception=True)
         profiles.update_baby(baby_id=pk, fields=serializer.validated_data)
         return respond_with_baby(request, pk)
@@ -90,7 +90,7 @@ class InvitationViewSet(ViewSet):
     def list(self, request: Request, baby_id: UUID) -> Response:
         baby = get_owned_baby(request, baby_id)
         invitations = baby.invitations.filter(expires_at__gt=timezone.now()).order_by("expires_at")
-        return Response(serializers.InvitationSerializer(invitations, many=True).data)
+        return Response(serialize_instances(invitations, serializers.InvitationSerializer))
 
     @extend_schema(request=None, responses={201: serializers.NewInvitationSerializer})
     def create(self, request: Request, baby_id: UUID) -> Response:

@@ -4,7 +4,6 @@ from collections.abc import Iterable
 from functools import lru_cache
 from typing import Any
 
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 from rest_framework.serializers import BaseSerializer
 
 from conditions.catalog import Catalog
@@ -16,6 +15,7 @@ from conditions.serializers import (
     SymptomCheckSerializer,
     SymptomSerializer,
 )
+from core.renderers import CachingCamelCaseJSONRenderer
 
 # A serializer builds its fields once per instance, and to_representation keeps no state.
 CHECK_SERIALIZERS = {
@@ -24,7 +24,7 @@ CHECK_SERIALIZERS = {
 
 
 def render_rows_by_id(serializer: BaseSerializer) -> dict[str, bytes]:
-    renderer = CamelCaseJSONRenderer()
+    renderer = CachingCamelCaseJSONRenderer()
     return {row["id"]: renderer.render(row) for row in serializer.data}
 
 

@@ -1,6 +1,7 @@
 """Building blocks for views."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from functools import cache
 from typing import Any
 
 from rest_framework.permissions import AllowAny
@@ -15,13 +16,25 @@ class GuestAccessMixin:
     permission_classes: Sequence[Any] = (AllowAny,)
 
 
+@cache
+def get_shared_serializer(serializer_class: type[BaseSerializer]) -> BaseSerializer:
+    """Return one instance, without a context, for all requests. Each new one copies its fields."""
+    return serializer_class()
+
+
 def validate_query(request: Request, serializer_class: type[BaseSerializer]) -> dict[str, Any]:
-    serializer = serializer_class(data=request.query_params, context={"request": request})
-    serializer.is_valid(raise_exception=True)
-    return serializer.validated_data
+    return get_shared_serializer(serializer_class).run_validation(request.query_params)
 
 
 def validate_body(request: Request, serializer_class: type[BaseSerializer]) -> dict[str, Any]:
-    serializer = serializer_class(data=request.data, context={"request": request})
-    serializer.is_valid(raise_exception=True)
-    return serializer.validated_data
+    return get_shared_serializer(serializer_class).run_validation(request.data)
+
+
+def serialize_instance(instance: Any, serializer_class: type[BaseSerializer]) -> dict[str, Any]:
+    return get_shared_serializer(serializer_class).to_representation(instance)
+
+
+def serialize_instances(
+    instances: Iterable[Any], serializer_class: type[BaseSerializer]
+) -> list[dict[str, Any]]:
+    return [serialize_instance(instance, serializer_class) for instance in instances]

@@ -6,6 +6,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.utils.urls import replace_query_param
 
+from core.api import validate_query
+
 MAX_PAGE_NUMBER = 1000
 
 
@@ -20,9 +22,7 @@ class NextPagePagination(BasePagination):
     next_url: str | None = None
 
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
-        query = PageQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        page_number = query.validated_data["page"]
+        page_number = validate_query(request, PageQuerySerializer)["page"]
         offset = (page_number - 1) * self.page_size
         rows = list(queryset[offset : offset + self.page_size + 1])
         if len(rows) > self.page_size and page_number < MAX_PAGE_NUMBER:

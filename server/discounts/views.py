@@ -4,7 +4,7 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from core.api import GuestAccessMixin, validate_query
+from core.api import GuestAccessMixin, serialize_instance, serialize_instances, validate_query
 from core.pagination import NextPagePagination, PageQuerySerializer
 from discounts.search import list_offer_options, search_offers
 from discounts.serializers import (
@@ -33,7 +33,7 @@ class DiscountViewSet(GuestAccessMixin, viewsets.ViewSet):
             "next": paginator.next_url,
             "wider_radius_km": search.wider_radius_km,
         }
-        return Response(DiscountOfferPageSerializer(page).data)
+        return Response(serialize_instance(page, DiscountOfferPageSerializer))
 
     @extend_schema(
         parameters=[DiscountOptionQuerySerializer], responses=DiscountOptionSerializer(many=True)
@@ -42,4 +42,4 @@ class DiscountViewSet(GuestAccessMixin, viewsets.ViewSet):
     def list_options(self, request: Request) -> Response:
         """List the strengths and quantities of a drug that have offers."""
         options = list_offer_options(**validate_query(request, DiscountOptionQuerySerializer))
-        return Response(DiscountOptionSerializer(options, many=True).data)
+        return Response(serialize_instances(options, DiscountOptionSerializer))

@@ -5,7 +5,7 @@ from rest_framework import viewsets
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from core.api import GuestAccessMixin, validate_body, validate_query
+from core.api import GuestAccessMixin, serialize_instances, validate_body, validate_query
 from drugs.interactions import find_interactions
 from drugs.models import Drug
 from drugs.queries import get_drug_page, list_collection_rows, list_search_rows
@@ -45,4 +45,4 @@ class InteractionViewSet(GuestAccessMixin, viewsets.ViewSet):
     )
     def create(self, request: Request) -> Response:
         interactions = find_interactions(**validate_body(request, InteractionCheckSerializer))
-        return Response(InteractionSerializer(interactions, many=True).data)
+        return Response(serialize_instances(interactions, InteractionSerializer))

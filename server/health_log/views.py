@@ -11,8 +11,8 @@ from core.api import validate_body, validate_query
 from core.pagination import NextPagePagination
 from health_log.entries import (
     create_entry,
+    get_entry,
     list_recent_entries,
-    select_entry_values,
     set_entry_deleted,
 )
 from health_log.models import HealthLogEntry
@@ -50,7 +50,7 @@ class HealthLogEntryViewSet(GenericViewSet):
         """A repeated `id` changes nothing, even after a deletion, and has status 200."""
         fields = validate_body(request, NewHealthLogEntrySerializer)
         is_created = create_entry(user=get_request_user(request), **fields)
-        row = select_entry_values(HealthLogEntry.objects.filter(id=fields["entry_id"])).get()
+        row = get_entry(entry_id=fields["entry_id"])
         return Response(serialize_entry(row), status=201 if is_created else 200)
 
     def destroy(self, request: Request, pk: UUID) -> Response:

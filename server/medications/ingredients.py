@@ -1,6 +1,11 @@
 from collections.abc import Iterable
 from typing import Any
 
+from core.compiled_queries import (
+    EqualsAny,
+    Parameter,
+    compile_row_query,
+)
 from drugs.models import Drug
 from medications.models import Medication
 
@@ -8,10 +13,17 @@ Ingredient = dict[str, Any]
 
 INGREDIENT_FIELDS = ["rxcui", "name", "min_interval_hours", "max_doses_per_day"]
 
+DRUGS_QUERY = compile_row_query(
+    Drug.objects.filter(EqualsAny("rxcui", Parameter("rxcuis"))).values(
+        "ingredient_rxcuis", *INGREDIENT_FIELDS
+    )
+)
+
 
 def load_drugs(rxcuis: set[str]) -> dict[str, Any]:
-    rows = Drug.objects.filter(rxcui__in=rxcuis).values("ingredient_rxcuis", *INGREDIENT_FIELDS)
-    return {row["rxcui"]: row for row in rows}
+    if not rxcuis:
+        return {}
+    return {row["rxcui"]: row for row in DRUGS_QUERY.bind_values(rxcuis=list(rxcuis))}
 
 
 def load_ingredients(medications: Iterable[Medication]) -> dict[str, list[Ingredient]]:

@@ -67,7 +67,8 @@ def regenerate_events(*, medication: Medication, include_passed_times: bool = Fa
     )
 
     quantity = {"dose_amount": medication.dose_amount, "dose_unit": medication.dose_unit}
-    medication.events.filter(scheduled_at__in=upcoming_times - pending_slots).delete()
+    if removed_times := upcoming_times - pending_slots:
+        medication.events.filter(scheduled_at__in=removed_times).delete()
     # A corrected amount also applies to a dose that is due, because it has yet to be given.
     open_events = medication.events.filter(
         status=DoseStatus.PENDING, scheduled_at__gt=now - MISSED_AFTER

@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from core.api import GuestAccessMixin, validate_query
+from core.api import GuestAccessMixin, serialize_instance, serialize_instances, validate_query
 from core.pagination import NextPagePagination, PageQuerySerializer
 from places.geometry import Coordinates
 from places.locations import Resolution, resolve_location
@@ -31,7 +31,9 @@ class LocationView(GuestAccessMixin, APIView):
     def get(self, request: Request) -> Response:
         """Resolve a typed zip code, city or state."""
         query = validate_query(request, LocationQuerySerializer)
-        return Response(LocationResolutionSerializer(resolve_location(text=query["q"])).data)
+        return Response(
+            serialize_instance(resolve_location(text=query["q"]), LocationResolutionSerializer)
+        )
 
 
 class PlaceViewSet(GuestAccessMixin, viewsets.ViewSet):
@@ -67,12 +69,14 @@ class PlaceViewSet(GuestAccessMixin, viewsets.ViewSet):
             page["results"] = paginator.paginate_queryset(search, request)
             page["next"] = paginator.next_url
             page["wider_radius_km"] = search.wider_radius_km
-        return Response(PlacePageSerializer(page).data)
+        return Response(serialize_instance(page, PlacePageSerializer))
 
     @extend_schema(responses=PlaceSerializer)
     def retrieve(self, request: Request, place_id: str) -> Response:
         """Return a doctor, hospital or pharmacy."""
-        return Response(PlaceSerializer(get_object_or_404(self.queryset, pk=place_id)).data)
+        return Response(
+            serialize_instance(get_object_or_404(self.queryset, pk=place_id), PlaceSerializer)
+        )
 
 
 class EmergencyRoomViewSet(GuestAccessMixin, viewsets.ViewSet):
@@ -83,4 +87,4 @@ class EmergencyRoomViewSet(GuestAccessMixin, viewsets.ViewSet):
         """List the nearest hospitals whose emergency room takes babies, at any distance."""
         origin = Coordinates(**validate_query(request, CoordinatesQuerySerializer))
         hospitals = list_nearest_emergency_rooms(origin=origin)
-        return Response(NearbyPlaceSerializer(hospitals, many=True).data)
+        return Response(serialize_instances(hospitals, NearbyPlaceSerializer))

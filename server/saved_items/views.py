@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.http import JsonResponse
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -11,7 +10,7 @@ from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
 from accounts.authentication import get_request_user
-from core.api import validate_body
+from core.api import serialize_instance, serialize_instances, validate_body
 from core.pagination import NextPagePagination
 from saved_items.models import SavedItem
 from saved_items.saving import MAX_SAVED_ITEM_COUNT, remove_item, save_item
@@ -33,11 +32,9 @@ class SavedItemViewSet(RetrieveModelMixin, GenericViewSet):
     def get_queryset(self) -> QuerySet[SavedItem]:
         return super().get_queryset().filter(user=get_request_user(self.request))
 
-    def list(self, request: Request) -> JsonResponse:
-        paginator = SavedItemPagination()
-        items = paginator.paginate_queryset(self.get_queryset(), request)
-        results = SavedItemSerializer(items, many=True).data
-        return JsonResponse({"results": results, "next": paginator.next_url})
+    def list(self, request: Request) -> Response:
+        items = self.paginate_queryset(self.get_queryset()) or []
+        return self.get_paginated_response(serialize_instances(items, SavedItemSerializer))
 
     @extend_schema(
         request=NewSavedItemSerializer,
@@ -49,7 +46,9 @@ class SavedItemViewSet(RetrieveModelMixin, GenericViewSet):
             user=get_request_user(request), item_type=body["type"], ref_id=body["ref_id"]
         )
         return Response(
-            SavedItemSerializer(get_object_or_404(self.get_queryset(), pk=item.pk)).data,
+            serialize_instance(
+                get_object_or_404(self.get_queryset(), pk=item.pk), SavedItemSerializer
+            ),
             status=status.HTTP_201_CREATED if is_created else status.HTTP_200_OK,
         )
 

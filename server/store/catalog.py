@@ -4,9 +4,10 @@ from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-from django.core.files.storage import default_storage
+from django.conf import settings
 from django.db import connection
 from django.db.models import F, QuerySet
+from django.utils.encoding import filepath_to_uri
 
 from store.limits import CURRENCY
 from store.models import Product, Variant
@@ -44,6 +45,7 @@ def add_product_details(*, products: list[Row], build_url: Callable[[str], str])
     with connection.cursor() as cursor:
         cursor.execute(DETAILS_SQL, [[product["id"] for product in products]])
         details = cursor.fetchall()
+    media_url = build_url(settings.MEDIA_URL)
     return [
         {
             "id": product["id"],
@@ -53,7 +55,7 @@ def add_product_details(*, products: list[Row], build_url: Callable[[str], str])
             "priceCents": product["price_cents"],
             "currency": CURRENCY,
             "variants": variants,
-            "images": [build_url(default_storage.url(name)) for name in image_names],
+            "images": [media_url + filepath_to_uri(name) for name in image_names],
         }
         for product, (variants, image_names) in zip(products, details, strict=True)
     ]

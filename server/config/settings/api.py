@@ -6,7 +6,7 @@ from config.settings.security import PROXY_COUNT
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["core.renderers.CachingCamelCaseJSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["core.parsers.StrictCamelCaseJSONParser"],
     "DEFAULT_PAGINATION_CLASS": "core.pagination.NextPagePagination",
     "DEFAULT_SCHEMA_CLASS": "core.schema.AutoSchemaWithErrors",

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import time
 from decimal import Decimal
 from pathlib import PurePath
@@ -7,11 +8,13 @@ from django.core.files.base import File
 from django.urls import reverse
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
+from rest_framework.request import Request
 
+from core.api import serialize_instances
 from core.images import reencode_image
 from drugs.choices import DoseForm
 from drugs.models import Drug
-from medications.ingredients import INGREDIENT_FIELDS
+from medications.ingredients import load_ingredients
 from medications.models import DoseUnit, Medication
 from medications.serializers.fields import create_amount_field, create_date_field
 
@@ -80,13 +83,15 @@ class MedicationIngredientSerializer(serializers.Serializer):
 
 
 class MedicationSerializer(serializers.ModelSerializer):
-    """The context holds `request` and `ingredients`, the result of load_ingredients."""
-
     baby_id = serializers.UUIDField(read_only=True)
     rxcui = serializers.CharField(source="drug_id", allow_null=True, read_only=True)
     times = serializers.ListField(child=ClockTimeField(), read_only=True)
-    ingredients = serializers.SerializerMethodField()
-    pill_photo_uri = serializers.SerializerMethodField()
+    ingredients = MedicationIngredientSerializer(many=True, read_only=True)
+    pill_photo_uri = serializers.CharField(
+        allow_null=True,
+        read_only=True,
+        help_text="Needs the bearer token. The URI changes whenever the photo does.",
+    )
 
     class Meta:
         model = Medication
@@ -99,18 +104,28 @@ class MedicationSerializer(serializers.ModelSerializer):
         ]
         read_only_fields = fields
 
-    @extend_schema_field(MedicationIngredientSerializer(many=True))
-    def get_ingredients(self, medication: Medication) -> list[dict[str, Any]]:
-        ingredients = self.context["ingredients"].get(medication.drug_id, [])
-        return [{name: row[name] for name in INGREDIENT_FIELDS} for row in ingredients]
 
-    def get_pill_photo_uri(self, medication: Medication) -> str | None:
-        """Needs the bearer token. The URI changes whenever the photo does."""
-        if not medication.pill_photo:
-            return None
-        version = PurePath(medication.pill_photo.name).stem
-        path = reverse("medication-photo", args=[medication.id], query={"version": version})
-        return self.context["request"].build_absolute_uri(path)
+def build_photo_uri(medication: Medication, request: Request) -> str | None:
+    if not medication.pill_photo:
+        return None
+    version = PurePath(medication.pill_photo.name).stem
+    path = reverse("medication-photo", args=[medication.id], query={"version": version})
+    return request.build_absolute_uri(path)
+
+
+def serialize_medications(
+    medications: Sequence[Medication], request: Request
+) -> list[dict[str, Any]]:
+    ingredients = load_ingredients(medications)
+    rows = (
+        {
+            **vars(medication),
+            "ingredients": ingredients.get(medication.drug_id or "", []),
+            "pill_photo_uri": build_photo_uri(medication, request),
+        }
+        for medication in medications
+    )
+    return serialize_instances(rows, MedicationSerializer)
 
 
 class PillPhotoSerializer(serializers.Serializer):

@@ -3,7 +3,6 @@ from typing import Any
 
 from django.db import transaction
 from django.http import Http404, HttpResponse
-from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -13,6 +12,7 @@ from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
 from accounts.authentication import get_request_user
+from babies.queries import get_member_baby
 from core.api import validate_body, validate_query
 from core.images import IMAGE_CONTENT_TYPE
 from core.pagination import NextPagePagination
@@ -22,10 +22,9 @@ from medications.editing import (
     delete_medication,
     update_medication,
 )
-from medications.ingredients import load_ingredients
-from medications.models import Medication, MedicationQuerySet
+from medications.models import Medication
 from medications.photos import replace_photo
-from medications.queries import get_baby, list_history
+from medications.queries import get_medication, list_history, list_medications, lock_medication
 from medications.serializers.doses import DoseHistoryEntrySerializer, serialize_record
 from medications.serializers.medications import (
     MedicationChangeSerializer,
@@ -33,6 +32,7 @@ from medications.serializers.medications import (
     MedicationSerializer,
     NewMedicationSerializer,
     PillPhotoSerializer,
+    serialize_medications,
 )
 
 
@@ -46,28 +46,24 @@ class MedicationViewSet(GenericViewSet):
     pagination_class = MedicationPagination
     lookup_value_converter = "uuid"
 
-    def get_queryset(self) -> MedicationQuerySet:
-        return Medication.objects.filter_by_member(get_request_user(self.request))
+    def get_object(self) -> Medication:
+        return get_medication(user=get_request_user(self.request), medication_id=self.kwargs["pk"])
 
     def lock_medication(self) -> Medication:
-        return get_object_or_404(self.get_queryset().lock_rows(), id=self.kwargs["pk"])
-
-    def serialize_medications(self, *medications: Medication) -> Any:
-        context = {"request": self.request, "ingredients": load_ingredients(medications)}
-        return MedicationSerializer(medications, many=True, context=context).data
+        return lock_medication(user=get_request_user(self.request), medication_id=self.kwargs["pk"])
 
     def build_response(self, medication: Medication, *, status: int = 200) -> Response:
-        return Response(self.serialize_medications(medication)[0], status=status)
+        return Response(serialize_medications([medication], self.request)[0], status=status)
 
     @extend_schema(parameters=[MedicationQuerySerializer])
     def list(self, request: Request) -> Response:
         filters = validate_query(request, MedicationQuerySerializer)
-        medications = self.get_queryset().filter(**filters).order_by("created_at", "id")
+        medications = list_medications(user=get_request_user(request), **filters)
         page = self.paginate_queryset(medications) or []
         if filters and not page:
             # Distinguishes a baby without medications from another user's baby, which is a 404.
-            get_baby(user=get_request_user(request), **filters)
-        return self.get_paginated_response(self.serialize_medications(*page))
+            get_member_baby(user=get_request_user(request), **filters)
+        return self.get_paginated_response(serialize_medications(page, request))
 
     @extend_schema(
         request=NewMedicationSerializer,

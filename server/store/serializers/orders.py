@@ -1,12 +1,26 @@
-from rest_framework import serializers
+from collections.abc import Sequence
+from typing import Any
 
+from rest_framework import serializers
+from rest_framework.request import Request
+
+from core.api import serialize_instances
+from core.compiled_queries import (
+    EqualsAny,
+    Parameter,
+    compile_instance_query,
+)
 from store.checkout import CartLine
 from store.limits import MAX_LINE_COUNT, MAX_LINE_QUANTITY
-from store.models import Order, OrderStatus, RefundStatus
+from store.models import Order, OrderLine, OrderStatus, RefundStatus
 from store.serializers.addresses import ShippingAddressSerializer
 from store.transitions import can_transition
 
 QUANTITY_MESSAGE = f"Choose a quantity from 1 to {MAX_LINE_QUANTITY}."
+
+LINES_QUERY = compile_instance_query(
+    OrderLine.objects.filter(EqualsAny("order_id", Parameter("order_ids")))
+)
 
 
 class CartLineSerializer(serializers.Serializer):
@@ -45,7 +59,7 @@ class OrderLineSerializer(serializers.Serializer):
     variant_id = serializers.UUIDField()
     name = serializers.CharField()
     variant_label = serializers.CharField()
-    image_url = serializers.ImageField(source="image", allow_null=True)
+    image_url = serializers.URLField(allow_null=True)
     qty = serializers.IntegerField()
     price_cents = serializers.IntegerField()
 
@@ -58,7 +72,7 @@ class OrderSerializer(serializers.Serializer):
     total_cents = serializers.IntegerField()
     ship_to = ShippingAddressSerializer()
     status = serializers.ChoiceField(OrderStatus.choices)
-    can_cancel = serializers.SerializerMethodField()
+    can_cancel = serializers.BooleanField(read_only=True)
     payment_ref = serializers.CharField(allow_null=True)
     refund_status = serializers.ChoiceField(RefundStatus.choices)
     tracking_number = serializers.CharField()
@@ -67,14 +81,29 @@ class OrderSerializer(serializers.Serializer):
     shipped_at = serializers.DateTimeField(allow_null=True)
     delivered_at = serializers.DateTimeField(allow_null=True)
 
-    def get_can_cancel(self, order: Order) -> bool:
-        return can_transition(order=order, status=OrderStatus.CANCELLED)
-
 
 class PlacedOrderSerializer(OrderSerializer):
-    client_secret = serializers.SerializerMethodField(
-        help_text="Opens the payment sheet. Null unless the order awaits payment."
+    client_secret = serializers.CharField(
+        allow_null=True,
+        read_only=True,
+        help_text="Opens the payment sheet. Null unless the order awaits payment.",
     )
 
-    def get_client_secret(self, order: Order) -> str | None:
-        return self.context["client_secret"]
+
+def build_line_row(line: OrderLine, request: Request) -> dict[str, Any]:
+    image_url = request.build_absolute_uri(line.image.url) if line.image else None
+    return {**vars(line), "image_url": image_url}
+
+
+def serialize_orders(orders: Sequence[Order], request: Request) -> list[dict[str, Any]]:
+    lines = list(LINES_QUERY.bind_values(order_ids=[order.id for order in orders]))
+    rows = (
+        {
+            **vars(order),
+            "number": order.number,
+            "can_cancel": can_transition(order=order, status=OrderStatus.CANCELLED),
+            "lines": [build_line_row(line, request) for line in lines if line.order_id == order.id],
+        }
+        for order in orders
+    )
+    return serialize_instances(rows, OrderSerializer)
