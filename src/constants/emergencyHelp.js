@@ -57,11 +57,12 @@ const RECOGNIZE_CHOKING = {
 
 const REPEAT_UNTIL_CLEAR = {
   title: 'Repeat until it comes out',
-  detail: 'Never sweep the mouth with a finger. Take an object out only if you can see it.',
+  detail:
+    'Keep switching between 5 blows and 5 thrusts. Take an object out only if you can see it, and never feel for it with a finger. Have your child checked afterward.',
 };
 
 const SWITCH_TO_CPR = {
-  title: 'Start CPR if they go limp',
+  title: 'Start CPR if they stop responding',
   detail: 'Begin with chest pushes. Look in the mouth for the object before you give breaths.',
 };
 
@@ -119,7 +120,7 @@ export const FIRST_AID_STEPS = {
       {
         title: 'Push on the chest 30 times',
         detail:
-          'Lay your baby face up on a firm surface. Use the heel of one hand, or both thumbs with your hands around the chest, just below the nipple line. Push 1½ inches (4 cm) deep, 100 to 120 times a minute.',
+          'Lay your baby face up on a firm surface. Push on the breastbone, just below the nipple line, with the heel of one hand or with both thumbs and your hands around the chest. Go 1½ inches (4 cm) deep, 100 to 120 times a minute, and let the chest come back up each time.',
       },
       {
         title: 'Give 2 gentle breaths',
@@ -137,7 +138,7 @@ export const FIRST_AID_STEPS = {
       {
         title: 'Push on the chest 30 times',
         detail:
-          'Lay your child face up on a firm surface. Use the heel of one hand, or two hands, on the center of the chest. Push 2 inches (5 cm) deep, 100 to 120 times a minute.',
+          'Lay your child face up on a firm surface. Use the heel of one hand, or two hands, on the center of the chest. Push 2 inches (5 cm) deep, 100 to 120 times a minute, and let the chest come back up each time.',
       },
       {
         title: 'Give 2 breaths',
