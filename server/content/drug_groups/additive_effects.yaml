@@ -17,7 +17,6 @@
     - voriconazole
     - posaconazole
     - itraconazole
-    - ketoconazole
     - lopinavir
     - ritonavir
     - tacrolimus
@@ -34,7 +33,15 @@
   drugs: [oxybutynin, glycopyrronium, hyoscyamine, dicyclomine, atropine, belladonna alkaloids]
 
 - id: other-sedatives
-  drugs: [phenobarbital, gabapentin, baclofen, clonidine, amitriptyline, diphenoxylate]
+  drugs:
+    - phenobarbital
+    - gabapentin
+    - baclofen
+    - clonidine
+    - amitriptyline
+    - diphenoxylate
+    - guanfacine
+    - dronabinol
 
 - id: sedating-antiseizure-drugs
   drugs:
@@ -61,6 +68,9 @@
     - baclofen
     - ciprofloxacin
     - levofloxacin
+    - amphetamine
+    - lisdexamfetamine
+    - dronabinol
 
 - id: nephrotoxic-antivirals
   drugs: [acyclovir, valacyclovir, valganciclovir]

@@ -31,10 +31,10 @@
   drugs: [pseudoephedrine, phenylephrine]
 
 - id: beta-agonists
-  drugs: [albuterol, levalbuterol]
+  drugs: [albuterol, levalbuterol, formoterol]
 
 - id: nonselective-beta-blockers
-  drugs: [propranolol, nadolol, carvedilol, sotalol, timolol]
+  drugs: [propranolol, nadolol, carvedilol, sotalol, timolol, labetalol]
 
 - id: selective-beta-blockers
   drugs: [atenolol, metoprolol]
@@ -43,7 +43,7 @@
   drugs: [verapamil, diltiazem]
 
 - id: dihydropyridines
-  drugs: [amlodipine, nifedipine]
+  drugs: [amlodipine, nifedipine, isradipine]
 
 - id: renin-angiotensin-inhibitors
   drugs: [enalapril, captopril, lisinopril, losartan]
@@ -136,10 +136,19 @@
   drugs: [cholecalciferol, ergocalciferol, calcitriol]
 
 - id: insulins
-  drugs: [insulin lispro, insulin glargine]
+  drugs: [insulin lispro, insulin glargine, 'insulin aspart, human']
 
 - id: carbonic-anhydrase-inhibitors
   drugs: [topiramate, zonisamide, acetazolamide]
 
 - id: laxatives
   drugs: [polyethylene glycol 3350, lactulose, 'sennosides, USP', bisacodyl, magnesium hydroxide]
+
+- id: sulfonylureas
+  drugs: [glipizide, glyburide, glimepiride]
+
+- id: amphetamines
+  drugs: [amphetamine, lisdexamfetamine]
+
+- id: adhd-stimulants
+  drugs: [methylphenidate, amphetamine, lisdexamfetamine]

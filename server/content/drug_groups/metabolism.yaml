@@ -22,3 +22,6 @@
 
 - id: cyp2c19-inhibitors
   drugs: [fluconazole, voriconazole, omeprazole, esomeprazole, fluoxetine, cimetidine, cannabidiol]
+
+- id: strong-cyp3a4-inhibitors-without-topical-form
+  drugs: [clarithromycin, itraconazole, posaconazole, voriconazole, ritonavir, lopinavir]

@@ -1,62 +1,3 @@
-- rxcui: '466584'
-  name: acetaminophen / aspirin / caffeine
-  ingredients: ['161', '1191', '1886']
-  category: Adult medicine
-  brand_names: [Excedrin, Excedrin Migraine, Goody’s Powder]
-  forms: [tablet, powder]
-  strengths: [250 mg-250 mg-65 mg tablet]
-  age_limits:
-    - level: do_not_give
-      message: >-
-        Do not give to a child. It contains aspirin, which can cause Reye syndrome, and caffeine.
-  purpose: An adult headache medicine.
-  how_to_give: For a child’s pain, ask about plain acetaminophen.
-  side_effects: Vomiting, fast breathing, a racing heart and liver damage.
-  when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
-
-- rxcui: '214181'
-  name: acetaminophen / diphenhydramine
-  ingredients: ['161', '3498']
-  category: Adult medicine
-  brand_names: [Tylenol PM]
-  synonyms: [acetaminophen PM]
-  forms: [tablet]
-  strengths: [500 mg-25 mg tablet]
-  age_limits:
-    - under_months: 144
-      level: do_not_give
-      message: Do not give under 12 years. It holds adult amounts of a pain reliever and a sedative.
-  purpose: An adult nighttime pain medicine.
-  how_to_give: Store it apart from your child’s Tylenol, so that nobody grabs it in the dark.
-  side_effects: Deep sleepiness or agitation, then possible liver damage.
-  when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
-
-- rxcui: '352367'
-  name: cetirizine / pseudoephedrine
-  ingredients: ['20610', '8896']
-  category: Adult medicine
-  brand_names: [Zyrtec-D]
-  synonyms: [cetirizine-D]
-  forms: [tablet]
-  strengths: [5 mg-120 mg tablet]
-  age_limits:
-    - under_months: 144
-      level: do_not_give
-      message: Do not give under 12 years. Each tablet holds an adult amount of decongestant.
-  purpose: Zyrtec with a 12-hour decongestant, for adults.
-  how_to_give: If the doctor advised Zyrtec, use the plain children’s liquid.
-  side_effects: Sleeplessness, tremor and a pounding heart.
-  when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
-
 - rxcui: '1819'
   name: buprenorphine
   category: Adult medicine
@@ -74,6 +15,9 @@
   side_effects: Sleepiness and slow breathing that can begin hours later.
   when_to_call: >-
     Call 911 if it was in your child’s mouth at all. Give naloxone if they are hard to wake.
+  sources:
+    - title: 'PubMed: Accidental buprenorphine exposure in young children'
+      url: https://www.ncbi.nlm.nih.gov/pubmed/27756148?dopt=Abstract
 
 - rxcui: '352364'
   name: buprenorphine / naloxone
@@ -94,6 +38,9 @@
   when_to_call: >-
     Call 911 after any taste, even if your child seems well. Give naloxone spray if they are hard to
     wake.
+  sources:
+    - title: 'PubMed: Accidental buprenorphine exposure in young children'
+      url: https://www.ncbi.nlm.nih.gov/pubmed/27756148?dopt=Abstract
 
 - rxcui: '4337'
   name: fentanyl
@@ -128,9 +75,8 @@
   how_to_give: Keep it in its child-resistant bottle, never loose in a pocket or bag.
   side_effects: Stumbling, deep sleep and slowed breathing.
   when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
+    Call Poison Control at 1-800-222-1222 right away if your child swallowed any, even if they look
+    well. Call 911 for a seizure, trouble breathing or a child who is hard to wake.
 
 - rxcui: '36437'
   name: sertraline
@@ -221,9 +167,11 @@
   how_to_give: Count your tablets if you find the bottle open.
   side_effects: Agitation and seizures that can be delayed up to a day.
   when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
+    Call Poison Control at 1-800-222-1222 right away if your child swallowed any, even if they look
+    well. Call 911 for a seizure, trouble breathing or a child who is hard to wake.
+  sources:
+    - title: 'Journal of Emergency Medicine: Accidental bupropion ingestion in children'
+      url: https://read.qxmd.com/read/18657932/unintentional-ingestion-of-bupropion-in-children
 
 - rxcui: '6901'
   name: methylphenidate
@@ -243,6 +191,9 @@
     Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
     not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
     hard to wake.
+  sources:
+    - title: 'CNS Drugs: Overdose of ADHD medicines'
+      url: https://link.springer.com/article/10.1007%2Fs40263-013-0084-8
 
 - rxcui: '4821'
   name: glipizide
@@ -279,9 +230,8 @@
   how_to_give: Wash your hands after using it, and keep treated skin away from your baby.
   side_effects: Vomiting, fast breathing, fever and seizures.
   when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
+    Call Poison Control at 1-800-222-1222 right away if your child swallowed any, even if they look
+    well. Call 911 for a seizure, trouble breathing or a child who is hard to wake.
   sources:
     - title: 'University of Maryland: Medicines that are dangerous to children in small amounts'
       url: https://em.umaryland.edu/educational_pearls/3065/
@@ -289,7 +239,7 @@
 - rxcui: '7407'
   name: nicotine
   category: Adult medicine
-  brand_names: [Nicorette, NicoDerm CQ]
+  brand_names: [Nicorette, NicoDerm CQ, Zyn]
   synonyms: [nicotine gum, nicotine pouch, vape liquid]
   forms: [patch, chewable]
   strengths: [2 mg gum, 4 mg lozenge, 21 mg/day patch]
@@ -300,6 +250,8 @@
   how_to_give: Lock up pouches, gum and refills, and wrap used ones before throwing them away.
   side_effects: Vomiting, drooling, paleness and shaking, often within minutes.
   when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
+    Call Poison Control at 1-800-222-1222 right away if your child swallowed any, even if they look
+    well. Call 911 for a seizure, trouble breathing or a child who is hard to wake.
+  sources:
+    - title: 'Banner Health: Nicotine poisoning in children'
+      url: https://www.bannerhealth.com/healthcareblog/advise-me/nicotine-poisoning-in-kids-what-parents-need-to-know

@@ -59,6 +59,9 @@
   when_to_call: >-
     Call the doctor for wheezing or a racing heart. Call Poison Control at 1-800-222-1222 after an
     extra dose.
+  sources:
+    - title: 'DailyMed: Children’s loratadine liquid label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=63470a4b-f716-464c-9773-9b49277c0677
 
 - rxcui: '275635'
   name: desloratadine
@@ -93,11 +96,21 @@
     Shake well and give with water. Apple, orange and grapefruit juice keep it from working.
   side_effects: Occasional vomiting or tiredness.
   when_to_call: Call the doctor if symptoms are no better in a week.
+  sources:
+    - title: 'DailyMed: Children’s fexofenadine suspension label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=3b6f4a4b-b1bd-4062-9e7f-571b836b1536
 
 - rxcui: '3498'
   name: diphenhydramine
   category: Allergy
-  brand_names: [Benadryl, Children’s Benadryl, Banophen, Wal-Dryl, Diphenhist, ZzzQuil]
+  brand_names:
+    - Benadryl
+    - Children’s Benadryl
+    - Banophen
+    - Wal-Dryl
+    - Diphenhist
+    - ZzzQuil
+    - Unisom SleepGels
   synonyms: [diphenhydramine HCl, diphen]
   forms: [liquid, chewable, cream]
   strengths: [12.5 mg/5 mL, 12.5 mg chewable, 25 mg tablet]
@@ -122,6 +135,8 @@
   sources:
     - title: 'Kaiser Permanente: Children’s diphenhydramine'
       url: https://healthy.kaiserpermanente.org/health-wellness/drug-encyclopedia/drug.children's-allergy-diphenhydramine-12-5-mg-disintegrating-tablet.560949
+    - title: 'DailyMed: Benadryl cream label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=a1c1b878-d58f-41ff-b7a8-477f28c52667
 
 - rxcui: '5553'
   name: hydroxyzine
@@ -134,7 +149,12 @@
   how_to_give: >-
     It is often given at bedtime. Tell the doctor about any heart rhythm problem in the family.
   side_effects: Sleepiness, a dry mouth and constipation.
-  when_to_call: Call 911 for fainting, a seizure or a child who is hard to wake.
+  when_to_call: >-
+    Call 911 for fainting, a seizure or a child who is hard to wake. Call Poison Control at
+    1-800-222-1222 at once after any amount that was not prescribed.
+  sources:
+    - title: 'Clinical Pain Advisor: Hydroxyzine syrup'
+      url: https://www.clinicalpainadvisor.com/drug/hydroxyzine-hcl-syrup/
 
 - rxcui: '3013'
   name: cyproheptadine

@@ -5,6 +5,8 @@
   synonyms: [azithro, azith, zpack]
   forms: [liquid, tablet, eye_drops]
   strengths: [100 mg/5 mL, 200 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   age_limits:
     - under_months: 2
       level: ask_doctor
@@ -21,6 +23,9 @@
   when_to_call: >-
     Call 911 for fainting, trouble breathing or a swollen face. Call the doctor right away if a
     young baby vomits forcefully after feedings.
+  sources:
+    - title: 'DailyMed: Azithromycin suspension label'
+      url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=33d4ac05-b564-440c-971d-b78590dd2c32&version=6
 
 - rxcui: '21212'
   name: clarithromycin
@@ -29,6 +34,8 @@
   synonyms: [clarithro]
   forms: [liquid, tablet]
   strengths: [125 mg/5 mL, 250 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   purpose: Treats some chest, ear and lymph node infections.
   how_to_give: >-
     Do not refrigerate it, or it thickens. It clashes with many medicines, so show the pharmacist
@@ -150,6 +157,9 @@
   side_effects: Diarrhea is common. It can lead to a gut infection called C. diff, even weeks later.
   when_to_call: >-
     Call the doctor right away for frequent watery or bloody stools, a swollen belly or a rash.
+  sources:
+    - title: 'DailyMed: Clindamycin solution label'
+      url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=c643932f-3866-4d31-bab3-66fdb0c07ff4
 
 - rxcui: '7454'
   name: nitrofurantoin
@@ -158,6 +168,8 @@
   synonyms: [nitrofurantoin macrocrystals]
   forms: [liquid, capsule]
   strengths: [25 mg/5 mL, 50 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   age_limits:
     - under_months: 1
       level: do_not_give
@@ -180,6 +192,9 @@
   synonyms: [metronidazole benzoate]
   forms: [liquid, tablet]
   strengths: [500 mg/5 mL, 250 mg tablet]
+  strength_warning: >-
+    Liquid made by a pharmacy can be stronger or weaker than the factory liquid. Confirm the mL at
+    every refill.
   purpose: Treats giardia, C. diff and infections inside the belly.
   how_to_give: >-
     Give with food. Ask the pharmacist whether your child’s other liquids contain alcohol or
@@ -261,6 +276,8 @@
   forms: [liquid, injection]
   strengths: [25 mg/mL, 50 mg/mL]
   interaction_note: Kidney and hearing risks apply to vancomycin by IV, not by mouth.
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   purpose: >-
     By mouth it treats C. diff and stays in the gut. By IV it treats serious infections such as
     MRSA.

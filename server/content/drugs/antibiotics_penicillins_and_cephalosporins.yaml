@@ -94,6 +94,8 @@
     - phenoxymethylpenicillin
   forms: [liquid, tablet]
   strengths: [125 mg/5 mL, 250 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   purpose: >-
     Treats strep throat. Taken daily, it protects children who have sickle cell disease or no
     working spleen.
@@ -125,6 +127,8 @@
   synonyms: [cefalexin, cephalexin monohydrate]
   forms: [liquid, capsule]
   strengths: [125 mg/5 mL, 250 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   purpose: Treats skin infections, such as impetigo and cellulitis, and urine infections.
   how_to_give: >-
     Shake well and space the doses evenly through the day. Keep it in the fridge for up to 14 days.
@@ -133,6 +137,9 @@
   when_to_call: >-
     Call 911 for trouble breathing or a swollen face. Call the doctor if redness spreads or a fever
     lasts over 2 days.
+  sources:
+    - title: 'DailyMed: Cephalexin suspension label'
+      url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=25ef498a-7a7e-4543-a544-b9d0e99f9cd9&version=11
 
 - rxcui: '2177'
   name: cefadroxil
@@ -140,6 +147,8 @@
   brand_names: [Duricef]
   forms: [liquid, capsule]
   strengths: [250 mg/5 mL, 500 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   purpose: A longer-acting relative of cephalexin for skin, throat and bone infections.
   how_to_give: Shake well, and give with food if it causes nausea. Refrigerate it for up to 14 days.
   side_effects: Loose stools and an upset stomach.
@@ -152,6 +161,8 @@
   brand_names: [Omnicef]
   forms: [liquid, capsule]
   strengths: [125 mg/5 mL, 250 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   purpose: Treats ear, sinus and skin infections, often when amoxicillin cannot be used.
   how_to_give: >-
     Keep it at room temperature for up to 10 days. Give iron drops and antacids at least 2 hours
@@ -170,6 +181,8 @@
   brand_names: [Suprax]
   forms: [liquid, chewable]
   strengths: [100 mg/5 mL, 200 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   purpose: Treats urine and kidney infections and some gut infections.
   how_to_give: Shake well and give with or without food. The mixed liquid lasts 14 days.
   side_effects: Diarrhea and gas are common.
@@ -184,6 +197,8 @@
   synonyms: [cefpodoxime proxetil]
   forms: [liquid, tablet]
   strengths: [50 mg/5 mL, 100 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   purpose: Treats ear, sinus and urine infections that other antibiotics have not cleared.
   how_to_give: It is bitter, so follow it with a feeding. Keep it in the fridge for up to 14 days.
   side_effects: Diarrhea, vomiting and diaper rash.
@@ -197,6 +212,8 @@
   brand_names: [Cefzil]
   forms: [liquid, tablet]
   strengths: [125 mg/5 mL, 250 mg/5 mL]
+  strength_warning: >-
+    One liquid is twice as strong as the other. Use the amount on this bottle’s label.
   purpose: Treats ear, throat and skin infections.
   how_to_give: >-
     Shake well and refrigerate for up to 14 days. The liquid contains phenylalanine, which matters

@@ -53,6 +53,9 @@
   when_to_call: >-
     Call 911 for labored breathing or a seizure. Call the doctor for odd behavior, or a fever that
     leaves and returns.
+  sources:
+    - title: 'DrugCentral: Oseltamivir suspension label'
+      url: https://drugcentral.org/label/7d8ce967-8037-9fd5-e053-2991aa0a015f/view
 
 - rxcui: '2642401'
   name: nirsevimab
@@ -67,6 +70,9 @@
   when_to_call: >-
     Call 911 for trouble breathing or a swollen face. Still call the doctor if a cold makes
     breathing fast.
+  sources:
+    - title: 'Pharmacy Times: RSV prevention in infants'
+      url: https://www.pharmacytimes.com/view/evolving-strategies-for-rsv-prevention-in-infants
 
 - rxcui: '194279'
   name: palivizumab
@@ -74,11 +80,17 @@
   brand_names: [Synagis]
   forms: [injection]
   strengths: [50 mg/0.5 mL, 100 mg/mL]
-  purpose: An older RSV antibody for babies born early or with heart or lung disease.
-  how_to_give: Each shot lasts about a month, so keep every visit during RSV season.
+  purpose: >-
+    An older RSV antibody for babies born early or with heart or lung disease. Its maker withdrew it
+    at the end of 2025.
+  how_to_give: >-
+    Each shot lasted about a month. Ask the doctor about nirsevimab or clesrovimab, which replace
+    it.
   side_effects: Fever, rash and a sore thigh.
-  when_to_call: >-
-    Call 911 for trouble breathing or a swollen face. Call the clinic if a shot is overdue.
+  when_to_call: Call 911 for trouble breathing or a swollen face.
+  sources:
+    - title: 'Pharmacy Times: RSV prevention in infants'
+      url: https://www.pharmacytimes.com/view/evolving-strategies-for-rsv-prevention-in-infants
 
 - rxcui: '7597'
   name: nystatin
@@ -94,6 +106,9 @@
     the skin, put it under the barrier cream.
   side_effects: Very little is absorbed. It can cause mild nausea or skin irritation.
   when_to_call: Call the doctor if your baby feeds poorly or the patches are no better in a week.
+  sources:
+    - title: 'MPR: Nystatin oral suspension'
+      url: https://www.empr.com/drug/nystatin-oral-suspension/
 
 - rxcui: '4450'
   name: fluconazole
@@ -168,9 +183,30 @@
   forms: [cream, tablet]
   strengths: [1% cream, 250 mg tablet]
   interaction_note: This applies to terbinafine by mouth, not the cream.
+  age_limits:
+    - under_months: 144
+      level: ask_doctor
+      message: The store cream is for ages 12 and up. Use it only if the doctor tells you to.
   purpose: The cream treats ringworm on the body. Tablets treat it on the scalp.
   how_to_give: >-
-    Ask the doctor before using the cream on a young child. Mix a crushed tablet into pudding rather
-    than fruit.
+    Put the cream on clean, dry skin. Mix a crushed tablet into pudding rather than fruit.
   side_effects: Tablets can cause loose stools and a loss of taste.
   when_to_call: Call the doctor for dark urine, refusal to eat or a spreading rash.
+
+- rxcui: '2716802'
+  name: clesrovimab
+  category: RSV prevention
+  brand_names: [Enflonsia]
+  synonyms: [clesrovimab-cfor]
+  forms: [injection]
+  strengths: [105 mg/0.7 mL]
+  purpose: An antibody that protects a baby from severe RSV through their first season.
+  how_to_give: >-
+    It is given in the thigh at the hospital or clinic, and can share a visit with vaccines.
+  side_effects: Redness or swelling at the spot, or a mild rash.
+  when_to_call: >-
+    Call 911 for trouble breathing or a swollen face. Still call the doctor if a cold makes
+    breathing fast.
+  sources:
+    - title: 'AAP News: FDA approves a new RSV antibody for infants'
+      url: https://publications.aap.org/aapnews/news/32373?autologincheck=redirected

@@ -77,6 +77,9 @@
   side_effects: Thrush, hoarseness and slightly slower growth.
   when_to_call: >-
     Call the doctor for white patches in the mouth, or if the rescue medicine is needed more often.
+  sources:
+    - title: 'Allergy Frontiers: Risks and benefits of inhaled steroids in children'
+      url: https://rd.springer.com/chapter/10.1007/978-4-431-99362-9_35
 
 - rxcui: '41126'
   name: fluticasone
@@ -99,6 +102,9 @@
     before using a nose spray under 4 years.
   side_effects: Thrush from the inhaler and nosebleeds from the spray. The doctor will track growth.
   when_to_call: Call the doctor for more night coughing, a rounder face or unusual tiredness.
+  sources:
+    - title: 'Allergy Frontiers: Risks and benefits of inhaled steroids in children'
+      url: https://rd.springer.com/chapter/10.1007/978-4-431-99362-9_35
 
 - rxcui: '1347'
   name: beclomethasone
@@ -113,6 +119,9 @@
     it.
   side_effects: Thrush and a hoarse voice.
   when_to_call: Call the doctor if wheezing continues after a few weeks of daily use.
+  sources:
+    - title: 'Allergy Frontiers: Risks and benefits of inhaled steroids in children'
+      url: https://rd.springer.com/chapter/10.1007/978-4-431-99362-9_35
 
 - rxcui: '88249'
   name: montelukast
@@ -155,7 +164,8 @@
   side_effects: A fast heartbeat, jitters and spitting up.
   when_to_call: >-
     Call 911 for a pause in breathing with limpness or blue skin. Call the doctor right away for a
-    swollen belly or bloody stool.
+    swollen belly or bloody stool. Call Poison Control at 1-800-222-1222 at once after any amount
+    that was not prescribed.
 
 - rxcui: '10438'
   name: theophylline
@@ -169,7 +179,8 @@
     level.
   side_effects: Nausea, poor sleep and a fast pulse.
   when_to_call: >-
-    Call before the next dose for repeated vomiting or a lasting fever. Call 911 for a seizure.
+    Call before the next dose for repeated vomiting or a lasting fever. Call 911 for a seizure. Call
+    Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
   sources:
     - title: 'University of Maryland: Medicines that are dangerous to children in small amounts'
       url: https://em.umaryland.edu/educational_pearls/3065/
@@ -192,7 +203,7 @@
   category: Cystic fibrosis
   brand_names: [Kalydeco]
   forms: [powder]
-  strengths: [13.4 mg packet, 25 mg packet, 50 mg packet, 75 mg packet]
+  strengths: [5.8 mg packet, 13.4 mg packet, 25 mg packet, 50 mg packet, 75 mg packet]
   purpose: Helps the faulty protein work in some kinds of cystic fibrosis.
   how_to_give: >-
     Stir the granules into a spoonful of soft food or milk and give with a fatty feeding. Avoid
@@ -250,7 +261,7 @@
   purpose: Enzymes that digest food when the pancreas cannot.
   how_to_give: >-
     Sprinkle the beads on a little applesauce just before each feeding. Do not crush them or put
-    them in a bottle, and sweep the mouth for strays.
+    them in a bottle, and check that none stay in the mouth.
   side_effects: A sore mouth or bottom, and constipation.
   when_to_call: >-
     Call the care team for greasy stools or poor weight gain, and right away for a swollen, painful

@@ -17,6 +17,9 @@
   side_effects: Gas and runny stools.
   when_to_call: >-
     Call the doctor for vomiting, a swollen belly, blood in the stool, or no stool after 3 days.
+  sources:
+    - title: 'Boston Children’s: Options for treating constipation'
+      url: https://www.childrenshospital.org/centers-and-services/departments/gastroenterology-hepatology-and-nutrition/for-doctors-and-clinicians/clinical-consult-options-for-treating-constipation
 
 - rxcui: '6218'
   name: lactulose
@@ -28,6 +31,9 @@
   how_to_give: Give it plain or in milk, and clean the teeth afterward. Allow 2 days for it to work.
   side_effects: Gas and cramps in the first days.
   when_to_call: Call the doctor for watery diarrhea, vomiting or a hard belly.
+  sources:
+    - title: 'Medscape: Medicines for constipation in children'
+      url: https://emedicine.medscape.com/article/928185-medication
 
 - rxcui: '4910'
   name: glycerin
@@ -39,17 +45,22 @@
     - Babylax
   synonyms: [glycerol, glycerine, glycerin suppository]
   forms: [suppository]
-  strengths: [1 g suppository, 2.8 g liquid suppository]
+  strengths: [1 g suppository, 1.2 g suppository, 2.8 g liquid suppository]
   age_limits:
     - under_months: 24
       level: ask_doctor
       message: Ask the doctor before using it under 2 years.
+  dose_limits:
+    max_doses_per_day: 1
   purpose: Helps a hard stool pass, usually within an hour.
   how_to_give: >-
     Lay your child on their side, slide it in gently and hold the buttocks together briefly. It is
     for occasional use.
   side_effects: Brief burning or cramping.
   when_to_call: Call the doctor for bleeding, no stool afterward, or constipation in a newborn.
+  sources:
+    - title: 'DailyMed: Children’s glycerin suppository label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=3d0566a1-57a5-6a31-e054-00144ff88e88
 
 - rxcui: '36387'
   name: sennosides, USP
@@ -59,19 +70,21 @@
   forms: [liquid, chewable]
   strengths: [8.8 mg/5 mL, 15 mg chocolate piece]
   age_limits:
-    - under_months: 24
-      level: ask_doctor
-      message: Ask the doctor before giving it under 2 years.
+    - level: ask_doctor
+      message: Ask the doctor first. Some syrups are labeled from 2 years, and others only from 12.
   purpose: Makes the bowel squeeze, which helps a child who holds stool in.
   how_to_give: >-
     Time it so that the stool comes while your child is awake, and change the diaper promptly.
   side_effects: Cramps. Stool left against the skin can cause blisters like a burn.
   when_to_call: Call the doctor for blisters, severe belly pain or ongoing diarrhea.
+  sources:
+    - title: 'DailyMed: Senna liquid label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=876c7fbd-5ec1-46be-b42c-5179a2d6c2dc
 
 - rxcui: '82003'
   name: docusate
   category: Constipation
-  brand_names: [Colace, Pedia-Lax Liquid Stool Softener]
+  brand_names: [Colace, Pedia-Lax Liquid Stool Softener, Dulcolax Stool Softener]
   synonyms: [docusate sodium, stool softener, DSS]
   forms: [liquid]
   strengths: [50 mg/15 mL, 50 mg/5 mL]
@@ -91,6 +104,8 @@
   brand_names: [Dulcolax, Fleet Bisacodyl]
   forms: [suppository, tablet]
   strengths: [5 mg tablet, 10 mg suppository]
+  strength_warning: >-
+    Some Dulcolax products are a different medicine. Check the active ingredient on the box.
   age_limits:
     - under_months: 72
       level: ask_doctor
@@ -103,7 +118,11 @@
 - rxcui: '6581'
   name: magnesium hydroxide
   category: Constipation
-  brand_names: [Phillips’ Milk of Magnesia, Pedia-Lax Chewable Tablets, Dulcolax Kids Soft Chews]
+  brand_names:
+    - Phillips’ Milk of Magnesia
+    - Pedia-Lax Chewable Tablets
+    - Dulcolax Kids Soft Chews
+    - Dulcolax Liquid
   synonyms: [milk of magnesia, MOM]
   forms: [liquid, chewable]
   strengths: [400 mg/5 mL, 400 mg chewable]
@@ -117,6 +136,9 @@
   when_to_call: >-
     Call 911 for floppiness with slow breathing. Call the doctor if there is no stool by the next
     day.
+  sources:
+    - title: 'Medscape: Medicines for constipation in children'
+      url: https://emedicine.medscape.com/article/928185-medication
 
 - rxcui: '6972'
   name: mineral oil

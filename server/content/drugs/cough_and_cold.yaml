@@ -11,6 +11,9 @@
     - cough syrup
   forms: [liquid]
   strengths: [30 mg/5 mL extended-release, 7.5 mg/5 mL]
+  strength_warning: >-
+    Honey or agave syrups, such as Zarbee’s, do not contain it. Never give a syrup with honey under
+    12 months.
   age_limits:
     - under_months: 48
       level: do_not_give
@@ -192,9 +195,8 @@
   how_to_give: Store it away from your baby’s saline, so that the two cannot be mixed up at night.
   side_effects: Deep sleepiness, a slow pulse and a low temperature.
   when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
+    Call Poison Control at 1-800-222-1222 right away if your child swallowed any, even if they look
+    well. Call 911 for a seizure, trouble breathing or a child who is hard to wake.
   sources:
     - title: 'MPR: FDA warning on swallowed eye drops and nasal sprays'
       url: https://www.empr.com/uncategorized/accidental-ingestion-of-otc-eye-drops-and-nasal-spray-by-children/
@@ -238,9 +240,8 @@
     heat it.
   side_effects: Skin and eye irritation. A swallowed mouthful can cause seizures within minutes.
   when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
+    Call Poison Control at 1-800-222-1222 right away if your child swallowed any, even if they look
+    well. Call 911 for a seizure, trouble breathing or a child who is hard to wake.
   sources:
     - title: 'University of Maryland: Medicines that are dangerous to children in small amounts'
       url: https://em.umaryland.edu/educational_pearls/3065/

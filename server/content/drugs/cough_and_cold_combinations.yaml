@@ -45,6 +45,8 @@
   sources:
     - title: 'FDA: Use caution when giving cough and cold products to kids'
       url: https://www.fda.gov/drugs/special-features/use-caution-when-giving-cough-and-cold-products-kids
+    - title: 'DailyMed: Children’s Dimetapp Cold and Cough label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=7babf4f6-ca0a-44a7-b1ea-d60e20d36f15
 
 - rxcui: '690808'
   name: brompheniramine / dextromethorphan / pseudoephedrine
@@ -368,23 +370,53 @@
     - title: 'FDA: Use caution when giving cough and cold products to kids'
       url: https://www.fda.gov/drugs/special-features/use-caution-when-giving-cough-and-cold-products-kids
 
-- rxcui: '214682'
-  name: loratadine / pseudoephedrine
-  ingredients: ['28889', '8896']
+- rxcui: '214597'
+  name: guaifenesin / phenylephrine
+  ingredients: ['5032', '8163']
   category: Cough and cold
-  brand_names: [Claritin-D, Alavert D-12]
-  synonyms: [loratadine-D]
-  forms: [tablet]
-  strengths: [5 mg-120 mg tablet, 10 mg-240 mg tablet]
+  brand_names: [Children’s Mucinex Stuffy Nose and Chest Congestion]
+  forms: [liquid]
+  strengths: [100 mg-2.5 mg/5 mL]
   age_limits:
-    - under_months: 144
+    - under_months: 48
       level: do_not_give
-      message: Do not give under 12 years. Each tablet holds an adult amount of decongestant.
-  purpose: An adult allergy tablet with a slow-release decongestant.
-  how_to_give: >-
-    Do not cut or crush it for a child. Plain children’s loratadine is a different product.
-  side_effects: Hours of agitation, a racing heart and high blood pressure.
+      message: >-
+        Do not give cough and cold medicines under 4 years. They do not help young children and can
+        cause serious harm.
+  purpose: A mucus thinner with a decongestant, for older children.
+  how_to_give: Clear a young child’s nose with saline and gentle suction instead.
+  side_effects: Restlessness, vomiting and raised blood pressure.
   when_to_call: >-
     Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
     not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
     hard to wake.
+
+- rxcui: '689785'
+  name: acetaminophen / diphenhydramine / phenylephrine
+  ingredients: ['161', '3498', '8163']
+  category: Cough and cold
+  brand_names:
+    - Children’s Mucinex Night Time Multi-Symptom Cold
+    - Children’s Delsym Cough Plus Cold Night Time
+    - Theraflu Nighttime
+  forms: [liquid, powder]
+  strengths: [325 mg-12.5 mg-5 mg/10 mL]
+  age_limits:
+    - under_months: 48
+      level: do_not_give
+      message: >-
+        Do not give cough and cold medicines under 4 years. They do not help young children and can
+        cause serious harm.
+  purpose: >-
+    A nighttime cold medicine for older children and adults. It has the ingredients of both Tylenol
+    and Benadryl.
+  how_to_give: Never use it to help a child sleep.
+  side_effects: >-
+    Deep sleepiness or agitation, and liver damage if more acetaminophen is given with it.
+  when_to_call: >-
+    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
+    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
+    hard to wake.
+  sources:
+    - title: 'DailyMed: Children’s Delsym Cough Plus Cold Night Time label'
+      url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=00689aa5-ed39-4c9a-92b8-105d2c0e2e15&version=4

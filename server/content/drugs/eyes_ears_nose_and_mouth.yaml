@@ -23,6 +23,9 @@
     - NaCl
   forms: [nasal, inhaled, liquid]
   strengths: [0.65% nose drops, 0.9% for the nebulizer, 3% for the nebulizer, 7% for the nebulizer]
+  strength_warning: >-
+    The 3% and 7% nebulizer vials and salt supplements are much stronger than nose drops. Use them
+    only as prescribed.
   purpose: >-
     Salt water that loosens mucus in a stuffy nose, safe from birth. Stronger kinds are prescribed
     for the lungs or as a salt supplement.
@@ -32,6 +35,9 @@
   side_effects: Sneezing and a brief cough.
   when_to_call: >-
     Call the doctor right away if your baby is too congested to feed or is breathing fast.
+  sources:
+    - title: 'Boys Town Pediatrics: Nasal saline and suction'
+      url: https://www.boystownpediatrics.org/KnowledgeCenter/Videos/Pages/Newborn-Gear-Tips-Nasal-Suction-Saline-Spray.aspx
 
 - rxcui: '219314'
   name: polymyxin B / trimethoprim
@@ -54,6 +60,9 @@
   side_effects: Brief stinging.
   when_to_call: >-
     Go to the ER for a red, swollen eyelid with fever. Call the doctor if it is no better in 3 days.
+  sources:
+    - title: 'MedLibrary: Polymyxin B and trimethoprim eye drops label'
+      url: https://medlibrary.org/lib/rx/meds/polymyxin-b-sulfate-and-trimethoprim-4/page/2/
 
 - rxcui: '7623'
   name: ofloxacin
@@ -69,6 +78,9 @@
   side_effects: Itching or a bitter taste.
   when_to_call: >-
     Call the doctor if drainage lasts a week, and right away for swelling behind the ear.
+  sources:
+    - title: 'PrescriberPoint: Ofloxacin ear drops label'
+      url: https://prescriberpoint.com/therapies/ofloxacin-72ad7b8
 
 - rxcui: '139462'
   name: moxifloxacin
@@ -100,6 +112,9 @@
     Shake and warm it in your hand. After the drops, press the flap in front of the ear a few times.
   side_effects: Brief ear discomfort.
   when_to_call: Call the doctor for a fever, bleeding or drainage that outlasts the course.
+  sources:
+    - title: 'FDA.report: Ciprofloxacin and dexamethasone ear drops label'
+      url: https://fda.report/DailyMed/130deaf4-ced5-abcb-2a01-205c640ddf96
 
 - rxcui: '217627'
   name: hydrocortisone / neomycin / polymyxin B
@@ -169,9 +184,8 @@
   how_to_give: Keep the bottle out of purses and drawers that a child can reach.
   side_effects: If swallowed, deep sleepiness with a slow pulse and slow breathing.
   when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
+    Call Poison Control at 1-800-222-1222 right away if your child swallowed any, even if they look
+    well. Call 911 for a seizure, trouble breathing or a child who is hard to wake.
   sources:
     - title: 'MPR: FDA warning on swallowed eye drops and nasal sprays'
       url: https://www.empr.com/uncategorized/accidental-ingestion-of-otc-eye-drops-and-nasal-spray-by-children/
@@ -260,9 +274,8 @@
   how_to_give: Throw away any that you have. A chilled washcloth to chew is safer.
   side_effects: Flushing, constipation, agitation, sleepiness and seizures.
   when_to_call: >-
-    Call Poison Control at 1-800-222-1222 right away if your child swallowed any that a doctor did
-    not advise, even if they look well. Call 911 for a seizure, trouble breathing or a child who is
-    hard to wake.
+    Call Poison Control at 1-800-222-1222 right away if your child swallowed any, even if they look
+    well. Call 911 for a seizure, trouble breathing or a child who is hard to wake.
   sources:
     - title: 'CBS News: FDA warning on teething products with belladonna'
       url: https://sacramento.cbslocal.com/2017/01/27/fda-warns-of-teething-products-containing-high-levels-of-toxic-substance/
@@ -289,7 +302,7 @@
   brand_names: [Zaditor, Alaway]
   synonyms: [ketotifen fumarate]
   forms: [eye_drops]
-  strengths: [0.025% eye drops]
+  strengths: [0.025% eye drops (0.035% ketotifen fumarate)]
   age_limits:
     - under_months: 36
       level: ask_doctor

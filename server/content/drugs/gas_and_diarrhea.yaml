@@ -14,6 +14,8 @@
   synonyms: [gas drops, gas relief drops, infant gas relief, simeticone]
   forms: [drops]
   strengths: [20 mg/0.3 mL]
+  strength_warning: >-
+    Children’s Mylicon chewables also contain an antacid. They are not the same as the infant drops.
   dose_limits:
     max_doses_per_day: 12
   purpose: Breaks up gas bubbles. It is safe, although studies have not shown that it helps colic.
@@ -49,34 +51,9 @@
   side_effects: Gagging, vomiting and allergic rashes. Some products have been recalled.
   when_to_call: >-
     Call 911 for choking or a swollen face. Call the doctor if the crying is new or feeding is poor.
-
-- rxcui: '285156'
-  name: Limosilactobacillus reuteri
-  category: Probiotic
-  brand_names: [BioGaia, BioGaia Protectis, Gerber Soothe]
-  synonyms: [Lactobacillus reuteri, L. reuteri, probiotic drops, colic drops]
-  forms: [drops]
-  strengths: [100 million CFU/5 drops]
-  purpose: A probiotic that may shorten crying in breastfed babies with colic.
-  how_to_give: >-
-    Shake and drip onto a spoon, not into hot milk. Ask first if your baby was premature, or has
-    weak immunity or a central line.
-  side_effects: Brief gas. Probiotics have caused serious infections in premature babies.
-  when_to_call: Call the doctor right away for a fever, poor feeding or blood in the stool.
-
-- rxcui: '6205'
-  name: Lactobacillus acidophilus
-  category: Probiotic
-  brand_names: [Florajen, Bacid]
-  synonyms: [acidophilus, probiotic, lactobacillus]
-  forms: [powder, capsule]
-  strengths: [Varies by brand]
-  purpose: A probiotic sold for diarrhea during antibiotics. The evidence is mixed.
-  how_to_give: >-
-    Stir it into cool food a couple of hours apart from the antibiotic. Ask first if your child was
-    premature or has weak immunity.
-  side_effects: Gas and mild bloating.
-  when_to_call: Call the doctor for bloody diarrhea, a fever or few wet diapers.
+  sources:
+    - title: 'ParentsCanada: Skip the gripe water'
+      url: https://parentscanada.com/family-life/ask-dr-marla-fussy-baby-skip-the-gripe-water
 
 - rxcui: '3361'
   name: dicyclomine
@@ -147,6 +124,9 @@
   side_effects: Drinking too fast can bring on more vomiting.
   when_to_call: >-
     Call the doctor right away for no urine in 8 hours, no tears, sunken eyes or unusual sleepiness.
+  sources:
+    - title: 'Kaiser Permanente: Oral rehydration for children'
+      url: https://healthy.kaiserpermanente.org/health-wellness/health-encyclopedia/he.oral-rehydration-for-children-care-instructions.tw12177
 
 - rxcui: '6468'
   name: loperamide
@@ -168,7 +148,8 @@
     for a short bowel.
   side_effects: Sleepiness, and a bowel that stops moving.
   when_to_call: >-
-    Go to the ER for a swollen belly. Call 911 for fainting or a child who is hard to wake.
+    Go to the ER for a swollen belly. Call 911 for fainting or a child who is hard to wake. Call
+    Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
   sources:
     - title: 'DailyMed: Loperamide label'
       url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=3fdfc0e5-56a2-48a0-8ee6-390a194a29f3&version=4
@@ -284,17 +265,3 @@
     after.
   side_effects: Constipation, and low vitamins A, D, E and K.
   when_to_call: Call the doctor for easy bruising or a hard, swollen belly.
-
-- rxcui: '100278'
-  name: Lacticaseibacillus rhamnosus
-  category: Probiotic
-  brand_names: [Culturelle, Culturelle Kids, Culturelle Baby]
-  synonyms: [Lactobacillus rhamnosus, Lactobacillus GG, LGG]
-  forms: [powder, drops]
-  strengths: [5 billion CFU packet]
-  purpose: A probiotic that may make diarrhea from antibiotics less likely.
-  how_to_give: >-
-    Stir it into cool food or milk. Ask first if your child was premature, or has weak immunity or a
-    central line.
-  side_effects: A few days of extra gas.
-  when_to_call: Call the doctor for a fever, bloody stools or signs of dehydration.

@@ -59,6 +59,9 @@
   synonyms: [spiro]
   forms: [liquid, tablet]
   strengths: [25 mg/5 mL, 25 mg tablet]
+  strength_warning: >-
+    Liquid made by a pharmacy can be stronger or weaker than the factory liquid. Confirm the mL at
+    every refill.
   purpose: A mild diuretic that helps the body keep potassium.
   how_to_give: >-
     Give it the same way each time, with or without food. Avoid salt substitutes, which contain
@@ -120,6 +123,9 @@
   synonyms: [losartan potassium]
   forms: [liquid, tablet]
   strengths: [25 mg tablet, 10 mg/mL]
+  strength_warning: >-
+    Liquid made by a pharmacy can be stronger or weaker than the factory liquid. Confirm the mL at
+    every refill.
   purpose: Lowers blood pressure, and protects the kidneys or the aorta.
   how_to_give: >-
     Shake the liquid and check its strength at each refill. Give potassium only if it was prescribed
@@ -149,7 +155,8 @@
   side_effects: Cool hands and feet, restless sleep and loose stools.
   when_to_call: >-
     Call 911 if your child is limp, clammy, hard to wake or has a seizure. Call the doctor right
-    away for wheezing.
+    away for wheezing. Call Poison Control at 1-800-222-1222 at once after any amount that was not
+    prescribed.
   sources:
     - title: 'PrescriberPoint: Hemangeol prescribing information'
       url: https://prescriberpoint.com/therapies/hemangeol-b6f9dd2
@@ -160,6 +167,8 @@
   brand_names: [Tenormin]
   forms: [liquid, tablet]
   strengths: [25 mg tablet, Liquid made by the pharmacy]
+  strength_warning: >-
+    Pharmacies mix this liquid in different strengths. Confirm the mL at every refill.
   purpose: A beta blocker for fast heart rhythms, high blood pressure or hemangiomas.
   how_to_give: >-
     Keep feedings regular, and do not give it with apple or orange juice. Do not let it run out.
@@ -191,6 +200,8 @@
   brand_names: [Coreg]
   forms: [liquid, tablet]
   strengths: [3.125 mg tablet, Liquid made by the pharmacy]
+  strength_warning: >-
+    Pharmacies mix this liquid in different strengths. Confirm the mL at every refill.
   purpose: Helps a weak heart muscle recover over months.
   how_to_give: Give with a feeding. The team raises the amount slowly, so follow the newest label.
   side_effects: Tiredness and dizziness after each increase.
@@ -286,7 +297,9 @@
   how_to_give: >-
     Do not miss doses, because blood pressure can shoot up. Check daily that a patch is still on.
   side_effects: Sleepiness, a dry mouth and constipation.
-  when_to_call: Call 911 for slow breathing, limpness or a child who is hard to wake.
+  when_to_call: >-
+    Call 911 for slow breathing, limpness or a child who is hard to wake. Call Poison Control at
+    1-800-222-1222 at once after any amount that was not prescribed.
   sources:
     - title: 'University of Maryland: Medicines that are dangerous to children in small amounts'
       url: https://em.umaryland.edu/educational_pearls/3065/

@@ -27,13 +27,19 @@
   synonyms: [amiodarone HCl]
   forms: [liquid, tablet]
   strengths: [200 mg tablet, Liquid made by the pharmacy]
+  strength_warning: >-
+    Pharmacies mix this liquid in different strengths. Confirm the mL at every refill.
   purpose: Controls serious fast heart rhythms.
   how_to_give: >-
-    Shake well and keep your child out of the sun. It stays in the body and affects other medicines
-    for months after the last dose.
+    Shake well, avoid grapefruit and keep your child out of the sun. It stays in the body and
+    affects other medicines for months after the last dose.
   side_effects: Nausea and sunburn. It can affect the thyroid, liver, lungs and eyes.
   when_to_call: >-
     Call 911 for fainting. Call the heart team for a new cough, yellow skin or a very slow pulse.
+    Call Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
+  sources:
+    - title: 'Children’s Minnesota: Amiodarone'
+      url: https://www.childrensmn.org/educationmaterials/childrensmn/article/15642/amiodarone-cordarone/
 
 - rxcui: '4441'
   name: flecainide
@@ -58,6 +64,8 @@
       url: https://cincinnatichildrens.org/health/f/flecainide
     - title: 'BMJ Case Reports: Flecainide toxicity in milk-fed infants'
       url: https://casereports.bmj.com/content/16/2/e252823
+    - title: 'ISMP: Errors with flecainide liquid in children'
+      url: https://ismp.org/resources/life-threatening-errors-flecainide-suspension-children
 
 - rxcui: '9947'
   name: sotalol
@@ -72,7 +80,11 @@
     included.
   side_effects: Tiredness, a slow pulse and low blood sugar.
   when_to_call: >-
-    Call 911 for fainting. Call the heart team the same day for vomiting, diarrhea or wheezing.
+    Call 911 for fainting. Call the heart team the same day for vomiting, diarrhea or wheezing. Call
+    Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
+  sources:
+    - title: 'DailyMed: Sotylize label'
+      url: https://dailymed.nlm.nih.gov/dailymed/search.cfm?searchdb=rxcui&query=1593731
 
 - rxcui: '11289'
   name: warfarin
@@ -89,7 +101,8 @@
   side_effects: Bruising, nosebleeds and bleeding gums.
   when_to_call: >-
     Go to the ER after any blow to the head, or for black stools, red urine or bleeding that lasts
-    10 minutes.
+    10 minutes. Call Poison Control at 1-800-222-1222 at once after any amount that was not
+    prescribed.
   sources:
     - title: 'Cincinnati Children’s: Warfarin'
       url: https://cincinnatichildrens.org/health/w/warfarin
@@ -101,6 +114,9 @@
   synonyms: [enoxaparin sodium, low molecular weight heparin, LMWH]
   forms: [injection]
   strengths: [100 mg/mL, 30 mg/0.3 mL]
+  strength_warning: >-
+    A prefilled syringe usually holds far more than a baby’s dose. Confirm the exact mark on your
+    syringe with the care team.
   purpose: A shot that treats and prevents blood clots.
   how_to_give: >-
     Inject into the fat of the thigh, in a new spot each time. Press afterward without rubbing.
@@ -108,6 +124,9 @@
   when_to_call: >-
     Go to the ER for a head injury, blood in the stool or weak legs. Tell the team before any
     procedure.
+  sources:
+    - title: 'AboutKidsHealth: Injecting enoxaparin at home'
+      url: https://www.aboutkidshealth.ca/Article?contentid=993&language=English
 
 - rxcui: '1114195'
   name: rivaroxaban
@@ -127,6 +146,8 @@
   synonyms: [clopidogrel bisulfate]
   forms: [liquid, tablet]
   strengths: [75 mg tablet, Liquid made by the pharmacy]
+  strength_warning: >-
+    Pharmacies mix this liquid in different strengths. Confirm the mL at every refill.
   purpose: Keeps platelets from clogging a heart shunt or stent.
   how_to_give: Give at the same time daily, and tell any surgeon or dentist about it.
   side_effects: Easy bruising, and cuts that ooze longer.
@@ -139,6 +160,8 @@
   brand_names: [Corgard]
   forms: [liquid, tablet]
   strengths: [20 mg tablet, Liquid made by the pharmacy]
+  strength_warning: >-
+    Pharmacies mix this liquid in different strengths. Confirm the mL at every refill.
   purpose: A long-acting beta blocker for long QT syndrome and some hemangiomas.
   how_to_give: >-
     Give with a feeding and do not miss doses. It leaves the body in the stool, so tell the doctor

@@ -4,7 +4,7 @@
   brand_names: [Orapred, Prelone, Pediapred, Millipred, Veripred]
   synonyms: [prednisolone sodium phosphate, prednisolone sod phos]
   forms: [liquid, tablet]
-  strengths: [15 mg/5 mL, 5 mg/5 mL, 10 mg/5 mL, 25 mg/5 mL]
+  strengths: [15 mg/5 mL, 5 mg/5 mL, 10 mg/5 mL, 20 mg/5 mL, 25 mg/5 mL]
   strength_warning: >-
     The liquids differ up to five times in strength. Use the amount on this bottle’s label.
   purpose: Calms swelling in asthma flares, croup, and kidney or immune conditions.
@@ -24,7 +24,9 @@
   brand_names: [Deltasone, Prednisone Intensol, Rayos]
   forms: [tablet, liquid]
   strengths: [5 mg/5 mL, 5 mg/mL concentrate, 5 mg tablet]
-  strength_warning: The concentrate is five times as strong as the regular liquid.
+  strength_warning: >-
+    The concentrate is five times as strong as the regular liquid. Prednisolone is a different
+    liquid with different strengths.
   purpose: Quiets the immune system after a transplant, and in leukemia or kidney disease.
   how_to_give: >-
     Give with breakfast if it is once a day, and follow any taper exactly. Ask before live vaccines.
@@ -91,6 +93,9 @@
   when_to_call: >-
     Call the doctor if a rash oozes or lasts a week. If a child with adrenal disease keeps vomiting
     or is limp, give the emergency shot and call 911.
+  sources:
+    - title: 'DailyMed: Hydrocortisone 1% cream label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=a36b9275-fc3f-106a-e053-2a95a90a3beb
 
 - rxcui: '4452'
   name: fludrocortisone
@@ -165,6 +170,9 @@
   when_to_call: >-
     Give glucagon and call 911 for a seizure or a child who cannot swallow. Call the team right away
     for ketones or vomiting.
+  sources:
+    - title: 'MSD Manual: Diabetes in children'
+      url: https://www.msdmanuals.com/uk/professional/pediatrics/endocrine-disorders-in-children/diabetes-mellitus-in-children-and-adolescents
 
 - rxcui: '274783'
   name: insulin glargine
@@ -181,6 +189,9 @@
   when_to_call: >-
     Call the team at once if a dose was doubled or the pens were mixed up. Give glucagon and call
     911 if your child cannot be woken.
+  sources:
+    - title: 'MSD Manual: Diabetes in children'
+      url: https://www.msdmanuals.com/uk/professional/pediatrics/endocrine-disorders-in-children/diabetes-mellitus-in-children-and-adolescents
 
 - rxcui: '4832'
   name: glucagon
@@ -189,12 +200,18 @@
   synonyms: [glucagon emergency kit]
   forms: [injection, nasal]
   strengths: [1 mg kit, 0.5 mg auto-injector, 3 mg nasal powder]
+  strength_warning: >-
+    The 1 mg kit holds more than most young children are prescribed. Ask the diabetes team ahead of
+    time how much of it to give.
   purpose: Raises dangerously low blood sugar when a child cannot swallow.
   how_to_give: >-
     Give it as the emergency plan says and roll your child onto their side. Feed them once they are
     fully awake.
   side_effects: Vomiting is common.
   when_to_call: Call 911 whenever you use it.
+  sources:
+    - title: 'Mass General for Children: How to give glucagon'
+      url: https://www.massgeneral.org/children/diabetes/how-to-give-glucagon.aspx
 
 - rxcui: '3327'
   name: diazoxide
@@ -208,3 +225,25 @@
   side_effects: Extra body hair, poor appetite and fluid buildup.
   when_to_call: >-
     Go to the ER for fast breathing or bluish lips. Call the team for puffiness or low readings.
+
+- rxcui: '51428'
+  name: insulin aspart, human
+  category: Blood sugar
+  brand_names: [NovoLog, Fiasp, NovoRapid]
+  synonyms: [insulin aspart, aspart]
+  forms: [injection]
+  strengths: [100 units/mL]
+  strength_warning: >-
+    Mealtime and long-acting insulin can look alike, and some babies use diluted insulin. Read the
+    label every time.
+  purpose: Fast-acting insulin that covers meals and corrects high blood sugar.
+  how_to_give: >-
+    Check blood sugar first and follow the diabetes team’s plan. Keep fast sugar and glucagon
+    nearby.
+  side_effects: Low blood sugar, which looks like paleness, sweating, crankiness or sleepiness.
+  when_to_call: >-
+    Give glucagon and call 911 for a seizure or a child who cannot swallow. Call the team right away
+    for ketones or vomiting.
+  sources:
+    - title: 'MSD Manual: Diabetes in children'
+      url: https://www.msdmanuals.com/uk/professional/pediatrics/endocrine-disorders-in-children/diabetes-mellitus-in-children-and-adolescents

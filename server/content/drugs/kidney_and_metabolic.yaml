@@ -30,7 +30,7 @@
 - rxcui: '54993'
   name: potassium citrate
   category: Kidney and electrolytes
-  brand_names: [Urocit-K]
+  brand_names: [Urocit-K, Cytra-K, Polycitra-K]
   synonyms: [K citrate]
   forms: [liquid, tablet]
   strengths: ['1,100 mg/5 mL with citric acid']
@@ -66,3 +66,29 @@
   side_effects: Diarrhea and a fishy body smell.
   when_to_call: >-
     Follow the emergency plan and call the metabolic team if your child is vomiting or not eating.
+
+- rxcui: '324042'
+  name: hydrochlorothiazide / spironolactone
+  ingredients: ['5487', '9997']
+  category: Diuretic
+  brand_names: [Aldactazide]
+  synonyms: [spironolactone-HCTZ]
+  forms: [liquid, tablet]
+  strengths: [25 mg-25 mg tablet, Liquid made by the pharmacy]
+  purpose: Two diuretics that clear extra fluid in heart disease or the lung disease of prematurity.
+  how_to_give: Shake well, confirm the mL at every refill and keep the visits for blood salt tests.
+  side_effects: More wet diapers, and changes in sodium and potassium.
+  when_to_call: Call before the next dose for vomiting, diarrhea, weakness or fewer wet diapers.
+
+- rxcui: '33910'
+  name: isradipine
+  category: Heart and blood pressure
+  brand_names: [DynaCirc]
+  forms: [liquid, capsule]
+  strengths: [2.5 mg capsule, Liquid made by the pharmacy]
+  purpose: Lowers high blood pressure quickly, often in children with kidney disease.
+  how_to_give: Shake well, check blood pressure as the team taught you and avoid grapefruit.
+  side_effects: Flushing, a fast pulse and headache.
+  when_to_call: >-
+    Call Poison Control at 1-800-222-1222 at once after any amount that was not prescribed. Call 911
+    for fainting or limpness.

@@ -21,7 +21,10 @@
   side_effects: Drowsiness, a floppier head and trunk, and constipation.
   when_to_call: >-
     Go to the ER for fever with sudden stiffness after missed doses. Call 911 if your child is hard
-    to wake.
+    to wake. Call Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
+  sources:
+    - title: 'ISMP: Different strengths of baclofen liquid'
+      url: https://www.ismp.org/resources/different-concentrations-oral-liquid-baclofen
 
 - rxcui: '1546438'
   name: glycopyrronium
@@ -30,6 +33,9 @@
   synonyms: [glycopyrrolate]
   forms: [liquid, tablet]
   strengths: [1 mg/5 mL]
+  strength_warning: >-
+    Liquid made by a pharmacy can be stronger or weaker than the factory liquid. Confirm the mL at
+    every refill.
   purpose: Reduces heavy drooling.
   how_to_give: Give 1 hour before or 2 hours after a meal, and keep your child cool in hot weather.
   side_effects: Constipation, flushing and thicker mucus.
@@ -90,3 +96,6 @@
   when_to_call: >-
     Call Poison Control at 1-800-222-1222 if your child got into the bottle. Tell the doctor about
     snoring or pauses in breathing.
+  sources:
+    - title: 'The Philadelphia Inquirer: Is melatonin safe for children?'
+      url: https://www.inquirer.com/health/melatonin-sleep-aid-children-safety-20220727.html

@@ -19,7 +19,12 @@
     - Calpol
   synonyms: [paracetamol, APAP, acetaminofen, non-aspirin pain reliever, infants’ pain and fever]
   forms: [liquid, suppository, chewable]
-  strengths: [160 mg/5 mL, 80 mg suppository, 120 mg suppository, 160 mg chewable]
+  strengths:
+    - 160 mg/5 mL
+    - 80 mg suppository
+    - 120 mg suppository
+    - 160 mg chewable
+    - 325 mg suppository
   strength_warning: >-
     US infant and children’s liquids are the same strength, 160 mg/5 mL. Old infant drops (80 mg/0.8
     mL) are about three times as strong, so throw them away. Bottles from other countries can differ
@@ -28,8 +33,8 @@
     - under_months: 3
       level: ask_doctor
       message: >-
-        Call the doctor before giving any. A fever at this age needs to be checked right away, and
-        this medicine can hide it.
+        Give it only if the doctor tells you to. A fever at this age needs emergency care, and this
+        medicine can hide it.
     - under_months: 24
       level: ask_doctor
       message: Ask the doctor for the amount first. The label gives none for children under 2 years.
@@ -42,15 +47,15 @@
     cause.
   how_to_give: >-
     Shake the bottle and measure with its own syringe. Wait at least 4 hours between doses and give
-    no more than 5 in 24 hours, counting suppositories. **Never give two products that contain
-    acetaminophen.**
+    no more than 5 in 24 hours, counting suppositories. If your label or doctor allows fewer, follow
+    that. **Never give two products that contain acetaminophen.**
   side_effects: >-
     Side effects are rare at the right amount. Too much harms the liver, often with no signs on the
     first day.
   when_to_call: >-
-    Call Poison Control at 1-800-222-1222 after any extra dose, even if your child looks well. Call
-    the doctor right away for any fever under 3 months, a blistering rash or yellow skin. Also call
-    if a fever lasts over 24 hours under age 2, or 3 days in an older child.
+    Call Poison Control at 1-800-222-1222 after any extra dose, even if your child looks well. Go to
+    the ER for any fever under 3 months, a blistering rash or newly yellow skin. Call the doctor if
+    a fever lasts over 24 hours under age 2, or 3 days in an older child.
   sources:
     - title: 'DailyMed: Acetaminophen liquid label'
       url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=fe3a16a8-b4cd-499e-9ec8-99c0650be82a
@@ -153,7 +158,8 @@
   side_effects: Bruising, nosebleeds and stomach upset.
   when_to_call: >-
     Call the specialist the same day if your child has or is near flu or chickenpox. Go to the ER
-    for repeated vomiting with sleepiness, black stools or bleeding that will not stop.
+    for repeated vomiting with sleepiness, black stools or bleeding that will not stop. Call Poison
+    Control at 1-800-222-1222 at once after any amount that was not prescribed.
   sources:
     - title: 'Utah Department of Health and Human Services: Reye syndrome'
       url: https://epi.utah.gov/reye-syndrome/
@@ -234,6 +240,8 @@
   sources:
     - title: 'American College of Emergency Physicians: One pill (or sip) can kill'
       url: https://www.acep.org/how-we-serve/sections/toxicology/news/march-2016/one-pill-or-sip-can-kill/
+    - title: 'FDA: Opioid cough medicines are for adults only'
+      url: https://www.fda.gov/drugs/drug-safety-and-availability/fda-drug-safety-communication-fda-requires-labeling-changes-prescription-opioid-cough-and-cold
 
 - rxcui: '214182'
   name: acetaminophen / hydrocodone

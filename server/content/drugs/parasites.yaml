@@ -30,7 +30,7 @@
   brand_names: [Reese’s Pinworm Medicine, Pin-X, Pin-Away, Combantrin]
   synonyms: [pyrantel pamoate, pinworm medicine]
   forms: [liquid]
-  strengths: [50 mg/mL]
+  strengths: [144 mg/mL pyrantel pamoate (50 mg/mL pyrantel)]
   age_limits:
     - under_months: 24
       level: ask_doctor
@@ -59,11 +59,14 @@
   when_to_call: >-
     Call Poison Control at 1-800-222-1222 if lotion is swallowed, and 911 if your child is hard to
     wake.
+  sources:
+    - title: 'Tips for Tinies: Lice treatments by age'
+      url: https://www.tipsfortinies.com/common-peds-questions/lice
 
 - rxcui: '33199'
   name: permethrin
   category: Worms and parasites
-  brand_names: [Nix, Elimite, Acticin]
+  brand_names: [Nix, Elimite, Acticin, Nix Lice Killing Creme Rinse]
   synonyms: [lice treatment, scabies cream]
   forms: [cream, shampoo]
   strengths: [1% lice rinse, 5% cream]
@@ -80,6 +83,9 @@
   side_effects: Mild burning. The itch can last for weeks after the mites are gone.
   when_to_call: >-
     Call the doctor for oozing sores, new bumps after 2 weeks or lice that are still active.
+  sources:
+    - title: 'Tips for Tinies: Lice treatments by age'
+      url: https://www.tipsfortinies.com/common-peds-questions/lice
 
 - rxcui: '31819'
   name: nitazoxanide
@@ -136,3 +142,48 @@
   sources:
     - title: 'American College of Emergency Physicians: One pill (or sip) can kill'
       url: https://www.acep.org/how-we-serve/sections/toxicology/news/march-2016/one-pill-or-sip-can-kill/
+
+- rxcui: '299081'
+  name: spinosad
+  category: Worms and parasites
+  brand_names: [Natroba]
+  forms: [shampoo]
+  strengths: [0.9% suspension]
+  age_limits:
+    - under_months: 6
+      level: do_not_give
+      message: Do not use under 6 months. Young babies can absorb the benzyl alcohol in it.
+  purpose: A prescription treatment that kills head lice and their eggs.
+  how_to_give: >-
+    Shake it, cover dry hair and scalp, and rinse after 10 minutes. Keep it out of the eyes.
+  side_effects: A red scalp or red eyes.
+  when_to_call: >-
+    Call the doctor if lice are still active after a week. Call Poison Control at 1-800-222-1222 if
+    any is swallowed.
+  sources:
+    - title: 'Tips for Tinies: Lice treatments by age'
+      url: https://www.tipsfortinies.com/common-peds-questions/lice
+
+- rxcui: '91299'
+  name: piperonyl butoxide / pyrethrins
+  # ingredients is omitted so that the interaction check treats this mixture as a single drug.
+  category: Worms and parasites
+  brand_names: [RID, RID Lice Killing Shampoo]
+  synonyms: [pyrethrum extract]
+  forms: [shampoo]
+  strengths: [4%-0.33% shampoo]
+  is_local: true
+  age_limits:
+    - under_months: 24
+      level: ask_doctor
+      message: It is labeled from 2 years. Ask the doctor what to use for a younger child.
+  purpose: A store shampoo that kills head lice but not their eggs.
+  how_to_give: >-
+    Put it on dry hair and rinse after 10 minutes. Ask first if your child is allergic to ragweed.
+  side_effects: An itchy or stinging scalp.
+  when_to_call: >-
+    Call 911 for trouble breathing. Call the doctor if lice are still active after the second
+    treatment.
+  sources:
+    - title: 'Tips for Tinies: Lice treatments by age'
+      url: https://www.tipsfortinies.com/common-peds-questions/lice

@@ -4,6 +4,9 @@
   brand_names: [Pepcid, Pepcid AC, Zantac 360]
   forms: [liquid, tablet]
   strengths: [40 mg/5 mL, 10 mg tablet]
+  strength_warning: >-
+    Zantac 360 is famotidine. Older Zantac was ranitidine, a different medicine that was recalled,
+    so throw away old bottles.
   purpose: >-
     Lowers stomach acid when reflux causes pain or poor growth. It does not reduce spitting up.
   how_to_give: >-
@@ -13,6 +16,9 @@
   when_to_call: >-
     Go to the ER for green or bloody vomit. Call the doctor for forceful vomiting or poor weight
     gain.
+  sources:
+    - title: 'Drugs.com: Pepcid suspension label'
+      url: https://www.drugs.com/pro/pepcid-oral-suspension.html
 
 - rxcui: '2541'
   name: cimetidine
@@ -44,6 +50,9 @@
   side_effects: Gas and diarrhea. Long use makes gut and chest infections a little more likely.
   when_to_call: >-
     Call the doctor for lasting diarrhea or refusal to feed. Go to the ER for bloody vomit.
+  sources:
+    - title: 'PubMed Central: Are acid blockers needed and safe in infants?'
+      url: https://pmc.ncbi.nlm.nih.gov/articles/PMC5095572
 
 - rxcui: '283742'
   name: esomeprazole
@@ -59,6 +68,9 @@
   side_effects: Stomachache, constipation or loose stools.
   when_to_call: >-
     Call the doctor for watery diarrhea with fever, or arching and crying that does not improve.
+  sources:
+    - title: 'PubMed Central: Are acid blockers needed and safe in infants?'
+      url: https://pmc.ncbi.nlm.nih.gov/articles/PMC5095572
 
 - rxcui: '17128'
   name: lansoprazole
@@ -72,6 +84,9 @@
     not crush the specks.
   side_effects: Constipation, diarrhea and stomachache.
   when_to_call: Call the doctor for black stools, a rash or weight loss.
+  sources:
+    - title: 'PubMed Central: Are acid blockers needed and safe in infants?'
+      url: https://pmc.ncbi.nlm.nih.gov/articles/PMC5095572
 
 - rxcui: '1897'
   name: calcium carbonate
@@ -99,6 +114,8 @@
   sources:
     - title: 'Verywell Family: Is Pepto-Bismol safe for kids?'
       url: https://www.verywellfamily.com/pepto-bismol-and-kids-2634641
+    - title: 'DailyMed: Children’s antacid label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=4d6ebc7e-ef39-47e8-91e9-f38484329fa9
 
 - rxcui: '612'
   name: aluminum hydroxide
@@ -174,6 +191,12 @@
   synonyms: [ondansetron HCl, ondansetron ODT]
   forms: [liquid, tablet]
   strengths: [4 mg/5 mL, 4 mg dissolving tablet]
+  age_limits:
+    - under_months: 6
+      level: ask_doctor
+      message: >-
+        Give it only if it was prescribed for this illness. A baby this young who keeps vomiting
+        needs to be examined.
   purpose: Stops vomiting long enough for a child to drink.
   how_to_give: >-
     Wait about 15 minutes after a dose, then offer small sips. Tell the doctor about any heart
@@ -182,6 +205,9 @@
   when_to_call: >-
     Go to the ER for green vomit, severe belly pain or fainting. Call the doctor right away after 8
     hours without urine.
+  sources:
+    - title: 'Contemporary Pediatrics: Ondansetron and oral rehydration'
+      url: https://www.contemporarypediatrics.com/view/ondansetron-expedites-oral-rehydration-gastroenteritis
 
 - rxcui: '8745'
   name: promethazine
@@ -269,3 +295,41 @@
     Give before a feeding. Tablets cannot be crushed, so babies need a liquid made by the pharmacy.
   side_effects: Diarrhea, constipation or a rash.
   when_to_call: Call the doctor for black stools or watery diarrhea that does not settle.
+  sources:
+    - title: 'PubMed Central: Are acid blockers needed and safe in infants?'
+      url: https://pmc.ncbi.nlm.nih.gov/articles/PMC5095572
+
+- rxcui: '617777'
+  name: omeprazole / sodium bicarbonate
+  ingredients: ['7646', '36676']
+  category: Reflux
+  brand_names: [Konvomep, Zegerid]
+  forms: [liquid, powder]
+  strengths: [2 mg-84 mg/mL]
+  age_limits:
+    - level: ask_doctor
+      message: It is labeled for adults. Give it only if it was prescribed for your child.
+  purpose: The acid blocker omeprazole, with an antacid that protects it in the stomach.
+  how_to_give: Keep the liquid in the fridge, shake it well and give it before a feeding.
+  side_effects: Gas and diarrhea. Its sodium matters in heart or kidney disease.
+  when_to_call: >-
+    Call the doctor for puffiness, twitching or lasting diarrhea. Go to the ER for bloody vomit.
+
+- rxcui: '645048'
+  name: calcium carbonate / simethicone
+  ingredients: ['1897', '9796']
+  category: Antacid and calcium
+  brand_names: [Children’s Mylicon Tummy Relief]
+  forms: [chewable]
+  strengths: [400 mg-40 mg chewable]
+  strength_warning: It is not the same as Infants’ Mylicon drops, which have no antacid.
+  age_limits:
+    - under_months: 24
+      level: ask_doctor
+      message: Ask the doctor first for a child under 2 years or under 24 pounds.
+  purpose: An antacid with a gas reliever, for children from 2 years.
+  how_to_give: >-
+    Crush it for a child who cannot chew it well. Ask how to space it from iron, thyroid medicine
+    and antibiotics.
+  side_effects: Constipation and burping.
+  when_to_call: Call the doctor for vomiting, or a stomachache that is severe or keeps returning.

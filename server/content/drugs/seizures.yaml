@@ -23,6 +23,9 @@
   synonyms: [phenobarbitone, phenobarb]
   forms: [liquid, tablet]
   strengths: [20 mg/5 mL, 16.2 mg tablet]
+  strength_warning: >-
+    Liquid made by a pharmacy can be stronger or weaker than the factory liquid. Confirm the mL at
+    every refill.
   purpose: Prevents seizures, especially in newborns.
   how_to_give: >-
     Give at the same time daily and do not stop suddenly. It weakens many other medicines, so tell
@@ -30,7 +33,11 @@
   side_effects: Sleepiness and slow feeding in babies. Toddlers may become overactive.
   when_to_call: >-
     Call 911 for a seizure that lasts 5 minutes. Also call 911 for slow breathing. Call the doctor
-    right away for any rash.
+    right away for any rash. Call Poison Control at 1-800-222-1222 at once after any amount that was
+    not prescribed.
+  sources:
+    - title: 'University of Iowa Health Care: Phenobarbital'
+      url: https://uihc.org/health-library/phenobarbital
 
 - rxcui: '8183'
   name: phenytoin
@@ -62,7 +69,8 @@
   side_effects: Drowsiness, clumsiness and low sodium. Rarely a severe rash or low blood counts.
   when_to_call: >-
     Call 911 for a seizure that lasts 5 minutes. Call the doctor right away for a rash, mouth sores,
-    fever or bruising.
+    fever or bruising. Call Poison Control at 1-800-222-1222 at once after any amount that was not
+    prescribed.
 
 - rxcui: '32624'
   name: oxcarbazepine
@@ -77,6 +85,9 @@
   when_to_call: >-
     Call 911 for a seizure that lasts 5 minutes. Call the doctor right away for a rash, or vomiting
     with unusual tiredness.
+  sources:
+    - title: 'DailyMed: Oxcarbazepine suspension label'
+      url: https://dailymed.nlm.nih.gov/dailymed/lookup.cfm?setid=3f36f519-c30c-4929-afa0-9844dc531e3f
 
 - rxcui: '40254'
   name: valproate
@@ -109,12 +120,18 @@
   brand_names: [Topamax, Eprontia]
   forms: [liquid, capsule]
   strengths: [25 mg/mL, 15 mg sprinkle capsule]
+  strength_warning: >-
+    Liquid made by a pharmacy can be stronger or weaker than the factory liquid. Confirm the mL at
+    every refill.
   purpose: Prevents focal and generalized seizures.
   how_to_give: Offer plenty to drink and keep your child cool. Tell the team about a ketogenic diet.
   side_effects: Poor appetite, less sweating and kidney stones.
   when_to_call: >-
     Call 911 for a seizure that lasts 5 minutes. Call the doctor right away for overheating, fast
     breathing or a painful red eye.
+  sources:
+    - title: 'ISMP, on Pharmacist.com: Confusion among topiramate liquid strengths'
+      url: https://www.pharmacist.com/Blogs/CEO-Blog/Article/potential-for-confusion-among-topiramate-oral-solution-concentrations-and-errors-related-to-nonspecific-prn-frequencies
 
 - rxcui: '39998'
   name: zonisamide
@@ -141,7 +158,7 @@
   side_effects: Dizziness and vomiting. A dangerous rash is most likely in the first 8 weeks.
   when_to_call: >-
     Call the doctor before the next dose for any rash or fever. Go to the ER for blisters or mouth
-    sores.
+    sores. Call Poison Control at 1-800-222-1222 at once after any amount that was not prescribed.
 
 - rxcui: '623400'
   name: lacosamide
@@ -208,6 +225,12 @@
   strength_warning: >-
     The oral concentrate is five times as strong as the regular liquid. On a rectal syringe, check
     that the dose window matches the prescription.
+  age_limits:
+    - under_months: 24
+      level: ask_doctor
+      message: >-
+        The rectal gel is labeled from 2 years and is not advised under 6 months. If the neurologist
+        prescribed it, follow the seizure plan.
   purpose: The rectal gel stops a long seizure. The liquid relaxes stiff muscles.
   how_to_give: >-
     Follow your child’s seizure plan. Lay them on their side, give the gel, note the time and watch
@@ -215,6 +238,11 @@
   side_effects: Several hours of sleepiness and unsteadiness.
   when_to_call: >-
     Call 911 if the seizure goes on, breathing is slow, or this is the first time you have used it.
+  sources:
+    - title: 'Mayo Clinic: Diazepam rectal gel'
+      url: https://www.mayoclinic.org/drugs-supplements/diazepam-rectal-route/proper-use/drg-20072190
+    - title: 'Cancer Therapy Advisor: Diastat label summary'
+      url: https://www.cancertherapyadvisor.com/drug/diastat/
 
 - rxcui: '6960'
   name: midazolam

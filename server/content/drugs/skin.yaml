@@ -14,9 +14,14 @@
   forms: [cream, ointment]
   strengths: [13% cream, 16% ointment, 40% paste]
   purpose: Shields skin from wetness so that diaper rash can heal. It is also a mineral sunscreen.
-  how_to_give: Spread it thickly on dry skin at each change. Wipe off only the soiled layer.
+  how_to_give: >-
+    Spread it thickly on dry skin at each change. Wipe off only the soiled layer. For sun protection
+    under 6 months, rely on shade and clothing first.
   side_effects: Irritation is rare. It can stain cloth diapers.
   when_to_call: Call the doctor for blisters, pus, a fever, or a rash that is no better in 3 days.
+  sources:
+    - title: 'DailyMed: Zinc oxide diaper cream label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=e9201a26-46b3-477f-e053-2995a90a5e0e
 
 - rxcui: '8091'
   name: petrolatum
@@ -31,6 +36,9 @@
     equipment.
   side_effects: It can trap heat and cause tiny bumps.
   when_to_call: Call the doctor if the skin oozes, crusts or becomes more red.
+  sources:
+    - title: 'WebMD: Diaper rash treatment'
+      url: https://www.webmd.com/parenting/baby/diaper-rash-basics
 
 - rxcui: '6227'
   name: lanolin
@@ -103,6 +111,9 @@
   side_effects: Thin or lighter skin with long use.
   when_to_call: >-
     Call the doctor if it is no better in 2 weeks, and right away for punched-out sores or blisters.
+  sources:
+    - title: 'UCSF: Topical steroids for children'
+      url: https://pemdrive.ucsf.edu/oakland/dermatology/steroids
 
 - rxcui: '3254'
   name: desonide
@@ -114,6 +125,9 @@
   how_to_give: Use a thin film until the patch is smooth, and keep it out of the eyes.
   side_effects: Brief stinging. Skin can thin after many weeks.
   when_to_call: Call the doctor for bumps around the mouth or a rash that spreads.
+  sources:
+    - title: 'UCSF: Topical steroids for children'
+      url: https://pemdrive.ucsf.edu/oakland/dermatology/steroids
 
 - rxcui: '108118'
   name: mometasone
@@ -132,6 +146,9 @@
     Do not put the cream under a diaper or bandage. Aim the spray away from the middle of the nose.
   side_effects: Thin skin from the cream and nosebleeds from the spray.
   when_to_call: Call the doctor for shiny skin, stretch marks or repeated nosebleeds.
+  sources:
+    - title: 'UCSF: Topical steroids for children'
+      url: https://pemdrive.ucsf.edu/oakland/dermatology/steroids
 
 - rxcui: '25126'
   name: fluocinolone
@@ -145,6 +162,9 @@
     Smooth it on damp skin. The oil contains refined peanut oil, so mention any peanut allergy.
   side_effects: Small pimples and lighter patches.
   when_to_call: Call the doctor for hives, or skin that is no better in 2 weeks.
+  sources:
+    - title: 'UCSF: Topical steroids for children'
+      url: https://pemdrive.ucsf.edu/oakland/dermatology/steroids
 
 - rxcui: '321952'
   name: pimecrolimus
@@ -188,6 +208,9 @@
     Use a tiny amount on the exact spot that the doctor showed you. Never use it for diaper rash.
   side_effects: Thin or pale skin. Overuse can slow growth.
   when_to_call: Call the doctor for raw skin or trouble passing urine.
+  sources:
+    - title: 'UCSF: Topical steroids for children'
+      url: https://pemdrive.ucsf.edu/oakland/dermatology/steroids
 
 - rxcui: '1876376'
   name: dupilumab

@@ -9,6 +9,9 @@
   how_to_give: Soak off crusts with warm water, dab it on and cover the spot loosely.
   side_effects: Mild stinging.
   when_to_call: Call the doctor for a fever, spreading redness or no change in 3 days.
+  sources:
+    - title: 'Hadassah Medical Center: Mupirocin for children'
+      url: https://www.hadassah.org.il/en/childrensite_parents_local_medications_mupirocin/
 
 - rxcui: '1291'
   name: bacitracin
@@ -22,6 +25,9 @@
     Wash with soap and water first, then use a thin layer. The skin ointment is not for eyes.
   side_effects: An itchy allergic rash in some children.
   when_to_call: Call the doctor for a bite, a burn, a deep cut or pus.
+  sources:
+    - title: 'DailyMed: Triple antibiotic ointment label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=f9a48f73-aa12-cf68-e053-6294a90a8e53
 
 - rxcui: '7299'
   name: neomycin
@@ -34,6 +40,9 @@
     Use it on small areas only. Ask before using the ear drops if your child has ear tubes.
   side_effects: It is a common cause of allergic skin rash.
   when_to_call: Call the doctor if the area gets itchier and redder.
+  sources:
+    - title: 'DailyMed: Triple antibiotic ointment label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=f9a48f73-aa12-cf68-e053-6294a90a8e53
 
 - rxcui: '8536'
   name: polymyxin B
@@ -45,6 +54,9 @@
   how_to_give: Check whether your tube is made for the skin or for the eye.
   side_effects: Brief stinging.
   when_to_call: Call the doctor for swelling or an infection that spreads.
+  sources:
+    - title: 'DailyMed: Triple antibiotic ointment label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=f9a48f73-aa12-cf68-e053-6294a90a8e53
 
 - rxcui: '477619'
   name: bacitracin / neomycin / polymyxin B
@@ -64,6 +76,9 @@
     Clean the wound and use a small dab. Bandages on fingers can come off and choke a baby.
   side_effects: An itchy, bumpy rash, usually from the neomycin.
   when_to_call: Call the doctor for red streaks, a fever or a wound that has not healed in a week.
+  sources:
+    - title: 'DailyMed: Triple antibiotic ointment label'
+      url: https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=f9a48f73-aa12-cf68-e053-6294a90a8e53
 
 - rxcui: '645555'
   name: bacitracin / polymyxin B
@@ -96,11 +111,14 @@
     different medicine.
   side_effects: Mild burning or peeling.
   when_to_call: Call the doctor if diaper rash is no better in a week, or ringworm is on the scalp.
+  sources:
+    - title: 'Shoppers Drug Mart: Diaper rash'
+      url: https://www.shoppersdrugmart.ca/en/health-and-pharmacy/conditions/diaper-rash/320
 
 - rxcui: '6932'
   name: miconazole
   category: Antifungal
-  brand_names: [Monistat, Micatin, Desenex, Daktarin]
+  brand_names: [Monistat, Micatin, Desenex, Daktarin, Lotrimin AF Powder]
   synonyms: [miconazole nitrate]
   forms: [cream, ointment]
   strengths: [2% cream]
@@ -113,6 +131,9 @@
     Dry the folds well before applying. Avoid powders and sprays, which a baby can breathe in.
   side_effects: Occasional stinging.
   when_to_call: Call the doctor for open sores or a rash that keeps returning.
+  sources:
+    - title: 'Shoppers Drug Mart: Diaper rash'
+      url: https://www.shoppersdrugmart.ca/en/health-and-pharmacy/conditions/diaper-rash/320
 
 - rxcui: '6135'
   name: ketoconazole

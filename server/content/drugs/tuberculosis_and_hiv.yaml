@@ -11,8 +11,8 @@
     child seems well.
   side_effects: The liquid can cause diarrhea. Liver injury and tingling feet are rare in children.
   when_to_call: >-
-    Call before the next dose for ongoing vomiting, dark urine or yellow eyes. Call 911 after a
-    large overdose, which can cause seizures.
+    Call before the next dose for ongoing vomiting, dark urine or yellow eyes. Call Poison Control
+    at 1-800-222-1222 at once after an extra amount, and 911 for a seizure.
 
 - rxcui: '9384'
   name: rifampin
@@ -86,7 +86,8 @@
   forms: [liquid]
   strengths: [50 mg/5 mL]
   purpose: Prevents or treats HIV in newborns and infants.
-  how_to_give: Shake gently. If a week of doses was missed, call before starting again.
+  how_to_give: >-
+    Shake gently. Tell the clinic about missed doses, and after a break, call before starting again.
   side_effects: Rash and liver injury, mostly in the first weeks.
   when_to_call: >-
     Call before the next dose for any rash or yellow skin. Go to the ER for blisters or mouth sores.

@@ -60,7 +60,8 @@
   strengths: [15 mg iron/mL (75 mg/mL), 220 mg/5 mL]
   strength_warning: >-
     Labels may give the iron or the whole salt: 15 mg of iron is 75 mg of ferrous sulfate. The drops
-    are stronger than the elixir.
+    are stronger than the elixir. Poly-Vi-Sol with Iron already has vitamin D, so ask before adding
+    vitamin D drops.
   purpose: >-
     Prevents and treats iron-deficiency anemia. It is also the iron in Poly-Vi-Sol with Iron, which
     adds vitamin D and other vitamins.
@@ -222,7 +223,7 @@
   category: Vitamins and minerals
   brand_names: [Orazinc]
   synonyms: [zinc, zinc supplement]
-  forms: [liquid, tablet]
+  forms: [liquid, capsule]
   strengths: [220 mg capsule (50 mg zinc)]
   purpose: Treats a lack of zinc, which can cause rashes and slow growth.
   how_to_give: >-
@@ -282,3 +283,41 @@
   how_to_give: Young children seldom need it on its own. Do not substitute an adult niacin tablet.
   side_effects: Large amounts cause flushing and can harm the liver.
   when_to_call: Call Poison Control at 1-800-222-1222 if your child swallows adult tablets.
+
+- rxcui: '1007555'
+  name: ascorbic acid / cholecalciferol / sodium fluoride / vitamin A
+  ingredients: ['1151', '2418', '9873', '11246']
+  category: Vitamins and minerals
+  brand_names: [Tri-Vite with Fluoride]
+  synonyms: ['vitamins A, C and D with fluoride']
+  forms: [drops]
+  strengths: [0.25 mg fluoride/mL, 0.5 mg fluoride/mL]
+  age_limits:
+    - under_months: 6
+      level: do_not_give
+      message: Fluoride supplements are not for babies under 6 months.
+  purpose: Prescription vitamin drops with fluoride, for homes where the tap water has little of it.
+  how_to_give: >-
+    Measure with its own dropper. It already has vitamin D and fluoride, so do not add either unless
+    told to.
+  side_effects: Too much fluoride leaves white marks on the adult teeth.
+  when_to_call: Call Poison Control at 1-800-222-1222 if your child drinks from the bottle.
+
+- rxcui: '1234471'
+  name: ascorbic acid / cholecalciferol / niacin / riboflavin / sodium fluoride / thiamine / vitamin A / vitamin B12 / vitamin B6 / vitamin E
+  ingredients: ['1151', '2418', '7393', '9346', '9873', '10454', '11246', '11248', '42954', '11256']
+  category: Vitamins and minerals
+  brand_names: [Poly-Vi-Flor]
+  synonyms: [multivitamin with fluoride]
+  forms: [drops]
+  strengths: [0.25 mg fluoride/mL, 0.5 mg fluoride/mL]
+  age_limits:
+    - under_months: 6
+      level: do_not_give
+      message: Fluoride supplements are not for babies under 6 months.
+  purpose: Prescription vitamin drops with fluoride, for homes where the tap water has little of it.
+  how_to_give: >-
+    Measure with its own dropper. It already has vitamin D and fluoride, so do not add either unless
+    told to.
+  side_effects: Too much fluoride leaves white marks on the adult teeth.
+  when_to_call: Call Poison Control at 1-800-222-1222 if your child drinks from the bottle.

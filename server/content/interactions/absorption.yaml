@@ -56,7 +56,7 @@
     that thyroid levels can be rechecked.
 
 - id: azoles-with-acid-suppression
-  first: [itraconazole, ketoconazole, posaconazole]
+  first: [itraconazole, posaconazole]
   second: ['group:proton-pump-inhibitors', 'group:h2-blockers']
   severity: major
   description: >-
@@ -64,7 +64,7 @@
     Call the prescriber today about the form and a blood level.
 
 - id: acid-dependent-drugs-with-antacids
-  first: [itraconazole, ketoconazole, cefpodoxime, cefuroxime]
+  first: [itraconazole, cefpodoxime, cefuroxime]
   second: ['group:antacids', sodium bicarbonate, sucralfate, 'group:citrates']
   severity: moderate
   description: '{second} reduces how much {first} is absorbed. Give them at least 2 hours apart.'

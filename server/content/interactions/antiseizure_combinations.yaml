@@ -87,3 +87,18 @@
   description: >-
     Large amounts of {second} can lower the level of {first}. The amount in baby vitamins is not a
     concern. Tell the neurologist about any separate supplement.
+
+- id: vigabatrin-with-low-dose-corticosteroids
+  first: [vigabatrin]
+  second:
+    - hydrocortisone
+    - fludrocortisone
+    - betamethasone
+    - triamcinolone
+    - budesonide
+    - fluticasone
+    - beclomethasone
+  severity: minor
+  description: >-
+    A steroid that is inhaled, put on the skin or given as hormone replacement is unlikely to add to
+    vigabatrin’s risk to sight. Tell the eye doctor about {second}, and keep every eye exam.

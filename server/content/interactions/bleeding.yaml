@@ -33,7 +33,7 @@
 
 - id: warfarin-with-topical-potentiators
   first: [warfarin]
-  second: [miconazole, methyl salicylate]
+  second: [miconazole, methyl salicylate, miconazole / petrolatum / zinc oxide]
   severity: major
   description: >-
     Even on the skin, {second} can make warfarin stronger and cause bleeding. Call the warfarin
@@ -80,12 +80,13 @@
     - ivacaftor
     - methylphenidate
     - amitriptyline
-    - glipizide
+    - group:sulfonylureas
     - terbinafine
     - ritonavir
     - lopinavir
     - methotrexate
     - propranolol
+    - dronabinol
   severity: moderate
   description: >-
     {second} can change how strongly warfarin works. Tell the warfarin clinic whenever it starts,
@@ -196,9 +197,9 @@
   second: ['group:nsaids', aspirin]
   severity: moderate
   description: >-
-    {first} and {second} both irritate the stomach, and together can cause an ulcer or bleeding.
-    Check with the doctor, and give them with food. Call right away for black stools or bloody
-    vomit.
+    {first} and {second} both irritate the stomach. Doctors often allow both for a day or two, but
+    longer use can cause an ulcer or bleeding. Check with the doctor, and give them with food. Call
+    right away for black stools or bloody vomit.
 
 - id: replacement-corticosteroids-with-nsaids
   first: [hydrocortisone, fludrocortisone]

@@ -190,3 +190,24 @@
   description: >-
     Isoniazid and {second} can both affect the nerves. Give them as prescribed, and tell the doctor
     about new clumsiness or changes in sight.
+
+- id: colchicine-with-inhibitors
+  first: [colchicine]
+  second:
+    - group:strong-cyp3a4-inhibitors
+    - group:moderate-cyp3a4-inhibitors
+    - group:calcineurin-inhibitors
+    - amiodarone
+    - azithromycin
+  severity: major
+  description: >-
+    {second} can make colchicine build up to a deadly level. Call the prescriber before giving them
+    together, unless they planned both. Go to the ER for severe vomiting, diarrhea or weakness.
+
+- id: colchicine-with-weak-inhibitors
+  first: [colchicine]
+  second: [digoxin, ivacaftor, carvedilol, cimetidine, ciprofloxacin]
+  severity: moderate
+  description: >-
+    {second} can make side effects of colchicine more likely. Make sure the specialist knows about
+    both, and call for vomiting, diarrhea or weakness.

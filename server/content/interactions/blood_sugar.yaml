@@ -1,22 +1,22 @@
 - id: glucose-lowering-with-fluoroquinolones
-  first: ['group:insulins', glipizide]
+  first: ['group:insulins', 'group:sulfonylureas']
   second: ['group:fluoroquinolones']
   severity: major
   description: >-
     {second} can make blood sugar swing dangerously low or high with {first}. Call the diabetes team
     before giving them together, and check blood sugar more often.
 
-- id: glipizide-with-inhibitors
-  first: [glipizide]
+- id: sulfonylureas-with-inhibitors
+  first: ['group:sulfonylureas']
   second: [fluconazole, voriconazole, miconazole, sulfamethoxazole, clarithromycin]
   severity: major
   description: >-
-    {second} can make glipizide build up and cause severe low blood sugar. Call the prescriber
-    before giving them together, unless they planned both. Glipizide is not for children, so call
-    Poison Control at 1-800-222-1222 if your child swallowed any.
+    {second} can make {first} build up and cause severe low blood sugar. Call the prescriber before
+    giving them together, unless they planned both. {first} is not for children, so call Poison
+    Control at 1-800-222-1222 if your child swallowed any.
 
 - id: glucose-lowering-with-beta-blockers
-  first: ['group:insulins', glipizide]
+  first: ['group:insulins', 'group:sulfonylureas']
   second: ['group:nonselective-beta-blockers', 'group:selective-beta-blockers', clonidine]
   severity: moderate
   description: >-
@@ -24,7 +24,7 @@
     the diabetes team, and check blood sugar more often.
 
 - id: additive-hypoglycemia
-  first: ['group:insulins', glipizide]
+  first: ['group:insulins', 'group:sulfonylureas']
   second:
     - group:salicylates
     - sulfamethoxazole
@@ -32,14 +32,14 @@
     - linezolid
     - group:ssris
     - group:renin-angiotensin-inhibitors
-    - glipizide
+    - group:sulfonylureas
   severity: moderate
   description: >-
     {second} can make low blood sugar more likely with {first}. Check it more often, and keep fast
     sugar at hand.
 
 - id: glucose-raising-drugs
-  first: ['group:insulins', glipizide]
+  first: ['group:insulins', 'group:sulfonylureas']
   second:
     - group:systemic-corticosteroids
     - group:thiazides
@@ -80,3 +80,12 @@
   description: >-
     Growth hormone and {second} can each weaken the other. Make sure the hormone team knows about
     both, and call for unusual tiredness or vomiting.
+
+- id: duplicate-mealtime-insulins
+  first: [insulin lispro]
+  second: ['insulin aspart, human']
+  severity: major
+  description: >-
+    Both are mealtime insulin, so giving both is a double dose that can drop blood sugar
+    dangerously. Call the diabetes team to confirm which one to use, and at once if your child has
+    had both.

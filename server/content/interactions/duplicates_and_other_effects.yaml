@@ -77,3 +77,44 @@
   description: >-
     Plain iron and vitamin D can be given together. A multivitamin with iron, such as Poly-Vi-Sol
     with Iron, already has vitamin D, so check the label and ask the doctor before adding more.
+
+- id: duplicate-macrolides
+  first: [azithromycin]
+  second: [clarithromycin, erythromycin]
+  severity: major
+  description: >-
+    Azithromycin and {second} are the same kind of antibiotic, and together can disturb the heart’s
+    rhythm. Call the prescriber to confirm whether one replaces the other. Call 911 for fainting or
+    sudden limpness.
+
+- id: loratadine-with-desloratadine
+  first: [loratadine]
+  second: [desloratadine]
+  severity: moderate
+  description: >-
+    The body turns loratadine into desloratadine, so giving both is a double dose. Ask the
+    pharmacist which one to use.
+
+- id: duplicate-loop-diuretics
+  first: [furosemide]
+  second: [bumetanide]
+  severity: major
+  description: >-
+    These work the same way, and together can drain too much water and potassium. Call the care team
+    to confirm whether one replaces the other.
+
+- id: duplicate-dihydropyridines
+  first: ['group:dihydropyridines']
+  second: ['group:dihydropyridines']
+  severity: moderate
+  description: >-
+    {first} and {second} lower blood pressure in the same way. Check with the prescriber unless they
+    planned both, and call if your child is pale, floppy or unusually tired.
+
+- id: duplicate-h2-blockers
+  first: [famotidine]
+  second: [cimetidine]
+  severity: moderate
+  description: >-
+    These lower stomach acid in the same way, so giving both is a double dose. Ask the prescriber
+    whether one replaces the other.

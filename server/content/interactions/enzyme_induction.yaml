@@ -106,11 +106,14 @@
     - escitalopram
     - amitriptyline
     - bupropion
-    - glipizide
+    - group:sulfonylureas
     - hydroxychloroquine
     - morphine
     - terbinafine
     - linezolid
+    - guanfacine
+    - dronabinol
+    - colchicine
   second: ['group:strong-enzyme-inducers']
   severity: moderate
   description: >-
@@ -148,6 +151,7 @@
     - methadone
     - buprenorphine
     - midazolam
+    - guanfacine
   second: ['group:moderate-enzyme-inducers']
   severity: moderate
   description: >-

@@ -108,7 +108,7 @@
 
 - id: corticosteroids-with-strong-inhibitors
   first: [budesonide, fluticasone, methylprednisolone, dexamethasone, triamcinolone]
-  second: ['group:strong-cyp3a4-inhibitors']
+  second: ['group:strong-cyp3a4-inhibitors-without-topical-form']
   severity: major
   description: >-
     {second} can make {first} build up, even from an inhaler or nose spray, and shut down the body’s
@@ -117,14 +117,14 @@
 
 - id: other-corticosteroids-with-strong-inhibitors
   first: [prednisolone, prednisone, hydrocortisone, fludrocortisone, mometasone, beclomethasone]
-  second: ['group:strong-cyp3a4-inhibitors']
+  second: ['group:strong-cyp3a4-inhibitors-without-topical-form']
   severity: moderate
   description: >-
     {second} can strengthen the effects of {first}. Tell the prescriber about both, and report
     puffiness, weight gain or mood changes.
 
 - id: corticosteroids-with-moderate-inhibitors
-  first: [budesonide, fluticasone, methylprednisolone, dexamethasone, prednisolone, prednisone]
+  first: [budesonide, fluticasone, methylprednisolone, dexamethasone]
   second: ['group:moderate-cyp3a4-inhibitors']
   severity: moderate
   description: >-
@@ -132,7 +132,11 @@
     about both, and report puffiness or poor sleep.
 
 - id: cardiovascular-drugs-with-strong-inhibitors
-  first: ['group:pde5-inhibitors', 'group:dihydropyridines', 'group:rate-limiting-calcium-blockers']
+  first:
+    - group:pde5-inhibitors
+    - group:dihydropyridines
+    - group:rate-limiting-calcium-blockers
+    - guanfacine
   second: ['group:strong-cyp3a4-inhibitors', erythromycin]
   severity: major
   description: >-
@@ -140,7 +144,11 @@
     before giving them together, unless they planned both. Call 911 for fainting or sudden limpness.
 
 - id: cardiovascular-drugs-with-moderate-inhibitors
-  first: ['group:pde5-inhibitors', 'group:dihydropyridines', 'group:rate-limiting-calcium-blockers']
+  first:
+    - group:pde5-inhibitors
+    - group:dihydropyridines
+    - group:rate-limiting-calcium-blockers
+    - guanfacine
   second: ['group:moderate-cyp3a4-inhibitors', cimetidine, amiodarone]
   severity: moderate
   description: >-
@@ -149,7 +157,13 @@
 
 - id: bosentan-with-inhibitors
   first: [bosentan]
-  second: [cyclosporine, 'group:strong-cyp3a4-inhibitors', fluconazole, amiodarone, rifampin]
+  second:
+    - cyclosporine
+    - group:strong-cyp3a4-inhibitors
+    - fluconazole
+    - amiodarone
+    - rifampin
+    - glyburide
   severity: major
   description: >-
     Bosentan and {second} change each other’s levels, which can injure the liver or make treatment
@@ -282,7 +296,14 @@
 
 - id: mutual-cyp3a4-inhibition
   first: ['group:strong-cyp3a4-inhibitors']
-  second: [ritonavir, erythromycin, cannabidiol, oxybutynin, zonisamide, glipizide]
+  second:
+    - ritonavir
+    - erythromycin
+    - cannabidiol
+    - oxybutynin
+    - zonisamide
+    - group:sulfonylureas
+    - dronabinol
   severity: moderate
   description: >-
     {first} can raise the level of {second} and make its side effects more likely. Check with the
@@ -360,3 +381,24 @@
   description: >-
     {second} makes pseudoephedrine stay in the body longer, which can cause agitation and a racing
     heart. Use saline for a stuffy nose, and call the doctor if your child has had both.
+
+- id: prednisolone-with-moderate-inhibitors
+  first: [prednisolone, prednisone]
+  second: ['group:moderate-cyp3a4-inhibitors']
+  severity: minor
+  description: >-
+    {second} may raise the level of {first} slightly, which seldom matters in a short course. Give
+    both as prescribed, and mention puffiness or poor sleep.
+
+- id: amphetamines-reduced-clearance
+  first: ['group:amphetamines']
+  second:
+    - group:citrates
+    - sodium bicarbonate
+    - group:carbonic-anhydrase-inhibitors
+    - terbinafine
+    - ritonavir
+  severity: moderate
+  description: >-
+    {second} makes {first} stay in the body longer, which can cause agitation and a racing heart.
+    Call the doctor if your child has had both.

@@ -35,6 +35,7 @@
     - group:selective-beta-blockers
     - flecainide
     - clonidine
+    - guanfacine
   severity: moderate
   description: >-
     {first} and {second} both slow the heart. Specialists sometimes combine them with monitoring.
@@ -103,7 +104,12 @@
 
 - id: linezolid-with-stimulants
   first: [linezolid]
-  second: ['group:oral-decongestants', oxymetazoline, tetrahydrozoline, methylphenidate, bupropion]
+  second:
+    - group:oral-decongestants
+    - oxymetazoline
+    - tetrahydrozoline
+    - group:adhd-stimulants
+    - bupropion
   severity: major
   description: >-
     Linezolid with {second} can push blood pressure dangerously high. Call the prescriber before
@@ -111,8 +117,8 @@
     vomiting.
 
 - id: additive-stimulation
-  first: ['group:oral-decongestants', caffeine, theophylline, methylphenidate]
-  second: ['group:oral-decongestants', caffeine, theophylline, methylphenidate]
+  first: ['group:oral-decongestants', caffeine, theophylline, 'group:adhd-stimulants']
+  second: ['group:oral-decongestants', caffeine, theophylline, 'group:adhd-stimulants']
   severity: moderate
   description: >-
     {first} and {second} both speed up the heart and can cause jitters and poor sleep. Check with
@@ -121,7 +127,7 @@
 
 - id: beta-agonists-with-stimulants
   first: ['group:beta-agonists']
-  second: ['group:oral-decongestants', caffeine, theophylline, methylphenidate]
+  second: ['group:oral-decongestants', caffeine, theophylline, 'group:adhd-stimulants']
   severity: moderate
   description: >-
     {first} and {second} both speed up the heart and can cause jitters. Give breathing treatments as
@@ -137,7 +143,7 @@
 
 - id: decongestants-with-amitriptyline
   first: [amitriptyline]
-  second: ['group:oral-decongestants', clonidine, oxymetazoline]
+  second: ['group:oral-decongestants', clonidine, oxymetazoline, guanfacine]
   severity: major
   description: >-
     Amitriptyline with {second} can cause a dangerous rise in blood pressure. Call the prescriber
@@ -167,14 +173,19 @@
 
 - id: vasodilators-with-antihypertensives
   first: ['group:pde5-inhibitors', diazoxide, baclofen]
-  second: ['group:dihydropyridines', 'group:renin-angiotensin-inhibitors', clonidine, carvedilol]
+  second:
+    - group:dihydropyridines
+    - group:renin-angiotensin-inhibitors
+    - clonidine
+    - carvedilol
+    - labetalol
   severity: moderate
   description: >-
     {first} and {second} can both lower blood pressure. Make sure the prescriber knows about both,
     and call if your child is pale, floppy or unusually tired.
 
 - id: beta-blockers-with-antihypertensives
-  first: [propranolol, nadolol, carvedilol, 'group:selective-beta-blockers']
+  first: [propranolol, nadolol, carvedilol, 'group:selective-beta-blockers', labetalol]
   second: ['group:dihydropyridines', 'group:loop-diuretics', 'group:thiazides']
   severity: moderate
   description: >-
@@ -191,7 +202,7 @@
 
 - id: nsaids-with-beta-blockers
   first: ['group:nsaids']
-  second: [propranolol, nadolol, carvedilol, sotalol, 'group:selective-beta-blockers']
+  second: [propranolol, nadolol, carvedilol, sotalol, 'group:selective-beta-blockers', labetalol]
   severity: moderate
   description: >-
     More than a few days of {first} can make the body hold fluid and weaken the effect of {second}

@@ -1,6 +1,6 @@
 - id: high-risk-qt-combinations
   first: ['group:high-qt-risk']
-  second: ['group:high-qt-risk', 'group:known-qt-risk', 'group:conditional-qt-risk']
+  second: ['group:high-qt-risk', 'group:known-qt-risk', 'group:conditional-qt-risk', ketoconazole]
   severity: major
   description: >-
     {first} and {second} both delay the heart’s reset between beats, and together can set off a
@@ -117,6 +117,7 @@
     - carvedilol
     - sotalol
     - timolol
+    - labetalol
   severity: moderate
   description: >-
     If much lidocaine is swallowed or absorbed, {second} adds to its effects on the heart and brain.
@@ -220,3 +221,12 @@
   description: >-
     {second} can lower the digoxin level. Ask the heart team whether to check it, and call for
     faster breathing or sweating with feedings.
+
+- id: flecainide-with-qt-drugs
+  first: [flecainide]
+  second: ['group:known-qt-risk']
+  severity: major
+  description: >-
+    {second} adds to flecainide’s effect on the heart’s rhythm, which can be dangerous. Keep giving
+    flecainide, and call the heart team before starting {second}. Call 911 for fainting or sudden
+    limpness.

@@ -63,7 +63,7 @@
     team what to use for pain or fever. Call for puffiness or fewer wet diapers.
 
 - id: transplant-drugs-with-nephrotoxins
-  first: ['group:calcineurin-inhibitors', sirolimus]
+  first: ['group:calcineurin-inhibitors', 'group:mtor-inhibitors']
   second: ['group:nsaids', 'group:aminoglycosides', vancomycin]
   severity: major
   description: >-
@@ -97,11 +97,16 @@
 
 - id: injected-polypeptide-antibiotics
   first: [polymyxin B, bacitracin]
-  second: [gentamicin, tobramycin, vancomycin]
+  second:
+    - gentamicin
+    - tobramycin
+    - vancomycin
+    - group:calcineurin-inhibitors
+    - group:mtor-inhibitors
   severity: minor
   description: >-
-    Ointments and drops with {first} are fine to use with {second}. Only when both are injected can
-    they harm the kidneys and nerves, so tell the hospital team about each.
+    Ointments and drops with {first} are fine to use with {second}. Only injected {first} adds to
+    the risk of kidney injury, so tell the hospital team about each.
 
 - id: additive-nephrotoxicity
   first: [gentamicin, tobramycin, vancomycin, methotrexate]
@@ -145,6 +150,7 @@
     - aspirin
     - group:calcineurin-inhibitors
     - calcitriol
+    - group:mtor-inhibitors
   severity: major
   description: >-
     With {second}, a sodium phosphate laxative is more likely to injure the kidneys or upset the

@@ -125,7 +125,14 @@
 
 - id: serotonin-syndrome
   first: ['group:ssris', linezolid, amitriptyline]
-  second: ['group:ssris', amitriptyline, dextromethorphan, tramadol, methadone, fentanyl]
+  second:
+    - group:ssris
+    - amitriptyline
+    - dextromethorphan
+    - tramadol
+    - methadone
+    - fentanyl
+    - group:amphetamines
   severity: major
   description: >-
     {first} with {second} can cause serotonin syndrome, a dangerous overstimulation of the nerves.
@@ -173,7 +180,7 @@
     - morphine
     - buprenorphine
     - group:sedating-antihistamines
-    - methylphenidate
+    - group:adhd-stimulants
     - group:oral-decongestants
   severity: moderate
   description: >-
@@ -216,8 +223,9 @@
     - group:sedating-antihistamines
     - group:benzodiazepines
     - group:insulins
-    - glipizide
+    - group:sulfonylureas
     - clopidogrel
+    - ondansetron
   severity: moderate
   description: >-
     {second} can make side effects of bupropion, including seizures, more likely. Check with the
@@ -283,3 +291,20 @@
     High-dose vitamin A with doxycycline can raise the pressure around the brain. The amount in baby
     multivitamins is unlikely to. Give the antibiotic and tell the prescriber. Go to the ER for a
     bulging soft spot or vomiting with drowsiness.
+
+- id: dextromethorphan-with-ondansetron
+  first: [dextromethorphan]
+  second: [ondansetron]
+  severity: moderate
+  description: >-
+    Together these carry a small risk of serotonin syndrome. Cough medicine is not for young
+    children, so call the doctor if your child has had both. Go to the ER for fever with agitation,
+    twitching or stiff muscles.
+
+- id: amphetamines-with-serotonergic-opioids
+  first: ['group:amphetamines']
+  second: [tramadol, methadone, fentanyl, dextromethorphan]
+  severity: major
+  description: >-
+    {first} with {second} can cause serotonin syndrome. Call Poison Control at 1-800-222-1222 if
+    your child has had both. Go to the ER for fever with agitation, twitching or stiff muscles.

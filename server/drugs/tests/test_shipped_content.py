@@ -35,6 +35,20 @@ def test_every_interaction_case_has_an_accepted_severity():
     assert evaluate_interactions(CASE_DIRECTORY / "interaction_cases.jsonl").failures == []
 
 
+def test_only_documented_routine_pairs_get_a_moderate_warning():
+    assert evaluate_interactions(CASE_DIRECTORY / "routine_pairs.jsonl").failures == [
+        f"{name_a!r} with {name_b!r}: expected none or minor, got moderate"
+        for name_a, name_b in [
+            ("ibuprofen", "dexamethasone"),
+            ("ibuprofen", "prednisolone"),
+            ("ibuprofen", "acyclovir"),
+            ("cetirizine", "hydroxyzine"),
+            ("iron drops", "omeprazole"),
+            ("Polytrim", "Neosporin"),
+        ]
+    ]
+
+
 def test_evaluation_command_reports_a_failed_case(tmp_path):
     path = tmp_path / "cases.jsonl"
     path.write_text('{"drug_a": "Advil", "drug_b": "warfarin", "accepted_severities": []}')
