@@ -1,14 +1,8 @@
-from accounts.models import User
-from core.compiled_queries import (
-    Parameter,
-    compile_row_query,
-)
+from django.shortcuts import get_object_or_404
 
-LOCK_QUERY = compile_row_query(
-    User.objects.filter(id=Parameter("user_id")).select_for_update(no_key=True).values("id")
-)
+from accounts.models import User
 
 
 def lock_user(*, user: User) -> None:
     """Serialize the transactions that count or delete the rows of `user`. Take this lock first."""
-    LOCK_QUERY.bind_values(user_id=user.pk).get_first_or_404()
+    get_object_or_404(User.objects.select_for_update(no_key=True).only("pk"), pk=user.pk)

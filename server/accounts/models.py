@@ -4,7 +4,6 @@ from typing import Any, ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
-from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models.functions import Lower
 from django.utils import timezone
@@ -86,14 +85,3 @@ class PasswordReset(models.Model):
 
     def __str__(self) -> str:
         return str(self.pk)
-
-
-class AttemptHistory(models.Model):
-    """The latest attempts of one email or IP address in one scope of accounts.throttling."""
-
-    digest = models.CharField(primary_key=True, max_length=64, db_collation="C")
-    # When each attempt stops counting, latest first.
-    expiry_times = ArrayField(models.DateTimeField())
-
-    def __str__(self) -> str:
-        return self.digest

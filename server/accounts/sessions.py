@@ -2,17 +2,11 @@
 
 import hashlib
 from datetime import timedelta
-from functools import cache
 
 from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import DeviceSession, User, generate_token
-from core.compiled_queries import (
-    CompiledQuery,
-    Parameter,
-    compile_instance_query,
-)
 from live_updates.publishing import publish_revocation
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
@@ -44,17 +38,11 @@ def create_session(*, user: User) -> tuple[DeviceSession, str]:
     return session, token
 
 
-@cache
-def get_session_query(field_name: str) -> CompiledQuery[DeviceSession]:
-    sessions = DeviceSession.objects.filter(**{field_name: Parameter(field_name)})
-    return compile_instance_query(sessions, select_related="user")
-
-
 def find_valid_session(**lookup: str) -> DeviceSession | None:
-    """Return the session with the given token_hash or push_token, unless it has ended."""
-    [field_name] = lookup
-    session = get_session_query(field_name).bind_values(**lookup).find_first()
-    if session is None:
+    """Return the session that the unique `lookup` selects, unless it has ended."""
+    try:
+        session = DeviceSession.objects.select_related("user").get(**lookup)
+    except DeviceSession.DoesNotExist:
         return None
     is_valid = (
         session.user.is_active

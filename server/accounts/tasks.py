@@ -12,6 +12,7 @@ from django.utils.crypto import get_random_string
 from accounts.codes import hash_code
 from accounts.models import DeviceSession, PasswordReset
 from accounts.sessions import SESSION_IDLE_TIMEOUT
+from accounts.throttling import delete_expired_counters
 from babies.models import Invitation
 
 logger = logging.getLogger(__name__)
@@ -65,3 +66,4 @@ def delete_expired_credentials() -> None:
     DeviceSession.objects.filter(last_used_at__lte=now - SESSION_IDLE_TIMEOUT).delete()
     PasswordReset.objects.filter(requested_at__lte=now - RESET_REQUEST_RETENTION).delete()
     Invitation.objects.filter(expires_at__lte=now).delete()
+    delete_expired_counters()

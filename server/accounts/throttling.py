@@ -1,29 +1,17 @@
 """Limits attempts at passwords and codes. settings.THROTTLE_RATES holds the rate of each scope."""
 
 import math
-from datetime import timedelta
-from typing import Any
 
 from django.conf import settings
-from django.db import connection
+from django.db import connection, transaction
 from django.template.defaultfilters import pluralize
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.request import Request
-from rest_framework.throttling import BaseThrottle
+from rest_framework.throttling import BaseThrottle, SimpleRateThrottle
+from rest_framework.views import APIView
 
-from accounts.models import AttemptHistory
 from core.errors import ApiError
-
-# Writes no row while the last `limit` attempts all count. As one statement, it also counts
-# concurrent attempts.
-RECORD_ATTEMPT_SQL = """
-INSERT INTO accounts_attempthistory AS history (digest, expiry_times)
-VALUES (%(digest)s, ARRAY[%(expiry_time)s])
-ON CONFLICT (digest) DO UPDATE
-SET expiry_times = (excluded.expiry_times || history.expiry_times)[1:%(limit)s]
-WHERE coalesce(history.expiry_times[%(limit)s] <= %(now)s, true)
-"""
 
 
 class TooManyAttemptsError(ApiError):
@@ -35,28 +23,23 @@ class TooManyAttemptsError(ApiError):
         self.wait = math.ceil(wait_seconds)
 
 
-def parse_rate(rate: str) -> tuple[int, timedelta]:
-    """Return the limit and the period of a `rate` such as "15/hour"."""
-    limit, unit = rate.split("/")
-    return int(limit), timedelta(**{f"{unit}s": 1})
+class AttemptThrottle(SimpleRateThrottle):
+    def __init__(self, *, scope: str, identifier: str) -> None:
+        self.rate = settings.THROTTLE_RATES[scope]
+        # The hash keeps email and IP addresses out of the cache table.
+        self.digest = salted_hmac(f"throttle.{scope}", identifier, algorithm="sha256").hexdigest()
+        super().__init__()
 
+    def get_cache_key(self, request: Request, view: APIView) -> str:
+        return self.digest
 
-def record_attempt(*, scope: str, identifier: str) -> None:
-    limit, period = parse_rate(settings.THROTTLE_RATES[scope])
-    # The hash keeps email and IP addresses out of the table.
-    digest = salted_hmac(f"throttle.{scope}", identifier, algorithm="sha256").hexdigest()
-    now = timezone.now()
-    parameters: dict[str, Any] = {
-        "digest": digest,
-        "limit": limit,
-        "now": now,
-        "expiry_time": now + period,
-    }
-    with connection.cursor() as cursor:
-        cursor.execute(RECORD_ATTEMPT_SQL, parameters)
-        if cursor.rowcount == 0:
-            retry_time = AttemptHistory.objects.get(digest=digest).expiry_times[limit - 1]
-            raise TooManyAttemptsError(wait_seconds=(retry_time - now).total_seconds())
+    @transaction.atomic
+    def record_attempt(self, request: Request) -> None:
+        # allow_request reads and then writes the history, which loses concurrent attempts.
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [self.digest])
+        if not self.allow_request(request, APIView()):
+            raise TooManyAttemptsError(wait_seconds=self.wait() or 1)
 
 
 def throttle_attempt(request: Request, *, scope: str, identifier: str) -> None:
@@ -65,5 +48,11 @@ def throttle_attempt(request: Request, *, scope: str, identifier: str) -> None:
     Call it outside a transaction, because a rollback would discard the count.
     """
     ip_address = BaseThrottle().get_ident(request)
-    record_attempt(scope="ip_address", identifier=ip_address)
-    record_attempt(scope=scope, identifier=identifier)
+    AttemptThrottle(scope="ip_address", identifier=ip_address).record_attempt(request)
+    AttemptThrottle(scope=scope, identifier=identifier).record_attempt(request)
+
+
+def delete_expired_counters() -> None:
+    """The database cache counts its rows on every write, and culls them only when it is full."""
+    with connection.cursor() as cursor:
+        cursor.execute("DELETE FROM core_cache WHERE expires < %s", [timezone.now()])

@@ -9,6 +9,17 @@ MIN_WEIGHT_KG = Decimal("0.3")
 MAX_WEIGHT_KG = Decimal("40")
 
 
+class BabyProfileQuerySet(models.QuerySet["BabyProfile"]):
+    def filter_by_member(self, user: User) -> "BabyProfileQuerySet":
+        return self.filter(members__user=user)
+
+    def annotate_is_shared(self) -> "BabyProfileQuerySet":
+        other_members = BabyMember.objects.filter(baby=models.OuterRef("pk")).exclude(
+            user=models.OuterRef("user")
+        )
+        return self.annotate(is_shared=models.Exists(other_members))
+
+
 class BabyProfile(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="owned_babies")
@@ -17,6 +28,8 @@ class BabyProfile(models.Model):
     weight_kg = models.DecimalField(max_digits=5, decimal_places=3, null=True, blank=True)
     time_zone = models.CharField(max_length=64)
     created_at = models.DateTimeField(auto_now_add=True)
+
+    objects = BabyProfileQuerySet.as_manager()
 
     class Meta:
         constraints = [

@@ -7,15 +7,12 @@ from zoneinfo import ZoneInfo
 
 from django.db import transaction
 from django.http import Http404
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from accounts.locking import lock_user
 from accounts.models import User
 from babies.models import BabyMember, BabyProfile
-from core.compiled_queries import (
-    Parameter,
-    compile_instance_query,
-)
 from core.errors import ApiError
 from live_updates.publishing import publish_baby_change
 from medications.editing import apply_time_zone_change
@@ -24,13 +21,9 @@ from medications.photos import delete_photos_on_commit
 MAX_BABIES_PER_USER = 20
 MAX_AGE_YEARS = 18
 
-LOCK_QUERY = compile_instance_query(
-    BabyProfile.objects.filter(id=Parameter("baby_id")).select_for_update(no_key=True)
-)
-
 
 def lock_baby(*, baby_id: UUID) -> BabyProfile:
-    return LOCK_QUERY.bind_values(baby_id=baby_id).get_first_or_404()
+    return get_object_or_404(BabyProfile.objects.select_for_update(no_key=True), pk=baby_id)
 
 
 def require_owner(*, baby: BabyProfile, user: User) -> None:

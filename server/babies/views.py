@@ -1,9 +1,11 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -13,12 +15,15 @@ from accounts.authentication import get_request_user
 from accounts.throttling import throttle_attempt
 from babies import profiles, serializers, sharing
 from babies.models import BabyProfile
-from babies.queries import get_member_baby, get_profile, list_profiles
 from core.api import serialize_instances, validate_body
+
+PROFILES = BabyProfile.objects.annotate_is_shared().order_by("created_at", "pk")
 
 
 def get_visible_baby(request: Request, baby_id: UUID) -> BabyProfile:
-    return get_member_baby(user=get_request_user(request), baby_id=baby_id)
+    return get_object_or_404(
+        BabyProfile.objects.filter_by_member(get_request_user(request)), pk=baby_id
+    )
 
 
 def get_owned_baby(request: Request, baby_id: UUID) -> BabyProfile:
@@ -30,21 +35,17 @@ def get_owned_baby(request: Request, baby_id: UUID) -> BabyProfile:
 def respond_with_baby(
     request: Request, baby_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
-    baby = get_profile(user=get_request_user(request), baby_id=baby_id)
+    baby = get_object_or_404(PROFILES.filter_by_member(get_request_user(request)), pk=baby_id)
     body = serializers.BabyProfileSerializer(baby, context={"request": request}).data
     return Response(body, status=status_code)
 
 
-class BabyProfileViewSet(GenericViewSet):
+class BabyProfileViewSet(ListModelMixin, RetrieveModelMixin, GenericViewSet):
     serializer_class = serializers.BabyProfileSerializer
     lookup_value_converter = "uuid"
 
-    def list(self, request: Request) -> Response:
-        page = self.paginate_queryset(list_profiles(user=get_request_user(request)))
-        return self.get_paginated_response(self.get_serializer(page, many=True).data)
-
-    def retrieve(self, request: Request, pk: UUID) -> Response:
-        return respond_with_baby(request, pk)
+    def get_queryset(self) -> QuerySet[BabyProfile]:
+        return PROFILES.filter_by_member(get_request_user(self.request))
 
     @extend_schema(request=serializers.NewBabyProfileSerializer)
     def create(self, request: Request) -> Response:
@@ -54,8 +55,7 @@ class BabyProfileViewSet(GenericViewSet):
         return respond_with_baby(request, baby_id, status.HTTP_201_CREATED)
 
     def partial_update(self, request: Request, pk: UUID) -> Response:
-        baby = get_visible_baby(request, pk)
-        serializer = self.get_serializer(baby, data=request.data, partial=True)
+        serializer = self.get_serializer(self.get_object(), data=request.data, partial=True)
         serializer.is_valid(raise_exception=True)
         profiles.update_baby(baby_id=pk, fields=serializer.validated_data)
         return respond_with_baby(request, pk)

@@ -3,45 +3,22 @@ from datetime import date
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from django.db.models import Max, OuterRef, Subquery
+from django.db.models import Max, OuterRef, QuerySet, Subquery
 from django.utils import timezone
 
-from core.compiled_queries import (
-    CompiledQuery,
-    EqualsAny,
-    Parameter,
-    compile_instance_query,
-    compile_row_query,
-)
 from discounts.models import DiscountOffer
 from discounts.strengths import build_strength_sort_key, normalize_strength
-from places.geometry import Coordinates, build_chord_length_expression, format_cube
+from places.geometry import Coordinates, build_chord_length_expression
 from places.models import Place
 from places.search import (
     calculate_covering_radius_km,
     filter_branches,
     get_distance_km,
+    order_by_distance,
 )
 
 # The US time zone in which a day ends last.
 WESTERNMOST_TIME_ZONE = "Pacific/Pago_Pago"
-
-CHORD_LENGTH = build_chord_length_expression(Parameter("origin"))
-NEAREST_BRANCHES = filter_branches(chain_key=OuterRef("chain_key")).order_by(CHORD_LENGTH)
-UNEXPIRED_OFFERS = DiscountOffer.objects.filter(
-    drug=Parameter("rxcui"), valid_until__gte=Parameter("today")
-)
-
-OPTIONS_QUERY = compile_row_query(
-    UNEXPIRED_OFFERS.values("strength", "quantity").annotate(unit=Max("unit"))
-)
-OFFERS_QUERY: CompiledQuery[Any] = compile_instance_query(
-    UNEXPIRED_OFFERS.filter(strength=Parameter("strength"), quantity=Parameter("quantity")),
-    branch_id=Subquery(NEAREST_BRANCHES.values("pk")[:1]),
-)
-PHARMACIES_QUERY = compile_instance_query(
-    Place.objects.filter(EqualsAny("place_id", Parameter("place_ids"))), chord_length=CHORD_LENGTH
-)
 
 
 @dataclass
@@ -64,32 +41,35 @@ def get_local_date(time_zone: str) -> date:
     return timezone.localdate(timezone=ZoneInfo(time_zone))
 
 
+def filter_unexpired_offers(*, rxcui: str) -> QuerySet[DiscountOffer]:
+    """Return the drug's offers that are still valid somewhere in the US."""
+    today = get_local_date(WESTERNMOST_TIME_ZONE)
+    return DiscountOffer.objects.filter(drug=rxcui, valid_until__gte=today)
+
+
 def list_offer_options(*, rxcui: str) -> list[Any]:
     """Return each {strength, quantity, unit} that has an offer, in numeric order."""
-    options = OPTIONS_QUERY.bind_values(rxcui=rxcui, today=get_local_date(WESTERNMOST_TIME_ZONE))
+    offers = filter_unexpired_offers(rxcui=rxcui)
+    options = offers.values("strength", "quantity").annotate(unit=Max("unit"))
     return sorted(
         options,
         key=lambda option: (build_strength_sort_key(option["strength"]), option["quantity"]),
     )
 
 
-def list_local_offers(
-    *, rxcui: str, strength: str, quantity: int, origin: Coordinates
+def attach_nearest_branches(
+    offers: QuerySet[DiscountOffer], *, origin: Coordinates
 ) -> list[LocalOffer]:
     """Return the offers whose chain has a branch, at any distance."""
-    cube = format_cube(origin)
-    today = get_local_date(WESTERNMOST_TIME_ZONE)
-    offers = list(
-        OFFERS_QUERY.bind_values(
-            rxcui=rxcui, today=today, strength=strength, quantity=quantity, origin=cube
-        )
-    )
-    branch_ids = [offer.branch_id for offer in offers]
-    pharmacies = PHARMACIES_QUERY.bind_values(place_ids=branch_ids, origin=cube)
-    pharmacies_by_id = {place.pk: place for place in pharmacies}
+    branches = filter_branches(chain_key=OuterRef("chain_key"))
+    nearest_branch = branches.order_by(build_chord_length_expression(origin)).values("pk")[:1]
+    annotated_offers = list(offers.annotate(branch_id=Subquery(nearest_branch)))
+
+    pharmacies = Place.objects.filter(pk__in={offer.branch_id for offer in annotated_offers})
+    pharmacies_by_id = {place.pk: place for place in order_by_distance(pharmacies, origin=origin)}
     return [
         LocalOffer(offer, pharmacy, get_distance_km(pharmacy))
-        for offer in offers
+        for offer in annotated_offers
         if (pharmacy := pharmacies_by_id.get(offer.branch_id))
     ]
 
@@ -97,13 +77,13 @@ def list_local_offers(
 def search_offers(
     *, rxcui: str, strength: str, quantity: int, origin: Coordinates, radius_km: int
 ) -> OfferSearch:
-    offers = list_local_offers(
-        rxcui=rxcui, strength=normalize_strength(strength), quantity=quantity, origin=origin
+    offers = filter_unexpired_offers(rxcui=rxcui).filter(
+        strength=normalize_strength(strength), quantity=quantity
     )
     # An offer lasts until midnight at the counter where it is shown.
     valid_offers = [
         local
-        for local in offers
+        for local in attach_nearest_branches(offers, origin=origin)
         if local.offer.valid_until >= get_local_date(local.pharmacy.time_zone)
     ]
     valid_offers.sort(key=lambda local: (local.offer.price, local.distance_km, local.offer.pk))

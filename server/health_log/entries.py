@@ -5,19 +5,13 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F
+from django.db.models import F, QuerySet
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from accounts.models import User
-from babies.queries import get_member_baby, lock_member_baby
-from core.compiled_queries import (
-    BoundQuery,
-    Parameter,
-    Row,
-    compile_row_query,
-)
+from babies.models import BabyProfile
 from core.errors import ApiError
 from health_log.models import HealthLogEntry
 from live_updates.publishing import publish_baby_change
@@ -27,28 +21,26 @@ MAX_ENTRIES_PER_BABY = 20_000
 # The longest summary covers 30 days by the clock of the phone, which can be slow.
 LISTED_PERIOD = timedelta(days=31)
 
-ENTRIES = HealthLogEntry.objects.annotate(recorder_name=F("recorded_by__display_name")).values()
-ENTRY_QUERY = compile_row_query(ENTRIES.filter(id=Parameter("entry_id")))
-RECENT_ENTRIES_QUERY = compile_row_query(
-    ENTRIES.filter(
-        baby=Parameter("baby_id"), observed_at__gte=Parameter("start"), is_deleted=False
-    ).order_by("observed_at", "id")
+ENTRY_ROWS: QuerySet[HealthLogEntry, Any] = (
+    HealthLogEntry.objects.annotate(recorder_name=F("recorded_by__display_name"))
+    .order_by("observed_at", "id")
+    .values()
 )
 
 
-def get_entry(*, entry_id: UUID) -> Row:
-    return ENTRY_QUERY.bind_values(entry_id=entry_id).get_first_or_404()
-
-
-def list_recent_entries(*, user: User, baby_id: UUID) -> BoundQuery[Row]:
-    baby = get_member_baby(user=user, baby_id=baby_id)
-    return RECENT_ENTRIES_QUERY.bind_values(baby_id=baby.id, start=timezone.now() - LISTED_PERIOD)
+def list_recent_entries(*, user: User, baby_id: UUID) -> QuerySet[HealthLogEntry, Any]:
+    if not BabyProfile.objects.filter_by_member(user).filter(id=baby_id).exists():
+        raise Http404
+    return ENTRY_ROWS.filter(
+        baby_id=baby_id, observed_at__gte=timezone.now() - LISTED_PERIOD, is_deleted=False
+    )
 
 
 @transaction.atomic
 def create_entry(*, user: User, entry_id: UUID, baby_id: UUID, **fields: Any) -> bool:
     """Return whether a row was created. A repeated `entry_id` changes nothing."""
-    baby = lock_member_baby(user=user, baby_id=baby_id)
+    babies = BabyProfile.objects.filter_by_member(user).select_for_update(of=["self"], no_key=True)
+    baby = get_object_or_404(babies, id=baby_id)
     entry, is_created = HealthLogEntry.objects.get_or_create(
         id=entry_id, defaults={"baby": baby, "recorded_by": user, **fields}
     )

@@ -84,7 +84,7 @@ class HealthLogEntrySerializer(serializers.Serializer):
 
 
 def serialize_entry(row: dict[str, Any]) -> dict[str, Any]:
-    """Return a `row` of health_log.entries as HealthLogEntrySerializer describes it."""
+    """Return a `row` of ENTRY_ROWS as HealthLogEntrySerializer describes it."""
     temperature = {"degrees": row["degrees"], "unit": row["unit"], "method": row["method"] or None}
     symptom_check = {
         "symptom_names": row["symptom_names"],

@@ -10,8 +10,8 @@ from accounts.authentication import get_request_user
 from core.api import validate_body, validate_query
 from core.pagination import NextPagePagination
 from health_log.entries import (
+    ENTRY_ROWS,
     create_entry,
-    get_entry,
     list_recent_entries,
     set_entry_deleted,
 )
@@ -50,7 +50,7 @@ class HealthLogEntryViewSet(GenericViewSet):
         """A repeated `id` changes nothing, even after a deletion, and has status 200."""
         fields = validate_body(request, NewHealthLogEntrySerializer)
         is_created = create_entry(user=get_request_user(request), **fields)
-        row = get_entry(entry_id=fields["entry_id"])
+        row = ENTRY_ROWS.get(id=fields["entry_id"])
         return Response(serialize_entry(row), status=201 if is_created else 200)
 
     def destroy(self, request: Request, pk: UUID) -> Response:

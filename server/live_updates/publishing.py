@@ -2,7 +2,6 @@
 
 import asyncio
 from collections.abc import Iterable
-from functools import cache
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
@@ -10,20 +9,8 @@ from channels.layers import get_channel_layer
 from django.db import transaction
 
 from babies.models import BabyMember
-from core.compiled_queries import (
-    CompiledQuery,
-    Parameter,
-    Row,
-    compile_row_query,
-)
 
 PUBLISH_TIMEOUT_SECONDS = 1
-
-
-@cache
-def get_members_query() -> CompiledQuery[Row]:
-    """Not a constant, because REST framework imports this module before the models are loaded."""
-    return compile_row_query(BabyMember.objects.filter(baby=Parameter("baby_id")).values("user_id"))
 
 
 def get_user_group_name(user_id: UUID) -> str:
@@ -55,8 +42,7 @@ def publish_change(*, user_ids: Iterable[UUID], resource: str) -> None:
 
 
 def publish_baby_change(*, baby_id: UUID, resource: str) -> None:
-    members = get_members_query().bind_values(baby_id=baby_id)
-    user_ids = [member["user_id"] for member in members]
+    user_ids = BabyMember.objects.filter(baby_id=baby_id).values_list("user_id", flat=True)
     publish_change(user_ids=user_ids, resource=resource)
 
 

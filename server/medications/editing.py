@@ -5,10 +5,10 @@ from uuid import UUID
 
 from django.db import transaction
 from django.http import Http404
+from django.shortcuts import get_object_or_404
 
 from accounts.models import User
 from babies.models import BabyProfile
-from babies.queries import lock_member_baby
 from core.errors import ApiError
 from live_updates.publishing import publish_baby_change
 from medications.models import Medication
@@ -40,7 +40,8 @@ def create_medication(
 ) -> tuple[Medication, bool]:
     """Return (medication, is_created). A repeated `medication_id` returns the existing row."""
     # The lock serializes the retries of one request, and the count against the maximum.
-    baby = lock_member_baby(user=user, baby_id=baby_id)
+    babies = BabyProfile.objects.filter_by_member(user).select_for_update(of=["self"], no_key=True)
+    baby = get_object_or_404(babies, id=baby_id)
     if existing := Medication.objects.filter(id=medication_id).first():
         if existing.baby_id != baby.id:
             raise Http404

@@ -1,11 +1,6 @@
 from collections.abc import Iterable
 from typing import Any
 
-from core.compiled_queries import (
-    EqualsAny,
-    Parameter,
-    compile_row_query,
-)
 from drugs.models import Drug
 from medications.models import Medication
 
@@ -13,17 +8,12 @@ Ingredient = dict[str, Any]
 
 INGREDIENT_FIELDS = ["rxcui", "name", "min_interval_hours", "max_doses_per_day"]
 
-DRUGS_QUERY = compile_row_query(
-    Drug.objects.filter(EqualsAny("rxcui", Parameter("rxcuis"))).values(
-        "ingredient_rxcuis", *INGREDIENT_FIELDS
-    )
-)
-
 
 def load_drugs(rxcuis: set[str]) -> dict[str, Any]:
     if not rxcuis:
         return {}
-    return {row["rxcui"]: row for row in DRUGS_QUERY.bind_values(rxcuis=list(rxcuis))}
+    rows = Drug.objects.filter(rxcui__in=rxcuis).values("ingredient_rxcuis", *INGREDIENT_FIELDS)
+    return {row["rxcui"]: row for row in rows}
 
 
 def load_ingredients(medications: Iterable[Medication]) -> dict[str, list[Ingredient]]:

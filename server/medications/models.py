@@ -58,6 +58,9 @@ class DoseQuantity(models.Model):
 
 
 class MedicationQuerySet(models.QuerySet["Medication"]):
+    def filter_by_member(self, user: User) -> "MedicationQuerySet":
+        return self.filter(baby__members__user=user)
+
     def lock_rows(self) -> "MedicationQuerySet":
         """Every write to a medication, its events or its records holds this lock."""
         return self.select_related("baby").select_for_update(of=["self"])

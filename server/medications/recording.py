@@ -5,34 +5,21 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from accounts.models import User
-from core.compiled_queries import (
-    Parameter,
-    compile_instance_query,
-)
 from core.errors import ApiError
 from live_updates.publishing import publish_baby_change
 from medications.models import DoseEvent, DoseRecord, DoseStatus, Medication
-from medications.queries import lock_medication
 from medications.scheduling import extend_events, get_daily_schedule, regenerate_events
 
 MAX_RECORDS_PER_MEDICATION = 20_000
 
-IS_SAME_DOSE = Q(medication=Parameter("medication_id"), scheduled_at=Parameter("scheduled_at"))
-EVENT_QUERY = compile_instance_query(DoseEvent.objects.filter(IS_SAME_DOSE))
-EVENT_RECORDS_QUERY = compile_instance_query(
-    DoseRecord.objects.filter(IS_SAME_DOSE, is_voided=False)
-)
-
 
 def find_event(*, medication: Medication, scheduled_at: datetime | None) -> DoseEvent | None:
-    query = EVENT_QUERY.bind_values(medication_id=medication.id, scheduled_at=scheduled_at)
-    return query.find_first() if scheduled_at else None
+    return medication.events.filter(scheduled_at=scheduled_at).first() if scheduled_at else None
 
 
 def is_off_schedule(event: DoseEvent, medication: Medication) -> bool:
@@ -42,8 +29,8 @@ def is_off_schedule(event: DoseEvent, medication: Medication) -> bool:
 
 def update_event_status(event: DoseEvent) -> None:
     """Save the event's earliest taken record, or else its earliest skipped one, as its status."""
-    records = EVENT_RECORDS_QUERY.bind_values(
-        medication_id=event.medication_id, scheduled_at=event.scheduled_at
+    records = DoseRecord.objects.filter(
+        medication_id=event.medication_id, scheduled_at=event.scheduled_at, is_voided=False
     )
     record = min(
         records,
@@ -82,7 +69,8 @@ def record_dose(
     dose_unit: str | None = None,
 ) -> tuple[DoseRecord, bool]:
     """Return (record, is_created). A repeated `record_id` returns the existing row unchanged."""
-    medication = lock_medication(user=user, medication_id=medication_id)
+    medications = Medication.objects.filter_by_member(user).lock_rows()
+    medication = get_object_or_404(medications, id=medication_id)
     if existing := DoseRecord.objects.filter(id=record_id).first():
         if existing.medication_id != medication.id:
             raise Http404
@@ -118,7 +106,8 @@ def record_dose(
 @transaction.atomic
 def void_record(*, user: User, record_id: UUID) -> None:
     record = get_object_or_404(DoseRecord, id=record_id)
-    medication = lock_medication(user=user, medication_id=record.medication_id)
+    medications = Medication.objects.filter_by_member(user).lock_rows()
+    medication = get_object_or_404(medications, id=record.medication_id)
     record.is_voided = True
     record.save(update_fields=["is_voided"])
     if event := find_event(medication=medication, scheduled_at=record.scheduled_at):

@@ -51,8 +51,8 @@ def regenerate_events(*, medication: Medication, include_passed_times: bool = Fa
     last_date = get_last_date(medication=medication, today=today)
     start_of_today = convert_to_instant(day=today, zone=schedule.zone)
 
-    recent_events = medication.events.filter(scheduled_at__gte=now - COVERING_EVENT_MAX_AGE)
-    statuses = dict(recent_events.values_list("scheduled_at", "status"))
+    recent_events = list(medication.events.filter(scheduled_at__gte=now - COVERING_EVENT_MAX_AGE))
+    statuses = {event.scheduled_at: event.status for event in recent_events}
     taken_times = {time for time, status in statuses.items() if status == DoseStatus.TAKEN}
     upcoming_times = {
         time for time, status in statuses.items() if status == DoseStatus.PENDING and time > now
@@ -70,10 +70,14 @@ def regenerate_events(*, medication: Medication, include_passed_times: bool = Fa
     if removed_times := upcoming_times - pending_slots:
         medication.events.filter(scheduled_at__in=removed_times).delete()
     # A corrected amount also applies to a dose that is due, because it has yet to be given.
-    open_events = medication.events.filter(
-        status=DoseStatus.PENDING, scheduled_at__gt=now - MISSED_AFTER
-    )
-    open_events.update(**quantity)
+    if outdated_ids := [
+        event.id
+        for event in recent_events
+        if event.status == DoseStatus.PENDING
+        and event.scheduled_at > now - MISSED_AFTER
+        and (event.dose_amount, event.dose_unit) != (medication.dose_amount, medication.dose_unit)
+    ]:
+        DoseEvent.objects.filter(id__in=outdated_ids).update(**quantity)
     DoseEvent.objects.bulk_create(
         DoseEvent(medication=medication, scheduled_at=slot, **quantity)
         for slot in pending_slots - upcoming_times

@@ -11,10 +11,6 @@ from django.db import models
 from django.db.models import F, Func, Value
 from django.db.models.functions import Cos, Radians, Sin
 
-from core.compiled_queries import (
-    Parameter,
-)
-
 EARTH_RADIUS_KM = 6371.0088
 # Scales a 32-bit hash to at most 2.4 cm.
 DEGREES_PER_HASH_UNIT = 1e-16
@@ -51,18 +47,11 @@ def build_position_expression() -> Func:
     )
 
 
-def format_cube(point: Coordinates) -> str:
-    return str(calculate_unit_vector(point))
-
-
-def build_chord_length_expression(origin: Coordinates | Parameter) -> Func:
-    """Return the indexable SQL expression for the chord from `origin` to a Place row.
-
-    The value of a Parameter comes from format_cube.
-    """
+def build_chord_length_expression(origin: Coordinates) -> Func:
+    """Return the indexable SQL expression for the chord from `origin` to a Place row."""
     return Func(
         "position",
-        origin if isinstance(origin, Parameter) else Value(format_cube(origin)),
+        Value(str(calculate_unit_vector(origin))),
         arg_joiner=" <-> ",
         template="(%(expressions)s::cube)",
         output_field=models.FloatField(),

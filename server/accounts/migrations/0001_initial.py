@@ -2,7 +2,6 @@
 
 import uuid
 
-import django.contrib.postgres.fields
 import django.db.models.deletion
 import django.db.models.functions.text
 import django.utils.timezone
@@ -20,23 +19,6 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
-        migrations.CreateModel(
-            name="AttemptHistory",
-            fields=[
-                (
-                    "digest",
-                    models.CharField(
-                        db_collation="C", max_length=64, primary_key=True, serialize=False
-                    ),
-                ),
-                (
-                    "expiry_times",
-                    django.contrib.postgres.fields.ArrayField(
-                        base_field=models.DateTimeField(), size=None
-                    ),
-                ),
-            ],
-        ),
         migrations.CreateModel(
             name="User",
             fields=[

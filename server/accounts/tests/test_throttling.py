@@ -1,10 +1,12 @@
 from datetime import timedelta
 
 import pytest
+from django.core.cache import cache
+from django.db import connection
 from django.utils import timezone
 from rest_framework.test import APIClient
 
-from accounts.models import AttemptHistory
+from accounts.tasks import delete_expired_credentials
 from accounts.tests.factories import PASSWORD, UserFactory
 from core.tests.concurrency import run_concurrently
 
@@ -31,6 +33,8 @@ def allow_one_attempt(db, settings):
     def set_rate(scope):
         settings.THROTTLE_RATES = {**settings.THROTTLE_RATES, scope: "1/hour"}
 
+    # The flush after a transactional test skips the cache table.
+    cache.clear()
     return set_rate
 
 
@@ -124,6 +128,22 @@ def test_limits_the_admin_login(client, allow_one_attempt, scope):
 def test_counters_hold_no_email_or_ip_address(db):
     sign_in("alex@example.com", REMOTE_ADDR="192.0.2.1")
 
-    keys = " ".join(AttemptHistory.objects.values_list("digest", flat=True))
+    with connection.cursor() as cursor:
+        (keys,) = cursor.execute("SELECT string_agg(cache_key, ' ') FROM core_cache").fetchone()
     assert "alex" not in keys
     assert "192.0.2.1" not in keys
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_row_count"), [(59, 2), (61, 0)])
+def test_cleanup_deletes_only_expired_counters(
+    allow_one_attempt, time_machine, elapsed_minutes, expected_row_count
+):
+    allow_one_attempt("ip_address")
+    allow_one_attempt("password")
+    sign_in()
+    time_machine.move_to(timezone.now() + timedelta(minutes=elapsed_minutes))
+
+    delete_expired_credentials()
+
+    with connection.cursor() as cursor:
+        assert cursor.execute("SELECT count(*) FROM core_cache").fetchone() == (expected_row_count,)

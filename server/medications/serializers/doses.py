@@ -99,7 +99,7 @@ def serialize_event(row: dict[str, Any]) -> dict[str, Any]:
 
 
 def serialize_record(row: dict[str, Any]) -> dict[str, Any]:
-    """`row` is from get_record, list_records or list_history."""
+    """`row` is from RECORD_ROWS or list_history."""
     body = serialize_event(row)
     recorder = {"id": body.pop("recorder_id"), "display_name": body.pop("recorder_name")}
     body.pop("dose_time", None)

@@ -9,7 +9,7 @@ from accounts.authentication import get_request_user
 from core.api import validate_body, validate_query
 from core.pagination import NextPagePagination
 from medications.models import DoseRecord
-from medications.queries import get_record, list_events, list_records
+from medications.queries import RECORD_ROWS, list_events, list_records
 from medications.recording import record_dose, void_record
 from medications.serializers.doses import (
     DateRangeQuerySerializer,
@@ -58,7 +58,7 @@ class DoseRecordViewSet(GenericViewSet):
         """A repeated `id` changes nothing, even after an undo, and has status 200."""
         fields = validate_body(request, NewDoseRecordSerializer)
         record, is_created = record_dose(user=get_request_user(request), **fields)
-        row = get_record(record_id=record.id)
+        row = RECORD_ROWS.get(id=record.id)
         return Response(serialize_record(row), status=201 if is_created else 200)
 
     def destroy(self, request: Request, pk: UUID) -> Response:

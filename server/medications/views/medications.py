@@ -3,6 +3,7 @@ from typing import Any
 
 from django.db import transaction
 from django.http import Http404, HttpResponse
+from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -12,7 +13,6 @@ from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
 from accounts.authentication import get_request_user
-from babies.queries import get_member_baby
 from core.api import validate_body, validate_query
 from core.images import IMAGE_CONTENT_TYPE
 from core.pagination import NextPagePagination
@@ -22,9 +22,9 @@ from medications.editing import (
     delete_medication,
     update_medication,
 )
-from medications.models import Medication
+from medications.models import Medication, MedicationQuerySet
 from medications.photos import replace_photo
-from medications.queries import get_medication, list_history, list_medications, lock_medication
+from medications.queries import get_baby, list_history
 from medications.serializers.doses import DoseHistoryEntrySerializer, serialize_record
 from medications.serializers.medications import (
     MedicationChangeSerializer,
@@ -46,11 +46,11 @@ class MedicationViewSet(GenericViewSet):
     pagination_class = MedicationPagination
     lookup_value_converter = "uuid"
 
-    def get_object(self) -> Medication:
-        return get_medication(user=get_request_user(self.request), medication_id=self.kwargs["pk"])
+    def get_queryset(self) -> MedicationQuerySet:
+        return Medication.objects.filter_by_member(get_request_user(self.request))
 
     def lock_medication(self) -> Medication:
-        return lock_medication(user=get_request_user(self.request), medication_id=self.kwargs["pk"])
+        return get_object_or_404(self.get_queryset().lock_rows(), id=self.kwargs["pk"])
 
     def build_response(self, medication: Medication, *, status: int = 200) -> Response:
         return Response(serialize_medications([medication], self.request)[0], status=status)
@@ -58,11 +58,11 @@ class MedicationViewSet(GenericViewSet):
     @extend_schema(parameters=[MedicationQuerySerializer])
     def list(self, request: Request) -> Response:
         filters = validate_query(request, MedicationQuerySerializer)
-        medications = list_medications(user=get_request_user(request), **filters)
+        medications = self.get_queryset().filter(**filters).order_by("created_at", "id")
         page = self.paginate_queryset(medications) or []
         if filters and not page:
             # Distinguishes a baby without medications from another user's baby, which is a 404.
-            get_member_baby(user=get_request_user(request), **filters)
+            get_baby(user=get_request_user(request), **filters)
         return self.get_paginated_response(serialize_medications(page, request))
 
     @extend_schema(

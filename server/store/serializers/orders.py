@@ -5,11 +5,6 @@ from rest_framework import serializers
 from rest_framework.request import Request
 
 from core.api import serialize_instances
-from core.compiled_queries import (
-    EqualsAny,
-    Parameter,
-    compile_instance_query,
-)
 from store.checkout import CartLine
 from store.limits import MAX_LINE_COUNT, MAX_LINE_QUANTITY
 from store.models import Order, OrderLine, OrderStatus, RefundStatus
@@ -17,10 +12,6 @@ from store.serializers.addresses import ShippingAddressSerializer
 from store.transitions import can_transition
 
 QUANTITY_MESSAGE = f"Choose a quantity from 1 to {MAX_LINE_QUANTITY}."
-
-LINES_QUERY = compile_instance_query(
-    OrderLine.objects.filter(EqualsAny("order_id", Parameter("order_ids")))
-)
 
 
 class CartLineSerializer(serializers.Serializer):
@@ -96,7 +87,7 @@ def build_line_row(line: OrderLine, request: Request) -> dict[str, Any]:
 
 
 def serialize_orders(orders: Sequence[Order], request: Request) -> list[dict[str, Any]]:
-    lines = list(LINES_QUERY.bind_values(order_ids=[order.id for order in orders]))
+    lines = list(OrderLine.objects.filter(order__in=orders))
     rows = (
         {
             **vars(order),
