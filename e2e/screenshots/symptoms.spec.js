@@ -20,7 +20,7 @@ test('Symptom steps as a guest', async ({ page }) => {
   await expect(page.getByText('Common at this age')).toBeVisible();
   await captureScreen(page, 'symptoms/nothing-picked');
 
-  await pickSymptoms(page, 'Fever', 'Eating or drinking less');
+  await pickSymptoms(page, 'Fever', 'Poor feeding or eating less');
   await captureScreen(page, 'symptoms/red-flag');
 
   await page.getByRole('button', { name: 'Get help' }).click();
@@ -61,7 +61,7 @@ test('Symptom search', async ({ page }) => {
 });
 
 test('Results of an emergency', async ({ page }) => {
-  await showResults(page, '0–3 months', 'Fever', 'Eating or drinking less');
+  await showResults(page, '0–3 months', 'Fever', 'Poor feeding or eating less');
   await captureScreen(page, 'symptoms/results-emergency');
 
   await page.getByRole('button', { name: 'Start a new check' }).scrollIntoViewIfNeeded();

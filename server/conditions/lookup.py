@@ -12,7 +12,10 @@ def find_symptoms(*, catalog: Catalog, text: str, age_band: str | None) -> list[
     symptoms = catalog.bands[age_band].symptoms if age_band else catalog.symptoms
     if not text:
         return list(symptoms.values())
-    hit_ids = catalog.symptom_index.search(text, allowed_ids=symptoms.keys())
+    red_flags = catalog.bands[age_band].red_flags if age_band else {}
+    hit_ids = catalog.symptom_index.search(
+        text, allowed_ids=symptoms.keys(), urgent_ids=red_flags.keys()
+    )
     return [symptoms[symptom_id] for symptom_id in hit_ids[:MAX_SYMPTOM_HIT_COUNT]]
 
 

@@ -8,8 +8,9 @@ from dataclasses import dataclass
 
 from conditions.search.negation import find_negated_terms
 from conditions.search.query import parse_query
+from conditions.search.reassurance import BODY_PART_TERMS, extract_reported_terms, is_reassurance
 from conditions.search.relevance import Phrase, Postings, score_documents
-from conditions.search.terms import TERM_FACTORS, extract_terms, list_lexicon_words, split_words
+from conditions.search.terms import TERM_FACTORS, list_lexicon_words, split_words
 from conditions.search.vocabulary import Vocabulary
 
 NAME_WEIGHT = 1.0
@@ -17,12 +18,14 @@ SYNONYM_WEIGHT = 0.97
 CONTEXT_WEIGHT = 0.7
 SUBJECT_BOOST = 5
 CLAUSE_FACTOR = 0.7
+# In "cough and blue lips", the danger sign comes first.
+URGENT_CLAUSE_FACTOR = 0.8
 COMMON_BONUS = 0.02
-EXACT_MATCH_BONUS = 0.3
-MIN_SCORE = 0.25
+EXACT_MATCH_BONUS = 0.35
+MIN_SCORE = 0.33
 MIN_FRACTION_OF_BEST_SCORE = 0.4
 
-CLAUSE_SEPARATOR = re.compile(r"\band\b|[;&+]|,(?!\d)", re.IGNORECASE)
+CLAUSE_SEPARATOR = re.compile(r"\b(?:and|but)\b|[;&+]|,(?!\d)", re.IGNORECASE)
 MAX_CLAUSE_COUNT = 4
 
 
@@ -44,7 +47,7 @@ class Document:
 
 
 def build_phrase(*, document_id: str, words: list[str], weight: float) -> Phrase:
-    terms = extract_terms(words)
+    terms = extract_reported_terms(words)
     return Phrase(
         document_id=document_id,
         terms=frozenset(terms),
@@ -106,21 +109,31 @@ class SearchIndex:
         self.vocabulary = Vocabulary(words=all_words, other_valid_words=other_valid_words)
         self.postings = build_postings(phrases, document_count=len(documents))
 
-    def score_text(self, text: str) -> dict[str, float]:
+    def score_text(self, text: str, urgent_ids: Set[str]) -> dict[str, float]:
         """Score `text` as one phrase ("cold hands and feet") and as a list ("fever and rash")."""
-        scores = score_documents(self.postings, parse_query(text, self.vocabulary))
         clauses = CLAUSE_SEPARATOR.split(text, maxsplit=MAX_CLAUSE_COUNT - 1)
+        clauses = [clause for clause in clauses if not is_reassurance(clause)]
+        scores = score_documents(self.postings, parse_query(" and ".join(clauses), self.vocabulary))
         if len(clauses) == 1:
             return scores
         for clause in clauses:
-            clause_scores = score_documents(self.postings, parse_query(clause, self.vocabulary))
+            query_terms = parse_query(clause, self.vocabulary)
+            # The "legs" of "welts on tummy and legs" is not a symptom of its own.
+            if all(each.term in BODY_PART_TERMS for each in query_terms):
+                continue
+            clause_scores = score_documents(self.postings, query_terms)
+            best_score = max(clause_scores.values(), default=0)
             for document_id, score in clause_scores.items():
-                scores[document_id] = max(scores.get(document_id, 0), CLAUSE_FACTOR * score)
+                is_urgent = score == best_score and document_id in urgent_ids
+                factor = URGENT_CLAUSE_FACTOR if is_urgent else CLAUSE_FACTOR
+                scores[document_id] = max(scores.get(document_id, 0), factor * score)
         return scores
 
-    def search(self, text: str, *, allowed_ids: Set[str]) -> list[str]:
+    def search(
+        self, text: str, *, allowed_ids: Set[str], urgent_ids: Set[str] = frozenset()
+    ) -> list[str]:
         """Return those of `allowed_ids` whose document matches `text`, best first."""
-        relevances = self.score_text(text)
+        relevances = self.score_text(text, urgent_ids)
         exact_ids = self.ids_by_exact_words.get(tuple(split_words(text)), set())
         scores = {
             document_id: relevances.get(document_id, 0)

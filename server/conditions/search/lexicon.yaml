@@ -15,19 +15,69 @@ stems:
   limping: limping
   limps: limping
   things: things
+  testes: testicle
+  playful: playful
+  quite: quite
+  inhaler: inhaler
+  tearful: tearful
+  dropped: dropped
+  banging: banging
+  scratching: itch
+  boiling: boiling
 
 # Ignored in queries and in indexed phrases.
 stop_words: >
-  a about actually ago all almost already also am an and another any anymore anyone appear are area
-  as at babies baby be because been bit both boy but by came can child children come could currently
-  daughter did do does doing done even ever for found from get girl give go goes going gone got
-  gotten had happen has have he help her here hers herself hes him himself his how i if im in infant
-  into is it its ive just kid kiddo kind kinda lately let like little lo made make may maybe me
-  might my need notice now of old on once onto or our please pretty quite rather recently saw seem
-  seen she shes should show sign since so some somewhat son sort start stuff symptom than that thats
-  the their them then there theres these they theyre think this those to today toddler tonight twice
-  up us was we went were what when whenever where which while who why will with worried would you
-  your
+  a about actually ago all almost already also am an and another any anyone apparently appear
+  approximately are area as at attends aunt babies baby babysitter basically be because been
+  bilateral bit both boy brother but by came can child children come complain complains could
+  currently dad daddy daughter daycare definitely did do does doing done even ever father for found
+  friday from get girl give go goes going gone got gotten grandma grandpa had happen has have he
+  help her here hers herself hes him himself his history how husband i if im in infant into is it
+  its ive just kid kiddo kind kinda lately let like little lo made make may maybe me might mom mommy
+  monday most mother mum my nanny need noted notice now nursery of old on once onto or our parent
+  parents patient please possibly preschool present presenting presents pretty probably quite rather
+  recently report reports said saturday saw school seem seemed seen she shes should show sibling
+  sign since sister so some somewhat son sort start stuff sunday symptom than that thats the their
+  them then there theres these they theyre think this those thursday to today toddler tonight
+  tuesday twice up us was we wednesday weekend went were what when whenever where which while who
+  why wife will with worried would you your
+
+# Correct words that no content uses. Unlisted, "pasta" would be taken for a misspelled "pasty".
+everyday_words: >
+  appreciate aware backyard bell belt bike board books boots bored bounce bowl bread buddy burger
+  bus busy cage cake camp cancel candle card chasing class closet coach conversation cook cookie
+  cookies cooking cute discovered dish dressed driving duck fair fellow fence field flag flight fork
+  four game garbage gate gold grass grew guess hall hills hope horse hung indeed knew laid laying
+  leaf love match mess mine mirror mood movie mud naked nice occur ocean page park part party pasta
+  phase picture pie pizza plane plate plus porch pork preemie premature rail rain request ride
+  roasting sad said salad sandy sat sea seven sharing sheep shoe silly singing skirt snack sorry
+  spice spider squirt stabbed star stone stood storm street stress suffering swept swing switched
+  tank teddy temple toast tough treats trees truck twin vehicle walls wearing wife wish wondering
+
+# Reassurances such as "eating well", "no fever" and "eye is not red" are not symptoms. They consist
+# of body parts and body functions, with a normal word, a normal phrase or a denied finding.
+normal_words: >
+  active afebrile alert alright asymptomatic cheerful comfortable comfortably consolable content
+  energetic fine gaining good great happily happy healthy hydrated intact interactive normal
+  normally ok okay painless playful plenty smiley smiling thriving unremarkable well
+normal_phrases: [no other symptoms, nothing else, lots of energy, full of energy, lots of wet diapers,
+  playing, growing, back to normal, fine in between, fine right after, keeping fluids down,
+  keeping sips down, drinking pedialyte, still has tears, moist mucous membranes,
+  moist mouth, lungs clear, chest clear, eyes clear, conjunctiva clear, tummy is soft, stays pink,
+  vaccines up to date, fully vaccinated, born at term, full term, previously healthy, sick contacts,
+  older sibling is sick, recent travel]
+body_parts: >
+  arm back body bottom chest conjunctiva ear eye face fontanelle foot hand head joint leg lip lung
+  mouth neck nose skin throat tongue tummy
+body_functions: >
+  act after afterward appetite behave behavior bottle breastfeed breathe color consciousness
+  development diaper drink eat energy exam feed fluid gain grow growth hear intake look milk mood
+  move otherwise other output pee play poop rest sleep still take talk temperature vision walk weight
+  wet
+findings: >
+  blister blood bother bruise complaint cough diarrhea discharge distress drool faint fever fussy
+  hives injury itch lose pain pus rash red retraction seizure sick sore stiff stridor swollen
+  temperature tender trouble vomit wheeze
 
 # These say how much or how long, so they refine a match but cannot make one.
 modifiers: >
@@ -36,10 +86,10 @@ modifiers: >
 
 # Modifiers that also count for less than their rarity suggests.
 weak_words: >
-  across again around away bad before between day during each every feel fine first inside keep last
-  look lot many month morning much near new next normal odd off one only other out outside over own
-  right slight sometimes still thing things through time too two until usual very way week well
-  whole yesterday yet
+  across again anymore around away bad before between briefly day during each every feel fine first
+  front inside keep last left look lot many month morning much near new next normal odd off one only
+  other out outside over own right slight sometimes still thing things through time too two until
+  usual very way week well whole yesterday yet
 
 # These can turn a mild symptom into a danger sign, so they count for more.
 strong_words: blood blue breathe burn choke purple seizure swallow
@@ -53,52 +103,55 @@ equivalents:
     drinking fine, eating fine, feeding fine, otherwise fine, otherwise happy, otherwise well]
   yesterday: [since last night]
   not: ['no', non, none, never, without, wont, dont, doesnt, didnt, isnt, arent, wasnt, hasnt,
-    havent, cant, cannot, couldnt, wouldnt, unable, refuse, refusal, zero, lack]
+    havent, cant, cannot, couldnt, wouldnt, unable, refuse, refusal, zero, lack, denies, absence of,
+    negative for, neither, nor]
   less: [fewer, few, barely, reduced, decreased, poor, poorly, not much, not as much, not enough,
-    not many, not as many]
+    not many, not as many, diminished, minimal, inadequate]
   trouble: [difficulty, difficult, problem, issue, hard time, hard to]
   constant: [constantly, nonstop, not stop, continuous, persistent, endless, all the time, always]
   repeated: [repeatedly, over and over, again and again, many times, several times, multiple times]
   everywhere: [all over, all over body, all over the body, whole body, entire body, full body,
-    widespread]
-  intermittent: [comes and goes, come and go, on and off, off and on, in waves]
+    widespread, generalized, generalised, diffuse]
+  intermittent: [comes and goes, come and go, on and off, off and on, in waves, episodic]
   very: [really, super]
-  lot: [loads, tons, heaps]
+  lot: [loads, tons, heaps, alot, a bunch]
   worse: [worsening, worst]
-  fast: [rapid, quick, quickly, faster]
+  fast: [rapid, quick, quickly, faster, quicker]
   big: [large, huge, giant, bigger, enlarged, massive]
   small: [tiny]
   severe: [terrible, extreme, intense, awful, horrible]
   odd: [weird, strange, funny, unusual, abnormal]
-  night: [nighttime, overnight, nightly]
-  fever: [feverish, febrile, pyrexia, burning up]
+  night: [nighttime, overnight, nightly, nocturnal]
+  fever: [feverish, febrile, pyrexia, burning up, burning hot]
   temperature: [temp]
-  sweat: [sweaty, perspiring]
+  sweat: [sweaty, perspiring, diaphoresis, diaphoretic]
   tired: [fatigue, exhausted, worn out, tiredness]
-  sleepy: [drowsy, groggy]
+  sleepy: [drowsy, groggy, sleepier, somnolence, drowsiness, sleepiness]
   sleep: [asleep, slept, nap]
   wake: [woke, woken, waken, awaken, rouse]
-  fussy: [fuss, cranky, irritable, grumpy, grizzly, whiny, whining, crabby, grouchy, unsettled]
+  fussy: [fuss, cranky, irritable, grumpy, grizzly, whiny, whining, crabby, grouchy, unsettled,
+    fussier, crankier, whinge, whingy, fretful]
   scream: [shriek, screech]
   shake: [shaky, tremble, tremor, quiver]
   shaken: [shook]
   jerk: [jerky]
   twitch: [twitchy]
-  seizure: [convulsion, convulse, seizing]
+  seizure: [convulsion, convulse, seizing, seize]
   vomit: [puke, barf, emesis, spew, throwing up, threw up, thrown up, throwup, upchuck, being sick,
-    been sick, sick up]
+    been sick, sick up, throw up, throwin up, chuck up, hurl]
   spitup: [spit up, spat up, posset, regurgitate]
-  poop: [poo, poopy, stool, feces, faeces, bm, bms, bowel movement, bowel motion]
-  diarrhea: [diarrhoea]
-  pee: [urine, urinate, wee, peed]
+  poop: [poo, poopy, stool, feces, faeces, bm, bms, bowel movement, bowel motion, poos, poopoo,
+    dirty diaper, defecate]
+  diarrhea: [diarrhoea, the runs, the squirts, squirty, loose motion]
+  pee: [urine, urinate, wee, peed, pees, peepee, tinkle, wees, urinary, voiding]
   gas: [gassy, fart, flatulence, windy, toot]
-  tummy: [belly, stomach, abdomen, abdominal, tum]
+  tummy: [belly, stomach, abdomen, abdominal, tum, abdo, gut]
   tummy pain: [tummyache, bellyache, stomachache]
-  navel: [tummy button, bellybutton, umbilicus, umbilical]
-  bottom: [bum, butt, buttock, backside, tush, booty]
-  anus: [anal, butthole, bumhole]
+  navel: [tummy button, bellybutton, umbilicus, umbilical, periumbilical]
+  bottom: [bum, butt, buttock, backside, tush, booty, bumbum, tushy, heinie, rear end]
+  anus: [anal, butthole, bumhole, perianal]
   testicle: [testis, testes, testicular]
-  penis: [willy]
+  penis: [willy, weenie]
   vagina: [vaginal]
   diaper: [nappy]
   pain: [painful, hurt, ache, achy, ouch, owie]
@@ -109,7 +162,7 @@ equivalents:
   ear wax: [earwax]
   nose: [nasal, nostril]
   nose blood: [nosebleed]
-  snot: [snotty, booger, bogey, boogie]
+  snot: [snotty, booger, bogey, boogie, boogies]
   mucus: [mucous, mucusy, mucousy, slime, slimy]
   phlegm: [phlegmy, flem]
   stuffy: [congested, stuffed up, bunged up]
@@ -121,29 +174,30 @@ equivalents:
   eyelid: [eye lid, lid]
   eyelash: [eye lash, lash]
   pink eye: [pinkeye]
-  discharge: [goop, goopy, gunk, gunky, goo, gooey, icky, crud, drainage, drain]
+  discharge: [goop, goopy, gunk, gunky, goo, gooey, icky, crud, drainage, drain, gooky, gook, gunge,
+    gungy, gloopy, glop, mattery]
   fontanelle: [fontanel, soft spot]
   foot: [feet]
   blood: [bloody, bleed, bled]
-  swollen: [swell, puffy, puffed up]
-  itch: [itchy]
+  swollen: [swell, puffy, puffed up, edema, oedema, edematous, puffed, ballooned]
+  itch: [itchy, pruritus, pruritic, itchiness]
   crust: [crusty]
   flake: [flaky, flakey]
   scale: [scaly, scaley]
-  blotch: [blotchy, splotch, splotchy]
+  blotch: [blotchy, splotch, splotchy, blotched]
   patch: [patchy]
   spot: [spotty, dot, speck, macule, macular]
-  blister: [vesicle, vesicular]
-  pus: [purulent]
-  bump: [bumpy]
-  lump: [lumpy]
+  blister: [vesicle, vesicular, bulla, bullae, blistery]
+  pus: [purulent, pussy]
+  bump: [bumpy, papule, papular]
+  lump: [lumpy, nub, nodule]
   pimple: [pimply, zit, pustule]
-  smell: [smelly, stink, stinky, odor, odour, foul]
+  smell: [smelly, stink, stinky, odor, odour, foul, malodorous, reek]
   gray: [grey, grayish, greyish]
   blue: [bluish, blueish]
-  yellow: [yellowish, yellowy]
+  yellow: [yellowish, yellowy, yellower]
   green: [greenish]
-  red: [reddish, reddened, erythematous]
+  red: [reddish, reddened, erythematous, erythema, redder]
   pink: [pinkish]
   purple: [purplish]
   white: [whitish]
@@ -154,7 +208,7 @@ equivalents:
   eat: [eaten]
   drink: [drunk]
   fall: [fell, fallen, tumble]
-  bite: [bitten, bit by, got bit]
+  bite: [bitten, bit by, got bit, bit his, bit her, bit him, bit my]
   sting: [stung]
   burn: [burnt]
   broken: [broke, fracture]
@@ -170,6 +224,56 @@ equivalents:
   insect: [bug]
   object: [something]
   things: [everything, anything]
+  sudden: [abrupt, out of nowhere, all of a sudden]
+  breathe: [respiration]
+  faint: [pass out, black out, syncope]
+  scrotum: [scrotal]
+  groin: [inguinal]
+  mouth: [oral, buccal]
+  face: [facial]
+  neck: [cervical, nuchal]
+  drool: [drooly, slobber, slobbery, slaver]
+  sneeze: [sneezy]
+  pale: [pallor, paler, pallid, pail]
+  floppy: [floppier, hypotonic, flaccid]
+  loose: [looser]
+  dark: [darker]
+  hard: [harder]
+  thin: [thinner]
+  scab: [scabby]
+  ooze: [oozy]
+  lethargic: [lethargy, out of it]
+  stop: [quit]
+  constipation: [backed up]
+  less pee: [little pee]
+  mild rash: [light rash, faint rash]
+  teething: [tooth coming in, cutting tooth]
+  normal: [like herself, like himself]
+  mosquito: [mozzie, skeeter]
+  pacifier: [dummy, binky, paci, soother]
+  crib: [cot]
+  couch: [sofa, settee]
+  sunken: [sunk]
+  stiff: [stiffen]
+  rash: [rashy]
+  cough: [coughy]
+  hoarse: [croaky, husky]
+  squirm: [squirmy, wriggly, writhe]
+  weep: [weepy]
+  leak: [leaky]
+  drip: [drippy]
+  droop: [droopy]
+  bulge: [bulgy]
+  choke: [choky]
+  hungry: [hunger]
+  thirsty: [thirst]
+  tylenol: [calpol]
+  bloodshot: [blood shot]
+  head: [noggin]
+  clingy: [cling]
+  not wake: [unrousable, unarousable]
+  amoxicillin: [amoxil, amox]
+  fever stop: [fever gone, fever is gone, fever has gone]
 
 # A typed word also matches each other word of its line, at a lower weight.
 related:
@@ -180,7 +284,7 @@ related:
   - [fever, temperature]
   - [feed, eat, drink, breastfeed, bottle, appetite]
   - [food, eat, meal, solids]
-  - [swallow, ate, drank, ingest]
+  - [swallow, ate, drank, ingest, gulp, sip, consume]
   - [eat, ate]
   - [drink, drank]
   - [rash, spot, blotch, patch, bump]
@@ -197,7 +301,7 @@ related:
   - [shake, jerk, twitch, spasm]
   - [weak, floppy]
   - [stiff, rigid]
-  - [pull, tug, grab, rub, bat, yank, touch, poke, dig]
+  - [pull, tug, grab, rub, bat, yank, touch, poke, dig, clutch, swat]
   - [itch, scratch, rub]
   - [chew, bite, gnaw]
   - [discharge, pus, ooze, fluid, leak, weep, sticky]
@@ -224,26 +328,43 @@ related:
   - [testicle, scrotum, balls]
   - [vagina, vulva, labia, privates, genitals]
   - [walk, stand]
+  - [spell, fit, bout, burst, attack]
+  - [sunken, sink, dip, cave, dent, hollow]
+  - [stuck, wedged, lodged, trapped]
+  - [spill, pour, splash]
+  - [ring, circle, round]
+  - [spread, expand]
+  - [wrapped, wound, tangled]
+  - [squeak, whistle]
   - [talk, word, speech, say, babble]
 
 # A typed word also matches its key, at a lower weight, but not the reverse.
 categories:
   vomit: [throw, threw]
   food: [peanut, nut, egg, dairy, yogurt, cheese, wheat, soy, fish, shrimp, sesame, strawberry,
-    banana, avocado, oat, oatmeal, rice, cereal, grape, popcorn, carrot, apple, cashew, dinner, lunch]
+    banana, avocado, oat, oatmeal, rice, cereal, grape, popcorn, carrot, apple, cashew, dinner,
+    lunch, almond, walnut, pistachio, tahini, hummus, salmon, crab, kiwi, mango, tomato, hotdog,
+    candy, cracker, cookie, bread, pasta, chicken, meat, snack, breakfast]
   feed: [formula, milk, breast]
   medicine: [antibiotic, amoxicillin, penicillin, augmentin, cefdinir, tylenol, acetaminophen,
-    paracetamol, ibuprofen, motrin, advil, aspirin, benadryl, melatonin, vitamin, pill, tablet, capsule]
+    paracetamol, ibuprofen, motrin, advil, aspirin, benadryl, melatonin, vitamin, pill, tablet,
+    capsule, cephalexin, keflex, azithromycin, bactrim, zyrtec, claritin, opioid, oxycodone,
+    antidepressant, syrup]
   chemical: [bleach, detergent, cleaner, sanitizer, gasoline, antifreeze, pesticide, perfume,
-    polish]
-  object: [bead, pea, bean, lego, toy, marble, pebble, rock, raisin, corn, eraser, crayon]
+    polish, lysol, windex, clorox, ammonia, kerosene, solvent, thinner, fertilizer, mothball,
+    nicotine]
+  object: [bead, pea, bean, lego, toy, marble, pebble, rock, raisin, corn, eraser, crayon, sticker,
+    stone, foam, playdough, seed]
   coin: [penny, nickel, dime, quarter]
   sharp: [pin, needle, screw, tack, staple, toothpick, earring]
-  animal: [dog, cat, puppy, kitten, hamster, raccoon, squirrel, rat, rabbit, pet]
+  animal: [dog, cat, puppy, kitten, hamster, raccoon, squirrel, rat, rabbit, pet, ferret, skunk,
+    fox, monkey, mouse]
   insect: [mosquito, flea, ant, spider, bedbug, gnat]
   bee: [wasp, hornet, yellowjacket]
-  bed: [couch, sofa, chair, crib, cot, table, stroller, highchair, counter, bouncer]
-  burn: [scald, stove, oven, coffee, tea, boiling, radiator, kettle, soup, pan]
+  bed: [couch, chair, crib, table, stroller, highchair, counter, bouncer, bassinet, swing, bench,
+    ottoman, slide, bike]
+  burn: [scald, stove, oven, coffee, tea, boiling, radiator, kettle, soup, pan, grill, heater,
+    fireplace, straightener, candle, noodles]
   face: [cheek, chin, forehead]
   body: [torso, trunk, chest, back, tummy]
   leg: [thigh, knee, shin, calf, ankle, hip, foot]
@@ -253,3 +374,5 @@ categories:
   finger: [thumb]
   foot: [sole, toe, heel]
   tooth: [molar]
+  nail: [toenail, fingernail]
+  pool: [pond, lake, tub, bathtub, river]

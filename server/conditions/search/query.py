@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from conditions.search.negation import NEGATION, find_denied_terms
+from conditions.search.reassurance import extract_reported_terms
 from conditions.search.terms import MODIFIER_TERMS, RELATED_TERMS, extract_terms, split_words
 from conditions.search.vocabulary import Vocabulary
 
@@ -71,7 +72,7 @@ def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
         return []
     completion_credits = get_completion_credits(words[-1], vocabulary)
     last_word = words[-1] if completion_credits else vocabulary.correct_spelling(words[-1])
-    terms = extract_terms([*map(vocabulary.correct_spelling, words[:-1]), last_word])
+    terms = extract_reported_terms([*map(vocabulary.correct_spelling, words[:-1]), last_word])
     if len(words) == 1:
         # A stop word such as "he" is also the start of "head".
         terms = terms or [last_word]

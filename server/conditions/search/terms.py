@@ -64,6 +64,7 @@ def list_lexicon_words() -> list[str]:
     return " ".join([LEXICON["stop_words"], *map(" ".join, word_lists)]).split()
 
 
+EVERYDAY_WORDS = frozenset(LEXICON["everyday_words"].split())
 STOP_TERMS = frozenset(stem_words(LEXICON["stop_words"]))
 WEAK_TERMS = frozenset(stem_words(LEXICON["weak_words"]))
 TERM_FACTORS = {

@@ -9,7 +9,7 @@ from itertools import takewhile
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from conditions.search.terms import stem_word
+from conditions.search.terms import EVERYDAY_WORDS, stem_word
 
 MIN_CORRECTED_LENGTH = 3
 MIN_SIMILARITY = 0.74
@@ -75,7 +75,7 @@ class Vocabulary:
         self.words = sorted(self.word_counts)
         self.phonetic_keys = [get_phonetic_key(word) for word in self.words]
         self.stems = {stem_word(word) for word in self.words}
-        self.other_valid_words = frozenset(other_valid_words)
+        self.other_valid_words = EVERYDAY_WORDS.union(other_valid_words)
 
     def is_valid(self, word: str) -> bool:
         return word in self.other_valid_words or stem_word(word) in self.stems

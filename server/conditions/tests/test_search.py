@@ -116,8 +116,36 @@ def test_finds_each_symptom_of_a_list():
     assert set(search_ids("cough, rash and diarrhea")[:3]) == {"cough", "rash", "diarrhea"}
 
 
-def test_denied_symptom_is_not_returned():
-    assert search_ids("rash but no fever") == ["rash"]
+def test_urgent_symptom_of_a_list_comes_first():
+    hit_ids = INDEX.search(
+        "cough and hard to wake", allowed_ids=PHRASES_BY_ID.keys(), urgent_ids={"hard-to-wake"}
+    )
+
+    assert hit_ids[0] == "hard-to-wake"
+
+
+def test_body_part_in_a_list_is_not_a_symptom():
+    assert search_ids("rash on face and tummy")[0] == "rash"
+
+
+@pytest.mark.parametrize(
+    "text", ["rash but no fever", "no fever just a rash", "rash, no cough or vomiting"]
+)
+def test_denied_symptom_is_not_returned(text):
+    assert search_ids(text) == ["rash"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["eating well", "eating and sleeping normally", "no blood in poop", "still has tears"],
+)
+def test_reassurance_has_no_hits(text):
+    assert search_ids(text) == []
+
+
+@pytest.mark.parametrize("text", ["not eating well", "eating less than normal"])
+def test_negated_reassurance_is_a_symptom(text):
+    assert search_ids(text)[0] == "poor-appetite"
 
 
 @pytest.mark.parametrize(

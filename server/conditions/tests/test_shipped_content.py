@@ -3,12 +3,9 @@
 from pathlib import Path
 
 import pytest
-from django.core.management import call_command
-from django.db import transaction
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from conditions.catalog import Catalog
 from conditions.checking import check_symptoms
 from conditions.choices import AgeBand
 from conditions.evaluation import metrics
@@ -19,15 +16,6 @@ from core.evaluation import read_cases
 pytestmark = pytest.mark.django_db
 
 CASES_DIRECTORY = Path(metrics.__file__).parent
-
-
-@pytest.fixture(scope="module")
-def catalog(django_db_setup, django_db_blocker):
-    with django_db_blocker.unblock(), transaction.atomic():
-        call_command("load_content")
-        loaded_catalog = Catalog()
-        transaction.set_rollback(True)
-    return loaded_catalog
 
 
 def get_advice(catalog, age_band, *symptom_ids):

@@ -62,7 +62,7 @@
 - id: anaphylaxis-skin-with-vomiting
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
-    - [hives, swollen-lips]
+    - [hives, swollen-lips, hives-after-food]
     - [vomiting, repeated-vomiting, forceful-vomiting]
   care_level: emergency
   first_action: call_911
@@ -73,7 +73,7 @@
 - id: anaphylaxis-skin-with-breathing
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
-    - [hives, swollen-lips]
+    - [hives, swollen-lips, hives-after-food]
     - &allergic-airway
       [wheezing, fast-breathing, noisy-breathing, hoarse-voice, barking-cough, coughing-fits,
        stridor-when-upset, stridor, struggling-to-breathe]
@@ -86,7 +86,7 @@
 - id: anaphylaxis-skin-with-shock
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
-    - [hives, swollen-lips]
+    - [hives, swollen-lips, hives-after-food]
     - [pale-skin, sleepier-than-usual, racing-heart, floppy, fainting]
   care_level: emergency
   first_action: call_911
@@ -109,7 +109,7 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
     - [reaction-after-food, bee-sting]
-    - [hives, swollen-lips]
+    - [hives, swollen-lips, puffy-eyelids]
     - [cough, drooling, diarrhea, tummy-pain]
   care_level: emergency
   first_action: call_911
@@ -131,8 +131,8 @@
 - id: hives-with-swollen-lips
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
-    - [hives]
-    - [swollen-lips]
+    - [hives, hives-after-food]
+    - [swollen-lips, body-swelling]
   care_level: emergency
   first_action: go_to_er
   reason: >-
@@ -142,7 +142,7 @@
 - id: possible-allergic-reaction
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
-    - [swollen-lips, reaction-after-food]
+    - [swollen-lips, reaction-after-food, hives-after-food]
   care_level: see_doctor
   urgency: now
   reason: >-
@@ -163,9 +163,51 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
     - [rash-on-medicine]
-    - [blisters, mouth-sores, peeling-skin, red-cracked-lips]
+    - [blisters, mouth-sores, peeling-skin, red-cracked-lips, itchy-blisters, cold-sore]
   care_level: emergency
   first_action: go_to_er
   reason: >-
     Go to the ER now with the medicine, and give no more of it. A rash with blisters, peeling or
     mouth sores can be a severe reaction.
+
+- id: flaring-with-chest-illness
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [nasal-flaring]
+    - [wheezing, barking-cough, stridor-when-upset, refusing-feeds, pale-skin, sleepier-than-usual]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Flaring nostrils with these signs mean that your child is working hard to
+    breathe.
+
+- id: chest-pain
+  age_bands: [1-3y]
+  symptom_groups:
+    - [chest-pain]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Call the doctor now. Chest pain is unusual at this age and should be checked.
+
+- id: food-reaction-with-shock
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [reaction-after-food, bee-sting]
+    - [pale-skin, sleepier-than-usual, racing-heart, repeated-vomiting]
+  care_level: emergency
+  first_action: call_911
+  reason: >-
+    Call 911, and use epinephrine if it has been prescribed. These signs after a food or a sting can
+    be a severe allergic reaction.
+
+- id: food-hives-with-second-system
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [hives-after-food]
+    - [cough, drooling, diarrhea, tummy-pain]
+  care_level: emergency
+  first_action: call_911
+  reason: >-
+    Call 911, and use epinephrine if it has been prescribed. Hives after a food, together with a
+    cough, drooling or tummy symptoms, can be a severe allergic reaction.

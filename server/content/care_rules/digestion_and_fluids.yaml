@@ -53,7 +53,7 @@
   symptom_groups:
     - [no-urine]
     - [sunken-eyes, sunken-soft-spot, no-tears, sleepier-than-usual, cold-hands-feet,
-       repeated-vomiting]
+       repeated-vomiting, dry-mouth, refusing-feeds, frequent-watery-diarrhea]
   care_level: emergency
   first_action: go_to_er
   reason: >-
@@ -301,3 +301,60 @@
   reason: >-
     Go to the ER now. Past the age of colic, crying with the legs drawn up and vomiting can be a
     bowel blockage.
+
+- id: sunken-features-with-dryness
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [sunken-eyes, sunken-soft-spot]
+    - [no-tears, dry-mouth, fewer-wet-diapers, refusing-feeds]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Together, these signs can mean severe dehydration. Offer small sips or feeds
+    on the way.
+
+- id: fluid-loss-with-drowsiness
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [vomiting, forceful-vomiting, diarrhea]
+    - [sleepier-than-usual]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Call the doctor now. Unusual sleepiness with vomiting or diarrhea can mean dehydration or low
+    blood sugar.
+
+- id: heavy-fluid-loss-with-drowsiness
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [repeated-vomiting, frequent-watery-diarrhea]
+    - [sleepier-than-usual]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. A child who is losing this much fluid and is unusually sleepy needs to be seen
+    right away.
+
+- id: vomiting-with-pallor-and-drowsiness
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [vomiting, repeated-vomiting, forceful-vomiting]
+    - [pale-skin]
+    - [sleepier-than-usual]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Vomiting with pale skin and unusual sleepiness can be a blocked bowel or
+    another serious illness.
+
+- id: crying-with-bloody-stool-and-illness
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [blood-streaked-stool]
+    - [evening-crying, pulling-legs-up, inconsolable-crying]
+    - [vomiting, repeated-vomiting, pale-skin, sleepier-than-usual, tiredness]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Spells of crying with blood in the poop, in a child who is vomiting, pale or
+    drowsy, can be a blocked bowel.

@@ -279,3 +279,46 @@
   reason: >-
     Wrap your child warmly and go to the ER now. A cold child who is also unwell may have
     hypothermia or a serious infection.
+
+- id: fever-in-high-risk-child
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - *any-fever
+    - [weak-immune-system, sickle-cell-disease]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now, and call your child’s specialist on the way. With sickle cell disease or a
+    weak immune system, any fever can be a serious infection.
+
+- id: high-risk-child
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [weak-immune-system, sickle-cell-disease]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Call your child’s specialist now about any new symptom. With this condition, a mild illness can
+    turn serious quickly.
+
+- id: fever-with-wrist-and-ankle-rash
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - *any-fever
+    - [wrist-ankle-rash]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Fever with a rash that starts on the wrists and ankles can be a serious
+    infection from a tick, even if you saw no bite.
+
+- id: high-fever-with-drowsiness
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [high-fever, fever-three-days]
+    - [sleepier-than-usual]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Call the doctor now. A child who is unusually sleepy with a high or lasting fever should be
+    checked.

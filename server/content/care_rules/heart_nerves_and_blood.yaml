@@ -164,7 +164,8 @@
 - id: development-concern
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
-    - [motor-delay, speech-delay, limited-social-response, hearing-concern, poor-visual-tracking]
+    - [motor-delay, speech-delay, limited-social-response, hearing-concern, poor-visual-tracking,
+       stiff-muscles]
   care_level: see_doctor
   urgency: within_days
   reason: >-
@@ -211,3 +212,38 @@
   reason: >-
     Go to the ER now. Unexplained bruises in a child who is pale, sleepy or bleeding can mean a very
     low blood count.
+
+- id: diabetes-signs-with-weight-loss
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [excessive-thirst]
+    - [frequent-urination, wetting-accidents]
+    - [weight-loss]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now for a blood sugar test. Thirst, heavy peeing and weight loss point to diabetes,
+    which can turn dangerous within hours at this age.
+
+- id: sickle-cell-with-danger-signs
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [sickle-cell-disease]
+    - [chest-pain, fast-breathing, pale-skin, bloating, belly-lump, sleepier-than-usual,
+       inconsolable-crying]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now, and call the sickle cell team on the way. These signs can mean a problem in
+    the lungs or spleen, or a severe pain crisis.
+
+- id: feeding-strain-with-fast-breathing
+  age_bands: [3-12m]
+  symptom_groups:
+    - [sweating-with-feeds]
+    - [fast-breathing]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Fast breathing in a baby who sweats or tires during feeds can mean that the
+    heart is under strain.

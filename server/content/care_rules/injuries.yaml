@@ -112,7 +112,8 @@
   symptom_groups:
     - [swallowed-coin]
     - [drooling, gagging-on-solids, refusing-feeds, poor-appetite, cough, wheezing, noisy-breathing,
-       sore-throat, tummy-pain, vomiting, repeated-vomiting, forceful-vomiting]
+       sore-throat, tummy-pain, vomiting, repeated-vomiting, forceful-vomiting, chest-pain,
+       coughing-fits]
   care_level: emergency
   first_action: go_to_er
   reason: >-
@@ -189,3 +190,14 @@
   urgency: within_24_hours
   reason: >-
     This injury should be examined within a day. Call right away if your child is in a lot of pain.
+
+- id: infant-blistering-burn
+  age_bands: [3-12m]
+  symptom_groups:
+    - [blistering-burn]
+    - [peeling-skin, blisters]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Cool the burn under running water, then go to the ER now. In a baby, a burn that blisters and
+    peels needs hospital care.

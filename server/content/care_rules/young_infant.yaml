@@ -181,3 +181,15 @@
   care_level: see_doctor
   urgency: now
   reason: Call the doctor now. A new swelling in a young baby can be an infection or an injury.
+
+- id: young-infant-swollen-belly-with-bloody-stool
+  age_bands: [0-3m]
+  symptom_groups:
+    - [bloating]
+    - [blood-streaked-stool]
+    - [vomiting, poor-appetite, sleepier-than-usual, tiredness]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. A swollen belly and bloody poop in a young baby who is unwell can mean that
+    the bowel is inflamed or blocked.

@@ -11,7 +11,8 @@
   general_symptoms:
     [cough, coughing-fits, vomiting-after-cough, noisy-breathing, runny-nose, trouble-sleeping,
      tiredness, eczema-patches, fast-breathing, struggling-to-breathe, chest-retractions,
-     nasal-flaring, grunting-breaths, blue-lips]
+     nasal-flaring, grunting-breaths, blue-lips, low-oxygen, chest-pain, stuffy-nose, itchy-nose,
+     sneezing, wet-cough]
   summary: >-
     Some children have sensitive airways that tighten again and again, causing wheezing and a cough
     at night or with play. Many toddlers wheeze only with colds and outgrow it. Doctors go by the
@@ -100,14 +101,14 @@
       url: https://www.nationwidechildrens.org/conditions/laryngomalacia
 
 - id: inhaled-object
-  title: Choking or inhaled object
+  title: Choking, inhaled object or blocked airway
   synonyms: [foreign body aspiration, airway foreign body]
   icd_code: T17.908A
   age_bands: [0-3m, 3-12m, 1-3y]
   prevalence: uncommon
   care_level: emergency
   specialty: pediatric_pulmonology
-  characteristic_symptoms: [choking, sudden-cough-after-choking]
+  characteristic_symptoms: [choking, sudden-cough-after-choking, strangled-or-smothered]
   general_symptoms:
     [cough, coughing-fits, lingering-cough, wheezing, stridor, noisy-breathing, hoarse-voice,
      gagging-on-solids, coughing-with-feeds, drooling, swallowed-unknown-object, fast-breathing,
@@ -150,7 +151,7 @@
   general_symptoms:
     [fever, high-fever, very-high-fever, drooling, sore-throat, hoarse-voice, noisy-breathing,
      refusing-feeds, looks-very-ill, fussiness, fast-breathing, struggling-to-breathe,
-     chest-retractions, nasal-flaring, grunting-breaths, blue-lips]
+     chest-retractions, nasal-flaring, grunting-breaths, blue-lips, stridor-when-upset]
   emergency_signs: >-
     Call 911 if a feverish child drools, can’t swallow, or leans forward to breathe.
   summary: >-
@@ -182,7 +183,9 @@
   care_level: emergency
   specialty: pediatrician
   characteristic_symptoms: [breathing-pauses, blue-lips, floppy]
-  general_symptoms: [pale-skin, gray-mottled-skin, hard-to-wake, fainting, choking, spitting-up]
+  general_symptoms:
+    [pale-skin, gray-mottled-skin, hard-to-wake, fainting, choking, spitting-up,
+     struggling-to-breathe]
   emergency_signs: >-
     Call 911 if your baby stops breathing, turns blue or gray, or goes limp, even briefly.
   summary: >-

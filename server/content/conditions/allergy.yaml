@@ -12,7 +12,8 @@
      puffy-eyelids, vomiting, repeated-vomiting, forceful-vomiting, diarrhea, cough, wheezing,
      stridor, noisy-breathing, hoarse-voice, drooling, unable-to-swallow, fast-breathing,
      struggling-to-breathe, blue-lips, pale-skin, floppy, fainting, sleepier-than-usual,
-     hard-to-wake, racing-heart]
+     hard-to-wake, racing-heart, hives-after-food, tummy-pain, coughing-fits, barking-cough,
+     chest-retractions, body-swelling, insect-bite]
   emergency_signs: >-
     Use epinephrine and call 911 for a swollen tongue, or for hives with vomiting, wheezing,
     hoarseness or limpness.
@@ -50,7 +51,7 @@
   care_level: see_doctor
   urgency: within_24_hours
   specialty: pediatric_allergy
-  characteristic_symptoms: [reaction-after-food, swollen-lips]
+  characteristic_symptoms: [reaction-after-food, swollen-lips, hives-after-food]
   general_symptoms:
     [hives, rash, drool-rash, itchy-skin, puffy-eyelids, eczema-patches, vomiting, diarrhea,
      tummy-pain, sneezing, itchy-eyes]

@@ -87,7 +87,7 @@
       url: https://raisingchildren.net.au/guides/a-z-health-reference/birthmarks
 
 - id: dermal-melanocytosis
-  title: Blue-gray birthmark
+  title: Blue-gray birthmark (dermal melanocytosis)
   synonyms: [congenital dermal melanocytosis, slate gray nevus, Mongolian spot]
   icd_code: Q82.8
   age_bands: [0-3m, 3-12m, 1-3y]

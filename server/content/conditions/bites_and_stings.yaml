@@ -164,3 +164,36 @@
   sources:
     - title: 'Boston Children’s Hospital: Treatments for snake bites in children'
       url: https://www.childrenshospital.org/conditions-and-treatments/conditions/s/snake-bites/treatments
+
+- id: rocky-mountain-spotted-fever
+  title: Rocky Mountain spotted fever
+  synonyms: [RMSF, tick fever]
+  icd_code: A77.0
+  age_bands: [3-12m, 1-3y]
+  prevalence: rare
+  care_level: see_doctor
+  urgency: now
+  specialty: pediatric_infectious_disease
+  characteristic_symptoms: [wrist-ankle-rash]
+  general_symptoms:
+    [tick-bite, fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days,
+     fever-five-days, rash, hand-foot-rash, non-blanching-rash, headache, body-aches, leg-pain,
+     chills, vomiting, tummy-pain, red-eyes, light-sensitivity, poor-appetite, tiredness]
+  summary: >-
+    A serious infection that starts 2 to 14 days after a tick bite, with sudden fever, headache and
+    aches. A few days later, flat spots often appear on the wrists and ankles and spread. Treatment
+    should start before the rash does.
+  causes: >-
+    Bacteria carried by dog and wood ticks, in much of the United States. Many families never see
+    the tick. It does not pass between people.
+  treatments: |-
+    - The antibiotic doxycycline is the right treatment at every age, and doctors start it without waiting for tests.
+    - Tell the doctor about any tick, or time spent in woods or long grass, in the past two weeks.
+  when_to_call: |-
+    - **Go to the ER** for fever with a rash after a tick bite, spots that don’t fade when pressed, confusion or unusual drowsiness.
+    - **Call the doctor now** for any fever within two weeks of a tick bite.
+  sources:
+    - title: 'Children’s Hospital of Philadelphia: Rocky Mountain spotted fever in children'
+      url: https://www.chop.edu/conditions-diseases/rocky-mountain-spotted-fever-children
+    - title: 'Kids Plus Pediatrics: Rocky Mountain spotted fever'
+      url: https://kidsplus.com/parent-resources/doctors-notes/rocky-mountain-spotted-fever/

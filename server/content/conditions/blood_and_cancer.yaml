@@ -77,7 +77,7 @@
     [bloody-diarrhea, diarrhea, blood-streaked-stool, pale-skin, fewer-wet-diapers, no-urine,
      blood-in-urine, dark-urine, unexplained-bruises, non-blanching-rash, body-swelling,
      puffy-eyelids, tiredness, sleepier-than-usual, hard-to-wake, fussiness, vomiting, tummy-pain,
-     seizure]
+     seizure, bruise, fever, frequent-watery-diarrhea, jaundice]
   emergency_signs: >-
     Go to the ER if your child turns pale, pees less, bruises or looks puffy during or after
     diarrhea.
@@ -168,3 +168,36 @@
   sources:
     - title: 'Cancer Research UK: Symptoms of neuroblastoma'
       url: https://about-cancer.cancerresearchuk.org/about-cancer/childrens-cancer/neuroblastoma/symptoms
+
+- id: sickle-cell-crisis
+  title: Sickle cell pain crisis
+  synonyms: [sickle cell anemia, dactylitis]
+  icd_code: D57.00
+  age_bands: [3-12m, 1-3y]
+  prevalence: rare
+  care_level: see_doctor
+  urgency: now
+  specialty: pediatric_hematology
+  characteristic_symptoms: [sickle-cell-disease]
+  general_symptoms:
+    [swollen-hands-feet, leg-pain, chest-pain, swollen-joint, refusing-to-walk, inconsolable-crying,
+     fussiness, pale-skin, jaundice, fever, high-fever]
+  summary: >-
+    In sickle cell disease, red blood cells can block small blood vessels and cause sudden pain. In
+    babies, the first sign is often swollen, tender hands or feet. Any fever is an emergency.
+  causes: >-
+    The disease is inherited, and newborn screening usually finds it. Infection, cold or too little
+    fluid can bring on a crisis.
+  treatments: |-
+    - Follow the pain plan from your child’s sickle cell team, and give extra fluids.
+    - Use warmth on sore places, never ice.
+    - Take the temperature before each dose of pain medicine, which can hide a fever.
+  when_to_call: |-
+    - **Call 911** for trouble breathing, weakness on one side, a seizure, or a child who is hard to wake.
+    - **Go to the ER** for fever, chest pain, sudden paleness, a swollen belly, or pain that the medicine doesn’t ease.
+    - **Call the sickle cell team now** for any other new pain or swelling.
+  sources:
+    - title: 'Indiana Hemophilia and Thrombosis Center: Sickle cell emergency management'
+      url: https://www.ihtc.org/sickle-cell-emergency-management
+    - title: 'Nemours KidsHealth: Sickle cell disease and fever'
+      url: https://khpi.kidshealth.org/en/parent/1853.html

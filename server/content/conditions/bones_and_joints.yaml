@@ -130,7 +130,7 @@
   characteristic_symptoms: [limping]
   general_symptoms:
     [leg-pain, refusing-to-walk, pain-with-diaper-change, slightly-warm, runny-nose, cough,
-     fussiness]
+     fussiness, fever, stuffy-nose]
   summary: >-
     The lining of the hip is inflamed for a week or two, often after a cold. A child wakes with a
     limp or a sore thigh or knee but otherwise seems well. A doctor needs to make sure that it is

@@ -12,22 +12,9 @@
   specialty: pediatric_surgery
   characteristic_symptoms: [forceful-vomiting]
   general_symptoms:
-    [
-      vomiting,
-      repeated-vomiting,
-      spitting-up,
-      always-hungry,
-      weight-loss,
-      poor-weight-gain,
-      fewer-wet-diapers,
-      no-urine,
-      constipation,
-      fussiness,
-      sunken-soft-spot,
-      dry-mouth,
-      tiredness,
-      sleepier-than-usual,
-    ]
+    [vomiting, repeated-vomiting, spitting-up, always-hungry, weight-loss, poor-weight-gain,
+     fewer-wet-diapers, no-urine, constipation, fussiness, sunken-soft-spot, dry-mouth, tiredness,
+     sleepier-than-usual, belly-lump]
   emergency_signs: >-
     A young baby who vomits forcefully after most feeds and is hungry again right away needs the ER
     now.
@@ -59,29 +46,10 @@
   specialty: pediatric_surgery
   characteristic_symptoms: [jelly-stool, screaming-episodes]
   general_symptoms:
-    [
-      pulling-legs-up,
-      vomiting,
-      repeated-vomiting,
-      green-vomit,
-      tummy-pain,
-      severe-tummy-pain,
-      pale-skin,
-      tiredness,
-      sleepier-than-usual,
-      hard-to-wake,
-      floppy,
-      inconsolable-crying,
-      fussiness,
-      blood-streaked-stool,
-      bloody-diarrhea,
-      heavy-rectal-bleeding,
-      mucus-in-stool,
-      belly-lump,
-      hard-swollen-belly,
-      poor-appetite,
-      refusing-feeds,
-    ]
+    [pulling-legs-up, vomiting, repeated-vomiting, green-vomit, tummy-pain, severe-tummy-pain,
+     pale-skin, tiredness, sleepier-than-usual, hard-to-wake, floppy, inconsolable-crying,
+     fussiness, blood-streaked-stool, bloody-diarrhea, heavy-rectal-bleeding, mucus-in-stool,
+     belly-lump, hard-swollen-belly, poor-appetite, refusing-feeds, diarrhea, bloating]
   emergency_signs: >-
     Waves of severe pain every 15 to 20 minutes, often with vomiting, paleness, sleepiness or
     jelly-like poop, need the ER now.
@@ -162,26 +130,10 @@
   specialty: pediatric_surgery
   characteristic_symptoms: [severe-tummy-pain]
   general_symptoms:
-    [
-      tummy-pain,
-      fever,
-      high-fever,
-      fever-over-a-day,
-      vomiting,
-      repeated-vomiting,
-      poor-appetite,
-      refusing-feeds,
-      hard-swollen-belly,
-      bloating,
-      refusing-to-walk,
-      limping,
-      pulling-legs-up,
-      diarrhea,
-      fussiness,
-      inconsolable-crying,
-      tiredness,
-      looks-very-ill,
-    ]
+    [tummy-pain, fever, high-fever, fever-over-a-day, vomiting, repeated-vomiting, poor-appetite,
+     refusing-feeds, hard-swollen-belly, bloating, refusing-to-walk, limping, pulling-legs-up,
+     diarrhea, fussiness, inconsolable-crying, tiredness, looks-very-ill, very-high-fever,
+     slightly-warm, constipation, pale-skin]
   emergency_signs: >-
     Belly pain that keeps getting worse, or makes your child lie still or refuse to walk, needs the
     ER now.

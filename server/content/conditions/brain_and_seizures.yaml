@@ -9,7 +9,8 @@
   characteristic_symptoms: [seizure-with-fever, seizure]
   general_symptoms:
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-after-vaccine, sleepier-than-usual,
-     hard-to-wake, confusion, fainting, floppy, staring-spells, blue-lips, runny-nose]
+     hard-to-wake, confusion, fainting, floppy, staring-spells, blue-lips, runny-nose, chills,
+     tiredness, cough, jitteriness]
   emergency_signs: >-
     Call 911 for a first seizure, or any seizure that lasts 5 minutes. Lay your child on their side
     while you wait.
@@ -120,7 +121,8 @@
   urgency: within_days
   specialty: pediatrician
   characteristic_symptoms: [breath-holding]
-  general_symptoms: [tantrums, blue-lips, fainting, floppy, breathing-pauses, pale-skin, fussiness]
+  general_symptoms:
+    [tantrums, blue-lips, fainting, floppy, breathing-pauses, pale-skin, fussiness, minor-head-bump]
   summary: >-
     After a hurt, fright or upset, a child cries, goes silent, turns blue or pale and may briefly
     pass out. Breathing restarts by itself within a minute. Spells usually begin between 6 and 18
@@ -185,7 +187,7 @@
   general_symptoms:
     [vomiting, repeated-vomiting, forceful-vomiting, morning-vomiting, sleepier-than-usual,
      hard-to-wake, fussiness, high-pitched-cry, poor-appetite, crossed-eyes, poor-visual-tracking,
-     motor-delay, headache, seizure]
+     motor-delay, headache, seizure, unsteady-walking, stiff-muscles]
   summary: >-
     Fluid builds up inside the brain, so a baby’s head grows faster than it should. The soft spot
     may feel tight, scalp veins stand out and the eyes turn downward. A big head that follows its
@@ -265,3 +267,31 @@
   sources:
     - title: 'Children’s Hospital of Philadelphia: Pediatric stroke'
       url: https://www.chop.edu/conditions-diseases/pediatric-stroke
+
+- id: cerebral-palsy
+  title: Cerebral palsy
+  synonyms: [CP, spasticity]
+  icd_code: G80.9
+  age_bands: [0-3m, 3-12m, 1-3y]
+  prevalence: rare
+  care_level: see_doctor
+  urgency: within_days
+  specialty: pediatric_neurology
+  characteristic_symptoms: [stiff-muscles]
+  general_symptoms: [motor-delay, toe-walking, speech-delay, back-arching, floppy]
+  summary: >-
+    A lasting difference in how the brain controls muscles. Early signs are late milestones, limbs
+    that feel stiff or loose, and using one side much more than the other. Many children with one of
+    these signs do not have it.
+  causes: >-
+    The brain developed differently or was injured before, during or soon after birth. It is more
+    likely after a very early birth.
+  treatments: |-
+    - The doctor checks muscle tone and may arrange a brain scan.
+    - Physical, occupational and speech therapy help most when they start early.
+  when_to_call: |-
+    - **Call 911** for sudden stiffness, limpness or weakness, or a seizure.
+    - **Make an appointment** if the legs stiffen or cross when you lift your baby, one hand stays in a fist, or milestones are late.
+  sources:
+    - title: 'NICHD: What are the early signs of cerebral palsy?'
+      url: https://nichd.nih.gov/health/topics/cerebral-palsy/conditioninfo/signs

@@ -41,7 +41,8 @@
   specialty: urgent_care
   characteristic_symptoms: [blistering-burn, serious-burn]
   general_symptoms:
-    [minor-burn, blisters, peeling-skin, skin-peeling-in-sheets, inconsolable-crying, fussiness]
+    [minor-burn, blisters, peeling-skin, skin-peeling-in-sheets, inconsolable-crying, fussiness,
+     spreading-redness]
   summary: >-
     A burn that blisters or peels has gone below the surface. White, leathery or painless skin means
     that it is deeper still. A young child’s thin skin burns in seconds, and the damage can look
@@ -111,7 +112,7 @@
   characteristic_symptoms: [overheated]
   general_symptoms:
     [heavy-sweating, excessive-thirst, tiredness, fussiness, slightly-warm, slapped-cheeks,
-     heat-bumps, dry-mouth, dark-urine, headache, vomiting]
+     heat-bumps, dry-mouth, dark-urine, headache, vomiting, unsteady-walking, fever, pale-skin]
   summary: >-
     A child who is too hot gets flushed, sweaty, thirsty and cranky, but stays alert. They should
     perk up within half an hour of cooling down. Turning pale, weak or sick to the stomach means
@@ -164,7 +165,7 @@
       url: https://www.chla.org/blog/rn-remedies/heat-related-illnesses-know-the-signs-and-how-keep-your-child-safe
 
 - id: frostbite
-  title: Frostbite and getting too cold
+  title: Frostbite and hypothermia
   synonyms: [frostnip, cold exposure]
   icd_code: T33.90XA
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -173,7 +174,9 @@
   urgency: now
   specialty: urgent_care
   characteristic_symptoms: [cold-injury]
-  general_symptoms: [low-temperature, cold-hands-feet, blue-hands-feet, chills, blisters]
+  general_symptoms:
+    [low-temperature, cold-hands-feet, blue-hands-feet, chills, blisters, confusion,
+     sleepier-than-usual, pale-skin]
   summary: >-
     Cold first makes fingers, toes, ears and cheeks red and tingly. Skin that turns white or gray,
     hard and numb is frozen. Babies also lose body heat quickly, and may become quiet rather than
@@ -205,7 +208,7 @@
   general_symptoms:
     [cough, wheezing, vomiting, sleepier-than-usual, hard-to-wake, breathing-pauses,
      low-temperature, fast-breathing, struggling-to-breathe, chest-retractions, nasal-flaring,
-     grunting-breaths, blue-lips]
+     grunting-breaths, blue-lips, noisy-breathing, coughing-fits, tiredness]
   emergency_signs: >-
     Call 911 if your child had to be pulled from water and is coughing, drowsy or breathing
     differently.

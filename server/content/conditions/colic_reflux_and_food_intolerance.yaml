@@ -8,7 +8,8 @@
   specialty: pediatrician
   characteristic_symptoms: [evening-crying]
   general_symptoms:
-    [fussiness, pulling-legs-up, gas, trouble-sleeping, back-arching, bloating, inconsolable-crying]
+    [fussiness, pulling-legs-up, gas, trouble-sleeping, back-arching, bloating, inconsolable-crying,
+     spitting-up, stiff-muscles]
   summary: >-
     Hours of hard crying, often in the evening, in a baby who feeds, grows and acts well the rest of
     the day. It starts at 2 or 3 weeks, peaks near 6 weeks and is mostly over by 4 months. New
@@ -39,18 +40,10 @@
   prevalence: very_common
   care_level: self_care
   specialty: pediatrician
-  characteristic_symptoms: [gas, bloating]
+  characteristic_symptoms: [gas, bloating, pulling-legs-up]
   general_symptoms:
-    [
-      fussiness,
-      pulling-legs-up,
-      hiccups,
-      fussy-during-feeds,
-      straining-soft-stool,
-      tummy-pain,
-      trouble-sleeping,
-      spitting-up,
-    ]
+    [fussiness, hiccups, fussy-during-feeds, straining-soft-stool, tummy-pain, trouble-sleeping,
+     spitting-up]
   summary: >-
     Squirming, grunting and a round but soft belly that ease once your child burps or passes gas.
     All babies are gassy, most of all in the first 3 months.
@@ -82,7 +75,9 @@
   care_level: self_care
   specialty: pediatrician
   characteristic_symptoms: [spitting-up]
-  general_symptoms: [hiccups, vomiting, gas, fussiness, drool-rash]
+  general_symptoms:
+    [hiccups, vomiting, gas, fussiness, drool-rash, back-arching, fussy-during-feeds,
+     coughing-with-feeds]
   summary: >-
     Milk rolls back out without effort, often with a burp, and your baby doesn’t mind. About half of
     young babies do it daily. It peaks near 4 months and usually stops by the first birthday.
@@ -112,21 +107,9 @@
   specialty: pediatric_gastroenterology
   characteristic_symptoms: [back-arching, fussy-during-feeds]
   general_symptoms:
-    [
-      spitting-up,
-      vomiting,
-      fussiness,
-      poor-appetite,
-      refusing-feeds,
-      poor-weight-gain,
-      coughing-with-feeds,
-      cough,
-      hoarse-voice,
-      hiccups,
-      trouble-sleeping,
-      bad-breath,
-      bloody-vomit,
-    ]
+    [spitting-up, vomiting, fussiness, poor-appetite, refusing-feeds, poor-weight-gain,
+     coughing-with-feeds, cough, hoarse-voice, hiccups, trouble-sleeping, bad-breath, bloody-vomit,
+     weight-loss, repeated-vomiting, evening-crying]
   summary: >-
     Reflux that hurts or gets in the way of feeding and growth. A baby may arch, cry and pull away
     at most feeds, with or without much spit-up. Most improve a great deal during the first year.
@@ -159,23 +142,10 @@
   specialty: pediatric_gastroenterology
   characteristic_symptoms: [blood-streaked-stool, mucus-in-stool]
   general_symptoms:
-    [
-      diarrhea,
-      lingering-diarrhea,
-      green-stool,
-      spitting-up,
-      vomiting,
-      fussiness,
-      fussy-during-feeds,
-      evening-crying,
-      gas,
-      eczema-patches,
-      rash,
-      poor-weight-gain,
-      back-arching,
-      pulling-legs-up,
-      diaper-rash,
-    ]
+    [diarrhea, lingering-diarrhea, green-stool, spitting-up, vomiting, fussiness,
+     fussy-during-feeds, evening-crying, gas, eczema-patches, rash, poor-weight-gain, back-arching,
+     pulling-legs-up, diaper-rash, bloody-diarrhea, upset-after-dairy, reaction-after-food,
+     itchy-skin, constipation, poor-appetite]
   summary: >-
     Loose, slimy poop with specks or streaks of blood in a baby who otherwise seems fairly well.
     Some babies are also fussy, spit up a lot or have eczema. Most outgrow it by about a year.

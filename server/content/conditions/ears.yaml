@@ -1,5 +1,5 @@
 - id: ear-infection
-  title: Ear infection
+  title: Ear infection (otitis media)
   synonyms: [acute otitis media, middle ear infection]
   icd_code: H66.90
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -16,7 +16,8 @@
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, recurring-fevers,
      slightly-warm, fussiness, inconsolable-crying, trouble-sleeping, poor-appetite,
      fussy-during-feeds, runny-nose, stuffy-nose, thick-nasal-mucus, cough, hearing-concern,
-     eye-discharge, vomiting]
+     eye-discharge, vomiting, ear-tender-to-touch, tiredness, red-eyes, headache, sore-throat,
+     diarrhea]
   summary: >-
     Infected fluid builds up behind the eardrum, usually several days into a cold. Babies show it by
     crying more, waking at night and pulling away from feeds, often with a fever. If the eardrum
@@ -44,7 +45,7 @@
       url: https://publications.aap.org/patiented/article-abstract/doi/10.1542/peo_document072/79993/Middle-Ear-Fluid-and-Your-Child?redirectedFrom=fulltext
 
 - id: middle-ear-fluid
-  title: Fluid behind the eardrum
+  title: Fluid behind the eardrum (effusion)
   synonyms: [otitis media with effusion, glue ear]
   icd_code: H65.90
   age_bands: [3-12m, 1-3y]
@@ -55,7 +56,7 @@
   characteristic_symptoms: [hearing-concern]
   general_symptoms:
     [ear-pulling, speech-delay, stuffy-nose, runny-nose, lingering-runny-nose, mouth-breathing,
-     trouble-sleeping]
+     trouble-sleeping, ear-pain]
   summary: >-
     Fluid can sit in the middle ear for weeks after a cold or ear infection. It doesn’t cause fever
     or much pain, but it muffles sound, so your child may seem to ignore you. It usually drains by

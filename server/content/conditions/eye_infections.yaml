@@ -1,5 +1,5 @@
 - id: viral-conjunctivitis
-  title: Viral pink eye
+  title: Viral pink eye (conjunctivitis)
   synonyms: [viral conjunctivitis, pinkeye]
   icd_code: B30.9
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -45,7 +45,7 @@
       url: https://app.nemours.org/kh-article/en/parents/conjunctivitis.html
 
 - id: bacterial-conjunctivitis
-  title: Bacterial pink eye
+  title: Bacterial pink eye (conjunctivitis)
   synonyms: [bacterial conjunctivitis, pinkeye]
   icd_code: H10.029
   age_bands: [3-12m, 1-3y]
@@ -78,7 +78,7 @@
       url: https://app.nemours.org/kh-article/en/parents/conjunctivitis.html
 
 - id: neonatal-conjunctivitis
-  title: Newborn eye infection
+  title: Newborn eye infection (conjunctivitis)
   synonyms: [neonatal conjunctivitis, ophthalmia neonatorum]
   icd_code: P39.1
   age_bands: [0-3m]
@@ -151,17 +151,8 @@
   specialty: pediatrician
   characteristic_symptoms: [red-swollen-eyelid]
   general_symptoms:
-    [
-      puffy-eyelids,
-      spreading-redness,
-      fever,
-      high-fever,
-      eye-discharge,
-      eyelid-bump,
-      insect-bite,
-      runny-nose,
-      fussiness,
-    ]
+    [puffy-eyelids, spreading-redness, fever, high-fever, eye-discharge, eyelid-bump, insect-bite,
+     runny-nose, fussiness, red-eyes, very-high-fever, fever-over-a-day, eye-injury, local-swelling]
   summary: >-
     The lid and skin around one eye are swollen, warm, tender and red or darker than usual. The eye
     itself looks white and moves normally. It needs an exam and antibiotics right away, before it
@@ -182,7 +173,7 @@
       url: https://www.childrenshospital.org/conditions-and-treatments/conditions/o/orbital-cellulitis
 
 - id: orbital-cellulitis
-  title: Infection behind the eye
+  title: Infection behind the eye (orbital cellulitis)
   synonyms: [orbital cellulitis]
   icd_code: H05.019
   age_bands: [0-3m, 3-12m, 1-3y]

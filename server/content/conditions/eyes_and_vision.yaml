@@ -11,7 +11,6 @@
       urgency: within_days
   specialty: pediatrician
   characteristic_symptoms: [watery-eyes, eye-discharge]
-  general_symptoms: []
   summary: >-
     One or both eyes water all the time and collect sticky crust, while the white of the eye stays
     white. It does not bother the baby. Nine in ten open by themselves before the first birthday.
@@ -65,7 +64,7 @@
       url: https://www.forestlanepediatrics.com/about-my-baby/
 
 - id: strabismus
-  title: Crossed or wandering eye
+  title: Crossed eye (strabismus)
   synonyms: [strabismus, lazy eye, esotropia, squint]
   icd_code: H50.9
   age_bands: [0-3m, 3-12m, 1-3y]

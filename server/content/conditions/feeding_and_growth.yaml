@@ -28,7 +28,7 @@
       url: https://familyhub.stoke.gov.uk/food-nutrition-2/food-nutrition-8/2
 
 - id: newborn-underfeeding
-  title: Not getting enough milk
+  title: Not enough milk (slow weight gain)
   synonyms: [breastfeeding difficulty, poor latch, low milk supply, underfeeding]
   icd_code: P92.5
   age_bands: [0-3m]
@@ -101,7 +101,7 @@
       url: https://middlesexhealth.org/learning-center/definitions/ankyloglossia
 
 - id: slow-weight-gain
-  title: Slow weight gain
+  title: Slow weight gain (failure to thrive)
   synonyms: [failure to thrive, faltering growth, growth faltering]
   icd_code: R62.51
   age_bands: [0-3m, 3-12m, 1-3y]

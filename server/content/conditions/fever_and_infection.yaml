@@ -1,5 +1,5 @@
 - id: viral-fever
-  title: Fever from a virus
+  title: Viral fever
   synonyms: [viral illness, viral syndrome, fever without a source]
   icd_code: B34.9
   age_bands: [3-12m, 1-3y]
@@ -37,7 +37,7 @@
       url: https://healthychildren.org/English/tips-tools/symptom-checker/Pages/symptomviewer.aspx?symptom=Fever+%280-12+Months%29
 
 - id: young-infant-fever
-  title: Fever under 3 months
+  title: Fever in a baby under 3 months
   synonyms: [febrile young infant, neonatal fever, newborn fever]
   icd_code: R50.9
   age_bands: [0-3m]
@@ -89,7 +89,7 @@
     [fever-over-a-day, cold-hands-feet, pale-skin, racing-heart, fast-breathing, grunting-breaths,
      struggling-to-breathe, breathing-pauses, blue-lips, sleepier-than-usual, tiredness, fussiness,
      inconsolable-crying, high-pitched-cry, poor-appetite, vomiting, fewer-wet-diapers, no-urine,
-     non-blanching-rash, jaundice]
+     non-blanching-rash, jaundice, jitteriness, bloating]
   emergency_signs: >-
     Go to the ER for a fever, a low temperature or refused feeds. Call 911 if your baby is gray,
     limp or hard to wake.
@@ -129,7 +129,8 @@
      cold-hands-feet, pale-skin, racing-heart, fast-breathing, grunting-breaths,
      struggling-to-breathe, breathing-pauses, blue-lips, sleepier-than-usual, tiredness, confusion,
      fussiness, inconsolable-crying, high-pitched-cry, poor-appetite, refusing-feeds, weak-suck,
-     vomiting, fewer-wet-diapers, no-urine, non-blanching-rash, low-temperature]
+     vomiting, fewer-wet-diapers, no-urine, non-blanching-rash, low-temperature, weak-immune-system,
+     sickle-cell-disease, rash, blue-hands-feet]
   emergency_signs: Call 911 if your child is gray or mottled, limp or hard to wake.
   summary: >-
     Sepsis is an overwhelming reaction to an infection that starts to harm the body’s organs. A
@@ -164,7 +165,8 @@
      headache, light-sensitivity, vomiting, repeated-vomiting, forceful-vomiting, fussiness,
      inconsolable-crying, sleepier-than-usual, tiredness, confusion, floppy, poor-appetite,
      refusing-feeds, seizure, seizure-with-fever, non-blanching-rash, looks-very-ill,
-     cold-hands-feet, back-arching, pale-skin]
+     cold-hands-feet, back-arching, pale-skin, staring-spells, chills, stiff-muscles, weak-cry,
+     rash, pain-with-diaper-change]
   emergency_signs: >-
     Go to the ER for a bulging soft spot, a stiff neck or a shrill cry. Call 911 if your child is
     hard to wake or has a seizure.
@@ -201,7 +203,8 @@
   general_symptoms:
     [fever, high-fever, very-high-fever, rash, chills, cold-hands-feet, leg-pain, pale-skin,
      gray-mottled-skin, looks-very-ill, sleepier-than-usual, hard-to-wake, tiredness, floppy,
-     confusion, fussiness, vomiting, fast-breathing, stiff-neck, unexplained-bruises, poor-appetite]
+     confusion, fussiness, vomiting, fast-breathing, stiff-neck, unexplained-bruises, poor-appetite,
+     headache, body-aches, bruise, refusing-feeds]
   emergency_signs: Call 911 for a fever with red or purple spots that don’t fade when pressed.
   summary: >-
     This rare infection starts like flu and can become life-threatening within hours. Early clues
@@ -241,7 +244,8 @@
   general_symptoms:
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, fever-five-days,
      recurring-fevers, chills, frequent-urination, dark-urine, tummy-pain, vomiting, fussiness,
-     poor-appetite, tiredness, sleepier-than-usual, poor-weight-gain, constipation]
+     poor-appetite, tiredness, sleepier-than-usual, poor-weight-gain, constipation,
+     fewer-wet-diapers, diarrhea, vulvar-redness, refusing-feeds]
   summary: >-
     Bacteria have infected the bladder or kidneys. In babies, fever with no other explanation is
     often the only sign. Toddlers may cry when peeing, go more often or have new accidents.
@@ -278,7 +282,7 @@
   general_symptoms:
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, red-eyes, rash,
      hand-foot-rash, swollen-glands, tender-neck-lump, peeling-skin, fussiness, inconsolable-crying,
-     tiredness, poor-appetite]
+     tiredness, poor-appetite, swollen-lips, sandpaper-rash, dry-mouth, diaper-rash]
   summary: >-
     Kawasaki disease inflames blood vessels and causes 5 or more days of fever in a very irritable
     child. Look for red eyes without pus, red cracked lips, a rash, puffy hands or feet and a
@@ -310,7 +314,8 @@
   characteristic_symptoms: [recent-vaccine, injection-site-reaction, fever-after-vaccine]
   general_symptoms:
     [fever, slightly-warm, fussiness, sleepier-than-usual, tiredness, poor-appetite,
-     trouble-sleeping, rash, leg-pain, swollen-glands, fever-over-a-day, local-swelling]
+     trouble-sleeping, rash, leg-pain, swollen-glands, fever-over-a-day, local-swelling, high-fever,
+     limping]
   summary: >-
     A sore leg, a mild fever and a fussy or sleepy day are common after shots and pass within 2
     days. A small, firm lump can stay for a few weeks. After the MMR or chickenpox vaccine, a fever
@@ -381,7 +386,7 @@
   general_symptoms:
     [weak-suck, drooping-eyelid, constipation, poor-appetite, refusing-feeds, latch-trouble,
      drooling, coughing-with-feeds, unable-to-swallow, tiredness, sleepier-than-usual, hard-to-wake,
-     loss-of-skills, breathing-pauses, struggling-to-breathe]
+     loss-of-skills, breathing-pauses, struggling-to-breathe, motor-delay, infrequent-soft-stool]
   emergency_signs: >-
     Go to the ER if a constipated baby also has a weak suck, a weak cry or drooping eyelids. Call
     911 if your baby is limp.

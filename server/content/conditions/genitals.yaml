@@ -27,7 +27,7 @@
       url: https://healthcare.utah.edu/pediatric-surgery/conditions/hydrocele
 
 - id: testicular-torsion
-  title: Twisted testicle
+  title: Twisted testicle (testicular torsion)
   synonyms: [testicular torsion]
   icd_code: N44.00
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -36,17 +36,8 @@
   specialty: pediatric_urology
   characteristic_symptoms: [painful-testicle]
   general_symptoms:
-    [
-      swollen-scrotum,
-      inconsolable-crying,
-      screaming-episodes,
-      fussiness,
-      vomiting,
-      tummy-pain,
-      severe-tummy-pain,
-      hard-groin-lump,
-      refusing-to-walk,
-    ]
+    [swollen-scrotum, inconsolable-crying, screaming-episodes, fussiness, vomiting, tummy-pain,
+     severe-tummy-pain, hard-groin-lump, refusing-to-walk, groin-bulge, local-swelling]
   emergency_signs: >-
     A painful, hard or discolored testicle needs the ER now, because it can be lost within hours.
   summary: >-
@@ -100,7 +91,7 @@
       url: https://www.urmc.rochester.edu/urology/pediatric-patients/undescended_testes.aspx
 
 - id: balanitis
-  title: Sore foreskin or penis tip
+  title: Sore foreskin or penis tip (balanitis)
   synonyms: [balanitis, balanoposthitis]
   icd_code: N48.1
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -160,7 +151,7 @@
       url: https://www.rch.org.au/kidsinfo/fact_sheets/Penis_and_foreskin_care
 
 - id: paraphimosis
-  title: Stuck foreskin
+  title: Stuck foreskin (paraphimosis)
   synonyms: [paraphimosis]
   icd_code: N47.2
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -219,7 +210,7 @@
       url: https://womans.org/services/pregnancy-childbirth/new-parent/newborn/circumcision
 
 - id: vulvovaginitis
-  title: Irritated vulva
+  title: Irritated vulva (vulvovaginitis)
   synonyms: [vulvovaginitis, vulvitis, soap vulvitis]
   icd_code: N76.0
   age_bands: [3-12m, 1-3y]

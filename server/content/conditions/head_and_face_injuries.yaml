@@ -1,5 +1,5 @@
 - id: minor-head-injury
-  title: Minor bump on the head
+  title: Minor head injury or bump
   synonyms: [minor head injury, goose egg, scalp bruise]
   icd_code: S00.93XA
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -10,7 +10,7 @@
       care_level: emergency
   specialty: pediatrician
   characteristic_symptoms: [minor-head-bump, fall]
-  general_symptoms: [bruise, minor-cut, fussiness, headache, local-swelling]
+  general_symptoms: [bruise, minor-cut, fussiness, headache, local-swelling, vomiting, tiredness]
   emergency_signs: >-
     Under 3 months, any fall or bump to the head needs the ER, even if your baby seems fine.
   summary: >-
@@ -49,7 +49,8 @@
   general_symptoms:
     [minor-head-bump, fall, vomiting, repeated-vomiting, forceful-vomiting, sleepier-than-usual,
      hard-to-wake, confusion, fainting, seizure, unsteady-walking, one-sided-weakness, headache,
-     fussiness, inconsolable-crying, bulging-soft-spot, ear-drainage, pale-skin, floppy, deep-cut]
+     fussiness, inconsolable-crying, bulging-soft-spot, ear-drainage, pale-skin, floppy, deep-cut,
+     bruise, local-swelling, birth-scalp-swelling, tiredness, nosebleed, limb-injury]
   emergency_signs: >-
     After a fall or blow, go to the ER for vomiting or unusual behavior. Call 911 if your child
     passed out or is hard to wake.
@@ -74,18 +75,18 @@
       url: https://www.healthychildren.org/English/tips-tools/Symptom-Checker/IFrame/Pages/symptomviewer.aspx?symptom=Head+Injury
 
 - id: abusive-head-trauma
-  title: Injury from shaking or hitting
+  title: Injury from shaking or abuse
   synonyms: [abusive head trauma, shaken baby syndrome, non-accidental injury]
   icd_code: T74.4XXA
   age_bands: [0-3m, 3-12m, 1-3y]
   prevalence: rare
   care_level: emergency
   specialty: pediatrician
-  characteristic_symptoms: [shaken]
+  characteristic_symptoms: [shaken, unexplained-bruises]
   general_symptoms:
-    [unexplained-bruises, bruise, hard-to-wake, sleepier-than-usual, floppy, seizure, vomiting,
-     bulging-soft-spot, breathing-pauses, high-pitched-cry, inconsolable-crying, poor-appetite,
-     large-scalp-swelling, not-using-arm, fussiness]
+    [bruise, hard-to-wake, sleepier-than-usual, floppy, seizure, vomiting, bulging-soft-spot,
+     breathing-pauses, high-pitched-cry, inconsolable-crying, poor-appetite, large-scalp-swelling,
+     not-using-arm, fussiness]
   emergency_signs: >-
     Call 911 if your child may have been shaken or hit. Any bruise on a baby who can’t yet move
     around needs the ER.
@@ -218,7 +219,7 @@
   care_level: see_doctor
   urgency: now
   specialty: pediatric_ophthalmology
-  characteristic_symptoms: [eye-injury]
+  characteristic_symptoms: [eye-injury, pierced-eye]
   general_symptoms:
     [red-eyes, watery-eyes, itchy-eyes, light-sensitivity, puffy-eyelids, red-spot-in-eye,
      fussiness, inconsolable-crying]

@@ -12,7 +12,7 @@
     [fast-breathing, struggling-to-breathe, chest-retractions, grunting-breaths, poor-weight-gain,
      slow-growth, poor-appetite, weak-suck, heavy-sweating, tiredness, sleepier-than-usual,
      pale-skin, gray-mottled-skin, cold-hands-feet, racing-heart, body-swelling, puffy-eyelids,
-     fainting]
+     fainting, heart-murmur, low-oxygen, weight-loss]
   summary: >-
     Some heart defects are not found until days or weeks after birth. Feeding is a baby’s exercise,
     so the signs show there first: fast breathing, a sweaty head, long tiring feeds and slow weight
@@ -80,7 +80,8 @@
   characteristic_symptoms: [excessive-thirst, frequent-urination, fruity-breath]
   general_symptoms:
     [weight-loss, poor-weight-gain, always-hungry, wetting-accidents, tiredness,
-     sleepier-than-usual, fussiness, bright-red-diaper-rash, diaper-rash, dry-mouth]
+     sleepier-than-usual, fussiness, bright-red-diaper-rash, diaper-rash, dry-mouth, vomiting,
+     tummy-pain]
   summary: >-
     The body stops making insulin, so sugar builds up in the blood. Over days to weeks, a child
     drinks constantly, soaks through diapers, tires and loses weight. Young children can become
@@ -112,7 +113,8 @@
   general_symptoms:
     [fruity-breath, excessive-thirst, frequent-urination, weight-loss, vomiting, repeated-vomiting,
      tummy-pain, severe-tummy-pain, fast-breathing, struggling-to-breathe, sleepier-than-usual,
-     hard-to-wake, confusion, tiredness, dry-mouth, sunken-eyes, looks-very-ill]
+     hard-to-wake, confusion, tiredness, dry-mouth, sunken-eyes, looks-very-ill, wetting-accidents,
+     always-hungry, poor-appetite]
   emergency_signs: >-
     Go to the ER if a very thirsty child also vomits, breathes deeply or fast, has fruity breath or
     is drowsy.
@@ -168,3 +170,64 @@
   sources:
     - title: 'St. Louis Children’s Hospital: Hypothyroidism'
       url: https://www.stlouischildrens.org/conditions-treatments/hypothyroidism
+
+- id: myocarditis
+  title: Inflamed heart muscle (myocarditis)
+  synonyms: [heart failure]
+  icd_code: I40.9
+  age_bands: [0-3m, 3-12m, 1-3y]
+  prevalence: rare
+  care_level: emergency
+  specialty: pediatric_cardiology
+  general_symptoms:
+    [racing-heart, fast-breathing, struggling-to-breathe, grunting-breaths, sweating-with-feeds,
+     heavy-sweating, chest-pain, poor-appetite, tiredness, pale-skin, gray-mottled-skin,
+     cold-hands-feet, fewer-wet-diapers, body-swelling, fainting, fever, vomiting]
+  emergency_signs: >-
+    Go to the ER if your child breathes fast or has a racing heart at rest, and is also pale, sweaty
+    or too tired to feed.
+  summary: >-
+    The heart muscle becomes inflamed and pumps weakly, often a week or two after a virus. Instead
+    of recovering, a child breathes fast, tires during feeds and looks pale.
+  causes: >-
+    Usually a common virus, or the body’s reaction to one. Only a tiny share of infections affect
+    the heart.
+  treatments: |-
+    - Blood tests, a heart tracing and an ultrasound confirm it.
+    - Children are treated in the hospital, with medicines that support the heart while it heals.
+  when_to_call: |-
+    - **Call 911** if your child faints, struggles to breathe, or turns gray or blue.
+    - **Go to the ER** for fast breathing or a racing heart at rest, with pale skin or poor feeding.
+  sources:
+    - title: 'Seattle Children’s: Myocarditis symptoms and diagnosis'
+      url: https://www.seattlechildrens.org/medical-conditions/heart-blood-conditions/myocarditis-symptoms/
+
+- id: innocent-heart-murmur
+  title: Innocent heart murmur
+  synonyms: [Still’s murmur, functional murmur]
+  icd_code: R01.0
+  age_bands: [0-3m, 3-12m, 1-3y]
+  prevalence: common
+  care_level: see_doctor
+  urgency: within_days
+  care_overrides:
+    - age_band: 0-3m
+      care_level: see_doctor
+      urgency: within_24_hours
+  specialty: pediatrician
+  characteristic_symptoms: [heart-murmur]
+  summary: >-
+    An extra sound made by blood flowing through a healthy heart. Up to half of children have one at
+    some time. Only a doctor can tell it from a murmur that needs tests.
+  causes: >-
+    A child’s chest wall is thin, so normal blood flow is easy to hear, above all during a fever.
+  treatments: |-
+    - Once a doctor confirms that it is innocent, it needs no treatment and no limits on play.
+    - If there is doubt, a heart ultrasound gives the answer.
+  when_to_call: |-
+    - **Call 911** for blue lips, fainting or trouble breathing.
+    - **Call the doctor now** if your baby sweats, pants or tires out during feeds.
+    - **Make an appointment** if the murmur has not been checked, or weight gain is slow.
+  sources:
+    - title: 'NYU Langone Health: Innocent heart murmur'
+      url: https://nyulangoneib.staywellsolutionsonline.com/Library/Encyclopedia/187,1088

@@ -7,7 +7,7 @@
   care_level: self_care
   specialty: pediatrician
   characteristic_symptoms: [belly-button-bulge]
-  general_symptoms: []
+  general_symptoms: [groin-bulge, local-swelling]
   summary: >-
     A soft, painless bulge at the belly button that pops out with crying and flattens when your
     child relaxes. Most close without treatment by age 4 or 5.
@@ -26,7 +26,7 @@
       url: https://dulyhealthandcare.com/conditions/hernia
 
 - id: inguinal-hernia
-  title: Groin hernia
+  title: Groin hernia (inguinal hernia)
   synonyms: [inguinal hernia]
   icd_code: K40.90
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -42,7 +42,7 @@
       urgency: within_24_hours
   specialty: pediatric_surgery
   characteristic_symptoms: [groin-bulge]
-  general_symptoms: [swollen-scrotum, fussiness]
+  general_symptoms: [swollen-scrotum, fussiness, local-swelling]
   summary: >-
     A soft bulge in the groin, scrotum or labia that appears with crying or straining and goes away
     at rest. It does not close by itself. It is repaired soon after it is found, because bowel can
@@ -62,7 +62,7 @@
       url: https://www.childrensmn.org/services/care-specialties-departments/surgery/conditions-and-services/gastrointestinal-surgery/hernias/inguinal-hernia/
 
 - id: incarcerated-hernia
-  title: Trapped hernia
+  title: Trapped hernia (incarcerated hernia)
   synonyms: [incarcerated inguinal hernia, strangulated hernia]
   icd_code: K40.30
   age_bands: [0-3m, 3-12m, 1-3y]

@@ -9,19 +9,8 @@
   specialty: pediatric_nephrology
   characteristic_symptoms: [body-swelling]
   general_symptoms:
-    [
-      puffy-eyelids,
-      swollen-hands-feet,
-      swollen-scrotum,
-      bloating,
-      fewer-wet-diapers,
-      dark-urine,
-      blood-in-urine,
-      tiredness,
-      poor-appetite,
-      pale-skin,
-      fussiness,
-    ]
+    [puffy-eyelids, swollen-hands-feet, swollen-scrotum, bloating, fewer-wet-diapers, dark-urine,
+     blood-in-urine, tiredness, poor-appetite, pale-skin, fussiness, swollen-lips, swollen-joint]
   summary: >-
     Puffy eyes each morning, followed over days by swollen ankles, belly or genitals. Pee may be
     foamy or scant. It is often mistaken for allergies, and a simple urine test tells them apart.

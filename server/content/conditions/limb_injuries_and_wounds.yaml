@@ -8,7 +8,7 @@
   urgency: now
   specialty: urgent_care
   characteristic_symptoms: [not-using-arm]
-  general_symptoms: [limb-injury, fussiness]
+  general_symptoms: [limb-injury, fussiness, inconsolable-crying]
   summary: >-
     After a tug on the hand, a child cries and then refuses to use that arm, holding it still by the
     side with the palm turned in. There is no swelling or bruise. A doctor can fix it in seconds.
@@ -28,7 +28,7 @@
       url: https://healthychildren.org/English/tips-tools/symptom-checker/Pages/symptomviewer.aspx?symptom=Arm+Injury
 
 - id: broken-bone
-  title: Broken arm, leg or collarbone
+  title: Broken bone (fracture)
   synonyms: [fracture, buckle fracture, clavicle fracture]
   icd_code: T14.8XXA
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -71,7 +71,9 @@
   urgency: now
   specialty: pediatric_orthopedics
   characteristic_symptoms: [refusing-to-walk]
-  general_symptoms: [limping, leg-pain, limb-injury, fall, fussiness, swollen-joint, local-swelling]
+  general_symptoms:
+    [limping, leg-pain, limb-injury, fall, fussiness, swollen-joint, local-swelling,
+     pain-with-diaper-change]
   summary: >-
     A small twist can put a hairline crack in a new walker’s shin bone. The leg usually looks
     normal, but your child limps or goes back to crawling. It heals fully in about 4 weeks.
@@ -214,7 +216,7 @@
       url: https://nortonchildrens.com/health-library/article/?url=/en/parents/stitches.html
 
 - id: deep-cut
-  title: Deep cut
+  title: Deep cut (laceration)
   synonyms: [laceration, cut needing stitches, puncture wound]
   icd_code: T14.8XXA
   age_bands: [0-3m, 3-12m, 1-3y]

@@ -8,17 +8,8 @@
   specialty: pediatrician
   characteristic_symptoms: [swollen-gums, chewing-on-things, drooling]
   general_symptoms:
-    [
-      fussiness,
-      slightly-warm,
-      trouble-sleeping,
-      drool-rash,
-      poor-appetite,
-      ear-pulling,
-      slapped-cheeks,
-      fussy-during-feeds,
-      toothache,
-    ]
+    [fussiness, slightly-warm, trouble-sleeping, drool-rash, poor-appetite, ear-pulling,
+     slapped-cheeks, fussy-during-feeds, toothache, runny-nose]
   summary: >-
     Drooling, chewing and a tender spot on the gum for a few days as a tooth comes through. The
     first usually arrives near 6 months and the last by age 3. Teething does not cause a true fever,
@@ -242,3 +233,27 @@
   sources:
     - title: 'AccessMedicine: Early childhood caries'
       url: https://accessmedicine.mhmedical.com/content.aspx?sectionid=206778884&bookid=2547
+
+- id: teeth-grinding
+  title: Teeth grinding (bruxism)
+  synonyms: [tooth grinding]
+  icd_code: G47.63
+  age_bands: [3-12m, 1-3y]
+  prevalence: common
+  care_level: self_care
+  specialty: pediatric_dentistry
+  characteristic_symptoms: [teeth-grinding]
+  general_symptoms: [trouble-sleeping]
+  summary: >-
+    Many young children grind their teeth, mostly while asleep. It sounds harsh but seldom does
+    harm, and it usually stops by age 6.
+  causes: >-
+    Often there is no clear cause. Teething, an earache or a changing bite can set it off.
+  treatments: |-
+    - No treatment is usually needed, and young children should not wear a mouth guard.
+    - Mention it at the next dental visit.
+  when_to_call: |-
+    - **Make an appointment** if the teeth look worn or chipped, chewing hurts, or your child also snores most nights.
+  sources:
+    - title: 'The Children’s Dental Center: Tooth grinding'
+      url: https://thechildrensdentalcenter.com/services-accordion/toothgrinding/

@@ -83,7 +83,8 @@
   urgency: within_24_hours
   specialty: pediatric_gastroenterology
   characteristic_symptoms: [pale-stool, lingering-jaundice]
-  general_symptoms: [jaundice, dark-urine, poor-weight-gain, bloating, fussiness]
+  general_symptoms:
+    [jaundice, dark-urine, poor-weight-gain, bloating, fussiness, blood-in-urine, deep-jaundice]
   summary: >-
     A rare blockage of the tubes that drain the liver. The signs are jaundice past 2 weeks of age,
     white, gray or pale yellow poop, and dark pee, often in a baby who seems well. Surgery works
@@ -141,17 +142,8 @@
   specialty: pediatrician
   characteristic_symptoms: [red-belly-button]
   general_symptoms:
-    [
-      moist-belly-button,
-      cord-stump-spotting,
-      spreading-redness,
-      fever,
-      low-temperature,
-      fussiness,
-      poor-appetite,
-      refusing-feeds,
-      sleepier-than-usual,
-    ]
+    [moist-belly-button, cord-stump-spotting, spreading-redness, fever, low-temperature, fussiness,
+     poor-appetite, refusing-feeds, sleepier-than-usual, bloating, local-swelling]
   emergency_signs: >-
     Redness or swelling spreading from the cord onto the belly, or foul pus, needs the ER now.
   summary: >-
@@ -183,7 +175,8 @@
   characteristic_symptoms: [clustered-blisters, cold-sore, blisters]
   general_symptoms:
     [rash, punched-out-sores, mouth-sores, red-eyes, fever, low-temperature, sleepier-than-usual,
-     hard-to-wake, poor-appetite, refusing-feeds, weak-suck, fussiness, tiredness, seizure, floppy]
+     hard-to-wake, poor-appetite, refusing-feeds, weak-suck, fussiness, tiredness, seizure, floppy,
+     itchy-blisters]
   emergency_signs: >-
     A cluster of small blisters on a baby under 3 months needs the ER now, even without a fever.
   summary: >-
@@ -212,9 +205,9 @@
   prevalence: rare
   care_level: emergency
   specialty: pediatric_hematology
-  characteristic_symptoms: [unexplained-bruises, heavy-bleeding]
+  characteristic_symptoms: [unexplained-bruises, heavy-bleeding, bruise]
   general_symptoms:
-    [bruise, nosebleed, bleeding-gums, cord-stump-spotting, circumcision-complication, black-stool,
+    [nosebleed, bleeding-gums, cord-stump-spotting, circumcision-complication, black-stool,
      blood-streaked-stool, bloody-vomit, blood-in-urine, pale-skin, sleepier-than-usual, fussiness,
      bulging-soft-spot, seizure]
   emergency_signs: >-
@@ -238,3 +231,37 @@
       url: https://cdc.gov/vitamin-k-deficiency/about
     - title: 'St. Louis Children’s Hospital: Vitamin K Deficiency Bleeding'
       url: https://www.stlouischildrens.org/conditions-treatments/vitamin-k-deficiency-bleeding
+
+- id: necrotizing-enterocolitis
+  title: Necrotizing enterocolitis (NEC)
+  synonyms: [inflamed bowel in a newborn]
+  icd_code: P77.9
+  age_bands: [0-3m]
+  prevalence: rare
+  care_level: emergency
+  specialty: pediatric_surgery
+  characteristic_symptoms: [hard-swollen-belly]
+  general_symptoms:
+    [bloating, blood-streaked-stool, bloody-diarrhea, heavy-rectal-bleeding, diarrhea, vomiting,
+     green-vomit, poor-appetite, refusing-feeds, tiredness, sleepier-than-usual, hard-to-wake,
+     low-temperature, fever, breathing-pauses]
+  emergency_signs: >-
+    Go to the ER if the belly is hard, tender or discolored, the vomit is green, or a swollen belly
+    comes with bloody poop.
+  summary: >-
+    Part of a young baby’s bowel becomes inflamed and can be badly damaged within hours. The belly
+    swells, feeding goes poorly, and there may be blood in the poop. It mostly affects premature
+    babies in their first weeks.
+  causes: >-
+    An immature bowel lining is injured, and bacteria enter the bowel wall. Being born early or very
+    small is the main risk.
+  treatments: |-
+    - Stop feeding and go to the ER.
+    - In the hospital, the bowel is rested while your baby gets fluids and antibiotics through a vein.
+    - X-rays show whether surgery is needed.
+  when_to_call: |-
+    - **Call 911** if your baby is limp, gray, hard to wake or has pauses in breathing.
+    - **Go to the ER** for a hard or discolored belly, green vomit, or a swollen belly with blood in the poop.
+  sources:
+    - title: 'Seattle Children’s: Necrotizing enterocolitis symptoms'
+      url: https://www.seattlechildrens.org/medical-conditions/digestive-gastrointestinal-conditions/necrotizing-enterocolitis-symptoms/

@@ -105,7 +105,7 @@
       url: https://quality.healthfinder.fl.gov/health-encyclopedia/HIE/1/001911
 
 - id: urate-crystals
-  title: Brick dust in the diaper
+  title: Brick dust in the diaper (urate crystals)
   synonyms: [urate crystals, pink diaper stain]
   icd_code: R82.998
   age_bands: [0-3m, 3-12m]

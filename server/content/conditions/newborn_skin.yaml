@@ -53,7 +53,7 @@
       url: https://what0-18.nhs.uk/worried-your-baby-unwell-under-3-months-2/worried-about-your-baby/my-baby-has-rash
 
 - id: erythema-toxicum
-  title: Normal newborn rash
+  title: Normal newborn rash (erythema toxicum)
   synonyms: [erythema toxicum neonatorum]
   icd_code: P83.1
   age_bands: [0-3m]
@@ -108,7 +108,7 @@
       url: https://what0-18.nhs.uk/worried-your-baby-unwell-under-3-months-2/worried-about-your-baby/my-baby-has-rash
 
 - id: acrocyanosis
-  title: Bluish hands and feet
+  title: Bluish hands and feet (acrocyanosis)
   synonyms: [acrocyanosis]
   icd_code: I73.89
   age_bands: [0-3m, 3-12m]

@@ -1,5 +1,5 @@
 - id: sinus-infection
-  title: Sinus infection
+  title: Sinus infection (sinusitis)
   synonyms: [acute sinusitis, bacterial rhinosinusitis]
   icd_code: J01.90
   age_bands: [3-12m, 1-3y]
@@ -11,7 +11,7 @@
   general_symptoms:
     [thick-nasal-mucus, runny-nose, stuffy-nose, cough, wet-cough, night-cough, lingering-cough,
      fever, high-fever, fever-three-days, recurring-fevers, bad-breath, headache, puffy-eyelids,
-     fussiness, tiredness]
+     fussiness, tiredness, swollen-cheek, fever-over-a-day]
   summary: >-
     A sinus infection is likely when a cold is no better after 10 days, gets worse again after
     improving, or brings 3 days of high fever with thick snot. Green snot alone doesn’t mean one.
@@ -102,7 +102,7 @@
       url: https://www.stanfordchildrens.org/en/topic/default?id=foreign-bodies-in-the-ear-nose-and-airway-90-P02035
 
 - id: viral-sore-throat
-  title: Viral sore throat
+  title: Viral sore throat (pharyngitis)
   synonyms: [viral pharyngitis, viral tonsillitis, laryngitis]
   icd_code: J02.9
   age_bands: [3-12m, 1-3y]
@@ -147,7 +147,8 @@
   general_symptoms:
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, swollen-glands,
      tender-neck-lump, headache, tummy-pain, vomiting, poor-appetite, bad-breath, sandpaper-rash,
-     strawberry-tongue, fussiness, tiredness, body-aches]
+     strawberry-tongue, fussiness, tiredness, body-aches, rash, drooling, refusing-feeds, chills,
+     mouth-sores]
   summary: >-
     Strep causes a sudden sore throat with fever, tender neck glands and often a tummy ache, usually
     without a cough. It is uncommon before age 3 unless a brother or sister has it. Only a swab can
@@ -171,7 +172,7 @@
       url: https://naitreetgrandir.com/en/health/throat-infections-pharyngitis-tonsillitis-streptococcus
 
 - id: retropharyngeal-abscess
-  title: Deep throat abscess
+  title: Deep throat (retropharyngeal) abscess
   synonyms: [retropharyngeal abscess, deep neck infection]
   icd_code: J39.0
   age_bands: [3-12m, 1-3y]
@@ -205,7 +206,7 @@
       url: https://fpnotebook.com/ent/Mouth/RtrphrynglAbscs.htm
 
 - id: reactive-lymph-nodes
-  title: Swollen glands from a minor infection
+  title: Swollen lymph nodes from a minor infection
   synonyms: [reactive lymph nodes, lymphadenopathy]
   icd_code: R59.0
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -278,3 +279,33 @@
       url: https://blog.swedish.org/swedish-blog/lymph-nodes-in-children
     - title: 'Valley Children’s Healthcare: Lymphadenopathy in Children'
       url: https://valleychildrens.org/conditions/lymphadenopathy-in-children
+
+- id: mumps
+  title: Mumps or a swollen saliva gland
+  synonyms: [parotitis]
+  icd_code: B26.9
+  age_bands: [3-12m, 1-3y]
+  prevalence: rare
+  care_level: see_doctor
+  urgency: within_24_hours
+  specialty: pediatrician
+  characteristic_symptoms: [swollen-cheek]
+  general_symptoms:
+    [fever, high-fever, fever-over-a-day, ear-pain, toothache, sore-throat, swollen-glands,
+     tender-neck-lump, headache, body-aches, tiredness, poor-appetite, fussiness, local-swelling]
+  summary: >-
+    The saliva gland below and in front of the ear swells on one or both sides, and chewing hurts.
+    Most children are better within two weeks.
+  causes: >-
+    The mumps virus spreads in saliva and coughs, mainly to children who have not had the MMR
+    vaccine. Other viruses and bacteria can inflame the same gland.
+  treatments: |-
+    - Offer soft foods and plenty to drink. Sour foods and juice make the pain worse.
+    - Hold a warm or cool cloth against the cheek.
+    - Keep your child home, and phone before a visit so that the office can protect other patients.
+  when_to_call: |-
+    - **Go to the ER** for a stiff neck, a seizure, unusual drowsiness, severe belly pain or a painful testicle.
+    - **Call within a day** for any new swelling of the cheek or jaw, and sooner if the skin over it is red or hot.
+  sources:
+    - title: 'WebMD: Mumps symptoms'
+      url: https://webmd.com/children/mumps-symptoms

@@ -53,21 +53,9 @@
   specialty: pediatrician
   characteristic_symptoms: [rash-after-fever]
   general_symptoms:
-    [
-      rash,
-      fever,
-      high-fever,
-      very-high-fever,
-      fever-over-a-day,
-      fever-three-days,
-      fussiness,
-      poor-appetite,
-      runny-nose,
-      swollen-glands,
-      puffy-eyelids,
-      diarrhea,
-      tiredness,
-    ]
+    [rash, fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, fussiness,
+     poor-appetite, runny-nose, swollen-glands, puffy-eyelids, diarrhea, tiredness, cough,
+     slightly-warm]
   summary: >-
     Three to five days of high fever, then a rash on the trunk just as the fever ends. The small
     spots don’t itch, and are pink on light skin and easy to miss on darker skin. By the time the
@@ -105,7 +93,7 @@
   general_symptoms:
     [rash, blisters, fever, slightly-warm, high-fever, fever-over-a-day, drooling, sore-throat,
      poor-appetite, refusing-feeds, fussiness, fussy-during-feeds, diaper-rash, peeling-skin,
-     trouble-sleeping, tiredness, runny-nose]
+     trouble-sleeping, tiredness, runny-nose, drool-rash, cold-sore, itchy-blisters]
   summary: >-
     A short fever followed by painful mouth sores and spots or small blisters on the hands, feet and
     bottom. The spots are red on light skin and may be gray, brown or skin-colored on darker skin.
@@ -182,20 +170,9 @@
   specialty: pediatrician
   characteristic_symptoms: [itchy-blisters]
   general_symptoms:
-    [
-      rash,
-      blisters,
-      itchy-skin,
-      fever,
-      high-fever,
-      fever-over-a-day,
-      tiredness,
-      poor-appetite,
-      fussiness,
-      mouth-sores,
-      itchy-scalp,
-      trouble-sleeping,
-    ]
+    [rash, blisters, itchy-skin, fever, high-fever, fever-over-a-day, tiredness, poor-appetite,
+     fussiness, mouth-sores, itchy-scalp, trouble-sleeping, honey-crusts, slightly-warm, headache,
+     runny-nose]
   summary: >-
     Waves of itchy spots that turn into blisters and then scabs, with all three present at once.
     Spots are red on light skin and may be purple, brown or skin-colored on darker skin. It lasts
@@ -228,24 +205,9 @@
   specialty: pediatrician
   characteristic_symptoms: [rash-spreading-from-face]
   general_symptoms:
-    [
-      rash,
-      fever,
-      high-fever,
-      very-high-fever,
-      fever-over-a-day,
-      fever-three-days,
-      fever-five-days,
-      cough,
-      runny-nose,
-      red-eyes,
-      watery-eyes,
-      light-sensitivity,
-      tiredness,
-      poor-appetite,
-      diarrhea,
-      white-mouth-patches,
-    ]
+    [rash, fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, fever-five-days,
+     cough, runny-nose, red-eyes, watery-eyes, light-sensitivity, tiredness, poor-appetite,
+     diarrhea, white-mouth-patches, mouth-sores, eye-discharge, fussiness, stuffy-nose]
   summary: >-
     High fever, cough, runny nose and red eyes, then 3 to 5 days later a blotchy rash that moves
     from the hairline downward. It is red on light skin and may be purple or darker brown on darker
@@ -281,22 +243,9 @@
   specialty: pediatrician
   characteristic_symptoms: [sandpaper-rash, strawberry-tongue]
   general_symptoms:
-    [
-      rash,
-      fever,
-      high-fever,
-      fever-over-a-day,
-      sore-throat,
-      swollen-tonsils,
-      swollen-glands,
-      slapped-cheeks,
-      headache,
-      tummy-pain,
-      vomiting,
-      poor-appetite,
-      peeling-skin,
-      bad-breath,
-    ]
+    [rash, fever, high-fever, fever-over-a-day, sore-throat, swollen-tonsils, swollen-glands,
+     slapped-cheeks, headache, tummy-pain, vomiting, poor-appetite, peeling-skin, bad-breath,
+     very-high-fever, fever-three-days, tiredness]
   summary: >-
     A strep infection with fever, a sore throat, a bumpy red tongue and a fine rash that feels like
     sandpaper. On darker skin the rash is easier to feel than to see. Antibiotics bring quick relief

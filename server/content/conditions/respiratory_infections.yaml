@@ -14,8 +14,8 @@
   general_symptoms:
     [fever, fever-over-a-day, slightly-warm, wet-cough, night-cough, vomiting-after-cough, vomiting,
      noisy-breathing, sore-throat, hoarse-voice, watery-eyes, fussiness, poor-appetite, tiredness,
-     trouble-sleeping, swollen-glands, mouth-breathing, snoring, headache, drooling,
-     sleepier-than-usual]
+     trouble-sleeping, swollen-glands, mouth-breathing, snoring, headache, sleepier-than-usual,
+     red-eyes, body-aches]
   summary: >-
     A cold is a virus in the nose and throat. It is usually worst on days 2 to 4 and clears in 10 to
     14 days, though the cough can last 3 weeks. Snot that turns yellow or green for a few days is
@@ -53,11 +53,11 @@
       care_level: see_doctor
       urgency: now
   specialty: pediatrician
-  characteristic_symptoms: [chills, body-aches]
+  characteristic_symptoms: [chills, body-aches, flu-exposure]
   general_symptoms:
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, cough, wet-cough,
      runny-nose, stuffy-nose, sore-throat, headache, leg-pain, tiredness, sleepier-than-usual,
-     fussiness, poor-appetite, vomiting, diarrhea, red-eyes]
+     fussiness, poor-appetite, vomiting, diarrhea, red-eyes, sneezing, tummy-pain, heavy-sweating]
   summary: >-
     Flu comes on suddenly, with fever, cough, aches and a child who is clearly more worn out than
     with a cold. Most recover in about a week. Children under 2 have a higher risk of pneumonia and
@@ -95,6 +95,7 @@
       care_level: see_doctor
       urgency: now
   specialty: pediatrician
+  characteristic_symptoms: [covid-exposure]
   general_symptoms:
     [fever, high-fever, very-high-fever, fever-over-a-day, fever-three-days, chills, cough,
      wet-cough, barking-cough, runny-nose, stuffy-nose, sneezing, sore-throat, hoarse-voice,
@@ -139,7 +140,7 @@
     [hoarse-voice, cough, night-cough, fever, high-fever, fever-over-a-day, slightly-warm,
      runny-nose, stuffy-nose, sore-throat, noisy-breathing, squeaky-breathing, fussiness,
      trouble-sleeping, poor-appetite, fast-breathing, struggling-to-breathe, chest-retractions,
-     nasal-flaring, grunting-breaths, blue-lips]
+     nasal-flaring, grunting-breaths, blue-lips, sneezing, coughing-fits, tiredness]
   summary: >-
     Croup is swelling around the voice box that causes a cough like a seal’s bark and a hoarse
     voice. It often starts suddenly at night and is worst for two or three nights. A harsh noise
@@ -184,7 +185,7 @@
      thick-nasal-mucus, sneezing, fever, high-fever, fever-over-a-day, slightly-warm,
      noisy-breathing, poor-appetite, refusing-feeds, fewer-wet-diapers, fussiness, tiredness,
      sleepier-than-usual, trouble-sleeping, breathing-pauses, struggling-to-breathe,
-     grunting-breaths, blue-lips]
+     grunting-breaths, blue-lips, low-oxygen, fever-three-days, vomiting]
   summary: >-
     Bronchiolitis begins as a cold and then moves into the smallest airways, causing wheezing,
     faster breathing and tiring feeds. It peaks around days 3 to 5. Most babies recover at home in 2
@@ -228,7 +229,8 @@
      recurring-fevers, chills, cough, wet-cough, lingering-cough, vomiting-after-cough,
      noisy-breathing, runny-nose, tiredness, sleepier-than-usual, fussiness, poor-appetite,
      refusing-feeds, vomiting, tummy-pain, pale-skin, looks-very-ill, struggling-to-breathe,
-     chest-retractions, nasal-flaring, blue-lips]
+     chest-retractions, nasal-flaring, blue-lips, low-oxygen, chest-pain, wheezing, stuffy-nose,
+     night-cough, body-aches, headache, coughing-fits]
   emergency_signs: >-
     Go to the ER if your baby has a fever or fast breathing. Call 911 for grunting, ribs pulling in
     or blue lips.
@@ -273,9 +275,9 @@
   specialty: pediatrician
   characteristic_symptoms: [coughing-fits, whooping]
   general_symptoms:
-    [cough, night-cough, lingering-cough, vomiting-after-cough, vomiting, runny-nose, stuffy-nose,
-     sneezing, fever, slightly-warm, breathing-pauses, blue-lips, struggling-to-breathe, tiredness,
-     poor-appetite, red-spot-in-eye]
+    [cough, night-cough, lingering-cough, vomiting, runny-nose, stuffy-nose, sneezing, fever,
+     slightly-warm, breathing-pauses, blue-lips, struggling-to-breathe, tiredness, poor-appetite,
+     red-spot-in-eye, fast-breathing, fussiness, vomiting-after-cough]
   emergency_signs: >-
     Coughing fits under 3 months need the ER. Call 911 if your baby stops breathing or turns blue.
   summary: >-

@@ -125,17 +125,8 @@
   specialty: pediatrician
   characteristic_symptoms: [night-itching]
   general_symptoms:
-    [
-      itchy-skin,
-      rash,
-      hand-foot-rash,
-      blisters,
-      itchy-blisters,
-      trouble-sleeping,
-      fussiness,
-      skin-fold-rash,
-      itchy-scalp,
-    ]
+    [itchy-skin, rash, hand-foot-rash, blisters, itchy-blisters, trouble-sleeping, fussiness,
+     skin-fold-rash, itchy-scalp, eczema-patches, insect-bite]
   summary: >-
     A fiercely itchy, bumpy rash that is worse at night, often with others at home itching too.
     Babies get it on the palms, soles and scalp, and toddlers on the wrists, waist and between the

@@ -13,7 +13,8 @@
   specialty: pediatrician
   characteristic_symptoms: [honey-crusts]
   general_symptoms:
-    [rash, blisters, itchy-skin, swollen-glands, eczema-patches, drool-rash, runny-nose]
+    [rash, blisters, itchy-skin, swollen-glands, eczema-patches, drool-rash, runny-nose, cold-sore,
+     boil, spreading-redness]
   summary: >-
     Sores that weep and dry into honey-colored crusts, usually near the nose and mouth. The redness
     around them is harder to see on darker skin, but the crust looks the same. It spreads easily and
@@ -48,7 +49,8 @@
   characteristic_symptoms: [spreading-redness, circumcision-complication]
   general_symptoms:
     [rash, fever, high-fever, chills, insect-bite, minor-cut, boil, swollen-glands, fussiness,
-     limping, leg-pain, swollen-breasts, red-belly-button, local-swelling]
+     limping, leg-pain, swollen-breasts, red-belly-button, local-swelling, fever-over-a-day,
+     limb-injury, animal-bite]
   summary: >-
     An area of skin that is warm, swollen, painful and getting bigger. It is red on light skin, and
     may look purple, darker or just tight and shiny on brown skin. It needs an antibiotic the same
@@ -229,21 +231,9 @@
   specialty: pediatric_dermatology
   characteristic_symptoms: [punched-out-sores]
   general_symptoms:
-    [
-      eczema-patches,
-      clustered-blisters,
-      blisters,
-      rash,
-      honey-crusts,
-      itchy-skin,
-      fever,
-      high-fever,
-      fussiness,
-      tiredness,
-      swollen-glands,
-      poor-appetite,
-      looks-very-ill,
-    ]
+    [eczema-patches, clustered-blisters, blisters, rash, honey-crusts, itchy-skin, fever,
+     high-fever, fussiness, tiredness, swollen-glands, poor-appetite, looks-very-ill, cold-sore,
+     itchy-blisters]
   emergency_signs: >-
     Eczema that suddenly turns painful, with look-alike blisters or small round open sores, needs
     emergency care now.

@@ -71,7 +71,7 @@
       url: https://healthy.kaiserpermanente.org/health-wellness/health-encyclopedia/he.yeast-diaper-rash-in-children-care-instructions.abk7207
 
 - id: eczema
-  title: Eczema
+  title: Eczema and dry skin
   synonyms: [atopic dermatitis, infantile eczema]
   icd_code: L20.9
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -192,7 +192,7 @@
       url: https://sproutpediatricsnola.com/newborns/?tArticleId=670
 
 - id: intertrigo
-  title: Skin fold rash
+  title: Skin fold rash (intertrigo)
   synonyms: [intertrigo, neck fold rash]
   icd_code: L30.4
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -221,7 +221,7 @@
       url: https://dftbskindeep.com/all-diagnoses/intertrigo/
 
 - id: contact-dermatitis
-  title: Contact rash
+  title: Contact rash (contact dermatitis)
   synonyms: [contact dermatitis, poison ivy, nickel rash]
   icd_code: L25.9
   age_bands: [0-3m, 3-12m, 1-3y]

@@ -15,7 +15,8 @@
   specialty: pediatrician
   characteristic_symptoms: [hives]
   general_symptoms:
-    [rash, itchy-skin, runny-nose, cough, fever, puffy-eyelids, swollen-hands-feet, fussiness]
+    [rash, itchy-skin, runny-nose, cough, fever, puffy-eyelids, swollen-hands-feet, fussiness,
+     hives-after-food, slightly-warm, stuffy-nose]
   summary: >-
     Raised, itchy welts that change shape and move around the body within hours. They are pink with
     pale centers on light skin and often skin-colored on darker skin. Hives alone, in a child who is
@@ -37,7 +38,7 @@
       url: https://healthlibrary.childrenshospital.org/conditions/urticaria-hives
 
 - id: drug-rash
-  title: Rash from a medicine
+  title: Rash from a medicine (drug rash)
   synonyms: [amoxicillin rash, drug eruption, antibiotic rash]
   icd_code: L27.0
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -120,21 +121,9 @@
   specialty: pediatrician
   characteristic_symptoms: [non-blanching-rash]
   general_symptoms:
-    [
-      rash,
-      unexplained-bruises,
-      swollen-joint,
-      leg-pain,
-      limping,
-      refusing-to-walk,
-      tummy-pain,
-      severe-tummy-pain,
-      vomiting,
-      blood-in-urine,
-      blood-streaked-stool,
-      swollen-hands-feet,
-      swollen-scrotum,
-    ]
+    [rash, unexplained-bruises, swollen-joint, leg-pain, limping, refusing-to-walk, tummy-pain,
+     severe-tummy-pain, vomiting, blood-in-urine, blood-streaked-stool, swollen-hands-feet,
+     swollen-scrotum, bruise, body-swelling]
   emergency_signs: >-
     Purple spots that do not fade when pressed need the ER now, because a dangerous infection can
     look the same.
@@ -156,3 +145,28 @@
   sources:
     - title: 'Sydney Children’s Hospitals Network: Henoch-Schönlein purpura'
       url: https://www.schn.health.nsw.gov.au/henoch-schonlein-purpura-hsp-factsheet
+
+- id: keratosis-pilaris
+  title: Dry, bumpy skin (keratosis pilaris)
+  synonyms: [chicken skin]
+  icd_code: L85.8
+  age_bands: [3-12m, 1-3y]
+  prevalence: common
+  care_level: self_care
+  specialty: pediatric_dermatology
+  characteristic_symptoms: [rough-arm-bumps]
+  general_symptoms: [dry-skin, rash]
+  summary: >-
+    Tiny rough bumps on the upper arms, thighs or cheeks that stay for months and don’t bother your
+    child. They are harmless, not contagious, and often fade with age.
+  causes: >-
+    Dead skin plugs the openings of small hairs. It runs in families and is worse in dry winter air.
+  treatments: |-
+    - Put on a plain, fragrance-free cream after each bath.
+    - Don’t scrub the bumps, and ask the doctor before using a cream with an acid or urea.
+  when_to_call: |-
+    - **Call the doctor now** for spreading redness, pus or fever.
+    - **Make an appointment** if the bumps itch a lot.
+  sources:
+    - title: 'Kaiser Permanente: Keratosis pilaris in children'
+      url: https://healthy.kaiserpermanente.org/health-wellness/health-encyclopedia/he.keratosis-pilaris-in-children-care-instructions.abo3261

@@ -186,7 +186,7 @@
   characteristic_symptoms: [limited-social-response, repetitive-movements]
   general_symptoms:
     [speech-delay, loss-of-skills, hearing-concern, tantrums, picky-eating, toe-walking,
-     head-banging, trouble-sleeping]
+     head-banging, trouble-sleeping, motor-delay]
   summary: >-
     Autism is a difference in how a child communicates, plays and takes in the world. Early signs
     include not responding to their name, not pointing to share things, little eye contact and
@@ -236,3 +236,52 @@
   sources:
     - title: 'Hospital for Special Surgery: Your Baby’s First Year: Is It Developmental Delay?'
       url: https://www.hss.edu/conditions_developmental-delays-infants-babys-first-year.asp
+
+- id: separation-anxiety
+  title: Separation anxiety
+  synonyms: [stranger anxiety, clinginess]
+  icd_code: R45.89
+  age_bands: [3-12m, 1-3y]
+  prevalence: common
+  care_level: self_care
+  specialty: pediatrician
+  characteristic_symptoms: [separation-distress]
+  general_symptoms: [fussiness, trouble-sleeping, tantrums, nightmares]
+  summary: >-
+    Crying and clinging when you leave, or when a stranger comes close, is a normal stage from about
+    6 months to 3 years. Your child settles once you are back.
+  causes: >-
+    Your child now knows that you exist when out of sight, but can’t yet tell when you will return.
+  treatments: |-
+    - Say a short, cheerful goodbye the same way each time, rather than slipping out.
+    - Practice with brief separations, and let your child warm up to new people from your lap.
+  when_to_call: |-
+    - **Call the doctor now** if your child can’t be comforted even in your arms.
+    - **Make an appointment** if the distress lasts most of the time you are away, for weeks.
+  sources:
+    - title: 'Southampton City Council: Separation anxiety'
+      url: https://www.southampton.gov.uk/children-families/early-years-and-childcare/parents-carers/southampton-spotlights/separation-anxiety/
+
+- id: early-stuttering
+  title: Early stuttering
+  synonyms: [stammering, developmental disfluency]
+  icd_code: F80.81
+  age_bands: [1-3y]
+  prevalence: common
+  care_level: self_care
+  specialty: pediatric_development
+  characteristic_symptoms: [stuttering]
+  summary: >-
+    Many children between 2 and 5 go through a spell of repeating words or sounds. About four in
+    five grow out of it.
+  causes: >-
+    Language grows faster than the skill of speaking smoothly. Lasting stuttering often runs in
+    families, and parents do not cause it.
+  treatments: |-
+    - Speak slowly yourself, and let your child finish without correcting or hurrying them.
+    - A speech therapist can help early if it does not fade.
+  when_to_call: |-
+    - **Make an appointment** if it lasts over 3 months, gets worse or runs in the family, or if your child strains, blinks or avoids talking.
+  sources:
+    - title: 'Discover Speech Therapy: Stuttering in preschoolers'
+      url: https://discoverspeechtherapy.com/stuttering-in-preschoolers-typical-disfluencies-developmental-stuttering-and-when-to-refer/

@@ -12,18 +12,8 @@
   specialty: pediatrician
   characteristic_symptoms: [constipation, painful-stools, stool-withholding]
   general_symptoms:
-    [
-      tummy-pain,
-      bloating,
-      gas,
-      fussiness,
-      poor-appetite,
-      blood-streaked-stool,
-      anal-tear,
-      pulling-legs-up,
-      picky-eating,
-      wetting-accidents,
-    ]
+    [tummy-pain, bloating, gas, fussiness, poor-appetite, blood-streaked-stool, anal-tear,
+     pulling-legs-up, picky-eating, wetting-accidents, infrequent-soft-stool]
   summary: >-
     Poop that is hard, pellet-like or painful to pass. A toddler who stiffens, hides or crosses
     their legs is usually holding it in. Soft poop is not constipation, even when days go by between
@@ -48,7 +38,7 @@
       url: https://www.sclhealth.org/health-library/content/?contentTypeID=123&contentID=constipation&language=en
 
 - id: infant-dyschezia
-  title: Normal straining to poop
+  title: Normal straining to poop (dyschezia)
   synonyms: [infant dyschezia, grunting baby syndrome]
   icd_code: R19.8
   age_bands: [0-3m, 3-12m]
@@ -148,7 +138,8 @@
   specialty: pediatrician
   characteristic_symptoms: [itchy-bottom, worms-in-stool]
   general_symptoms:
-    [trouble-sleeping, night-itching, itchy-skin, vulvar-redness, fussiness, tummy-pain]
+    [trouble-sleeping, night-itching, itchy-skin, vulvar-redness, fussiness, tummy-pain,
+     diaper-rash]
   summary: >-
     An itchy bottom at night, caused by white worms that look like short bits of thread. You may
     spot them with a flashlight 2 or 3 hours after bedtime. They are common, harmless and easy to
@@ -205,3 +196,58 @@
   sources:
     - title: 'Current Gastroenterology Reports: Rectal prolapse in children'
       url: https://link.springer.com/doi/10.1007/s11894-016-0496-y
+
+- id: antibiotic-diarrhea
+  title: Diarrhea from an antibiotic
+  synonyms: [antibiotic-associated diarrhea]
+  icd_code: K52.1
+  age_bands: [3-12m, 1-3y]
+  prevalence: common
+  care_level: self_care
+  specialty: pediatrician
+  characteristic_symptoms: [diarrhea-on-antibiotics]
+  general_symptoms: [diarrhea, diaper-rash, gas, green-stool, tummy-pain]
+  summary: >-
+    About one child in five gets loose poop during a course of antibiotics. It is usually mild, is
+    not an allergy, and settles a few days after the last dose.
+  causes: >-
+    Antibiotics also kill some of the helpful bacteria in the gut.
+  treatments: |-
+    - Keep giving the antibiotic unless the doctor says to stop.
+    - Offer extra fluids and normal meals, but no juice or soda.
+    - Use a thick diaper cream. Don’t give anti-diarrhea medicine.
+  when_to_call: |-
+    - **Call the doctor now** for blood in the poop, a new fever, bad belly pain, or no pee in 8 hours.
+    - **Call within a day** if the diarrhea is very frequent, or you want to stop the antibiotic.
+  sources:
+    - title: 'Pediatric Advisor: Antibiotic-associated diarrhea'
+      url: https://hhma.org/healthadvisor/pa-diaranti-hhg/
+
+- id: normal-infrequent-stools
+  title: Normal infrequent poops
+  synonyms: [breastfed stool pattern]
+  icd_code: R19.4
+  age_bands: [0-3m, 3-12m]
+  prevalence: very_common
+  care_level: self_care
+  specialty: pediatrician
+  characteristic_symptoms: [infrequent-soft-stool]
+  general_symptoms: [constipation, straining-soft-stool, gas]
+  summary: >-
+    From about 6 weeks of age, a breastfed baby may go several days between poops. If the poop is
+    soft and your baby feeds well and is comfortable, this is not constipation.
+  causes: >-
+    Breast milk leaves very little waste. In the first month, though, few poops can mean that a baby
+    is not getting enough milk.
+  treatments: |-
+    - Feed as usual, and check that there are at least 6 wet diapers a day.
+    - Don’t give water, juice, laxatives or suppositories unless the doctor advises it.
+  when_to_call: |-
+    - **Go to the ER** for green vomit, a hard swollen belly, or a weak suck or cry.
+    - **Call within a day** if your baby is under 6 weeks old and poops less than once a day.
+    - **Call the doctor** if the poop is hard or bloody, or a full week passes without one.
+  sources:
+    - title: 'Parents: Is it normal for my breastfed baby not to poop for days?'
+      url: https://www.parents.com/advice/babies/breastfeeding/is-it-normal-for-my-breastfed-baby-not-to-poop-for-days/
+    - title: 'Healthline: Poop in breastfed babies'
+      url: https://www.healthline.com/health/parenting/breastfed-poop

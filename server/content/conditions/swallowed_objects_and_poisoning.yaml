@@ -10,7 +10,7 @@
   general_symptoms:
     [drooling, unable-to-swallow, gagging-on-solids, refusing-feeds, poor-appetite, vomiting, cough,
      noisy-breathing, sore-throat, tummy-pain, fussiness, bloody-vomit, black-stool, hoarse-voice,
-     stridor, fever]
+     stridor, fever, chest-pain, choking, wheezing]
   emergency_signs: >-
     Go to the ER now if your child may have swallowed a battery, even with no symptoms.
   summary: >-

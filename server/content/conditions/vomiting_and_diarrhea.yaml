@@ -14,7 +14,8 @@
   general_symptoms:
     [fever, high-fever, fever-over-a-day, slightly-warm, poor-appetite, tummy-pain, fussiness,
      tiredness, gas, bloating, green-stool, mucus-in-stool, diaper-rash, forceful-vomiting,
-     fewer-wet-diapers, sleepier-than-usual, trouble-sleeping]
+     fewer-wet-diapers, sleepier-than-usual, trouble-sleeping, runny-nose, headache, body-aches,
+     refusing-feeds, dark-urine]
   summary: >-
     Sudden vomiting, watery diarrhea or both, sometimes with a fever. Vomiting usually eases within
     a day or two, and loose poop within a week or so. The goal is to prevent dehydration.
@@ -47,29 +48,13 @@
   urgency: now
   specialty: pediatrician
   characteristic_symptoms:
-    [fewer-wet-diapers, no-urine, dry-mouth, no-tears, sunken-eyes, sunken-soft-spot]
+    [fewer-wet-diapers, no-urine, dry-mouth, no-tears, sunken-eyes, sunken-soft-spot, skin-tenting]
   general_symptoms:
-    [
-      dark-urine,
-      brick-dust-urine,
-      smelly-urine,
-      excessive-thirst,
-      vomiting,
-      repeated-vomiting,
-      diarrhea,
-      frequent-watery-diarrhea,
-      poor-appetite,
-      refusing-feeds,
-      tiredness,
-      sleepier-than-usual,
-      hard-to-wake,
-      fussiness,
-      cold-hands-feet,
-      weight-loss,
-      fever,
-      racing-heart,
-      floppy,
-    ]
+    [dark-urine, brick-dust-urine, smelly-urine, excessive-thirst, vomiting, repeated-vomiting,
+     diarrhea, frequent-watery-diarrhea, poor-appetite, refusing-feeds, tiredness,
+     sleepier-than-usual, hard-to-wake, fussiness, cold-hands-feet, weight-loss, fever,
+     racing-heart, floppy, forceful-vomiting, weak-suck, high-fever, pale-skin, gray-mottled-skin,
+     fast-breathing]
   summary: >-
     Your child has lost more fluid than they have taken in. Early signs are fewer wet diapers, dark
     pee, a dry mouth and few tears. Sunken eyes, cold hands and unusual sleepiness mean it has
@@ -93,7 +78,7 @@
       url: https://www.schn.health.nsw.gov.au/dehydration-babies-and-children-factsheet
 
 - id: bacterial-gastroenteritis
-  title: Bacterial gut infection
+  title: Bacterial gastroenteritis (food poisoning)
   synonyms:
     [food poisoning, salmonella, shigella, campylobacter, E. coli, bacterial gastroenteritis]
   icd_code: A04.9
@@ -191,7 +176,8 @@
       urgency: within_days
   specialty: pediatrician
   characteristic_symptoms: [lingering-diarrhea]
-  general_symptoms: [diarrhea, green-stool, mucus-in-stool, diaper-rash, gas]
+  general_symptoms:
+    [diarrhea, green-stool, mucus-in-stool, diaper-rash, gas, frequent-watery-diarrhea]
   summary: >-
     Several loose poops a day for weeks, often with bits of food in them, in a child who is happy
     and growing well. It rarely happens during sleep, and it is outgrown by school age.
@@ -244,3 +230,58 @@
   sources:
     - title: 'Nationwide Children’s Hospital: Upper GI Bleeding'
       url: https://www.nationwidechildrens.org/upper-gi-bleeding
+
+- id: lactose-intolerance
+  title: Lactose intolerance
+  synonyms: [lactase deficiency, dairy intolerance]
+  icd_code: E73.9
+  age_bands: [3-12m, 1-3y]
+  prevalence: uncommon
+  care_level: see_doctor
+  urgency: within_days
+  specialty: pediatrician
+  characteristic_symptoms: [upset-after-dairy]
+  general_symptoms:
+    [diarrhea, lingering-diarrhea, gas, bloating, tummy-pain, diaper-rash, fussiness, green-stool]
+  summary: >-
+    Milk brings on gas, cramps and watery poop within a few hours. At this age it usually follows a
+    stomach bug and clears within weeks. It is not a milk allergy.
+  causes: >-
+    An infection can wear away the part of the gut lining that digests milk sugar. The undigested
+    sugar then draws in water and makes gas.
+  treatments: |-
+    - Keep breastfeeding.
+    - Ask the doctor about lactose-free formula or milk for 2 to 4 weeks, and when to switch back.
+    - Cut down on juice, and protect the bottom with a thick diaper cream.
+  when_to_call: |-
+    - **Call 911** for trouble breathing, or hives with vomiting, after milk. That is an allergic reaction.
+    - **Call the doctor now** for blood in the poop or no pee in 8 hours.
+    - **Make an appointment** before you take dairy out of your child’s diet.
+  sources:
+    - title: 'Nutrition4Kids: Ongoing diarrhea'
+      url: https://nutrition4kids.com/articles/ongoing-diarrhea-diet-can-help/
+
+- id: motion-sickness
+  title: Motion sickness
+  synonyms: [car sickness, travel sickness]
+  icd_code: T75.3XXA
+  age_bands: [3-12m, 1-3y]
+  prevalence: common
+  care_level: self_care
+  specialty: pediatrician
+  characteristic_symptoms: [car-sickness]
+  summary: >-
+    A child goes quiet, pale or sweaty during a ride and may vomit, then feels better soon after it
+    ends. It is common in toddlers and rare in babies.
+  causes: >-
+    The inner ear feels movement that the eyes don’t see.
+  treatments: |-
+    - Stop somewhere safe for fresh air. Never unbuckle your child in a moving car.
+    - Offer a light snack before the trip, and put away screens and books.
+    - Ask the doctor before using any motion sickness medicine. None is meant for children under 2.
+  when_to_call: |-
+    - **Go to the ER** for vomiting after a head injury, or with unusual drowsiness or unsteady walking.
+    - **Call the doctor** if the vomiting goes on for hours after the ride, or also happens at other times.
+  sources:
+    - title: 'Northwest Arkansas Democrat-Gazette: Staying in motion without motion sickness'
+      url: https://hl.nwaonline.com/news/2022/jul/06/staying-in-motion-without-motion-sickness/

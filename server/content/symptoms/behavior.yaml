@@ -1,5 +1,5 @@
 - id: fussiness
-  name: Fussy or crying more
+  name: Fussy, irritable or crying more
   description: Crankier than usual, but can be comforted.
   body_area: behavior
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -8,7 +8,9 @@
     [fussy, crying, cranky, irritable, crying a lot, crying more than usual, clingy, grumpy, whiny,
      unsettled, grizzly, miserable, wants to be held, whingy, fretful, hard to settle, moody, upset,
      restless, cries when put down, seems to be in pain, uncomfortable, won’t settle, screaming,
-     grizzling]
+     grizzling, agitated, irritability, cries more, needy, tearful, won’t be put down,
+     crying all day, cries all the time, in a bad mood, fusses at diaper changes, a bit grumpy,
+     cried then settled, calms when held, can be soothed, crying at night and day, irritated]
 
 - id: evening-crying
   name: Long crying spells, fine in between
@@ -21,10 +23,13 @@
      crying at the same time every day, cries for hours in the evening, screams every night,
      late afternoon crying, crying jags, happy between crying spells, fussy in the evenings,
      inconsolable in the evenings, crying for hours, fine between crying spells,
-     cries 3 hours a day, period of purple crying, fine during the day]
+     cries 3 hours a day, period of purple crying, fine during the day,
+     crying spells in the evening, cries at the same time each night, paroxysms of crying,
+     screams every evening, cries after dinner time, crying peaks in the evening, evening screaming,
+     cries all evening, content between spells]
 
 - id: inconsolable-crying
-  name: Can’t be comforted for 2 hours
+  name: Inconsolable crying for 2 hours
   description: Nonstop crying that is unlike your child’s usual crying.
   body_area: behavior
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -33,7 +38,10 @@
      nothing calms her, crying for hours nonstop, constant screaming, can’t console,
      continuous crying, screaming nonstop, crying for over two hours, screams when touched,
      cries more when held, doesn’t want to be touched, extremely irritable,
-     nothing helps the crying]
+     nothing helps the crying, can’t be comforted for 2 hours, crying for 3 hours straight,
+     cries when picked up, irritable when handled, hysterical crying, can’t calm him down,
+     won’t stop screaming, won’t calm down, screaming for hours, nothing soothes him,
+     can’t settle her at all, unconsolable, screams when moved]
   red_flags:
     - age_bands: [0-3m, 3-12m]
       first_action: go_to_er
@@ -55,7 +63,10 @@
      bouts of severe crying, screaming on and off, episodes of intense crying, crying in waves,
      crying spells then goes pale, sleepy between crying episodes, sudden crying attacks,
      crying fits that come and go, tummy pain that comes in waves, doubles up screaming then stops,
-     screams then calms down]
+     screams then calms down, intermittent inconsolable crying, episodic abdominal pain,
+     screaming spells, screaming fits, cries in bursts, screams in bursts, fits of screaming,
+     crying comes and goes, sudden screaming, screams and draws legs up, screams and goes pale,
+     cramps come every 20 minutes, sudden severe crying]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -72,7 +83,7 @@
   synonyms:
     [high pitched cry, shrill cry, piercing cry, strange cry, high pitched scream, abnormal cry,
      cat like cry, unusual cry, cry sounds different, screeching cry, cry sounds wrong,
-     shrieking cry]
+     shrieking cry, shrill scream, weird cry, squealing cry]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -87,7 +98,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [weak cry, feeble cry, moaning, too weak to cry, barely crying, faint cry, whimpering weakly,
-     quiet cry, cry is getting weaker, soft cry, groaning, no strength to cry]
+     quiet cry, cry is getting weaker, soft cry, groaning, no strength to cry, whimpering,
+     pitiful cry, cry like a kitten]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -101,21 +113,23 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [draws knees up, knees to chest, pulls legs to tummy, scrunching up, curling up legs,
-     drawing up legs, clenched fists, kicks legs when crying, tenses up when crying,
-     red faced when crying, squirming, bunching up]
+     drawing up legs, clenched fists, kicks legs when crying, tenses up when crying, squirming,
+     bunching up, squirmy, pulling legs to chest, knees up when crying, red faced crying,
+     tight fists, knees to tummy, curls into a ball, grunts and squirms, balled up fists]
 
 - id: sleepier-than-usual
-  name: Sleepier than usual
+  name: More sleepy or drowsy than usual
   description: Sleeps more, but wakes fully and looks at you.
   body_area: behavior
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [sleepy, sleeping more, drowsy, sleeping a lot, extra naps, dozy, sleeping all day, long naps,
-     sleeps through feeds, falls asleep while feeding, groggy, very sleepy, needs waking for feeds,
-     somnolent, sleeping more than usual, quieter than usual]
+     sleeps through feeds, falls asleep while feeding, groggy, needs waking for feeds, somnolent,
+     sleeping more than usual, quieter than usual, sleepy afterward, extra sleepy,
+     sleepier than usual]
 
 - id: hard-to-wake
-  name: Hard to wake or not responding
+  name: Lethargic, hard to wake or unresponsive
   description: Won’t wake fully, stay awake or look at you.
   body_area: behavior
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -124,7 +138,11 @@
      difficult to rouse, unconscious, not responding, barely responsive, can’t wake him, out of it,
      unusually drowsy, extremely sleepy, too sleepy to feed, very sleepy and hard to wake,
      not alert, lifeless, won’t wake to feed, not waking for feeds, won’t open eyes or react,
-     doesn’t react to me, can’t keep eyes open]
+     doesn’t react to me, can’t keep eyes open, very sleepy, very drowsy, hard to keep awake,
+     won’t wake to eat, obtunded, reduced level of consciousness, not interacting,
+     glassy eyed and not reacting, stupor, won’t stay awake, limp and unresponsive,
+     just lies there and stares, can’t get her to wake, not with it, very lethargic,
+     keeps drifting off]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -140,7 +158,8 @@
   age_bands: [3-12m, 1-3y]
   synonyms:
     [confused, disoriented, doesn’t recognize me, delirious, acting drunk, dazed, not making sense,
-     slurred speech, hallucinating, acting strangely, seeing things, altered mental state]
+     slurred speech, hallucinating, acting strangely, seeing things, altered mental state,
+     doesn’t know where he is, talking nonsense]
   red_flags:
     - age_bands: [3-12m, 1-3y]
       first_action: call_911
@@ -157,7 +176,8 @@
     [not sleeping, waking at night, won’t sleep, frequent night waking, fighting sleep, short naps,
      sleep regression, up all night, restless sleep, won’t nap, poor sleep, bedtime battles,
      wakes up crying, crying at night, insomnia, waking more often, can’t fall asleep, early waking,
-     wakes every hour, waking a lot]
+     wakes every hour, waking a lot, up every hour, disturbed sleep, won’t sleep through the night,
+     wakes every two hours, won’t stay in bed, only sleeps when held, tossing and turning]
 
 - id: night-terrors
   name: Screams while still asleep
@@ -169,7 +189,9 @@
      eyes open but asleep, wakes up screaming, doesn’t remember in the morning,
      inconsolable while asleep, sits up screaming at night, sleepwalking,
      doesn’t recognize me at night, confusional arousal,
-     doesn’t know I’m there during the screaming, goes right back to sleep after screaming]
+     doesn’t know I’m there during the screaming, goes right back to sleep after screaming,
+     thrashing at night, screams at night with eyes open, can’t be woken from screaming,
+     doesn’t respond during the screaming, no memory of it, doesn’t see me, looks right through me]
 
 - id: nightmares
   name: Wakes up scared
@@ -187,7 +209,8 @@
   synonyms:
     [temper tantrums, meltdowns, throws himself on the floor, hitting, biting other kids,
      kicking and screaming, terrible twos, angry outbursts, defiant, screams when told no,
-     aggressive, strops, acting out]
+     aggressive, strops, acting out, hitting and biting, throws things when angry,
+     screams when she doesn’t get her way, throwing a fit, rage, rolls on the floor screaming]
 
 - id: breath-holding
   name: Holds breath when upset
@@ -199,7 +222,8 @@
      cries until blue, holds breath and passes out, silent cry then faints, holds breath when angry,
      holds breath after getting hurt, turns blue during a tantrum, cries so hard she passes out,
      holds breath until blue, fainted after crying, went limp after crying hard,
-     passed out during a tantrum]
+     passed out during a tantrum, goes blue when crying hard, comes round quickly,
+     cries then stops breathing, faints when upset]
 
 - id: head-banging
   name: Head banging or rocking
@@ -217,7 +241,8 @@
   synonyms:
     [not talking, speech delay, no words, not babbling, late talker, few words,
      not putting words together, language delay, hard to understand, not saying mama,
-     behind in speech, only grunts and points, nonverbal, not speaking]
+     behind in speech, only grunts and points, nonverbal, not speaking, only says a few words,
+     no sentences, unclear speech]
 
 - id: limited-social-response
   name: Little eye contact or pointing
@@ -227,7 +252,9 @@
   synonyms:
     [no eye contact, avoids eye contact, doesn’t respond to name, not pointing, doesn’t wave,
      doesn’t smile back, in his own world, not interested in other kids, no pretend play,
-     poor eye contact, no gestures, plays alone, signs of autism, not smiling yet]
+     poor eye contact, no gestures, plays alone, signs of autism, not smiling yet,
+     doesn’t look at me, doesn’t point, ignores his name, doesn’t show me things, doesn’t copy me,
+     not interested in people]
 
 - id: repetitive-movements
   name: Repetitive movements or play
@@ -245,9 +272,9 @@
   synonyms:
     [not walking yet, not sitting up, not crawling, not rolling over, missing milestones,
      developmental delay, late walker, not pulling to stand, behind on milestones, motor delay,
-     not reaching for toys, not standing yet, always uses one hand, stiff legs, low muscle tone,
-     not walking at 18 months, not sitting at 9 months, poor head control, still can’t hold head up,
-     hypertonia, high muscle tone]
+     not reaching for toys, not standing yet, low muscle tone, not walking at 18 months,
+     not sitting at 9 months, poor head control, still can’t hold head up, can’t sit up yet,
+     head lag, not cruising, floppy since birth, can’t sit alone, slow to develop]
 
 - id: loss-of-skills
   name: Losing skills
@@ -257,7 +284,7 @@
   synonyms:
     [lost skills, developmental regression, stopped talking, lost words, stopped babbling,
      stopped smiling, no longer sits, stopped rolling, going backwards, losing milestones,
-     stopped crawling, forgot how to do things]
+     stopped crawling, forgot how to do things, lost milestones, no longer smiles, used to talk]
 
 - id: eating-non-food
   name: Craves dirt, paper or ice
@@ -267,3 +294,17 @@
     [pica, eats dirt, eats paper, craves ice, eating paint chips, chews on windowsills, eats chalk,
      eats sand, eats things that aren’t food, lead exposure, peeling paint at home, eats clay,
      lives in an old house]
+
+- id: separation-distress
+  name: Cries when you leave
+  body_area: behavior
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [separation anxiety, cries when I leave the room, cries at drop off, stranger anxiety,
+     afraid of strangers, won’t go to anyone else, panics when out of sight]
+
+- id: stuttering
+  name: Stuttering
+  body_area: behavior
+  age_bands: [1-3y]
+  synonyms: [stammering, repeats sounds, gets stuck on words, repeats syllables, disfluency]

@@ -6,7 +6,8 @@
   synonyms:
     [coughing, dry cough, mild cough, tickly cough, hacking cough, slight cough, bad cough,
      keeps coughing, occasional cough, throat clearing, new cough, coughing a lot, little cough,
-     cough for 2 days, cough for a few days, cough for a week, worsening cough]
+     cough for 2 days, cough for a few days, cough for a week, worsening cough, coughs now and then,
+     chest cold, nonproductive cough, daytime cough, chesty cold, coughs a bit, morning cough]
 
 - id: barking-cough
   name: Barking cough
@@ -15,7 +16,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [seal cough, barky cough, croupy cough, cough sounds like a seal, cough like a dog, croup,
-     honking cough, brassy cough, seal bark, harsh cough, hollow cough, barking cough at night]
+     honking cough, brassy cough, seal bark, harsh cough, hollow cough, barking cough at night,
+     barks, barking, seal like cough]
 
 - id: wet-cough
   name: Wet, chesty cough
@@ -23,7 +25,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [wet cough, chesty cough, phlegmy cough, productive cough, coughing up mucus, rattly cough,
-     junky cough, chest congestion, loose cough, deep cough, mucus in chest, phlegm, gunky cough]
+     junky cough, chest congestion, loose cough, deep cough, mucus in chest, phlegm, gunky cough,
+     chesty, congested cough, mucusy cough]
 
 - id: night-cough
   name: Cough at night or with play
@@ -41,7 +44,7 @@
   synonyms:
     [cough won’t go away, chronic cough, persistent cough, cough for weeks, cough for a month,
      lingering cough, ongoing cough, always coughing, cough not getting better,
-     cough keeps coming back, never ending cough, cough for three weeks]
+     cough keeps coming back, never ending cough, cough for three weeks, cough for two weeks]
 
 - id: coughing-fits
   name: Long coughing fits
@@ -51,7 +54,9 @@
   synonyms:
     [coughing fits, coughing spells, can’t stop coughing, coughs until red in the face,
      coughing attacks, violent coughing, paroxysmal cough, bouts of coughing, cough spasms,
-     nonstop coughing, uncontrollable cough, turns red when coughing]
+     nonstop coughing, uncontrollable cough, turns red when coughing, coughs in long bursts,
+     staccato cough, coughs until out of breath, coughs and can’t catch breath, fits of coughing,
+     coughs over and over]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -97,7 +102,9 @@
      sudden coughing while playing, aspirated food, choked earlier, choking episode,
      choked on popcorn, breathed in a small toy, wheezing on one side, sudden cough with no cold,
      started coughing out of nowhere, was eating nuts then coughed,
-     gagged on food and keeps coughing]
+     gagged on food and keeps coughing, sudden coughing and wheezing, coughing fit while eating,
+     gagged on food and turned red, had a toy in mouth then coughed, choked and now wheezing,
+     choked while eating, choked on a toy earlier, coughing after eating nuts, sudden coughing]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -114,7 +121,9 @@
   synonyms:
     [wheeze, wheezy, whistling breathing, whistling in chest, whistle when breathing out,
      wheezy chest, tight chest, musical breathing, purring chest, high pitched sound breathing out,
-     asthma, wheezes with every cold, recurrent wheeze]
+     asthma, wheezes with every cold, recurrent wheeze, expiratory wheeze, prolonged expiration,
+     needs the inhaler, squeaky chest, RSV, wheezy cough, wheezing and coughing, wheezy breathing,
+     whistling]
 
 - id: noisy-breathing
   name: Noisy breathing
@@ -124,7 +133,9 @@
   synonyms:
     [rattly breathing, loud breathing, snorting, snuffly breathing, gurgly breathing,
      rattle in chest, sounds congested, raspy breathing, sounds like a pig, ruttly,
-     breathing sounds funny, stertor, crackly breathing, rhonchi, crackles]
+     breathing sounds funny, stertor, crackly breathing, rhonchi, crackles, rattly chest, rales,
+     crepitations, snorty, rattles when breathing, grunts in sleep, noisy at night,
+     grunts and snorts while sleeping]
 
 - id: squeaky-breathing
   name: Squeaky breathing, but comfortable
@@ -135,7 +146,8 @@
     [squeaky breathing, squeaks when feeding, squeaks lying on back, squeaking since birth,
      floppy voice box, laryngomalacia, squeaky noise breathing in, squeaks when excited,
      noisy breathing since birth, chirping sound, noisy breathing worse on back,
-     sounds like a squeaky toy, noise is worse lying on back, noise is better on tummy]
+     sounds like a squeaky toy, noise is worse lying on back, noise is better on tummy,
+     high pitched breathing since birth]
 
 - id: stridor-when-upset
   name: Harsh breath in, only when crying
@@ -149,7 +161,7 @@
      rasps when running, squeak when upset]
 
 - id: stridor
-  name: Harsh sound breathing in, at rest
+  name: Harsh breath in at rest (stridor)
   description: A new rasping or crowing noise with each breath in, even when calm.
   body_area: breathing
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -157,7 +169,10 @@
     [stridor, stridor at rest, harsh noise breathing in, high pitched sound breathing in,
      crowing breathing, rasping when inhaling, stridor when calm, noisy breathing in even when calm,
      high pitched noise when inhaling, harsh breathing while resting, throat sounds tight,
-     stridor while sleeping]
+     stridor while sleeping, inspiratory stridor, noisy breathing in at rest,
+     squeaky breathing at rest, noisy breathing when calm, harsh breathing,
+     squeaks breathing in while resting, loud breathing in, raspy breathing in,
+     whistling when breathing in, gasping noise breathing in]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -174,8 +189,9 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [breathing fast, rapid breathing, breathing quickly, panting, tachypnea, quick shallow breaths,
-     breathing faster than usual, high breathing rate, short quick breaths, puffing,
-     heavy breathing, hyperventilating]
+     breathing faster than usual, high breathing rate, short quick breaths, heavy breathing,
+     hyperventilating, high respiratory rate, tachypnoea, tachypneic, respiratory rate 60,
+     huffing and puffing, breathing faster]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -202,7 +218,7 @@
         child could have swallowed.
 
 - id: struggling-to-breathe
-  name: Struggling to breathe
+  name: Trouble breathing
   description: Working hard for each breath, or too breathless to cry or feed.
   body_area: breathing
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -212,7 +228,12 @@
      respiratory distress, fighting for breath, can’t catch breath, breathing hard,
      too breathless to feed, breathing problems, leaning forward to breathe, tripod position,
      dyspnea, can’t cry or talk from breathlessness, sitting up to breathe,
-     won’t lie down to breathe, gasping, breathing]
+     won’t lie down to breathe, gasping, breathing, struggling to breathe,
+     can’t talk in full sentences, inhaler isn’t helping, albuterol not working,
+     increased work of breathing, struggling for air, can’t get enough air, out of breath,
+     shortness of breath, using neck muscles to breathe, accessory muscle use, can’t get air,
+     fighting to breathe, too breathless to talk, straining to breathe, heaving to breathe,
+     gulping for air, can only say one word at a time, severe wheezing, can’t finish a sentence]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -222,7 +243,7 @@
         eat or drink. Start CPR if they stop responding and are not breathing normally.
 
 - id: chest-retractions
-  name: Ribs pull in with each breath
+  name: Ribs pulling in (retractions)
   description: Skin sucks in between or under the ribs, or at the neck.
   body_area: breathing
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -230,7 +251,12 @@
     [retractions, chest sucking in, ribs showing when breathing, skin pulling in between ribs,
      chest caving in, tugging at the neck, belly breathing hard, chest indrawing, recession,
      tracheal tug, head bobbing with breaths, seesaw breathing, stomach sucking in under ribs,
-     chest pulling in, belly breathing, tummy pulling in when breathing, neck sucking in]
+     chest pulling in, belly breathing, tummy pulling in when breathing, neck sucking in,
+     ribs pull in with each breath, intercostal retractions, subcostal recession,
+     sucking in under the ribs, can see ribs with each breath, chest sinks in,
+     ribs sticking out when breathing, head bobbing, ribs showing, chest dips in,
+     sucking in at the ribs, skin sucks in at the throat, tummy sucking in, ribs sucking in,
+     tugging in under the ribs, chest heaving, using tummy to breathe]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -272,14 +298,17 @@
         enough air.
 
 - id: breathing-pauses
-  name: Stops breathing
+  name: Stops breathing or long pauses (apnea)
   description: A pause of 20 seconds, or any pause with limpness or a change of color.
   body_area: breathing
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [stopped breathing, not breathing, apnea, apnoea, long pauses in breathing, pauses in breathing,
      stopped breathing and went limp, stops breathing after coughing, slow breathing,
-     barely breathing, shallow slow breaths, forgets to breathe, no breath for 20 seconds, BRUE]
+     barely breathing, shallow slow breaths, forgets to breathe, no breath for 20 seconds, BRUE,
+     quit breathing, long gaps between breaths, apneic episode, had to rub her to make her breathe,
+     holds breath for a long time in sleep, breathing stops and starts,
+     stopped breathing for a while]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -308,7 +337,8 @@
     [blue lips, turning blue, blue face, purple lips, blue tongue, cyanosis, gray lips, grey lips,
      went blue, dusky lips, bluish skin, blue around the mouth, turns blue when coughing,
      turns blue when feeding, face went purple, blue spells, turns blue when crying,
-     blue spells with crying or feeding]
+     blue spells with crying or feeding, cyanotic, perioral cyanosis, went blue and limp,
+     going blue, goes purple when coughing, lips turned blue, color changed to blue, dusky]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -325,7 +355,8 @@
   synonyms:
     [choking right now, something stuck in throat, can’t cough or cry, airway blocked,
      choking on food, choking on a toy, can’t make a sound, silent and can’t breathe,
-     choking on a grape, food stuck in windpipe, clutching throat, needs Heimlich]
+     choking on a grape, food stuck in windpipe, clutching throat, needs Heimlich, gagging on a toy,
+     toy stuck in throat, gagging and can’t breathe]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -352,7 +383,7 @@
     [sleep apnea, sleep apnoea, gasps in sleep, pauses between snores, snorts awake,
      choking sounds in sleep, snoring then silence, pauses in breathing while snoring,
      gasping at night, catches breath in sleep, breathing pauses during sleep,
-     sleeps with neck stretched back]
+     sleeps with neck stretched back, snores and gasps, stops breathing while snoring]
 
 - id: mouth-breathing
   name: Breathes through the mouth
@@ -362,3 +393,25 @@
     [mouth breathing, mouth always open, sleeps with mouth open, mouth breather, nasal voice,
      open mouth posture, big adenoids, talks through nose, never closes mouth, jaw hangs open,
      enlarged adenoids, sounds blocked when talking]
+
+- id: low-oxygen
+  name: Low oxygen reading
+  body_area: breathing
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [oxygen is low, low oxygen saturation, low sats, hypoxia, hypoxemia, pulse ox is low,
+     oxygen dropping, desaturation, low SpO2, low O2, oxygen]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Low oxygen needs emergency care now
+      instruction: >-
+        Call 911. Keep your child upright and calm, and give nothing to eat or drink.
+
+- id: chest-pain
+  name: Chest pain
+  body_area: breathing
+  age_bands: [1-3y]
+  synonyms:
+    [chest hurts, sore chest, hurts to breathe, chest hurts when coughing, holding chest,
+     pleuritic pain, says heart hurts]

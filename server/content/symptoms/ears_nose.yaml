@@ -7,16 +7,20 @@
     [snotty nose, sniffles, snot, nose running, drippy nose, clear mucus from nose, has a cold,
      cold symptoms, head cold, streaming nose, rhinorrhea, nasal discharge, clear runny nose,
      recent cold, coryza, boogers, had a cold last week, just got over a cold, had a virus recently,
-     cold for a few days, runny nose for 2 days, runny nose for a week, rhinitis]
+     cold for a few days, runny nose for 2 days, runny nose for a week, rhinitis, nose is dripping,
+     sniffly, upper respiratory infection, URI, caught a cold, recent viral illness,
+     getting over a cold, rhinorrhoea, watery nose, mucus in nose, clear snot, nose is streaming,
+     runny nose and cough]
 
 - id: stuffy-nose
-  name: Stuffy nose
+  name: Stuffy nose or congestion
   body_area: ears_nose
   age_bands: [0-3m, 3-12m, 1-3y]
   common_in: [0-3m, 3-12m]
   synonyms:
     [congestion, congested, blocked nose, nasal congestion, stuffed up, bunged up, snuffles,
-     clogged nose, plugged nose, can’t breathe through nose, snuffly, stuffy]
+     clogged nose, plugged nose, can’t breathe through nose, snuffly, stuffy, stuffy head,
+     nasal obstruction, sounds stuffy, snuffly nose]
 
 - id: sneezing
   name: Sneezing
@@ -42,7 +46,8 @@
   synonyms:
     [cold won’t go away, runny nose for two weeks, runny nose for weeks, cold for more than 10 days,
      congested for weeks, constant runny nose, cold getting worse again, always congested,
-     chronic congestion, sinus infection, sinus pressure, green snot for two weeks, lingering cold]
+     chronic congestion, sinus infection, sinus pressure, green snot for two weeks, lingering cold,
+     thick nasal discharge for two weeks, facial pain]
 
 - id: itchy-nose
   name: Itchy nose
@@ -50,7 +55,8 @@
   age_bands: [3-12m, 1-3y]
   synonyms:
     [rubbing nose, nose itches, allergic salute, wrinkling nose, hay fever, seasonal allergies,
-     nose twitching, picking nose, crease across nose, pollen allergy, scratching nose, tickly nose]
+     nose twitching, picking nose, crease across nose, pollen allergy, scratching nose, tickly nose,
+     has allergies]
 
 - id: one-sided-nasal-discharge
   name: Smelly discharge from one nostril
@@ -60,7 +66,8 @@
     [one nostril running, foul smell from nose, smelly nose, stinky snot,
      discharge from one side of nose, bad smelling nasal discharge, pus from one nostril,
      one nostril blocked, bloody mucus from one nostril, unilateral nasal discharge,
-     green snot on one side, nose stinks]
+     green snot on one side, nose stinks, one side of the nose is runny, runny on one side,
+     bad smell from nose]
 
 - id: nosebleed
   name: Nosebleed
@@ -69,7 +76,7 @@
   synonyms:
     [bloody nose, nose bleeding, blood from nose, epistaxis, nose bleed, blood in snot,
      dried blood in nostril, blood on pillow, frequent nosebleeds, bloody boogers,
-     nose dripping blood, bleeds after nose picking]
+     bleeds after nose picking, nosebleed that stopped, nose bled for a few minutes]
 
 - id: object-in-nose
   name: Something stuck in the nose
@@ -81,14 +88,15 @@
      bean in nose, Lego up nose]
 
 - id: ear-pulling
-  name: Pulling at an ear
+  name: Pulling at or tugging an ear
   body_area: ears_nose
   age_bands: [0-3m, 3-12m, 1-3y]
   common_in: [3-12m]
   synonyms:
     [ear pulling, tugging ear, rubbing ear, grabbing ears, batting at ear, touching ears,
      scratching ear, playing with ears, finger in ear, itchy ear, yanking ear, poking ear,
-     digging in ear]
+     digging in ear, hitting ear, sticking finger in ear, messing with ear, swatting at ear,
+     fiddling with ear, pulls ears, clutching ear]
 
 - id: ear-pain
   name: Ear pain
@@ -98,16 +106,17 @@
   synonyms:
     [earache, ear hurts, sore ear, ear ache, holding ear and crying, ear infection, otalgia,
      says ear hurts, cries when lying down, painful ear, owie in ear, worse lying flat,
-     ear pressure, holding ear]
+     ear pressure, holding ear, screams when laid flat, bulging eardrum, red tympanic membrane,
+     frequent ear infections]
 
 - id: ear-drainage
-  name: Fluid or pus from the ear
+  name: Ear drainage (fluid or pus)
   body_area: ears_nose
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [ear drainage, ear discharge, pus from ear, runny ear, leaking ear, fluid coming out of ear,
      smelly ear, yellow fluid from ear, otorrhea, blood from ear, crusty ear, oozing ear,
-     gunk from ear]
+     gunk from ear, wet ear, gunk on pillow from ear, burst eardrum]
 
 - id: ear-tender-to-touch
   name: Ear hurts when touched
@@ -126,7 +135,8 @@
   synonyms:
     [swelling behind ear, ear sticking out, red behind the ear, ear pushed forward,
      tender bone behind ear, mastoid swelling, painful lump behind ear, one ear protruding,
-     hot behind ear, boggy behind ear, mastoiditis, puffy behind ear]
+     hot behind ear, boggy behind ear, mastoiditis, puffy behind ear, postauricular swelling,
+     tender behind the ear, ear pushed out]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -159,4 +169,5 @@
   synonyms:
     [hearing loss, not hearing, doesn’t startle at loud noise, doesn’t turn to sound,
      muffled hearing, turns TV up, failed hearing test, deaf, hard of hearing,
-     not responding to sounds, says what a lot, blocked ears, glue ear, trouble hearing]
+     not responding to sounds, says what a lot, blocked ears, glue ear, trouble hearing,
+     doesn’t react to loud sounds, ignores noises, doesn’t turn to my voice]

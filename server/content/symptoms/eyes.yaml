@@ -1,11 +1,12 @@
 - id: red-eyes
-  name: Red or pink eyes
+  name: Red eye or pink eye
   body_area: eyes
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [red eye, pink eye, pinkeye, bloodshot eyes, conjunctivitis, whites of eyes are red,
      irritated eye, sore eyes, red eyes without discharge, both eyes red, inflamed eye, eye redness,
-     eye infection, conjunctival injection]
+     eye infection, conjunctival injection, eye is pink, injected conjunctiva,
+     nonpurulent conjunctivitis, red eyeball, eyes look red, pink sticky eye, red goopy eye]
 
 - id: red-spot-in-eye
   name: Red spot on the white of the eye
@@ -17,14 +18,15 @@
      popped vessel in eye, red crescent in eye, red line around iris, bleed on the eyeball]
 
 - id: eye-discharge
-  name: Sticky or goopy eye
+  name: Sticky or goopy eye discharge
   body_area: eyes
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [eye discharge, goopy eye, sticky eye, crusty eyes, gunky eye, eyes stuck shut,
      yellow eye discharge, green eye discharge, eye boogers, matted lashes, pus in eye, gooey eye,
      eye gunk, mucus in corner of eye, eyelids glued together, crusty lashes,
-     crust on eyes after sleep]
+     crust on eyes after sleep, crust in the eye in the morning, eye glued shut, mattery eyes,
+     sleep in eyes, gummy eye, eye snot, eyes gummed up, crusty eyelashes]
 
 - id: heavy-eye-pus
   name: Heavy eye pus with swollen lids
@@ -51,7 +53,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [watery eye, tearing, teary eye, weepy eye, runny eyes, one eye always watering,
-     constant tearing, eyes streaming, epiphora, tears pooling, leaky eye, blocked tear duct]
+     constant tearing, eyes streaming, epiphora, tears pooling, leaky eye, blocked tear duct,
+     tears run down cheek, eye always wet, eye keeps running]
 
 - id: itchy-eyes
   name: Itchy eyes
@@ -80,7 +83,8 @@
     [red swollen eyelid, eye swollen shut, redness around the eye, hot swollen eyelid,
      one eye red and swollen, eyelid red and tender, can’t open eye from swelling,
      purple swollen eyelid, swelling spreading around eye, periorbital cellulitis, red puffy eyelid,
-     infected eyelid, skin around the eye is red and warm]
+     infected eyelid, skin around the eye is red and warm, eyelid erythema and edema,
+     eyelid is red and hot]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -117,7 +121,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [crossed eyes, cross eyed, lazy eye, eye turns in, eye drifts out, wandering eye, squint,
-     strabismus, eyes not aligned, eyes point different ways, wonky eye, esotropia]
+     strabismus, eyes not aligned, eyes point different ways, wonky eye, esotropia,
+     eyes don’t line up, eye points inward, eye turns out, eye wanders, eyes cross]
 
 - id: white-pupil
   name: White pupil
@@ -127,7 +132,8 @@
   synonyms:
     [white glow in eye, white reflection in photos, white spot in pupil, leukocoria,
      cat’s eye reflex, no red eye in one eye, pupil looks white, eye glows white with flash,
-     white reflex, yellow glow in pupil, cloudy pupil, gray pupil]
+     white reflex, yellow glow in pupil, cloudy pupil, gray pupil, pupil glows,
+     white dot in the eye]
 
 - id: cloudy-eye
   name: Cloudy or enlarged eye

@@ -1,5 +1,5 @@
 - id: poor-appetite
-  name: Eating or drinking less
+  name: Poor feeding or eating less
   body_area: feeding
   age_bands: [0-3m, 3-12m, 1-3y]
   common_in: [0-3m, 3-12m, 1-3y]
@@ -9,7 +9,10 @@
      shorter feeds, drinking less, decreased appetite, off her feeds, not interested in food,
      refusing food, not eating much, skipping feeds, taking half the usual bottles,
      not interested in feeding, only picks at food, only takes a few ounces, no appetite,
-     slow to feed, not drinking much, anorexia, poor oral intake]
+     slow to feed, not drinking much, anorexia, poor oral intake, eating or drinking less,
+     reduced feeding, feeding poorly, won’t touch food, appetite is down, off his milk,
+     pushes food away, less interested in the bottle, picking at food, eats only a little,
+     not nursing well, won’t finish feeds, doesn’t want to eat, feeding badly]
 
 - id: refusing-feeds
   name: Refusing to feed or drink
@@ -19,7 +22,9 @@
   synonyms:
     [refusing feeds, won’t feed, won’t drink, refusing bottle, refusing the breast, won’t nurse,
      not drinking, refuses fluids, stopped feeding, won’t take anything, missed several feeds,
-     not feeding at all, won’t take milk, nursing strike]
+     not feeding at all, won’t take milk, nursing strike, won’t take bottle, feeding refusal,
+     won’t eat or drink, won’t drink anything, pushes bottle away, refusing to drink,
+     won’t take the breast, won’t swallow any fluids, hasn’t fed all day]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -36,7 +41,8 @@
   synonyms:
     [weak sucking, poor suck, can’t suck, too weak to feed, barely sucking, feeble suck,
      milk dribbles out, lost her suck, not sucking properly, can’t hold pacifier,
-     sucking weaker than before, no strength to nurse, falls asleep after a few sucks]
+     sucking weaker than before, no strength to nurse, falls asleep after a few sucks,
+     trouble sucking, too weak to drink, too tired to nurse, won’t suck, too tired to feed]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -52,7 +58,8 @@
   synonyms:
     [poor latch, won’t latch, shallow latch, slips off the breast, clicking when feeding,
      painful breastfeeding, sore nipples, can’t stay latched, feeds take forever, chomps on nipple,
-     breastfeeding problems, difficulty nursing, keeps unlatching]
+     breastfeeding problems, difficulty nursing, keeps unlatching, cracked nipples,
+     pops off the breast, nursing hurts, can’t stay on the breast]
 
 - id: fussy-during-feeds
   name: Cries during or after feeds
@@ -89,7 +96,8 @@
     [sweating while feeding, sweaty during feeds, tires during feeds, breathless when feeding,
      out of breath while nursing, pants during bottle, stops feeding to breathe,
      exhausted by feeding, forehead sweats when eating, breathes fast with feeds,
-     clammy when nursing, tires easily when feeding]
+     clammy when nursing, tires easily when feeding, diaphoresis with feeds,
+     sweaty head when eating, sweaty and out of breath feeding]
 
 - id: always-hungry
   name: Hungry all the time
@@ -98,7 +106,8 @@
   synonyms:
     [always hungry, cluster feeding, feeding constantly, wants to feed every hour, never satisfied,
      hungry after vomiting, eating more than usual, ravenous, growth spurt, nursing nonstop,
-     increased appetite, hungry right after throwing up, wants to eat again right away]
+     increased appetite, hungry right after throwing up, wants to eat again right away,
+     still hungry, starving, hungry again]
 
 - id: picky-eating
   name: Picky eating
@@ -107,7 +116,9 @@
   synonyms:
     [picky eater, fussy eater, only eats a few foods, refuses vegetables, won’t try new foods,
      selective eating, throws food, food jags, only wants milk, mealtime battles, refuses solids,
-     drinks lots of cow’s milk, faddy eater]
+     drinks lots of cow’s milk, faddy eater, only eats crackers and pasta, only eats certain foods,
+     only wants snacks, drinks a lot of milk, turns down foods, refuses new foods, won’t eat meat,
+     fussy about food, eats like a bird]
 
 - id: gagging-on-solids
   name: Gags on solid food
@@ -127,7 +138,9 @@
     [allergic reaction to food, reaction after peanut butter, reaction to egg, rash after eating,
      just ate a new food, food allergy, itchy mouth after eating, after eating nuts,
      reaction to milk, flushed after eating, reaction to formula, ate shellfish,
-     tried peanut for the first time]
+     tried peanut for the first time, peanut exposure, ate a nut, blotches on face after egg,
+     rash after a new food, red face after eating peanut, rash after milk, itchy after eating,
+     rash around mouth after a food, rash after peanut butter]
 
 - id: delayed-vomiting-after-food
   name: Heavy vomiting hours after a food

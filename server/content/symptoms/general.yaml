@@ -10,7 +10,9 @@
      low grade fever, mild fever, slight fever, low fever, hot to the touch, feels warm,
      hot forehead, raised temperature, temp of 100.4, temp of 100.5, temp of 101, fever of 101,
      fever of 102, 38 degrees, temp of 38.5, rectal temp, fever with no other symptoms,
-     only a fever, fever since this morning, fever for a few hours]
+     only a fever, fever since this morning, fever for a few hours, warm to the touch, has a temp,
+     hot body, hot head, running hot, hot, roasting, hot and flushed, feels like a furnace, fiebre,
+     has a temperature, skin is hot]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -28,7 +30,7 @@
   synonyms:
     [high temperature, high temp, fever of 103, temp of 103, fever of 102.5, fever of 104,
      temp of 104, 39 degrees, temp of 39.5, fever of 39, 40 degrees, spiking a fever,
-     sudden high fever, raging fever, boiling hot, fever shot up]
+     sudden high fever, raging fever, boiling hot, fever shot up, boiling]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -160,7 +162,8 @@
   synonyms:
     [low temperature, low temp, feels cold, cold to the touch, body is cold, hypothermia,
      won’t warm up, temp of 95, temp of 96, temperature below 36, 35 degrees,
-     temperature below normal, temperature dropped, cool skin]
+     temperature below normal, temperature dropped, cool skin, hypothermic, temperature instability,
+     too cold, feels cool, cold skin, cold body]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -191,7 +194,8 @@
   synonyms:
     [looks very sick, seriously ill, looks terrible, sickest I’ve ever seen,
      something is seriously wrong, getting worse fast, looks awful, toxic looking, extremely unwell,
-     going downhill, gravely ill, deteriorating quickly]
+     going downhill, gravely ill, deteriorating quickly, toxic appearing, ill appearing,
+     very unwell, acting very sick, really sick, very sick, looks really unwell]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -207,7 +211,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [pale, pale skin, looks pale, pallor, pasty, washed out, pale face, pale lips, pale gums,
-     lost color, peaky, goes pale, white as a sheet, sallow, looks anemic, pale and tired]
+     lost color, peaky, goes pale, white as a sheet, sallow, looks anemic, pale and tired,
+     white as a ghost, ghostly, no color, color drained, went white]
 
 - id: gray-mottled-skin
   name: Gray, ashen or mottled skin
@@ -218,7 +223,8 @@
     [mottled skin, gray skin, grey skin, ashen, looks gray, looks grey, marbled skin,
      blotchy and cold, pale and mottled, pale and clammy, cold and clammy, dusky skin,
      grayish color, mottling, pale and blotchy, blotchy purple skin, blotchy bluish legs, bad color,
-     skin looks patchy and cold]
+     skin looks patchy and cold, slow capillary refill, poor perfusion, turned gray, gray,
+     blotchy and clammy, lacy purple skin, mottled legs]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -236,7 +242,7 @@
      cold extremities, chilly hands, hands like ice, cold arms and legs, cool limbs]
 
 - id: tiredness
-  name: Low energy
+  name: Tired or low energy
   description: Plays less or tires easily, but is awake and responds to you.
   body_area: general
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -244,7 +250,8 @@
     [tired, fatigue, no energy, less active, not playing, worn out, run down, tires easily,
      exhausted, sluggish, lying around, under the weather, malaise, poorly, unwell,
      not acting like herself, not himself, less playful, always tired, off color,
-     tired after the episode, just wants to lie down]
+     tired after the episode, just wants to lie down, wiped out, not acting right, a bit off,
+     low energy, mopey, subdued, less active than usual]
 
 - id: heavy-sweating
   name: Sweating a lot
@@ -262,7 +269,7 @@
   synonyms:
     [too hot outside, out in the heat, heat exhaustion, flushed from the heat, overdressed,
      overbundled, hot weather, hot and sweaty, too long in the heat, hot room, red faced from heat,
-     too many layers, hot day]
+     too many layers, hot day, was bundled up, wrapped up too warm]
 
 - id: heatstroke-signs
   name: Unwell after a hot car or heat
@@ -272,7 +279,8 @@
   synonyms:
     [heatstroke, heat stroke, left in a hot car, locked in the car, sunstroke, hot and not sweating,
      hot dry skin, collapsed in the heat, confused after heat, limp after being in the sun,
-     stopped sweating, hyperthermia]
+     stopped sweating, hyperthermia, shut in the car, trapped in a car, forgotten in the car,
+     hot car]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -289,7 +297,9 @@
   synonyms:
     [swollen lymph nodes, lumps in neck, neck glands, pea sized lump, small lump behind ear,
      bumps on back of head, enlarged nodes, lymphadenopathy, glands are up, lump in armpit,
-     lump under jaw, swollen neck glands, swollen node in neck]
+     lump under jaw, swollen neck glands, swollen node in neck, small rubbery lump in neck,
+     lump in neck that moves, cervical lymph nodes, small bumps behind ears, little lump in neck,
+     knot in neck, lump at back of head, moves under the skin]
 
 - id: tender-neck-lump
   name: Large or tender neck lump
@@ -307,8 +317,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [growing lump, lump getting bigger, firm mass, lump that won’t go away, painless hard lump,
-     lump doesn’t move, fixed lump, lump for weeks, unexplained lump, tumor,
-     glands swollen for a month, lump under the skin]
+     lump doesn’t move, lump for weeks, unexplained lump, tumor, glands swollen for a month,
+     lump under the skin, lump is fixed in place]
 
 - id: weight-loss
   name: Losing weight
@@ -316,7 +326,7 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [weight loss, lost weight, getting thinner, looks skinny, dropping weight, clothes are looser,
-     wasting away, weighs less, ribs showing, lost pounds, weight going down, thinner than before]
+     wasting away, weighs less, lost pounds, weight going down, thinner than before]
 
 - id: poor-weight-gain
   name: Not gaining weight
@@ -325,7 +335,8 @@
   synonyms:
     [poor weight gain, slow weight gain, failure to thrive, faltering growth, underweight,
      dropping percentiles, not back to birth weight, not putting on weight,
-     falling off the growth curve, weight stalled, dropping centiles, not thriving, scrawny]
+     falling off the growth curve, weight stalled, dropping centiles, not thriving, scrawny,
+     not regaining birth weight, gaining slowly, not growing well]
 
 - id: slow-growth
   name: Not growing taller
@@ -341,9 +352,10 @@
   body_area: general
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
-    [always thirsty, drinking a lot, excessive thirst, constantly drinking, can’t get enough water,
-     guzzling water, begging for drinks, wakes to drink, polydipsia, extreme thirst,
-     drinking more than usual, unquenchable thirst, heavy thirst]
+    [always thirsty, excessive thirst, constantly drinking, can’t get enough water, guzzling water,
+     begging for drinks, wakes to drink, polydipsia, extreme thirst, drinking more than usual,
+     unquenchable thirst, heavy thirst, drinking a lot of water, drinking tons,
+     drinking all the time, can’t get enough to drink, thirsty, always asking for water]
 
 - id: fruity-breath
   name: Fruity-smelling breath
@@ -359,9 +371,9 @@
   body_area: general
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
-    [swollen legs, swollen ankles, puffy face, puffy all over, edema, oedema, retaining fluid,
-     socks leave dents, swollen body, puffy legs, sudden weight gain, water retention, foamy urine,
-     frothy pee]
+    [swollen legs, swollen ankles, puffy face, puffy all over, retaining fluid, socks leave dents,
+     swollen body, puffy legs, sudden weight gain, water retention, foamy urine, frothy pee,
+     generalized edema, gaining weight fast]
 
 - id: swollen-hands-feet
   name: Swollen or red hands and feet
@@ -379,7 +391,8 @@
   synonyms:
     [just had shots, recent vaccine, after vaccination, had jabs, immunizations yesterday,
      immunisations, got vaccinated, two month shots, after MMR, had flu shot, fussy after shots,
-     sleepy after shots, vaccine reaction, rash after a vaccine, had vaccines last week]
+     sleepy after shots, vaccine reaction, rash after a vaccine, had vaccines last week,
+     rash a week after shots, had vaccines today, got MMR last week]
 
 - id: injection-site-reaction
   name: Sore or red where a shot was given
@@ -389,7 +402,7 @@
     [red at injection site, swollen injection site, lump where the shot was, sore leg after shots,
      swollen thigh after vaccine, knot at shot site, redness around jab, sore arm after vaccine,
      tender shot site, hard bump after injection, warm at vaccine site,
-     red spot where the needle went]
+     red spot where the needle went, thigh is red and swollen, red swollen leg after shots]
 
 - id: racing-heart
   name: Racing heartbeat
@@ -400,3 +413,41 @@
     [fast heartbeat, heart racing, rapid pulse, heart pounding, tachycardia, palpitations,
      heart beating too fast to count, fluttering chest, high heart rate, irregular heartbeat,
      heart skipping beats, pulsing in neck]
+
+- id: flu-exposure
+  name: Has the flu, or was near it
+  body_area: general
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [flu, influenza, exposed to the flu, flu going around, tested positive for flu,
+     flu in the house, flu like symptoms]
+
+- id: covid-exposure
+  name: Has COVID-19, or was near it
+  body_area: general
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [covid, coronavirus, exposed to covid, tested positive for covid, covid in the house,
+     covid contact, lost taste or smell]
+
+- id: weak-immune-system
+  name: Weak immune system
+  description: From cancer treatment, a transplant or an immune disorder.
+  body_area: general
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [immunocompromised, immune suppressed, on chemotherapy, has cancer, had a transplant,
+     neutropenia, has no spleen, has a central line]
+
+- id: sickle-cell-disease
+  name: Has sickle cell disease
+  body_area: general
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms: [sickle cell, sickle cell anemia, sickle cell crisis]
+
+- id: heart-murmur
+  name: Heart murmur
+  description: An extra sound that a doctor heard.
+  body_area: general
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms: [murmur, extra heart sound, systolic murmur]

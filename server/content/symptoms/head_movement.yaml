@@ -9,7 +9,11 @@
      seizure without fever, twitching on one side, epileptic fit, shaking uncontrollably,
      arms and legs jerking, seizure over 5 minutes, body went stiff,
      twitching that doesn’t stop when held, eyes stuck to one side, shaking and not responding,
-     bicycling legs and staring, stiff and jerking, eyes rolled back and shaking]
+     bicycling legs and staring, stiff and jerking, eyes rolled back and shaking,
+     tonic clonic seizure, postictal, status epilepticus, focal seizure, stiffened and twitched,
+     jerking on one side, eyes fixed, jerking, stiff and shaking, twitching and staring,
+     body jerking, eyes rolling, jerking that won’t stop, rhythmic twitching, went rigid and shook,
+     shook all over]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -46,7 +50,10 @@
      arms fling out repeatedly, jackknife movements, repeated startles after waking,
      head nodding spells, stiffening in clusters, spasms, salaam attacks,
      folds forward again and again, head bobbing in clusters, jerks over and over in a row,
-     sudden crunches, repeated stiffening spells, jerking spells when waking up]
+     sudden crunches, repeated stiffening spells, jerking spells when waking up,
+     head bobs forward in clusters, startles in a row, repeated crunching movements, sudden jerks,
+     head drops forward, jerks in a row, arms fly up and head drops, stiffens over and over,
+     repeated jerks after naps]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -63,7 +70,7 @@
   synonyms:
     [blank stare, zoning out, spacing out, absence seizure, stares into space, vacant episodes,
      freezes and stares, eyelid fluttering spells, lip smacking spells, blanks out,
-     daydreaming spells, glazes over]
+     daydreaming spells, glazes over, lip smacking]
 
 - id: sleep-twitches
   name: Twitches only during sleep
@@ -73,7 +80,8 @@
   synonyms:
     [twitching in sleep, jerks while sleeping, sleep myoclonus, jerks when falling asleep,
      sleep starts, arms twitch during naps, twitches stop when woken, leg jerks in sleep,
-     hypnic jerks, jumpy in sleep, jerking only when asleep, sleep jerks]
+     hypnic jerks, jumpy in sleep, jerking only when asleep, sleep jerks, stops when woken,
+     stops when I wake her, legs jump while sleeping, startles in sleep]
 
 - id: jitteriness
   name: Jittery or trembling
@@ -85,15 +93,16 @@
      quivering lip, jumpy, shuddering, legs tremble when crying, startle reflex]
 
 - id: floppy
-  name: Floppy or very weak
+  name: Floppy, limp or very weak
   description: Newly limp, like a rag doll.
   body_area: head_movement
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [floppy, went limp, like a rag doll, limp body, very weak, can’t hold head up anymore,
      lost head control, limp and weak, no muscle tone, too weak to move, hypotonia, not moving much,
-     pale and limp, muscle weakness, floppy arms and legs, limp baby, limp, getting weaker,
-     head flops, weak all over]
+     pale and limp, muscle weakness, floppy arms and legs, limp baby, getting weaker, head flops,
+     weak all over, floppy or very weak, too weak to stand, can’t sit up anymore, limp,
+     limp and pale, like a wet noodle, weak, no strength, dead weight, too weak to lift head]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -106,7 +115,7 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [fainted, passed out, collapsed, blacked out, lost consciousness, syncope, keeled over,
-     fainting spell, dropped to the floor, collapsed while playing, briefly unconscious, flaked out]
+     fainting spell, dropped to the floor, collapsed while playing, briefly unconscious]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -135,7 +144,8 @@
   age_bands: [3-12m, 1-3y]
   synonyms:
     [unsteady, wobbly walking, off balance, staggering, ataxia, keeps falling over, dizzy,
-     walks like drunk, suddenly clumsy, loss of balance, can’t sit steady, stumbling, vertigo]
+     walks like drunk, suddenly clumsy, loss of balance, can’t sit steady, stumbling, vertigo,
+     wobbly, walking crooked, can’t walk straight]
   red_flags:
     - age_bands: [3-12m, 1-3y]
       first_action: go_to_er
@@ -151,8 +161,9 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [neck stiffness, can’t bend neck, won’t move neck, rigid neck, can’t touch chin to chest,
-     cries when neck is moved, neck pain, nuchal rigidity, won’t look down, holds neck stiff,
-     won’t look up, neck hurts]
+     cries when neck is moved, neck pain, nuchal rigidity, holds neck stiff, neck hurts,
+     meningismus, can’t turn neck, won’t tip head back, can’t bend neck to look down,
+     sore stiff neck, won’t bend neck]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -177,7 +188,7 @@
   synonyms:
     [bulging fontanelle, swollen soft spot, soft spot sticking out, raised soft spot,
      tense fontanel, puffy soft spot, soft spot is hard, full fontanelle, bump on soft spot,
-     soft spot pushed out, domed soft spot, top of head bulging]
+     soft spot pushed out, domed soft spot, top of head bulging, soft spot puffed up]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -241,7 +252,8 @@
     [head tilt, torticollis, always looks one way, prefers one side, wry neck,
      head leans to one side, only turns head one way, tight neck muscle, crooked neck,
      favors one side of head, ear to shoulder, trouble turning head to one side,
-     always looks to one side, always turns head left, always looks right, lump in neck muscle]
+     always looks to one side, always turns head left, always looks right, lump in neck muscle,
+     only looks to the left, only looks one way, head cocked to one side]
 
 - id: limping
   name: Limping
@@ -250,7 +262,8 @@
   synonyms:
     [walks with a limp, has a limp, hobbling, favoring one leg, walking funny, uneven walk,
      limping in the morning, lame, waddling, antalgic gait, limping after a cold,
-     sudden limp when walking, walking with a limp, started to limp on one leg, slight limp]
+     sudden limp when walking, walking with a limp, started to limp on one leg, slight limp,
+     limp when walking, walks funny on one leg, dragging a leg]
 
 - id: refusing-to-walk
   name: Won’t stand or put weight on a leg
@@ -260,7 +273,8 @@
     [refusing to walk, won’t walk, won’t bear weight, won’t stand, stopped walking,
      crawling instead of walking, cries when standing, can’t walk, holds leg up,
      won’t put foot down, not moving one leg, non weight bearing, went back to crawling,
-     wants to be carried instead of walking, won’t walk after a fall]
+     wants to be carried instead of walking, won’t walk after a fall, refusal to bear weight,
+     won’t stand on one leg, won’t step on foot, won’t use leg, won’t put weight on leg]
 
 - id: not-using-arm
   name: Not using one arm
@@ -271,7 +285,8 @@
      nursemaid’s elbow, arm hurts after being pulled, holds arm against body,
      cries when arm is moved, arm dangling, elbow pain, swung by the arms, one arm moves less,
      yanked by the hand, arm pain, pulled up by the arm, lifted by the wrist,
-     won’t reach with one arm, won’t bend elbow]
+     won’t reach with one arm, won’t bend elbow, arm hanging by side, won’t use arm,
+     cried after being pulled by the hand, heard a click in the elbow, favoring one arm]
 
 - id: swollen-joint
   name: Swollen or hot joint
@@ -288,7 +303,8 @@
   age_bands: [3-12m, 1-3y]
   synonyms:
     [leg pain, legs hurt, knee pain, hip pain, joint pain, growing pains, aching legs,
-     leg pain at night, sore legs, bone pain, thigh pain, rubbing legs, calf pain, foot hurts]
+     leg pain at night, sore legs, bone pain, thigh pain, rubbing legs, calf pain, foot hurts,
+     arthralgia, legs ache]
 
 - id: pain-with-diaper-change
   name: Cries when a leg is moved
@@ -325,7 +341,7 @@
   synonyms:
     [pigeon toed, intoeing, toes point inward, curved foot, feet turned inward,
      inward pointing feet, trips over own feet, metatarsus adductus, clubfoot, foot twisted in,
-     banana shaped foot, hen toed]
+     banana shaped foot, hen toed, walks with feet pointing in, toes turn in]
 
 - id: toe-walking
   name: Walks on tiptoes
@@ -335,3 +351,12 @@
     [toe walking, tiptoeing, walks on toes, heels don’t touch floor, always on tippy toes,
      tight heel cords, walks on balls of feet, won’t walk flat footed, ballerina walk, tight calves,
      stands on toes, toe walker]
+
+- id: stiff-muscles
+  name: Muscles always feel stiff
+  description: For weeks or months, not in sudden spells.
+  body_area: head_movement
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [stiff legs, hypertonia, high muscle tone, legs cross like scissors, spasticity,
+     always uses one hand, keeps one hand in a fist, tight muscles, early hand preference]

@@ -7,8 +7,9 @@
   synonyms:
     [bumped head, hit head, head bump, goose egg, bump on forehead, knocked head, banged head,
      bonked head, fell and hit head, head injury, small lump on head, bruise on forehead,
-     hit head on table, cried right away after hitting head, knot on head,
-     cried right away then fine, acting normal after the fall]
+     hit head on table, cried right away after hitting head, knot on head, cried right away,
+     ran into the door, lump on forehead, fell on head, egg on head, whacked head,
+     tipped over and hit head]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -27,7 +28,9 @@
      lost consciousness after fall, drowsy after hitting head, confused after head injury,
      sleepy after a fall, serious head injury, fluid from ear after fall, dent in skull,
      unequal pupils, not acting right after fall, concussion, seizure after head injury,
-     bruising behind ear after fall]
+     bruising behind ear after fall, one pupil bigger, clear fluid from nose after hitting head,
+     knocked unconscious, black eyes after a fall, hit head and won’t wake, hit head and passed out,
+     dazed after a fall, acting strange after hitting head]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -78,7 +81,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [fell, fell off the bed, rolled off the couch, fell over, tripped, took a tumble, fell off sofa,
-     fell off chair, slipped, fell down, toppled over, fell while running, after a fall]
+     fell off chair, slipped, fell down, toppled over, fell while running, after a fall,
+     fell off the slide, fell off a swing, rolled off the bed, fell out of the crib]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -95,7 +99,10 @@
   synonyms:
     [fell down the stairs, fell from a height, fell out of window, car accident, hit by a car,
      fell off changing table, dropped the baby, fell from shopping cart, TV fell on him,
-     dresser tipped over, fell off counter, car crash, fell from balcony]
+     dresser tipped over, fell off counter, car crash, fell from balcony, fell off a bunk bed,
+     fell from playground equipment, fell from high chair onto tile,
+     fell onto concrete from a height, thrown from a bike, fell off the table onto tile,
+     fell from a high chair, fell downstairs, fell off a deck, fell from my arms]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -127,7 +134,8 @@
   synonyms:
     [hurt arm, hurt leg, twisted ankle, sprain, injured wrist, landed on arm, leg caught on slide,
      swollen after fall, hurt foot, trampoline injury, twisted leg, sore arm after fall,
-     tender shin, swollen arm, swollen thigh, arm hurts after a fall]
+     tender shin, swollen arm, arm hurts after a fall, fell on outstretched hand,
+     jumped and hurt leg, hurt leg on the slide, twisted foot]
 
 - id: deformed-limb
   name: Arm or leg looks bent or broken
@@ -136,7 +144,7 @@
   synonyms:
     [broken arm, broken leg, broken bone, arm looks crooked, bone sticking out, deformed limb,
      fracture, bent at odd angle, heard a snap, dislocated, leg looks wrong after fall,
-     wrist out of shape]
+     wrist out of shape, arm looks bent, leg is crooked]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -172,7 +180,8 @@
     [hair tourniquet, hair wrapped around toe, thread around finger, purple swollen toe,
      hair around penis, one toe red and swollen, deep line around toe, string wrapped around toe,
      toe turning blue, hair cutting into finger, indentation around toe, swollen toe,
-     ring stuck on finger]
+     ring stuck on finger, hair around toe, toe is purple, hair wound around finger,
+     one puffy red toe]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -187,7 +196,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [cut, scrape, graze, scratch, skinned knee, abrasion, small cut, paper cut, scraped elbow,
-     nicked finger, rug burn, boo boo, shallow cut, bleeding stopped]
+     nicked finger, rug burn, boo boo, shallow cut, bleeding stopped, stopped bleeding,
+     scratch on arm]
 
 - id: deep-cut
   name: Deep or gaping cut
@@ -195,7 +205,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [deep cut, gaping wound, needs stitches, gash, laceration, split chin, cut won’t close,
-     puncture wound, stepped on a nail, split forehead open, can see fat in cut, cut on glass]
+     puncture wound, stepped on a nail, split forehead open, can see fat in cut, cut on glass,
+     cut is gaping, wide open cut, big cut]
 
 - id: heavy-bleeding
   name: Bleeding that won’t stop
@@ -205,7 +216,9 @@
   synonyms:
     [won’t stop bleeding, heavy bleeding, spurting blood, bleeding a lot, soaking through bandage,
      gushing blood, hemorrhage, losing lots of blood, nosebleed won’t stop,
-     circumcision keeps bleeding, cord keeps bleeding, uncontrolled bleeding, finger cut off]
+     circumcision keeps bleeding, cord keeps bleeding, uncontrolled bleeding, finger cut off,
+     bleeding for more than 10 minutes, nosebleed for 30 minutes, bleeding through the towel,
+     blood everywhere, keeps bleeding]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -244,7 +257,7 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [split lip, cut lip, bit tongue, busted lip, fat lip, torn frenulum, bleeding mouth after fall,
-     hit mouth, cut inside cheek, fell on face, cut tongue, bumped lip]
+     hit mouth, cut inside cheek, fell on face, cut tongue, bumped lip, bit his lip, bit her tongue]
 
 - id: tooth-injury
   name: Chipped, loose or knocked-out tooth
@@ -253,7 +266,7 @@
   synonyms:
     [chipped tooth, knocked out tooth, loose tooth, broken tooth, tooth pushed in, cracked tooth,
      tooth turned gray after fall, hit teeth, wobbly tooth, tooth out of place, dental injury,
-     bleeding around tooth]
+     bleeding around tooth, fell and chipped a tooth]
 
 - id: nose-injury
   name: Bumped nose
@@ -317,7 +330,11 @@
     [large burn, severe burn, burn on face, third degree burn, charred skin, white leathery burn,
      boiling water over body, scalded chest, burn on genitals, clothes caught fire, chemical burn,
      deep burn, bad burn, big blistering burn, spilled boiling water, pulled the kettle over,
-     hot drink spilled on chest or face, burn with big blisters]
+     hot drink spilled on chest or face, burn with big blisters, hot water spilled over legs,
+     pulled hot coffee onto chest, burn bigger than palm, burn all the way around,
+     skin peeling off after a scald, tipped hot tea over himself, hot coffee spilled all over,
+     pulled a hot pan down, scalded, big blisters from hot water, burned face, burned chest,
+     skin came off after a burn, fell into a fire, hot oil burn, hot soup spilled on lap]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -333,7 +350,7 @@
   synonyms:
     [sunburned, sunburnt, red after sun, too much sun, burned at the beach, pink shoulders from sun,
      red skin after being outside, sun blisters, sun rash, peeling after sun, caught the sun,
-     sun poisoning]
+     sun poisoning, red after the pool, red after the beach, pink from the sun]
 
 - id: cold-injury
   name: White or numb skin after cold
@@ -367,7 +384,8 @@
   synonyms:
     [near drowning, drowning, fell in the pool, found under water, slipped under in bath,
      coughing after being underwater, pulled from water, inhaled water, face down in water,
-     submersion, fell in pond, head first in bucket]
+     submersion, fell in pond, head first in bucket, went under water, found face down in the bath,
+     nearly drowned, pulled out of the pool]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -383,8 +401,8 @@
   synonyms:
     [smoke inhalation, carbon monoxide, CO alarm went off, house fire, breathed fumes, gas leak,
      car exhaust in garage, soot around nose, generator fumes, faulty heater, inhaled chlorine gas,
-     everyone at home has a headache, whole family has headaches, everyone in the house feels dizzy,
-     furnace problem, better when out of the house]
+     whole family has headaches, everyone in the house feels dizzy, furnace problem,
+     headaches in the whole household]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -400,7 +418,7 @@
   synonyms:
     [bug bite, mosquito bite, flea bites, bed bug bites, itchy bite, swollen bite, spider bite,
      midge bites, chigger bites, bites on legs, gnat bite, red bump from bite, bitten by a bug,
-     itchy bumps after playing outside, itchy red bumps on legs]
+     itchy bumps after playing outside, itchy bites on legs, bites, mosquito bites, ant bite]
 
 - id: bee-sting
   name: Bee, wasp or fire ant sting
@@ -425,7 +443,7 @@
   synonyms:
     [dog bite, cat bite, bitten by a dog, cat scratch, bitten by another child, human bite,
      bat in the room, raccoon bite, hamster bite, bite broke the skin, puppy nipped, rat bite,
-     teeth marks, animal bite]
+     teeth marks, animal bite, dog bit her]
 
 - id: venomous-bite
   name: Snake, scorpion or widow spider bite
@@ -451,7 +469,8 @@
     [button battery, ate a battery, coin battery, watch battery, missing battery, lithium battery,
      battery in nose, battery in ear, hearing aid battery, battery from remote,
      might have swallowed a battery, battery in mouth, coin cell, swallowed a button battery,
-     remote was found open, playing with a key fob]
+     remote was found open, playing with a key fob, battery is missing from a toy,
+     swallowed a small round battery, battery cover is off]
   red_flags:
     - age_bands: [0-3m, 3-12m]
       first_action: go_to_er_and_call_battery_hotline
@@ -525,7 +544,7 @@
      ate something off the floor, foreign body ingestion, might have swallowed something,
      swallowed something metal, swallowed something shiny, swallowed part of a toy,
      gulped something down, foreign object swallowed, put something in mouth and it’s gone,
-     swallowed]
+     swallowed, might have eaten something small, ate something unknown]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er_and_call_battery_hotline
@@ -542,7 +561,8 @@
   synonyms:
     [swallowed a coin, swallowed a penny, swallowed a quarter, ate a dime, swallowed a nickel,
      swallowed a marble, swallowed a bead, swallowed a Lego, swallowed a pebble,
-     swallowed a cherry pit, swallowed plastic, swallowed money, swallowed a shirt button]
+     swallowed a cherry pit, swallowed plastic, swallowed money, swallowed a shirt button,
+     ate a coin]
 
 - id: swallowed-medicine
   name: Took medicine by accident or too much
@@ -553,7 +573,10 @@
      gave too much Tylenol, wrong dose, ate vitamins, took grandma’s pills, drank cough syrup,
      ate melatonin gummies, open pill bottle, wrong medicine, ate iron tablets, too much ibuprofen,
      swallowed medication, ate a cannabis edible, found with a pill bottle, pills are missing,
-     ate a weed gummy, pinpoint pupils, chewed a medicine patch]
+     ate a weed gummy, pinpoint pupils, chewed a medicine patch, drank a bottle of Tylenol,
+     accidental ingestion of pills, ate blood pressure pills, ate my pills,
+     got into my purse and pills, chewed a tablet, drank medicine, took too much medicine,
+     pills spilled on the floor, ate gummy vitamins]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_poison_control
@@ -572,7 +595,11 @@
      drank alcohol, ate rat poison, drank essential oil, swallowed lamp oil, dishwasher tablet,
      poisoning, swallowed chemical, drank mouthwash, drank antifreeze, Tide pod,
      chemical smell on breath, got into the cleaning cupboard, swallowed drain cleaner,
-     ate a nicotine pouch, got under the sink, burns on the lips or in the mouth]
+     ate a nicotine pouch, got under the sink, burns on the lips or in the mouth,
+     ingested detergent, drank nail polish remover, drank gasoline, ate ant bait, drank perfume,
+     drank something under the sink, sipped bleach, licked a cleaning product,
+     sprayed cleaner in mouth, ate something poisonous, drank a chemical, chewed a laundry pod,
+     ate detergent]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_poison_control
@@ -596,3 +623,34 @@
       instruction: >-
         Clear any pieces from the mouth and call now, even if your child seems fine. Keep a sample
         or take a photo. Don’t cause vomiting.
+
+- id: strangled-or-smothered
+  name: Was strangled or smothered
+  description: Something was tight around the neck or covered the face.
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [strangulation, cord wrapped around neck, caught in the blind cord, suffocation,
+     plastic bag over head, wedged against the mattress, found with face buried in a pillow]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: Call 911 now
+      instruction: >-
+        Free your child’s neck and face, and call 911, even if they seem better. Start CPR if they
+        are not responding and not breathing normally.
+
+- id: pierced-eye
+  name: Cut or pierced eyeball
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [cut on the eyeball, object stuck in the eyeball, stabbed in the eye, glass in eye,
+     penetrating eye injury, blood over the iris, misshapen pupil, bleeding from the eye]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: This eye injury needs emergency care now
+      instruction: >-
+        Go to the ER now. Don’t rinse or press on the eye, and don’t pull anything out. Give nothing
+        to eat or drink.

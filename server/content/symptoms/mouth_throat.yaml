@@ -16,7 +16,8 @@
     [can’t swallow, unable to swallow, can’t swallow saliva, drooling and won’t swallow,
      spitting out saliva, sudden drooling and gagging, trouble swallowing, difficulty swallowing,
      can’t open mouth, muffled voice, hot potato voice, food stuck and drooling,
-     drooling and leaning forward, gags when trying to swallow, dysphagia]
+     drooling and leaning forward, gags when trying to swallow, dysphagia, won’t swallow,
+     can’t swallow spit, something stuck in the food pipe]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -26,14 +27,14 @@
         in the throat or offer a drink.
 
 - id: swollen-gums
-  name: Sore gums where a tooth is coming
+  name: Sore, swollen gums (teething)
   body_area: mouth_throat
   age_bands: [0-3m, 3-12m, 1-3y]
   common_in: [3-12m]
   synonyms:
     [teething, swollen gums, sore gums, red gums, tooth coming in, cutting a tooth, puffy gums,
      tender gums, bulging gum, tooth poking through, molars coming, rubbing gums,
-     bump on gum where tooth is]
+     bump on gum where tooth is, new tooth, tooth erupting]
 
 - id: chewing-on-things
   name: Chewing on everything
@@ -42,7 +43,8 @@
   synonyms:
     [chewing on hands, gnawing, biting toys, chewing fingers, fist in mouth, mouthing everything,
      gumming things, chomping, wants to bite, hands always in mouth, chewing on crib rail,
-     biting everything, biting on things, chews on toys, puts everything in mouth, sucking on fists]
+     biting everything, biting on things, chews on toys, puts everything in mouth, sucking on fists,
+     biting things, chewing]
 
 - id: bleeding-gums
   name: Bleeding or very red gums
@@ -62,10 +64,11 @@
     [thrush, white patches inside cheeks, white spots in mouth, white patches won’t wipe off,
      cottage cheese in mouth, white patches on tongue, white inside lips, oral yeast,
      white coating that doesn’t come off, curd like patches, oral candida, white film in mouth,
-     doesn’t wipe off]
+     doesn’t wipe off, white plaques in mouth, white patches inside lips and cheeks, Koplik spots,
+     white patches on gums, white gunk inside cheeks]
 
 - id: white-tongue
-  name: Milky coating on the tongue only
+  name: White coating on the tongue only
   description: Wipes off, and the cheeks are clear.
   body_area: mouth_throat
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -84,13 +87,15 @@
      yellowish bumps on gums, white beads in mouth, gingival cysts]
 
 - id: mouth-sores
-  name: Sores in the mouth
+  name: Mouth sores or ulcers
   body_area: mouth_throat
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [mouth sores, mouth ulcers, blisters in mouth, canker sore, sores on tongue, blisters in throat,
      ulcers at back of throat, painful mouth, red spots in mouth, tongue blisters, sore mouth,
-     stomatitis, sores on gums, mouth hurts, spots at the back of the throat]
+     stomatitis, sores on gums, mouth hurts, spots at the back of the throat, sores in the mouth,
+     oral ulcers, spots in mouth, blisters on gums, oral lesions, sores on gums and lips, ulcers,
+     sores in throat]
 
 - id: cold-sore
   name: Cold sore on the lip
@@ -116,7 +121,7 @@
   synonyms:
     [throat hurts, red throat, painful swallowing, hurts to swallow, scratchy throat,
      cries when swallowing, pharyngitis, throat pain, strep, raw throat, winces when eating,
-     throat infection, odynophagia]
+     throat infection, odynophagia, red spotty throat]
 
 - id: swollen-tonsils
   name: Large or spotty tonsils
@@ -167,7 +172,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [dry lips, sticky mouth, dry tongue, parched, no saliva, tacky mouth, dehydrated, dehydration,
-     stopped drooling, mouth looks dry, cotton mouth, dry cracked lips, skin stays up when pinched]
+     stopped drooling, mouth looks dry, cotton mouth, dry cracked lips, dry mucous membranes,
+     lips are dry, mouth is sticky]
 
 - id: swollen-lips
   name: Swollen lips or face
@@ -177,7 +183,7 @@
   synonyms:
     [swollen lips, lip swelling, swollen face, facial swelling, puffy lips, angioedema,
      face swelling up, lips blew up, swollen lips and eyes, swelling around mouth, face ballooned,
-     lips swelled after eating]
+     lips swelled after eating, face puffing up, face is swollen, eyes and lips swelling]
 
 - id: swollen-tongue
   name: Swollen tongue or throat
@@ -186,7 +192,7 @@
   synonyms:
     [swollen tongue, tongue swelling, throat swelling, throat closing, swollen throat, tight throat,
      tongue looks too big suddenly, swollen lips and tongue, anaphylaxis, severe allergic reaction,
-     airway swelling, puffy tongue, used the EpiPen]
+     airway swelling, puffy tongue, used the EpiPen, throat feels tight]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -202,7 +208,8 @@
   synonyms:
     [tongue tie, tongue tied, heart shaped tongue, short frenulum, tight band under tongue,
      ankyloglossia, can’t stick tongue out, notched tongue, lip tie, tethered tongue,
-     tongue doesn’t lift, string under tongue]
+     tongue doesn’t lift, string under tongue, tongue can’t reach past gums,
+     tongue looks stuck down]
 
 - id: lip-blister
   name: Sucking blister on the lip
@@ -229,7 +236,8 @@
   age_bands: [3-12m, 1-3y]
   synonyms:
     [tooth pain, tooth hurts, sore tooth, pain when chewing, cries when brushing, sensitive teeth,
-     pimple on gum, gum boil, dental pain, tooth abscess, chews on one side, pus near tooth]
+     pimple on gum, gum boil, dental pain, tooth abscess, chews on one side, pus near tooth,
+     hurts to chew]
 
 - id: swollen-cheek
   name: Swollen cheek or jaw
@@ -239,3 +247,9 @@
     [swollen cheek, swollen jaw, one side of face swollen, chipmunk cheeks,
      swelling in front of ear, puffy cheek, parotid swelling, mumps, jaw pain, lump in cheek,
      hamster cheeks, swelling under the ear]
+
+- id: teeth-grinding
+  name: Grinding teeth
+  body_area: mouth_throat
+  age_bands: [3-12m, 1-3y]
+  synonyms: [grinds teeth at night, bruxism, clenches jaw, gnashing teeth]

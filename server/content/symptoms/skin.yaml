@@ -9,7 +9,9 @@
      rash on face, viral rash, exanthem, widespread rash, rash on trunk,
      rash that fades when pressed, rash on legs, rash with no fever, rash that isn’t itchy,
      flat pink spots, small pink spots, rash on back, rash on arms, spots fade when pressed,
-     rash for 2 days, erythema, maculopapular rash, papules, red skin]
+     rash for 2 days, erythema, maculopapular rash, papules, red skin, skin eruption,
+     faint pink spots, spotty, red marks on skin, rosy spots on belly, pink spots all over,
+     fine rash, mild rash, bumpy rash, blotchy, blotchy skin]
 
 - id: diaper-rash
   name: Diaper rash
@@ -18,7 +20,9 @@
   common_in: [0-3m, 3-12m]
   synonyms:
     [nappy rash, red bottom, sore bottom, red bum, rash on butt, redness in diaper area, raw bottom,
-     chafed bottom, diaper dermatitis, irritated diaper area, rash on buttocks, red butt cheeks]
+     chafed bottom, diaper dermatitis, irritated diaper area, rash on buttocks, red butt cheeks,
+     red skin under the diaper, redness on buttocks, raw where the diaper sits, diaper burn,
+     pink bottom, red diaper area, sore diaper area]
 
 - id: bright-red-diaper-rash
   name: Bright red diaper rash with dots
@@ -30,7 +34,10 @@
      diaper rash in the folds, diaper cream not working, thrush nappy rash, shiny red diaper rash,
      diaper rash with red bumps, candida rash, fungal diaper rash, bright red diaper rash,
      diaper rash for a week, diaper rash not getting better, diaper rash after antibiotics,
-     red dots in the diaper area, diaper rash with small spots, cream isn’t helping]
+     red dots in the diaper area, diaper rash with small spots, cream isn’t helping,
+     rash in the groin creases, not getting better with cream, satellite lesions,
+     angry red diaper rash, red dots around the diaper rash,
+     small red spots spreading from the diaper rash, spots at the edge of the rash]
 
 - id: red-ring-around-anus
   name: Bright red ring around the anus
@@ -48,7 +55,7 @@
   synonyms:
     [rash in neck folds, red armpits, raw skin creases, intertrigo, smelly neck folds,
      rash in thigh rolls, neck rash, weepy creases, red under chin folds, cheesy smell in folds,
-     chafing in folds, moist rash behind ears]
+     chafing in folds, moist rash behind ears, raw under the chin]
 
 - id: dry-skin
   name: Dry skin
@@ -56,8 +63,7 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [flaky skin, rough skin, chapped skin, ashy skin, cracked skin, scaly skin, xerosis,
-     chapped cheeks, chapped lips, winter skin, chicken skin, rough bumps on upper arms,
-     skin feels dry]
+     chapped cheeks, chapped lips, winter skin, skin feels dry]
 
 - id: itchy-skin
   name: Itchy skin
@@ -65,17 +71,19 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [itching, itchy, scratching, itchy rash, keeps scratching, pruritus, scratches until it bleeds,
-     rubbing face on sheets, itchy all over, scratch marks, clawing at skin, itchy bumps]
+     rubbing face on sheets, itchy all over, scratch marks, clawing at skin, itchy bumps,
+     scratchy skin, very itchy]
 
 - id: eczema-patches
-  name: Dry, red, itchy patches
+  name: Dry, red, itchy patches (eczema)
   description: Often on the cheeks, elbows or knees. May look purple or gray on darker skin.
   body_area: skin
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [eczema, dry patches, rough red patches, scaly patches, dry patches on cheeks,
      rash behind knees, rash in elbow creases, atopic dermatitis, eczema flare, itchy dry patches,
-     thickened skin, red flaky patches, weepy red cheeks, itchy patches on wrists and ankles]
+     thickened skin, red flaky patches, weepy red cheeks, itchy patches on wrists and ankles,
+     dry rough cheeks, red scaly cheeks]
 
 - id: hives
   name: Hives
@@ -85,7 +93,7 @@
   synonyms:
     [welts, urticaria, raised itchy welts, wheals, nettle rash, raised red patches, allergic rash,
      welts that come and go, hives all over, rash that moves around, broke out in hives,
-     raised blotches, hives after eating, hives after peanut butter]
+     raised blotches, raised itchy patches, raised rash that comes and goes]
 
 - id: non-blanching-rash
   name: Spots that don’t fade when pressed
@@ -98,7 +106,9 @@
      rash doesn’t blanch, tiny purple dots, pinprick rash, dark red spots, tumbler test,
      purple blotches on legs, tiny red dots, spots stay when pressed,
      rash doesn’t go away under a glass, spots don’t disappear when I press, pinprick spots,
-     red dots under the skin, raised purple spots on legs and bottom, purple rash spreading fast]
+     red dots under the skin, raised purple spots on legs and bottom, purple rash spreading fast,
+     petechial rash, purpuric rash, rash like bruises, doesn’t fade when pressed,
+     dark spots that stay, purple dots, rash won’t fade, blood blisters all over]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -115,7 +125,7 @@
     [unexplained bruising, bruises easily, lots of bruises, bruises on back, bruises all over,
      easy bruising, random bruises, bruises in odd places, bruise on ear, big lumpy bruises,
      covered in bruises, bruising without injury, bruises on chest or tummy,
-     bruise on a baby who can’t crawl]
+     bruise on a baby who can’t crawl, no idea how the bruise happened, mystery bruises]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -133,7 +143,8 @@
      pink rash after high fever, spots once temperature dropped, rash appeared when fever stopped,
      rash following three days of fever, post fever rash, fever then rash,
      rash on trunk after fever, rash after fever went away, fever broke, fever has stopped,
-     fever went away, spots after fever ended]
+     fever went away, spots after fever ended, fever is gone, fever ended, fever broke then rash,
+     rash once fever dropped, fever is over]
 
 - id: rash-spreading-from-face
   name: Rash spreading down from the face
@@ -188,7 +199,8 @@
   synonyms:
     [rash on hands and feet, blisters on hands and feet, spots on palms, spots on soles,
      hand foot and mouth, blisters on palms, bumps on feet and hands, blisters on feet,
-     red spots on hands, rash on palms and soles, blisters on fingers and toes, HFMD]
+     red spots on hands, rash on palms and soles, blisters on fingers and toes, HFMD,
+     spots on hands and feet, sores on hands and feet]
 
 - id: blisters
   name: Blisters
@@ -213,7 +225,7 @@
   synonyms:
     [chickenpox, chicken pox, itchy blisters, blisters all over body, spots turning into blisters,
      blisters that scab over, crops of blisters, varicella, spots in different stages, pox,
-     itchy fluid filled spots, blisters and scabs]
+     itchy fluid filled spots, blisters and scabs, some spots have scabbed, crops of vesicles]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -229,7 +241,7 @@
   synonyms:
     [cluster of blisters, grouped blisters, herpes blisters, blisters on a red base,
      bunch of tiny blisters, blisters on scalp, blisters near eye, band of blisters, shingles,
-     grouped vesicles, patch of blisters, whitlow]
+     grouped vesicles, patch of blisters, whitlow, small blisters in a group]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -265,7 +277,7 @@
     [honey colored crust, yellow crusty sores, impetigo, golden scabs, crusty sores around nose,
      oozing sores, weeping sores, school sores, scabs that spread, crusted sores near mouth,
      infected eczema, yellow scabs, weepy crusty patches, sores on the face,
-     sores that are spreading]
+     sores that are spreading, crusty sores, yellow crust around mouth]
 
 - id: peeling-skin
   name: Peeling skin
@@ -303,7 +315,8 @@
     [spreading redness, red hot swollen skin, red streaks, cellulitis, infected cut, infected bite,
      red area getting bigger, warm red patch, skin infection, red line from wound, wound with pus,
      tender swollen red area, skin warm and swollen, redness is spreading,
-     skin is red and hot to touch]
+     skin is red and hot to touch, skin around a cut is red and swollen, bite is now hot and red,
+     red patch spreading, skin is hot and sore, red hot patch]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -316,7 +329,9 @@
   name: Swelling or a lump in one spot
   body_area: skin
   age_bands: [0-3m, 3-12m, 1-3y]
-  synonyms: [swelling, swollen, a lump, swollen area, swelling at the spot]
+  synonyms:
+    [swelling, swollen, a lump, swollen area, swelling at the spot, red lump, a bit swollen,
+     small bump, puffy spot, tender spot]
 
 - id: boil
   name: Painful, pus-filled lump
@@ -358,7 +373,8 @@
   synonyms:
     [heat rash, prickly heat, sweat rash, miliaria, tiny red bumps on neck and chest,
      rash in hot weather, bumps under clothing, rash after sweating, tiny clear bumps,
-     rash after being bundled, heat bumps, small bumps on back after car seat, prickly rash]
+     rash after being bundled, heat bumps, small bumps on back after car seat, prickly rash,
+     red pinpoints where clothes are tight, tiny red bumps in sweaty spots]
 
 - id: drool-rash
   name: Rash around the mouth and chin
@@ -367,7 +383,8 @@
   synonyms:
     [drool rash, dribble rash, chin rash, teething rash, red around mouth, chapped chin,
      pacifier rash, lip licking rash, rash under dummy, red chin, spit rash, rash around mouth,
-     red around mouth after acidic food, red chin after tomatoes or strawberries]
+     red around mouth after acidic food, red chin after tomatoes or strawberries,
+     raw chin from drool]
 
 - id: contact-rash
   name: Rash where something touched
@@ -388,7 +405,7 @@
      waxy bumps, dimpled bumps, smooth firm bumps]
 
 - id: wart
-  name: Rough, raised growth
+  name: Rough, raised growth (wart)
   body_area: skin
   age_bands: [3-12m, 1-3y]
   synonyms:
@@ -404,7 +421,8 @@
   synonyms:
     [itching worse at night, scabies, whole family itching, burrows, bumps between fingers,
      itchy bumps on wrists, thin wavy lines on skin, mites, scratching all night,
-     intense itching at night, tracks on skin, itchy bumps on palms and soles]
+     intense itching at night, tracks on skin, itchy bumps on palms and soles, itchy bumps on hands,
+     family is itching too, everyone at home is itching]
 
 - id: baby-acne
   name: Pimples on the face
@@ -413,7 +431,7 @@
   synonyms:
     [baby acne, newborn acne, pimples on cheeks, zits, red bumps on face, neonatal acne,
      spotty face, pimples on forehead, milk rash, breakout on face, pimples,
-     little red bumps on cheeks]
+     little red bumps on cheeks, red bumps and whiteheads on face, spotty cheeks]
 
 - id: tiny-white-bumps
   name: Tiny white bumps on the face
@@ -436,13 +454,13 @@
      red spots with yellow dots]
 
 - id: scalp-scales
-  name: Flaky or greasy scales on the scalp
+  name: Flaky, scaly scalp (cradle cap)
   body_area: skin
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [cradle cap, flaky scalp, yellow scales on head, crusty scalp, dandruff, greasy scales,
      scaly scalp, flaky eyebrows, seborrheic dermatitis, dry scalp, yellow crust on scalp,
-     scaly patches on head]
+     scaly patches on head, yellow crusts in hair, flaking behind ears, flakes in hair]
 
 - id: itchy-scalp
   name: Itchy scalp or nits
@@ -461,13 +479,14 @@
      scaly bald patch, losing hair, bald at back of head, black dots on scalp, pulls out hair]
 
 - id: jaundice
-  name: Yellow skin or eyes
+  name: Yellow skin or eyes (jaundice)
   body_area: skin
   age_bands: [0-3m, 3-12m, 1-3y]
   common_in: [0-3m]
   synonyms:
     [jaundice, yellow skin, yellow eyes, looks yellow, jaundiced, whites of eyes yellow,
-     yellow face, yellowish tint, icterus, high bilirubin, yellow tinge, yellow chest]
+     yellow face, yellowish tint, icterus, high bilirubin, yellow tinge, yellow chest,
+     yellow skin or eyes, scleral icterus]
 
 - id: lingering-jaundice
   name: Still yellow after 2 weeks of age
@@ -486,7 +505,8 @@
   synonyms:
     [severe jaundice, deep yellow skin, orange skin, yellow legs and feet, yellow palms and soles,
      jaundice in first 24 hours, jaundice spreading to legs, jaundice getting worse, very yellow,
-     yellow all over, bright yellow skin, yellow on first day]
+     yellow all over, bright yellow skin, yellow on first day, yellow down to the legs,
+     looks orange, getting more yellow, yellow tummy and legs]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -558,7 +578,7 @@
     [cord fell off, umbilical cord bleeding a little, dried blood on belly button,
      cord stump hanging on, cord still attached, cord hasn’t fallen off, belly button bleeding,
      scab on navel, black shriveled stump, cord came off early, blood on onesie from cord,
-     gooey base of stump]
+     gooey base of stump, cord hanging by a thread, dab of blood from cord]
 
 - id: moist-belly-button
   name: Moist or oozing belly button
@@ -568,7 +588,8 @@
     [oozing belly button, umbilical granuloma, wet cord stump, pink lump in belly button,
      belly button discharge, navel keeps oozing, sticky navel, weeping belly button,
      red bump inside navel, yellow fluid from navel, belly button not healing,
-     moist tissue after cord fell off, wet belly button, belly button still wet after cord fell off]
+     moist tissue after cord fell off, wet belly button, belly button still wet after cord fell off,
+     little red ball in navel, fleshy lump in navel]
 
 - id: red-belly-button
   name: Redness spreading from the navel
@@ -577,7 +598,8 @@
   synonyms:
     [red around belly button, infected cord, redness around umbilical cord, omphalitis,
      pus from cord stump, foul smelling cord, swollen red navel, infected belly button,
-     smelly umbilical stump, red skin around cord, pus from belly button, tender red umbilicus]
+     smelly umbilical stump, red skin around cord, pus from belly button, tender red umbilicus,
+     red ring around belly button, belly button is red and swollen]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -594,3 +616,46 @@
     [ingrown toenail, infected nail, paronychia, pus beside nail, red around fingernail,
      swollen cuticle, infected hangnail, sore toe by nail, red big toe corner, ingrown nail,
      puffy skin around nail, nail infection]
+
+- id: hives-after-food
+  name: Hives soon after a food
+  description: Raised, itchy welts within 2 hours of eating.
+  body_area: skin
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [hives after eating, hives after peanut butter, hives after egg, hives after milk,
+     welts after a new food, hives around the mouth after eating, broke out in hives after formula,
+     urticaria after a meal]
+
+- id: skin-tenting
+  name: Pinched skin stays up
+  description: Gently pinched belly skin is slow to flatten again.
+  body_area: skin
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms:
+    [skin stays up when pinched, skin tenting, poor skin turgor, skin doesn’t spring back,
+     skin slow to flatten, doughy skin, wrinkled loose skin]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: This can be severe dehydration
+      instruction: >-
+        Go to the ER now. Offer small sips or feeds on the way if your child is alert. Call 911 if
+        your child is limp or hard to wake.
+
+- id: rough-arm-bumps
+  name: Tiny rough bumps on arms or thighs
+  body_area: skin
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [keratosis pilaris, chicken skin, rough bumps on upper arms, bumpy backs of arms,
+     permanent goosebumps]
+
+- id: wrist-ankle-rash
+  name: Rash that began on wrists and ankles
+  description: Flat spots that don’t itch and spread toward the body.
+  body_area: skin
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [spots on wrists and ankles, rash spreading inward from the wrists, spotted fever rash,
+     centripetal rash]

@@ -7,7 +7,8 @@
   synonyms:
     [spit up, spits up after feeds, posseting, reflux, brings up milk, happy spitter, regurgitation,
      wet burps, spilling, milk comes back up, spitty, curdled milk, small spit ups,
-     spits up but seems happy, spitting up a lot, dribbles milk after feeds]
+     spits up but seems happy, spitting up a lot, dribbles milk after feeds,
+     milk dribbles out after feeding, effortless spit up, spitting, milk comes up]
 
 - id: vomiting
   name: Vomiting
@@ -18,7 +19,9 @@
     [throwing up, threw up, puking, being sick, vomit, barfing, emesis, spewing, upchucking,
      sick to stomach, nausea, retching, dry heaving, vomited once, queasy, stomach bug,
      vomiting after eating, throws up after feeds, feels sick, vomited after a meal,
-     vomiting since yesterday, sick in the night, sicky, vomits]
+     vomiting since yesterday, sick in the night, sicky, vomits, nauseous, nauseated, hurling,
+     bringing up food, was sick, sick twice, vomiting and diarrhea, threw up a few times,
+     keeps heaving, throwing up a little]
 
 - id: repeated-vomiting
   name: Can’t keep fluids down
@@ -29,7 +32,8 @@
     [can’t keep anything down, keeps vomiting, vomiting everything, repeated vomiting,
      nonstop vomiting, throwing up all day, persistent vomiting, won’t stop throwing up,
      vomiting every feed, constant vomiting, vomited many times, vomiting all night,
-     throws up every sip, vomiting for days, severe vomiting, sick over and over]
+     throws up every sip, vomiting for days, severe vomiting, sick over and over,
+     vomiting for more than 24 hours, intractable vomiting, can’t keep water down]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -107,8 +111,8 @@
   synonyms:
     [diarrhoea, loose stools, watery poop, runny poop, the runs, runny poo, loose poop,
      watery stools, liquid poop, explosive poop, blowouts, pooping a lot, watery diarrhea, squits,
-     frequent stools, mushy stools, diarrhea for 2 days, diarrhea for a few days,
-     diarrhea on antibiotics, the trots, runny nappies]
+     frequent stools, mushy stools, diarrhea for 2 days, diarrhea for a few days, the trots,
+     runny nappies, loose bowels, poop like water, sloppy poop]
 
 - id: frequent-watery-diarrhea
   name: Very frequent watery diarrhea
@@ -128,8 +132,9 @@
   synonyms:
     [chronic diarrhea, diarrhea for weeks, ongoing loose stools, persistent diarrhea,
      diarrhea for a month, always has loose poop, undigested food in poop,
-     diarrhea keeps coming back, diarrhea after juice, diarrhea after dairy, never has a solid poop,
-     loose stools for weeks, runny poop for months, bits of food in poop]
+     diarrhea keeps coming back, diarrhea after juice, never has a solid poop,
+     loose stools for weeks, runny poop for months, bits of food in poop, drinks a lot of juice,
+     mushy poop for months, loose poop every day]
 
 - id: bloody-diarrhea
   name: Bloody diarrhea
@@ -155,7 +160,8 @@
     [blood in stool, blood in poop, bloody stool, blood in poo, blood when wiping,
      specks of blood in diaper, streak of blood on hard poop, bright red blood on stool,
      flecks of blood, bloody poop, blood in nappy, red streaks in poop, blood on the wipe,
-     red specks in poop, red specks in diaper]
+     red specks in poop, red specks in diaper, mucus and specks of blood in poop,
+     blood streaked mucousy stools, blood in diaper, red in poop]
 
 - id: jelly-stool
   name: Dark red, jelly-like poop
@@ -174,7 +180,7 @@
         have folded into itself.
 
 - id: heavy-rectal-bleeding
-  name: A lot of blood from the bottom
+  name: A lot of blood in poop or the diaper
   body_area: tummy
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
@@ -232,7 +238,7 @@
   synonyms:
     [greasy stool, oily poop, foul smelling stool, floating poop, bulky stools, fatty stool,
      steatorrhea, very smelly poop, stinky poo, frothy smelly stool, oil in diaper,
-     pale bulky smelly stools]
+     pale bulky smelly stools, greasy smelly diarrhea]
 
 - id: constipation
   name: Constipation
@@ -243,9 +249,10 @@
   synonyms:
     [constipated, hard poop, not pooping, hard stools, pellet poop, hasn’t pooped in days,
      rabbit droppings, can’t poop, backed up, infrequent stools, no bowel movement, hard poo,
-     dry stools, pebbles in diaper, blocked up, large hard stool, no poop for 2 days,
-     no poop for 4 days, no poop for a week, poops only once a week, poop won’t come out,
-     poop like little balls, pebbly poop, hard poop since starting solids]
+     dry stools, pebbles in diaper, large hard stool, no poop for 2 days, no poop for 4 days,
+     no poop for a week, poops only once a week, poop won’t come out, poop like little balls,
+     pebbly poop, hard poop since starting solids, firm stool, trouble pooping,
+     poops every few days]
 
 - id: painful-stools
   name: Pain when pooping
@@ -254,7 +261,7 @@
   synonyms:
     [cries when pooping, painful bowel movements, hurts to poop, screams when pooping,
      straining to poop, straining, painful poo, struggles to poop, pushing hard to poop,
-     pain passing stool, says poop hurts, dyschezia with hard stool]
+     pain passing stool, says poop hurts, dyschezia with hard stool, pushes hard, strains hard]
 
 - id: straining-soft-stool
   name: Strains, but the poop is soft
@@ -264,7 +271,8 @@
     [grunts when pooping, red face when pooping, strains then passes soft stool,
      grunting baby syndrome, infant dyschezia, cries before a soft poop, grunting and straining,
      pushes but poop is soft, turns red and grunts, soft stool after straining,
-     strains for ten minutes, soft poop, goes red and pushes]
+     strains for ten minutes, soft poop, goes red and pushes, strains and goes purple to poop,
+     grunts to go, grunts to poop]
 
 - id: stool-withholding
   name: Holds poop in
@@ -281,8 +289,8 @@
   age_bands: [0-3m]
   synonyms:
     [no meconium, hasn’t pooped since birth, delayed meconium, no first poop, didn’t pass meconium,
-     late first stool, never pooped, no stool in first 48 hours, no dirty diaper since birth,
-     no poo since born, first poop was late, newborn has not had a bowel movement yet]
+     late first stool, no stool in first 48 hours, no dirty diaper since birth, no poo since born,
+     first poop was late, newborn has not had a bowel movement yet]
 
 - id: gas
   name: Gas
@@ -294,7 +302,7 @@
      tooting, gurgling tummy, hard to burp, rumbling stomach, flatus]
 
 - id: bloating
-  name: Bloated belly
+  name: Bloated or swollen belly
   description: Rounder than usual, but still soft.
   body_area: tummy
   age_bands: [0-3m, 3-12m, 1-3y]
@@ -320,14 +328,15 @@
         blocked.
 
 - id: tummy-pain
-  name: Tummy ache
+  name: Tummy ache or belly pain
   body_area: tummy
   age_bands: [0-3m, 3-12m, 1-3y]
   common_in: [1-3y]
   synonyms:
     [stomach ache, belly pain, tummy hurts, abdominal pain, stomach pain, sore tummy, bellyache,
      stomach cramps, holding tummy, upset stomach, tummy pain, stomachache, cramping,
-     points to belly, tummy ache after eating, mild tummy ache]
+     points to belly, tummy ache after eating, mild tummy ache, tummy ache, colicky tummy pain,
+     suprapubic pain, flank pain]
 
 - id: severe-tummy-pain
   name: Severe or worsening belly pain
@@ -338,7 +347,9 @@
     [severe stomach pain, severe abdominal pain, doubled over, belly pain getting worse,
      pain in lower right belly, won’t let me touch tummy, belly tender to touch, walks bent over,
      screams when belly is pressed, constant belly pain, right side pain, terrible tummy pain,
-     guarding belly, appendicitis]
+     guarding belly, appendicitis, right lower quadrant pain, pain moved to the right side,
+     rebound tenderness, hurts to jump, tummy hurts too much to move, bad tummy pain,
+     won’t straighten up, hunched over, belly hurts when walking]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -353,7 +364,7 @@
   synonyms:
     [lump in belly, abdominal mass, mass in tummy, hard lump in stomach, one side of belly bigger,
      felt a lump at bath time, lump under ribs, lump in side, firm swelling in abdomen, flank mass,
-     enlarged spleen, lopsided belly]
+     enlarged spleen, lopsided belly, sausage shaped mass, hepatosplenomegaly]
 
 - id: belly-button-bulge
   name: Soft bulge at the belly button
@@ -362,7 +373,7 @@
   synonyms:
     [belly button sticks out, umbilical hernia, outie, belly button pops out when crying,
      navel bulge, lump at belly button, protruding navel, tummy button bulge, belly button bulges,
-     squishy belly button, swelling at navel, bulge at umbilicus]
+     squishy belly button, swelling at navel, bulge at umbilicus, squishy bulge goes back in]
 
 - id: itchy-bottom
   name: Itchy bottom
@@ -370,8 +381,8 @@
   age_bands: [3-12m, 1-3y]
   synonyms:
     [scratching bottom, itchy bum, itchy anus, itchy butt, anal itching, itchy bottom at night,
-     digging at bottom, scratching butt at night, pruritus ani, rubbing bottom,
-     hands down diaper scratching, says bum itches]
+     digging at bottom, scratching butt at night, rubbing bottom, hands down diaper scratching,
+     says bum itches, perianal itching]
 
 - id: worms-in-stool
   name: Worms in poop or on the bottom
@@ -380,7 +391,7 @@
   synonyms:
     [worms, pinworms, threadworms, white threads in poop, tiny white worms, worms in diaper,
      worms around anus, wriggling in stool, worms in poo, parasites in stool, moving threads,
-     worm in nappy]
+     worm in nappy, threads moving around anus]
 
 - id: anal-tear
   name: Small tear at the anus
@@ -399,3 +410,34 @@
     [rectal prolapse, something sticking out of bottom, red lump from anus, rectum coming out,
      bulge after pooping, pink tissue from bum, hemorrhoid, piles, bottom turned inside out,
      lump at anus, bowel poking out, red mass when straining]
+
+- id: infrequent-soft-stool
+  name: Days between poops, but they are soft
+  body_area: tummy
+  age_bands: [0-3m, 3-12m]
+  synonyms:
+    [infrequent soft stools, breastfed and hasn’t pooped in days, breastfed and no poop for 5 days,
+     breastfed and poops once a week, soft when it comes, poop is still soft,
+     skips days but poop is soft]
+
+- id: upset-after-dairy
+  name: Gas or diarrhea after milk or dairy
+  body_area: tummy
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [diarrhea after dairy, diarrhea after drinking milk, tummy ache after milk, bloated after dairy,
+     gassy after ice cream, lactose intolerant]
+
+- id: diarrhea-on-antibiotics
+  name: Diarrhea while on an antibiotic
+  body_area: tummy
+  age_bands: [3-12m, 1-3y]
+  synonyms:
+    [diarrhea on antibiotics, loose stools since starting antibiotics, diarrhea from amoxicillin,
+     runny poop after Augmentin, diarrhea from medicine]
+
+- id: car-sickness
+  name: Vomits or feels sick on car rides
+  body_area: tummy
+  age_bands: [3-12m, 1-3y]
+  synonyms: [car sick, carsick, motion sickness, travel sickness, throws up in the car, seasick]

@@ -6,16 +6,17 @@
     [less pee, peeing less, fewer wet nappies, drier diapers, not many wet diapers, decreased urine,
      not peeing much, low urine output, light diapers, less wet diapers, barely peeing,
      little urine, dry diapers, dry nappies, oliguria, only two wet diapers today,
-     only 3 wet diapers, hardly any wet diapers, diapers barely damp]
+     only 3 wet diapers, hardly any wet diapers, diapers barely damp, peeing less than usual]
 
 - id: no-urine
-  name: No pee for 8 hours or more
+  name: No pee or wet diaper for 8 hours
   body_area: urine_genitals
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [no wet diapers, not peeing, no urine, dry diaper for 8 hours, no wet diaper in 12 hours,
      hasn’t peed all day, no wet nappy, stopped peeing, no wee, dry all day, anuria, can’t pee,
-     no pee since last night, only one wet diaper today]
+     no pee since last night, only one wet diaper today, dry diaper since last night,
+     dry diaper all day, hasn’t peed, no pee today, no wet diaper since morning]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -31,7 +32,8 @@
   synonyms:
     [peeing a lot, frequent urination, heavy diapers, soaking through diapers, weeing all the time,
      polyuria, more wet diapers, flooding diapers, heavy nappies, constant peeing,
-     leaking diapers every night, very wet diapers, excessive urination]
+     leaking diapers every night, very wet diapers, excessive urination, urinary frequency,
+     peeing very often, soaking diapers, going to the potty a lot]
 
 - id: wetting-accidents
   name: New wetting accidents
@@ -50,7 +52,7 @@
   synonyms:
     [cries when peeing, hurts to pee, burning urine, painful urination, stings to wee, dysuria,
      screams when urinating, holds pee in, grabs diaper when peeing, says pee hurts, afraid to pee,
-     pain when weeing]
+     pain when weeing, burns when she pees]
 
 - id: smelly-urine
   name: Smelly or cloudy pee
@@ -105,7 +107,8 @@
      bulge that comes and goes, hernia, bulge near scrotum, lump in diaper crease, bulge in labia,
      soft groin lump, bulge above privates, swelling in groin, lump appears when crying,
      bulge gets bigger with straining, lump goes back in, lump disappears when calm,
-     lump can be pushed back]
+     lump can be pushed back, reducible bulge, inguinal swelling, lump by scrotum pops out,
+     lump comes and goes with crying]
 
 - id: hard-groin-lump
   name: Hard, painful bulge in groin or navel
@@ -115,7 +118,8 @@
     [hard lump in groin, painful groin lump, hernia won’t go back in, stuck hernia, red groin bulge,
      incarcerated hernia, strangulated hernia, purple bulge, tender groin swelling,
      firm bulge won’t push in, hernia turned hard, hard painful belly button bulge,
-     bulge won’t go away, lump won’t go back in, can’t push the bulge back, lump is hard and red]
+     bulge won’t go away, lump won’t go back in, can’t push the bulge back, lump is hard and red,
+     irreducible hernia]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -131,7 +135,8 @@
   synonyms:
     [swollen scrotum, hydrocele, one testicle bigger, fluid around testicle, big scrotum,
      swollen balls, painless scrotal swelling, enlarged testicle, puffy sack, swollen testicle,
-     scrotum like a water balloon, lopsided scrotum]
+     scrotum like a water balloon, lopsided scrotum, one side of scrotum is bigger,
+     scrotal swelling]
 
 - id: painful-testicle
   name: Painful or discolored testicle
@@ -141,7 +146,7 @@
     [testicle pain, painful swollen testicle, red swollen scrotum, purple scrotum, tender testicle,
      hard testicle, testicular torsion, balls hurt, cries when scrotum touched, dark scrotum,
      twisted testicle, sudden scrotal swelling, blue testicle, swollen purple testicle,
-     one testicle red and hard]
+     one testicle red and hard, acute scrotal swelling, one testicle is hard and dark]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er

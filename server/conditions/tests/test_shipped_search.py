@@ -1,0 +1,92 @@
+"""Search over the YAML content, with phrases that are not synonyms themselves."""
+
+import pytest
+
+from conditions.lookup import find_symptoms
+
+pytestmark = pytest.mark.django_db
+
+
+def search_ids(catalog, text):
+    return [each.id for each in find_symptoms(catalog=catalog, text=text, age_band="1-3y")]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "breathing is fine",
+        "peeing normally",
+        "acting like himself",
+        "no cough",
+        "no trouble breathing",
+        "eye is not red",
+        "did not pass out",
+        "doesn’t seem to hurt",
+        "keeping fluids down",
+        "no other symptoms",
+        "goes to daycare",
+    ],
+)
+def test_reassurance_or_context_finds_no_symptom(catalog, text):
+    assert search_ids(catalog, text) == []
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "not breathing well",
+        "he can’t cough",
+        "no fever just floppy",
+        "no fever won’t wake up",
+        "seems fine but swallowed a battery",
+        "was playing happily then collapsed",
+        "breathing fine, lips are blue",
+        "runny nose and a stiff neck",
+        "he is acting drunk",
+    ],
+)
+def test_red_flag_is_first_hit_among_harmless_words(catalog, text):
+    assert search_ids(catalog, text)[0] in catalog.bands["1-3y"].red_flags
+
+
+@pytest.mark.parametrize(
+    ("text", "unrelated_id"),
+    [
+        ("tested positive", "missing-testicle"),
+        ("using his inhaler", "sudden-cough-after-choking"),
+        ("rash on her back", "constipation"),
+        ("eye drops", "high-fall"),
+    ],
+)
+def test_words_with_a_shared_stem_keep_their_meanings(catalog, text, unrelated_id):
+    assert unrelated_id not in search_ids(catalog, text)[:3]
+
+
+def test_everyday_word_is_not_corrected(catalog):
+    assert search_ids(catalog, "teddy") == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_id"),
+    [
+        ("generalized pruritic papules", "itchy-skin"),
+        ("reduced skin turgor", "skin-tenting"),
+        ("subcostal retractions", "chest-retractions"),
+        ("facial edema", "swollen-lips"),
+    ],
+)
+def test_clinical_wording_finds_symptom(catalog, text, expected_id):
+    assert search_ids(catalog, text)[0] == expected_id
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_id"),
+    [
+        ("chucked up", "vomiting"),
+        ("sipping the windex", "swallowed-chemical"),
+        ("his chest is caving", "chest-retractions"),
+        ("attacks of screaming", "screaming-episodes"),
+    ],
+)
+def test_colloquial_wording_finds_symptom(catalog, text, expected_id):
+    assert search_ids(catalog, text)[0] == expected_id
