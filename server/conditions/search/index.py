@@ -111,6 +111,8 @@ class SearchIndex:
 
     def score_text(self, text: str, urgent_ids: Set[str]) -> dict[str, float]:
         """Score `text` as one phrase ("cold hands and feet") and as a list ("fever and rash")."""
+        if is_reassurance(text):
+            return {}
         clauses = CLAUSE_SEPARATOR.split(text, maxsplit=MAX_CLAUSE_COUNT - 1)
         clauses = [clause for clause in clauses if not is_reassurance(clause)]
         scores = score_documents(self.postings, parse_query(" and ".join(clauses), self.vocabulary))

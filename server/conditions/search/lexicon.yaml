@@ -60,12 +60,12 @@ normal_words: >
   active afebrile alert alright asymptomatic cheerful comfortable comfortably consolable content
   energetic fine gaining good great happily happy healthy hydrated intact interactive normal
   normally ok okay painless playful plenty smiley smiling thriving unremarkable well
-normal_phrases: [no other symptoms, nothing else, lots of energy, full of energy, lots of wet diapers,
-  playing, growing, back to normal, fine in between, fine right after, keeping fluids down,
-  keeping sips down, drinking pedialyte, still has tears, moist mucous membranes,
-  moist mouth, lungs clear, chest clear, eyes clear, conjunctiva clear, tummy is soft, stays pink,
-  vaccines up to date, fully vaccinated, born at term, full term, previously healthy, sick contacts,
-  older sibling is sick, recent travel]
+normal_phrases: [no other symptoms, nothing else, lots of energy, full of energy,
+  lots of wet diapers, playing, growing, acting like herself, back to normal, fine in between,
+  fine right after, keeping fluids down, keeping sips down, drinking pedialyte, still has tears,
+  moist mucous membranes, moist mouth, lungs clear, chest clear, eyes clear, conjunctiva clear,
+  tummy is soft, stays pink, vaccines up to date, fully vaccinated, born at term, full term,
+  previously healthy, sick contacts, older sibling is sick, recent travel]
 body_parts: >
   arm back body bottom chest conjunctiva ear eye face fontanelle foot hand head joint leg lip lung
   mouth neck nose skin throat tongue tummy
