@@ -56,10 +56,11 @@ def list_shared_ingredients(drug_a: Drug, drug_b: Drug) -> list[str]:
     return [name for rxcui, name in ingredients if rxcui in drug_b.ingredient_rxcuis]
 
 
-def build_double_dose_finding(shared_ingredients: list[str], *, is_local: bool) -> Finding:
+def build_double_dose_finding(drug_a: Drug, drug_b: Drug, shared_ingredients: list[str]) -> Finding:
     names = " and ".join(shared_ingredients)
-    if is_local:
-        return Finding(Severity.MODERATE, LOCAL_DOUBLE_DOSE_DESCRIPTION.format(ingredients=names))
+    if drug_a.is_local or drug_b.is_local:
+        severity = Severity.MINOR if drug_a.is_local and drug_b.is_local else Severity.MODERATE
+        return Finding(severity, LOCAL_DOUBLE_DOSE_DESCRIPTION.format(ingredients=names))
     return Finding(Severity.MAJOR, DOUBLE_DOSE_DESCRIPTION.format(ingredients=names))
 
 
@@ -70,8 +71,7 @@ def compare_drugs(
     findings = []
     shared_ingredients = list_shared_ingredients(drug_a, drug_b)
     if shared_ingredients:
-        is_local = drug_a.is_local or drug_b.is_local
-        findings.append(build_double_dose_finding(shared_ingredients, is_local=is_local))
+        findings.append(build_double_dose_finding(drug_a, drug_b, shared_ingredients))
     for pair_id in list_pair_ids(drug_a, drug_b):
         if pair_id in findings_by_pair_id:
             findings.append(findings_by_pair_id[pair_id])

@@ -100,6 +100,14 @@ def test_ingredient_shared_with_a_local_combination_is_moderate(guest_client):
     assert list_severities(guest_client, ear_drops, ingredient) == ["moderate"]
 
 
+def test_ingredient_shared_by_two_local_combinations_is_minor(guest_client):
+    ingredient = DrugFactory()
+    eye_drops = create_combination(ingredient, DrugFactory(), is_local=True)
+    ointment = create_combination(ingredient, DrugFactory(), is_local=True)
+
+    assert list_severities(guest_client, eye_drops, ointment) == ["minor"]
+
+
 @pytest.mark.parametrize("drug_count", [2, 10])
 def test_check_costs_two_queries(guest_client, django_assert_num_queries, drug_count):
     drugs = DrugFactory.create_batch(drug_count)
