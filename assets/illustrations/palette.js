@@ -10,7 +10,3 @@ export const MINT = '#7FD095';
 export const SLATE = '#B4BFD6';
 export const INK = '#2E3A59';
 export const WHITE = '#FFFFFF';
-
-export const drawLine = (path, color, width) =>
-  `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}"
-    stroke-linecap="round" stroke-linejoin="round"/>`;

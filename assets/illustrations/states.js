@@ -1,16 +1,5 @@
-import {
-  AMBER,
-  BLUE,
-  drawLine,
-  INK,
-  LAVENDER,
-  MINT,
-  PINK,
-  ROSE,
-  SKY,
-  VIOLET,
-  WHITE,
-} from './palette';
+import { AMBER, BLUE, INK, LAVENDER, MINT, PINK, ROSE, SKY, VIOLET, WHITE } from './palette';
+import { drawLine } from './primitives';
 
 const drawFace = (x, y) =>
   drawLine(`M${x - 13} ${y}q4 4 8 0m10 0q4 4 8 0M${x - 4} ${y + 9}q4 3 8 0`, INK, 2.2);

@@ -5,6 +5,11 @@ export const pressButton = async (name) => {
   fireEvent.press(await screen.findByRole('button', { name }));
 };
 
+/** Like pressButton, but first waits until the button is enabled. */
+export const pressEnabledButton = async (name) => {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+};
+
 export const findHeading = (name) => screen.findByRole('heading', { name });
 
 /** `textByLabel` maps the label of each text field to its new text. */

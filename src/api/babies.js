@@ -2,11 +2,7 @@ import { apiClient } from './client';
 import { fetchAllPages } from './pagination';
 
 /** @returns {Promise<import('./schema').components['schemas']['BabyProfile'][]>} */
-export const fetchBabies = () =>
-  fetchAllPages(async (page) => {
-    const response = await apiClient.get('/babies', { params: { page } });
-    return response.data;
-  });
+export const fetchBabies = () => fetchAllPages('/babies');
 
 /** @returns {Promise<import('./schema').components['schemas']['BabyProfile']>} */
 export const createBaby = async (baby) => {

@@ -4,17 +4,11 @@ import { fetchAllPages } from './pagination';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 /** @typedef {{ babyId: string, from: string, to: string }} DateRange */
 
-const fetchDateRange = (path, dateRange) =>
-  fetchAllPages(async (page) => {
-    const response = await apiClient.get(path, { params: { ...dateRange, page } });
-    return response.data;
-  });
-
 /** @type {(dateRange: DateRange) => Promise<Schemas['DoseEvent'][]>} */
-export const fetchDoseEvents = (dateRange) => fetchDateRange('/dose-events', dateRange);
+export const fetchDoseEvents = (dateRange) => fetchAllPages('/dose-events', dateRange);
 
 /** @type {(dateRange: DateRange) => Promise<Schemas['DoseRecord'][]>} */
-export const fetchDoseRecords = (dateRange) => fetchDateRange('/dose-records', dateRange);
+export const fetchDoseRecords = (dateRange) => fetchAllPages('/dose-records', dateRange);
 
 /** @param {Schemas['NewDoseRecordRequest']} record */
 export const createDoseRecord = async (record) => {

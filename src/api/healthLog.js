@@ -6,11 +6,7 @@ import { fetchAllPages } from './pagination';
 const getEntryPath = (entryId) => `/health-log-entries/${encodeURIComponent(entryId)}`;
 
 /** @returns {Promise<Schemas['HealthLogEntry'][]>} */
-export const fetchHealthLogEntries = (babyId) =>
-  fetchAllPages(async (page) => {
-    const response = await apiClient.get('/health-log-entries', { params: { babyId, page } });
-    return response.data;
-  });
+export const fetchHealthLogEntries = (babyId) => fetchAllPages('/health-log-entries', { babyId });
 
 /** @param {Schemas['NewHealthLogEntryRequest']} entry */
 export const createHealthLogEntry = async (entry) => {

@@ -6,11 +6,7 @@ import { fetchAllPages } from './pagination';
 const getMedicationPath = (medicationId) => `/medications/${encodeURIComponent(medicationId)}`;
 
 /** @returns {Promise<Medication[]>} */
-export const fetchMedications = (babyId) =>
-  fetchAllPages(async (page) => {
-    const response = await apiClient.get('/medications', { params: { babyId, page } });
-    return response.data;
-  });
+export const fetchMedications = (babyId) => fetchAllPages('/medications', { babyId });
 
 /** @returns {Promise<Medication>} */
 export const updateMedication = async ({ id, ...changes }) => {

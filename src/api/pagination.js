@@ -1,3 +1,5 @@
+import { apiClient } from './client';
+
 /** Options for a useInfiniteQuery over `{results, next}`. `pageParam` is the `page` parameter. */
 export const PAGINATION_OPTIONS = {
   initialPageParam: 1,
@@ -6,9 +8,13 @@ export const PAGINATION_OPTIONS = {
 
 export const flattenPages = (data) => data.pages.flatMap((page) => page.results);
 
-/** Calls `fetchPage(page)` until a page has no `next`, and returns all rows. */
-export const fetchAllPages = async (fetchPage) => {
-  const pages = [await fetchPage(1)];
-  while (pages.at(-1).next) pages.push(await fetchPage(pages.length + 1));
+/** Requests `path` until a page has no `next`, and returns all rows. */
+export const fetchAllPages = async (path, params, signal) => {
+  const pages = [];
+  do {
+    const page = pages.length + 1;
+    const response = await apiClient.get(path, { params: { ...params, page }, signal });
+    pages.push(response.data);
+  } while (pages.at(-1).next);
   return flattenPages({ pages });
 };

@@ -1,8 +1,6 @@
-import { openUrl } from '../services/links';
-import AppIcon from './AppIcon';
 import Card from './Card';
 import DividedRows from './DividedRows';
-import ListRow from './ListRow';
+import ExternalLinkRow from './ExternalLinkRow';
 import SectionHeader from './SectionHeader';
 
 /** `sources` is a list of `{ title, url }`. */
@@ -12,13 +10,11 @@ const SourcesCard = ({ sources }) =>
       <SectionHeader title="Sources" />
       <DividedRows>
         {sources.map(({ title, url }) => (
-          <ListRow
+          <ExternalLinkRow
             key={url}
-            role="link"
             title={title}
             subtitle={new URL(url).hostname.replace(/^www\./, '')}
-            trailing={<AppIcon name="open-in-new" color="secondaryText" size={20} />}
-            onPress={() => openUrl(url)}
+            url={url}
           />
         ))}
       </DividedRows>

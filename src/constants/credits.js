@@ -1,5 +1,5 @@
 // NLM requires this exact statement in every product that uses RxNorm.
-export const NLM_STATEMENT =
+const NLM_STATEMENT =
   'This product uses publicly available data courtesy of the U.S. National Library of Medicine (NLM), National Institutes of Health, Department of Health and Human Services; NLM is not responsible for the product and does not endorse or recommend this or any other product.';
 
 export const CREDITS = [

@@ -5,6 +5,7 @@ import { useSession } from '../context/SessionContext';
 import { queryClient } from '../services/queryClient';
 import { PERSIST_FOR_USER } from '../services/queryPersistence';
 import { showErrorToast } from '../services/toast';
+import { upsertById } from '../utils/upsertById';
 
 export const babyKeys = {
   all: ['babies'],
@@ -33,11 +34,7 @@ const updateCachedBabies = (updateBabies) => {
 };
 
 export const upsertCachedBaby = (savedBaby) =>
-  updateCachedBabies((babies) =>
-    babies.some((baby) => baby.id === savedBaby.id)
-      ? babies.map((baby) => (baby.id === savedBaby.id ? savedBaby : baby))
-      : [...babies, savedBaby],
-  );
+  updateCachedBabies((babies) => upsertById(babies, savedBaby));
 
 export const removeCachedBaby = (babyId) =>
   updateCachedBabies((babies) => babies.filter((baby) => baby.id !== babyId));

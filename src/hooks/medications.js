@@ -10,6 +10,7 @@ import {
 import { queryClient } from '../services/queryClient';
 import { PERSIST_FOR_USER } from '../services/queryPersistence';
 import { combineQueries } from '../utils/combineQueries';
+import { upsertById } from '../utils/upsertById';
 import { useBabiesQuery } from './babies';
 import { doseKeys } from './doses';
 
@@ -58,11 +59,7 @@ const updateCachedMedications = (babyId, updateList) => {
 };
 
 export const upsertCachedMedication = (saved) =>
-  updateCachedMedications(saved.babyId, (medications) =>
-    medications.some(({ id }) => id === saved.id)
-      ? medications.map((medication) => (medication.id === saved.id ? saved : medication))
-      : [...medications, saved],
-  );
+  updateCachedMedications(saved.babyId, (medications) => upsertById(medications, saved));
 
 /** Takes the new medication, with an `id` that stays the same across retries. */
 export const useCreateMedicationMutation = () =>

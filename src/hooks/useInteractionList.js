@@ -1,9 +1,8 @@
 import { Keyboard } from 'react-native';
 
-import { getErrorMessage } from '../api/errors';
 import { MAX_INTERACTION_DRUG_COUNT } from '../constants/interactions';
 import { queryClient } from '../services/queryClient';
-import { showToast } from '../services/toast';
+import { showErrorToast, showToast } from '../services/toast';
 import { getEnteredName } from '../utils/drugNames';
 import { getDrugQueryOptions } from './drugs';
 import { getStoredValue, setStoredValue, useStoredValue } from './useStoredValue';
@@ -52,7 +51,7 @@ const addDrugByRxcui = async (rxcui) => {
   try {
     addDrug(await queryClient.ensureQueryData(getDrugQueryOptions(rxcui)));
   } catch (error) {
-    showToast(getErrorMessage(error));
+    showErrorToast(error);
   }
 };
 

@@ -1,18 +1,17 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import AppSync from './AppSync';
 import MainTabs from './MainTabs';
 import { stackRoutes } from './routes';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createStackNavigator();
 
 const RootStack = () => {
-  const animation = useReducedMotion() ? 'none' : undefined;
+  const screenOptions = useStackScreenOptions();
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         {stackRoutes.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />
@@ -22,9 +21,5 @@ const RootStack = () => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});
 
 export default RootStack;

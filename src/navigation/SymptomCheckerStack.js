@@ -1,7 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { SymptomSelectionContext } from '../context/SymptomSelectionContext';
 import { useActiveBaby } from '../hooks/useActiveBaby';
@@ -9,12 +7,13 @@ import { useSymptomSelectionState } from '../hooks/useSymptomSelectionState';
 import AgeStepScreen from '../screens/symptoms/AgeStepScreen';
 import CheckResultsScreen from '../screens/symptoms/CheckResultsScreen';
 import SymptomStepScreen from '../screens/symptoms/SymptomStepScreen';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createStackNavigator();
 
 /** The Symptoms tab. An `ageBand` or `babyId` param starts a new check at step 2. */
 const SymptomCheckerStack = ({ navigation, route }) => {
-  const animation = useReducedMotion() ? 'none' : undefined;
+  const screenOptions = useStackScreenOptions();
   const { setActiveBabyId } = useActiveBaby();
   const selection = useSymptomSelectionState(route.params);
   const { isAgeConfirmed, symptoms, startCheck } = selection;
@@ -30,7 +29,7 @@ const SymptomCheckerStack = ({ navigation, route }) => {
 
   return (
     <SymptomSelectionContext value={selection}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         {isAgeConfirmed ? (
           <Stack.Screen name="SymptomStep" component={SymptomStepScreen} />
         ) : (
@@ -45,9 +44,5 @@ const SymptomCheckerStack = ({ navigation, route }) => {
     </SymptomSelectionContext>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});
 
 export default SymptomCheckerStack;

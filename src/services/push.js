@@ -3,7 +3,7 @@ import { API_URL } from '../config/environment';
 export const HEARTBEAT_INTERVAL_MS = 30_000;
 export const REPLY_TIMEOUT_MS = 10_000;
 export const INITIAL_RETRY_DELAY_MS = 1000;
-export const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 30_000;
 export const REVOKED_CLOSE_CODE = 4401;
 
 /** Exponential backoff. The jitter spreads the reconnections that follow a server restart. */

@@ -12,7 +12,7 @@ const YOUNGEST_BAND_LAST_DAY = 90;
 const countDaysSinceAge = (birthDate, today, months) =>
   differenceInCalendarDays(parseISO(today), addMonths(parseISO(birthDate), months));
 
-export const getAgeInDays = (birthDate, today) => countDaysSinceAge(birthDate, today, 0);
+const getAgeInDays = (birthDate, today) => countDaysSinceAge(birthDate, today, 0);
 
 /** Returns the number of completed calendar months. */
 export const getAgeInMonths = (birthDate, today) => {

@@ -26,3 +26,7 @@ export const formatClockTime = (clockTime) => format(parseClockTime(clockTime), 
 /** Formats a `yyyy-MM-dd` date. */
 export const formatCalendarDate = (calendarDate, pattern = 'MMM d, yyyy') =>
   format(parseISO(calendarDate), pattern);
+
+/** Formats the date of an instant in `timeZone`. */
+export const formatDate = (instant, pattern, timeZone) =>
+  formatCalendarDate(getCalendarDate(instant, timeZone), pattern);

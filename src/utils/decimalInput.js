@@ -21,3 +21,9 @@ export const parseDecimalInput = (text) => {
   if (!DECIMAL_PATTERN.test(input)) return { error: 'Enter just the number, in digits.' };
   return { value: Number(input.replace(',', '.')) };
 };
+
+/** Returns a message if `value` has more than `maxCount` decimal places, or else null. */
+export const getDecimalPlacesError = (value, maxCount) =>
+  Number(value.toFixed(maxCount)) === value
+    ? null
+    : `Use up to ${maxCount} digits after the decimal point.`;

@@ -1,11 +1,11 @@
 import { APP_URL_PREFIX } from '../services/links';
-import { formatCalendarDate, formatTime, getCalendarDate } from './dateFormat';
+import { formatDate, formatTime } from './dateFormat';
 
 const CODE_PATTERN = /\b[A-Z2-9]{5}-[A-Z2-9]{5}\b/g;
 
 /** Returns "Monday at 3:00 PM". */
 export const formatExpiry = (expiresAt) =>
-  `${formatCalendarDate(getCalendarDate(expiresAt), 'EEEE')} at ${formatTime(expiresAt)}`;
+  `${formatDate(expiresAt, 'EEEE')} at ${formatTime(expiresAt)}`;
 
 export const buildInvitationMessage = ({ nickname }, { code, expiresAt }) =>
   [

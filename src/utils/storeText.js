@@ -1,15 +1,12 @@
 import { LOW_STOCK_THRESHOLD, MAX_LINE_QUANTITY } from '../constants/store';
-import { formatCalendarDate, getCalendarDate } from './dateFormat';
 import { formatDollars } from './prescriptionFormat';
 
 export const formatCents = (cents) => formatDollars(cents / 100);
 
-export const formatOrderDate = (instant) => formatCalendarDate(getCalendarDate(instant));
-
 /** Names a cart or order line: "Silicone bib (Mint)". */
 export const formatLineTitle = ({ name, variantLabel }) => `${name} (${variantLabel})`;
 
-export const formatAddress = ({ name, line1, line2, city, state, zip }) =>
+export const formatShippingAddress = ({ name, line1, line2, city, state, zip }) =>
   [name, line1, line2, `${city}, ${state} ${zip}`].filter(Boolean).join('\n');
 
 /** Returns the props of a Badge. */

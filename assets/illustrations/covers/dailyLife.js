@@ -1,7 +1,6 @@
 import {
   AMBER,
   BLUE,
-  drawLine,
   HONEY,
   INK,
   LAVENDER,
@@ -12,14 +11,8 @@ import {
   VIOLET,
   WHITE,
 } from '../palette';
-import {
-  createCover,
-  drawCircle,
-  drawRectangle,
-  drawShape,
-  drawSmile,
-  rotateShapes,
-} from './shapes';
+import { drawCircle, drawLine, drawRectangle, drawShape } from '../primitives';
+import { createCover, drawSmile, rotateShapes } from './shapes';
 
 export const DAILY_LIFE_COVERS = {
   ball: createCover('success', [

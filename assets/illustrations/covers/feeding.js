@@ -1,23 +1,6 @@
-import {
-  AMBER,
-  BLUE,
-  drawLine,
-  HONEY,
-  LAVENDER,
-  MINT,
-  PINK,
-  ROSE,
-  VIOLET,
-  WHITE,
-} from '../palette';
-import {
-  createCover,
-  drawCircle,
-  drawRectangle,
-  drawShape,
-  drawSmile,
-  rotateShapes,
-} from './shapes';
+import { AMBER, BLUE, HONEY, LAVENDER, MINT, PINK, ROSE, VIOLET, WHITE } from '../palette';
+import { drawCircle, drawLine, drawRectangle, drawShape } from '../primitives';
+import { createCover, drawSmile, rotateShapes } from './shapes';
 
 export const FEEDING_COVERS = {
   bib: createCover('success', [

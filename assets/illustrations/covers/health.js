@@ -1,25 +1,6 @@
-import {
-  AMBER,
-  BLUE,
-  drawLine,
-  HONEY,
-  INK,
-  MINT,
-  PINK,
-  ROSE,
-  SKY,
-  SLATE,
-  VIOLET,
-  WHITE,
-} from '../palette';
-import {
-  createCover,
-  drawCircle,
-  drawRectangle,
-  drawShape,
-  drawSmile,
-  rotateShapes,
-} from './shapes';
+import { AMBER, BLUE, HONEY, INK, MINT, PINK, ROSE, SKY, SLATE, VIOLET, WHITE } from '../palette';
+import { drawCircle, drawLine, drawRectangle, drawShape } from '../primitives';
+import { createCover, drawSmile, rotateShapes } from './shapes';
 
 export const HEALTH_COVERS = {
   bandage: createCover('primary', [

@@ -1,7 +1,6 @@
 import {
   AMBER,
   BLUE,
-  drawLine,
   HONEY,
   INK,
   LAVENDER,
@@ -12,7 +11,8 @@ import {
   VIOLET,
   WHITE,
 } from '../palette';
-import { createCover, drawCircle, drawRectangle, drawShape } from './shapes';
+import { drawCircle, drawLine, drawRectangle, drawShape } from '../primitives';
+import { createCover } from './shapes';
 
 export const SAFETY_COVERS = {
   battery: createCover('warning', [

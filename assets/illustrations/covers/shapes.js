@@ -1,4 +1,5 @@
-import { AMBER, drawLine, INK, LAVENDER, MINT, PINK, SKY } from '../palette';
+import { AMBER, INK, LAVENDER, MINT, PINK, SKY } from '../palette';
+import { drawCircle, drawLine } from '../primitives';
 
 const DISC_COLORS = {
   primary: SKY,
@@ -7,14 +8,6 @@ const DISC_COLORS = {
   warning: AMBER,
   success: MINT,
 };
-
-export const drawShape = (path, color) => `<path d="${path}" fill="${color}"/>`;
-
-export const drawCircle = (x, y, radius, color) =>
-  `<circle cx="${x}" cy="${y}" r="${radius}" fill="${color}"/>`;
-
-export const drawRectangle = ([x, y, width, height], radius, color) =>
-  `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${color}"/>`;
 
 export const drawSmile = (x, y) =>
   drawCircle(x - 8, y, 2.2, INK) +

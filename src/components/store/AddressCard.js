@@ -1,4 +1,4 @@
-import { formatAddress } from '../../utils/storeText';
+import { formatShippingAddress } from '../../utils/storeText';
 import Card from '../Card';
 import ListRow from '../ListRow';
 
@@ -8,7 +8,7 @@ const AddressCard = ({ address }) => (
       icon="map-marker"
       tone="accent"
       title="Shipping address"
-      subtitle={formatAddress(address)}
+      subtitle={formatShippingAddress(address)}
     />
   </Card>
 );

@@ -2,7 +2,8 @@ import { memo } from 'react';
 
 import { ORDER_STATUSES } from '../../constants/store';
 import { countUnits } from '../../utils/cart';
-import { formatCents, formatOrderDate } from '../../utils/storeText';
+import { formatDate } from '../../utils/dateFormat';
+import { formatCents } from '../../utils/storeText';
 import { formatCount, joinDetails } from '../../utils/text';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
@@ -19,7 +20,7 @@ const OrderCard = ({ order, onSelect }) => {
     <Card onPress={() => onSelect(order.id)}>
       <SplitRow>
         <Badge {...ORDER_STATUSES[order.status]} />
-        <AppText variant="secondary">{formatOrderDate(order.createdAt)}</AppText>
+        <AppText variant="secondary">{formatDate(order.createdAt)}</AppText>
       </SplitRow>
       <ListRow
         title={firstLine.name + titleSuffix}

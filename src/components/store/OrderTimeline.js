@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { SPACING } from '../../constants/layout';
-import { formatTime } from '../../utils/dateFormat';
-import { formatOrderDate } from '../../utils/storeText';
+import { formatDate, formatTime } from '../../utils/dateFormat';
 import { joinDetails } from '../../utils/text';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
@@ -35,7 +34,7 @@ const OrderTimeline = ({ order }) => {
                 {title}
               </AppText>
               <AppText variant="secondary">
-                {time ? joinDetails(formatOrderDate(time), formatTime(time)) : 'Not yet'}
+                {time ? joinDetails(formatDate(time), formatTime(time)) : 'Not yet'}
               </AppText>
             </View>
           </View>

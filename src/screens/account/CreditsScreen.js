@@ -1,16 +1,14 @@
 import Constants from 'expo-constants';
 
-import AppIcon from '../../components/AppIcon';
 import Card from '../../components/Card';
 import DividedRows from '../../components/DividedRows';
-import ListRow from '../../components/ListRow';
+import ExternalLinkRow from '../../components/ExternalLinkRow';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SectionHeader from '../../components/SectionHeader';
 import StatePanel from '../../components/StatePanel';
 import { CREDITS } from '../../constants/credits';
-import { openUrl } from '../../services/links';
 
 const CreditsScreen = () => (
   <Screen title="About">
@@ -26,14 +24,7 @@ const CreditsScreen = () => (
         <SectionHeader title="Data and credits" />
         <DividedRows>
           {CREDITS.map(({ title, description, url }) => (
-            <ListRow
-              key={title}
-              role="link"
-              title={title}
-              subtitle={description}
-              trailing={<AppIcon name="open-in-new" color="secondaryText" size={20} />}
-              onPress={() => openUrl(url)}
-            />
+            <ExternalLinkRow key={title} title={title} subtitle={description} url={url} />
           ))}
         </DividedRows>
       </Card>

@@ -11,7 +11,7 @@ import { useLeaveBabyMutation, useRemoveMemberMutation } from '../../hooks/careg
 import { useUnsentCounts } from '../../hooks/useUnsentCounts';
 import { openTab } from '../../navigation/openTab';
 import { getLeaveDialog, getMemberRemovalDialog } from '../../utils/accountDialogs';
-import { formatCalendarDate, getCalendarDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateFormat';
 
 const getMemberName = ({ displayName, isCurrentUser }) => {
   if (!isCurrentUser) return displayName || 'Another caregiver';
@@ -19,7 +19,7 @@ const getMemberName = ({ displayName, isCurrentUser }) => {
 };
 
 const getMemberRole = ({ isOwner, joinedAt }) =>
-  isOwner ? 'Created the profile' : `Joined ${formatCalendarDate(getCalendarDate(joinedAt))}`;
+  isOwner ? 'Created the profile' : `Joined ${formatDate(joinedAt)}`;
 
 const MembersCard = ({ baby, members }) => {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import AppButton from '../../components/AppButton';
-import DrugSummaryCard from '../../components/discounts/DrugSummaryCard';
 import NotInsuranceNote from '../../components/discounts/NotInsuranceNote';
 import PrescriptionPicker from '../../components/discounts/PrescriptionPicker';
+import SearchedDrugCard from '../../components/discounts/SearchedDrugCard';
 import LocationField from '../../components/places/LocationField';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -58,7 +58,7 @@ const DrugDiscounts = ({ drug, options, onChangeDrug }) => {
   return (
     <Screen title="Discounts" footer={<AppButton label="See prices" onPress={submitSearch} />}>
       <ScreenScrollView>
-        <DrugSummaryCard
+        <SearchedDrugCard
           drug={drug}
           details={drug.category}
           actionLabel="Change medicine"

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import DrugSummaryCard from '../../components/discounts/DrugSummaryCard';
 import NotInsuranceNote from '../../components/discounts/NotInsuranceNote';
 import OfferCard from '../../components/discounts/OfferCard';
 import PagedList from '../../components/PagedList';
+import SearchedDrugCard from '../../components/discounts/SearchedDrugCard';
 import WidenSearchButton from '../../components/places/WidenSearchButton';
 import QueryView from '../../components/QueryView';
 import StatePanel from '../../components/StatePanel';
@@ -53,7 +53,7 @@ const OfferResults = ({ drug, option, location, onEdit }) => {
             />
           )}
           ListHeaderComponent={
-            <DrugSummaryCard
+            <SearchedDrugCard
               drug={drug}
               details={`${formatPrescription(option)}\nNear ${formatOrigin(location)}`}
               actionLabel="Edit search"

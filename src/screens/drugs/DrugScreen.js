@@ -1,11 +1,11 @@
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
+import RelatedConditionsCard from '../../components/conditions/RelatedConditionsCard';
 import AgeLimitNotices from '../../components/drugs/AgeLimitNotices';
 import DrugLabelCard from '../../components/drugs/DrugLabelCard';
 import DrugNoteCards from '../../components/drugs/DrugNoteCards';
 import DrugSummaryCard from '../../components/drugs/DrugSummaryCard';
 import PoisonControlCard from '../../components/drugs/PoisonControlCard';
-import RelatedConditionsCard from '../../components/drugs/RelatedConditionsCard';
 import Notice from '../../components/Notice';
 import PageSkeleton from '../../components/PageSkeleton';
 import QueryView from '../../components/QueryView';
@@ -72,7 +72,7 @@ const DrugScreen = ({ navigation, route }) => {
             <DrugLabelCard drug={drug} />
             <RelatedConditionsCard
               conditions={drug.relatedConditions}
-              onSelect={(conditionId) => navigation.navigate('Condition', { conditionId })}
+              onOpen={(conditionId) => navigation.navigate('Condition', { conditionId })}
             />
             <SourcesCard sources={drug.sources} />
             <AppText variant="secondary">

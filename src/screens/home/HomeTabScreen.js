@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 
-import AppButton from '../../components/AppButton';
 import FeatureGrid from '../../components/home/FeatureGrid';
 import RoundButton from '../../components/RoundButton';
 import Screen from '../../components/Screen';
@@ -9,6 +8,7 @@ import { HOME_FEATURES } from '../../constants/homeFeatures';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { queryClient } from '../../services/queryClient';
 import { getGreeting } from '../../utils/greeting';
+import EmergencyHelpButton from '../symptoms/EmergencyHelpButton';
 import ActiveBabySection from './ActiveBabySection';
 import NextDosesSection from './NextDosesSection';
 
@@ -29,12 +29,7 @@ const HomeTabScreen = ({ navigation }) => {
     >
       <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <ActiveBabySection />
-        <AppButton
-          variant="dangerOutlined"
-          icon="alert"
-          label="Emergency help"
-          onPress={() => navigation.navigate('EmergencyHelp')}
-        />
+        <EmergencyHelpButton />
         <NextDosesSection />
         <FeatureGrid
           features={HOME_FEATURES}

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ADDRESS, buildOrder, LAVENDER_ID } from '../../../dev/api-server/fixtures/store';
+import { pressEnabledButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, terminateApp } from '../../../dev/testing/renderApp';
-import { pressButton, renderCartWithBib } from '../../../dev/testing/store';
+import { renderCartWithBib } from '../../../dev/testing/store';
 import { queryClient } from '../../services/queryClient';
 
 const PAY_LABEL = 'Pay $8.00 by card';
@@ -11,13 +12,13 @@ const PAY_LABEL = 'Pay $8.00 by card';
 const renderCheckout = async () => {
   apiServer.tables.orders.push(buildOrder({ status: 'delivered' }));
   const { services } = await renderCartWithBib({ isSignedIn: true });
-  await pressButton('Check out');
-  await pressButton(/Use your last address/);
+  await pressEnabledButton('Check out');
+  await pressEnabledButton(/Use your last address/);
   return services;
 };
 
 const openPaymentSheet = async ({ payment }) => {
-  await pressButton(PAY_LABEL);
+  await pressEnabledButton(PAY_LABEL);
   await waitFor(() => expect(payment.getRequest()).not.toBeNull());
 };
 
@@ -28,7 +29,7 @@ const payWithOutcome = async ({ payment }, { status, sheetResult }) => {
     setPaymentOutcome(status);
     return sheetResult;
   });
-  await pressButton(PAY_LABEL);
+  await pressEnabledButton(PAY_LABEL);
 };
 
 const restartOnCart = async ({ tokenStorage }) => {
@@ -51,7 +52,7 @@ test('a paid order empties the cart', async () => {
   await payWithOutcome(await renderCheckout(), { status: 'paid', sheetResult: 'submitted' });
 
   await screen.findByText('Thank you!');
-  await pressButton('Back to store');
+  await pressEnabledButton('Back to store');
 
   expect(await screen.findByRole('button', { name: 'Cart, empty' })).toBeOnTheScreen();
 });
@@ -71,7 +72,7 @@ test('another card after a decline pays for a new order', async () => {
 test('closing the payment sheet cancels the order', async () => {
   await openPaymentSheet(await renderCheckout());
 
-  await pressButton('Close');
+  await pressEnabledButton('Close');
 
   await screen.findByText('Payment cancelled. You haven’t been charged.');
   expect(apiServer.tables.orders[0].status).toBe('cancelled');
@@ -96,8 +97,8 @@ test('a price that changes at the last moment is shown before any payment', asyn
     'POST /orders',
   );
 
-  await pressButton(PAY_LABEL);
-  await pressButton('Update cart');
+  await pressEnabledButton(PAY_LABEL);
+  await pressEnabledButton('Update cart');
 
   expect(await screen.findByRole('button', { name: 'Pay $9.50 by card' })).toBeOnTheScreen();
 });
@@ -107,7 +108,7 @@ test('the server’s address error is shown', async () => {
   const fieldErrors = { 'shipTo.state': ['Enter a US state.'] };
   apiServer.refuseRequests({ status: 400, message: 'Invalid.', fieldErrors }, 'POST /orders');
 
-  await pressButton(PAY_LABEL);
+  await pressEnabledButton(PAY_LABEL);
 
   expect(await screen.findByText('Enter a US state.')).toBeOnTheScreen();
 });
@@ -120,7 +121,7 @@ test('paying again after a lost response does not place a second order', async (
   await waitFor(() => expect(apiServer.listRequests('POST /orders/')).toHaveLength(2));
   apiServer.clearFaults();
 
-  await pressButton(PAY_LABEL);
+  await pressEnabledButton(PAY_LABEL);
 
   await screen.findByText('Thank you!');
   expect(services.payment.collectPayment).toHaveBeenCalledTimes(1);
@@ -151,7 +152,7 @@ test('a build without a Stripe key places no order', async () => {
   const services = await renderCheckout();
   services.payment.isAvailable = false;
 
-  await pressButton(PAY_LABEL);
+  await pressEnabledButton(PAY_LABEL);
 
   await screen.findByText(/The store isn’t taking payments/);
   expect(apiServer.listRequests('POST /orders')).toEqual([]);

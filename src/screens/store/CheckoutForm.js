@@ -19,7 +19,7 @@ import { useCheckoutForm } from '../../hooks/useCheckoutForm';
 import { useDiscardChangesGuard } from '../../hooks/useDiscardChangesGuard';
 import { openTab } from '../../navigation/openTab';
 import { calculateTotalCents } from '../../utils/cart';
-import { formatAddress, formatCents } from '../../utils/storeText';
+import { formatShippingAddress, formatCents } from '../../utils/storeText';
 
 const CheckoutForm = () => {
   const navigation = useNavigation();
@@ -66,7 +66,7 @@ const CheckoutForm = () => {
             <ListRow
               icon="history"
               title="Use your last address"
-              subtitle={formatAddress(lastAddress)}
+              subtitle={formatShippingAddress(lastAddress)}
               onPress={() => form.resetForm({ values: { shipTo: lastAddress } })}
             />
           </Card>

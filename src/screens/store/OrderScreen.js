@@ -8,7 +8,7 @@ import LineSummaryCard from '../../components/store/LineSummaryCard';
 import OrderStatusCard from '../../components/store/OrderStatusCard';
 import { useCartLines } from '../../hooks/cart';
 import { useOrderQuery } from '../../hooks/orders';
-import { formatOrderDate } from '../../utils/storeText';
+import { formatDate } from '../../utils/dateFormat';
 import CancelOrderButton from './CancelOrderButton';
 
 const OrderScreen = ({ navigation, route }) => {
@@ -20,7 +20,7 @@ const OrderScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={order ? `Order ${order.number}` : 'Order'}
-      overline={order && `Placed ${formatOrderDate(order.createdAt)}`}
+      overline={order && `Placed ${formatDate(order.createdAt)}`}
       footer={
         canRetry && (
           <AppButton icon="cart" label="Go to cart" onPress={() => navigation.navigate('Cart')} />

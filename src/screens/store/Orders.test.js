@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildOrder } from '../../../dev/api-server/fixtures/store';
+import { pressEnabledButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/store';
 
 const renderPaidOrder = async () => {
   apiServer.tables.orders.push(buildOrder());
   const app = await renderApp({ path: 'orders', isSignedIn: true });
-  await pressButton(/Silicone bib/);
+  await pressEnabledButton(/Silicone bib/);
   await screen.findByRole('heading', { name: 'Paid' });
   return app;
 };
@@ -24,8 +24,8 @@ test('a live update shows the tracking number', async () => {
 test('cancelling shows the refund', async () => {
   await renderPaidOrder();
 
-  await pressButton('Cancel order');
-  await pressButton('Yes, cancel it');
+  await pressEnabledButton('Cancel order');
+  await pressEnabledButton('Yes, cancel it');
 
   expect(await screen.findByText(/We’ve refunded \$8.00/)).toBeOnTheScreen();
 });
@@ -35,8 +35,8 @@ test('a refused cancellation shows the server’s reason', async () => {
   const message = 'This order is shipped, so it can’t be cancelled.';
   apiServer.refuseRequests({ status: 409, message }, 'POST /orders');
 
-  await pressButton('Cancel order');
-  await pressButton('Yes, cancel it');
+  await pressEnabledButton('Cancel order');
+  await pressEnabledButton('Yes, cancel it');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });

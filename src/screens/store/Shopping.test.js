@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressEnabledButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
-import { pressButton, renderCartWithBib } from '../../../dev/testing/store';
+import { renderCartWithBib } from '../../../dev/testing/store';
 
 const selectOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 
@@ -36,7 +37,7 @@ test('units in the cart count against the stock', async () => {
   await renderApp({ path: 'products/silicone-bib' });
   await selectOption('Mint');
 
-  await pressButton('Add to cart');
+  await pressEnabledButton('Add to cart');
 
   await screen.findByRole('button', { name: 'Cart, 1 item' });
   expect(screen.getByRole('button', { name: /^One more/ })).toBeDisabled();
@@ -44,7 +45,7 @@ test('units in the cart count against the stock', async () => {
 
 test('a guest’s cart survives a restart', async () => {
   await renderCartWithBib();
-  await pressButton(/^One more/);
+  await pressEnabledButton(/^One more/);
   await screen.findByText('Total · 2 items');
 
   terminateApp();
@@ -55,10 +56,10 @@ test('a guest’s cart survives a restart', async () => {
 
 test('Undo restores a removed line', async () => {
   await renderCartWithBib();
-  await pressButton('Remove Silicone bib (Lavender)');
+  await pressEnabledButton('Remove Silicone bib (Lavender)');
   await screen.findByText('Your cart is empty');
 
-  await pressButton('Undo');
+  await pressEnabledButton('Undo');
 
   expect(await screen.findByText('Total · 1 item')).toBeOnTheScreen();
 });

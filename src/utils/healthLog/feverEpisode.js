@@ -7,8 +7,7 @@ const FEVER_FREE_HOURS = 24;
 // Readings taken once a day can be more than 24 hours apart.
 const MAX_UNMEASURED_HOURS = 48;
 
-export const countHoursBetween = (start, end) =>
-  (new Date(end) - new Date(start)) / millisecondsInHour;
+const countHoursBetween = (start, end) => (new Date(end) - new Date(start)) / millisecondsInHour;
 
 /** A caregiver's report of fever in a symptom check counts without a reading. */
 export const hasFever = ({ temperature, symptomCheck }) =>

@@ -1,6 +1,6 @@
 // The form's values are `{ id, degrees, unit, method, isEarlier, date, clockTime, note }`.
 import { MAX_NOTE_LENGTH, MAX_PERIOD_DAY_COUNT } from '../../constants/healthLog';
-import { parseDecimalInput } from '../decimalInput';
+import { getDecimalPlacesError, parseDecimalInput } from '../decimalInput';
 import { convertToInstant } from '../doses/calendar';
 import { getOtherUnit } from './temperature';
 import { getPeriodStart } from './timeline';
@@ -33,9 +33,8 @@ export const parseTemperatureInput = (text, unit) => {
     const range = `${PLAUSIBLE_RANGES[unit].join(' to ')}\u00A0°${unit}`;
     return { error: `Enter ${range}. Check the decimal point, or measure again.` };
   }
-  if (Number(value.toFixed(2)) !== value)
-    return { error: 'Use up to 2 digits after the decimal point.' };
-  return { value };
+  const decimalPlacesError = getDecimalPlacesError(value, 2);
+  return decimalPlacesError ? { error: decimalPlacesError } : { value };
 };
 
 const getObservedTime = ({ isEarlier, date, clockTime }, { baby, now }) =>

@@ -1,6 +1,6 @@
 import { METHOD_LABELS } from '../../constants/healthLog';
 import { formatAge } from '../babyAge';
-import { formatCalendarDate, formatTime, getCalendarDate } from '../dateFormat';
+import { formatCalendarDate, formatDate, formatTime, getCalendarDate } from '../dateFormat';
 import { formatDose } from '../doseFormat';
 import { formatTimeZone } from '../doses/calendar';
 import { getMedicationState } from '../doses/course';
@@ -23,7 +23,7 @@ import {
 import { buildTimeline } from './timeline';
 
 const formatDateTime = (instant, timeZone) =>
-  `${formatCalendarDate(getCalendarDate(instant, timeZone), 'EEE, MMM d')}, ${formatTime(instant, timeZone)}`;
+  `${formatDate(instant, 'EEE, MMM d', timeZone)}, ${formatTime(instant, timeZone)}`;
 
 const formatInBothUnits = (temperature) => {
   const converted = convertTemperature(temperature, getOtherUnit(temperature.unit));

@@ -48,7 +48,7 @@ export const formatFrequency = (timeCount) =>
   timeCount === 1 ? 'Once a day' : `${timeCount} times a day`;
 
 /** Returns "4 hours or more apart · up to 5 doses in 24 hours", or "" if both limits are null. */
-export const formatDoseLimits = ({ minIntervalHours, maxDosesPerDay }) =>
+const formatDoseLimits = ({ minIntervalHours, maxDosesPerDay }) =>
   joinDetails(
     minIntervalHours && `${formatCount(minIntervalHours, 'hour')} or more apart`,
     maxDosesPerDay && `up to ${formatCount(maxDosesPerDay, 'dose')} in 24\u00A0hours`,

@@ -1,19 +1,17 @@
 // The bounds repeat those of server/medications/serializers/, so that errors precede the review.
 import { array, object, string } from 'yup';
 
-import { parseDecimalInput } from '../decimalInput';
-
-const hasMoreDecimals = (number, decimalCount) => Number(number.toFixed(decimalCount)) !== number;
+import { getDecimalPlacesError, parseDecimalInput } from '../decimalInput';
 
 const getAmountError = (amount) => {
   if (amount === 0) return 'Enter an amount above 0.';
   if (amount >= 10_000) return 'That amount is too large. Check the label.';
-  return hasMoreDecimals(amount, 3) ? 'Use up to 3 digits after the decimal point.' : null;
+  return getDecimalPlacesError(amount, 3);
 };
 
 const getIntervalError = (hours) => {
   if (hours < 0.25 || hours > 72) return 'Enter from 0.25 to 72 hours.';
-  return hasMoreDecimals(hours, 2) ? 'Use up to 2 digits after the decimal point.' : null;
+  return getDecimalPlacesError(hours, 2);
 };
 
 const getDoseCountError = (count) =>

@@ -8,7 +8,7 @@ import SectionHeader from '../SectionHeader';
 
 const COLLAPSED_ROW_COUNT = 4;
 
-const RelatedConditionsCard = ({ conditions, onSelect }) => {
+const RelatedConditionsCard = ({ conditions, onOpen }) => {
   const [isExpanded, setIsExpanded] = useState(false);
   if (conditions.length === 0) return null;
   const visibleConditions = isExpanded ? conditions : conditions.slice(0, COLLAPSED_ROW_COUNT);
@@ -17,7 +17,13 @@ const RelatedConditionsCard = ({ conditions, onSelect }) => {
       <SectionHeader title="Related conditions" />
       <DividedRows>
         {visibleConditions.map(({ id, title }) => (
-          <ListRow key={id} title={title} onPress={() => onSelect(id)} />
+          <ListRow
+            key={id}
+            icon="book-open-variant"
+            tone="accent"
+            title={title}
+            onPress={() => onOpen(id)}
+          />
         ))}
       </DividedRows>
       {visibleConditions.length < conditions.length && (

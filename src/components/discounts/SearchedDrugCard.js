@@ -5,7 +5,7 @@ import Card from '../Card';
 import ListRow from '../ListRow';
 
 /** The drug of the current search. The whole card is the button named `actionLabel`. */
-const DrugSummaryCard = ({ drug, details, actionLabel, onPress }) => {
+const SearchedDrugCard = ({ drug, details, actionLabel, onPress }) => {
   const { icon, tone } = getDrugForm(drug.forms[0]);
   const name = formatDrugName(drug.name);
   return (
@@ -21,4 +21,4 @@ const DrugSummaryCard = ({ drug, details, actionLabel, onPress }) => {
   );
 };
 
-export default DrugSummaryCard;
+export default SearchedDrugCard;
