@@ -1,24 +1,18 @@
-from typing import Any
-
 from django import forms
 from django.contrib import admin
 
 from articles.choices import Tag
 from articles.models import Article
-from conditions.admin import FixedIdAdmin
+from core.admin import FixedKeyAdmin
 from core.content.admin import ReviewedContentAdmin
 
 
 class ArticleForm(forms.ModelForm):
     tags = forms.MultipleChoiceField(choices=Tag.choices, widget=forms.CheckboxSelectMultiple)
 
-    def clean_sources(self) -> Any:
-        # An empty JSON field is cleaned to None, which the column does not accept.
-        return self.cleaned_data["sources"] or []
-
 
 @admin.register(Article)
-class ArticleAdmin(FixedIdAdmin, ReviewedContentAdmin):
+class ArticleAdmin(FixedKeyAdmin, ReviewedContentAdmin):
     form = ArticleForm
     nonclinical_fields = ("cover", "tags", "keywords", "position")
     fieldsets = [

@@ -11,13 +11,8 @@ from conditions.admin_forms import (
     SymptomForm,
 )
 from conditions.models import CareOverride, CareRule, Condition, RedFlag, Symptom, SymptomGroup
+from core.admin import FixedKeyAdmin
 from core.content.admin import EditableContentAdmin, ReviewedContentAdmin
-
-
-class FixedIdAdmin(EditableContentAdmin):
-    def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:
-        # Saving a changed primary key would create a copy of the row.
-        return ["id"] if obj else []
 
 
 class RedFlagInline(admin.StackedInline):
@@ -27,7 +22,7 @@ class RedFlagInline(admin.StackedInline):
 
 
 @admin.register(Symptom)
-class SymptomAdmin(FixedIdAdmin):
+class SymptomAdmin(FixedKeyAdmin, EditableContentAdmin):
     form = SymptomForm
     fields = [
         "id",
@@ -57,7 +52,7 @@ class SymptomGroupInline(admin.TabularInline):
 
 
 @admin.register(CareRule)
-class CareRuleAdmin(FixedIdAdmin):
+class CareRuleAdmin(FixedKeyAdmin, EditableContentAdmin):
     form = CareRuleForm
     fields = ["id", "age_bands", "care_level", "urgency", "first_action", "reason"]
     inlines = [SymptomGroupInline]
@@ -73,7 +68,7 @@ class CareOverrideInline(admin.TabularInline):
 
 
 @admin.register(Condition)
-class ConditionAdmin(FixedIdAdmin, ReviewedContentAdmin):
+class ConditionAdmin(FixedKeyAdmin, ReviewedContentAdmin):
     form = ConditionForm
     nonclinical_fields = ("synonyms",)
     fieldsets = [

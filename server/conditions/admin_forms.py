@@ -1,9 +1,9 @@
 from typing import Any
 
 from django import forms
-from django.contrib.postgres.forms import SimpleArrayField
 
 from conditions.choices import AgeBand, CareLevel
+from core.content.form_fields import LineListField
 
 OUTSIDE_AGE_BANDS_MESSAGE = "Choose only from the age bands that are ticked above."
 EMERGENCY_SIGNS_MESSAGE = "An emergency needs its emergency signs."
@@ -16,20 +16,13 @@ class AgeBandsField(forms.MultipleChoiceField):
         super().__init__(choices=AgeBand.choices, **kwargs)
 
 
-class SynonymsField(SimpleArrayField):
+class SynonymsField(LineListField):
     def __init__(self) -> None:
         super().__init__(
             forms.CharField(max_length=120),
-            delimiter="\n",
-            required=False,
-            widget=forms.Textarea,
-            help_text="One phrase a line, in caregivers’ words. Search handles typos and plurals.",
+            help_text="Use caregivers’ words. Search handles typos and plurals.",
+            row_count=10,
         )
-
-    def to_python(self, value: Any) -> Any:
-        if isinstance(value, str):
-            value = [line for line in value.splitlines() if line.strip()]
-        return super().to_python(value)
 
 
 class SymptomForm(forms.ModelForm):
@@ -51,9 +44,6 @@ class CareRuleForm(forms.ModelForm):
 class ConditionForm(forms.ModelForm):
     age_bands = AgeBandsField()
     synonyms = SynonymsField()
-
-    def clean_sources(self) -> Any:
-        return self.cleaned_data["sources"] or []
 
     def clean(self) -> None:
         super().clean()

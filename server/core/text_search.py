@@ -15,6 +15,11 @@ def normalize_search_text(text: str) -> str:
     return " ".join(re.findall(r"[^\W_]+", re.sub(r"['’‘`]", "", unaccented)))
 
 
+def normalize_label(text: str) -> str:
+    """Return the same string for "Member ID", "memberId" and "member_id"."""
+    return normalize_search_text(text).replace(" ", "")
+
+
 class SearchQuerySerializer(serializers.Serializer):
     q = serializers.CharField(
         max_length=MAX_QUERY_LENGTH,

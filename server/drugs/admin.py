@@ -3,6 +3,7 @@ from typing import Any
 from django.contrib import admin
 from django.http import HttpRequest
 
+from core.admin import FixedKeyAdmin
 from core.content.admin import EditableContentAdmin, ReviewedContentAdmin
 from core.spreadsheets.admin import SpreadsheetAdminMixin
 from drugs.forms import DrugAdminForm
@@ -11,7 +12,7 @@ from drugs.resources import InteractionPairResource
 
 
 @admin.register(Drug)
-class DrugAdmin(ReviewedContentAdmin):
+class DrugAdmin(FixedKeyAdmin, ReviewedContentAdmin):
     form = DrugAdminForm
     nonclinical_fields = ("category", "synonyms", "is_common", "pill_image")
     list_display = ("name", "rxcui", "category", "has_interaction_data", "reviewed_at")
@@ -34,9 +35,6 @@ class DrugAdmin(ReviewedContentAdmin):
         ("Interactions", {"fields": ("has_interaction_data", "is_local")}),
         ("Medical review", {"fields": ("reviewed_by", "reviewed_at")}),
     )
-
-    def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> tuple[str, ...]:
-        return ("rxcui",) if obj else ()
 
 
 @admin.register(InteractionPair)

@@ -1,29 +1,9 @@
-from typing import Any
-
-from django.contrib.postgres.forms import SimpleArrayField
 from django.core.exceptions import ValidationError
-from django.forms import CharField, ChoiceField, Field, ModelForm, Textarea
+from django.forms import ChoiceField, ModelForm
 
+from core.content.form_fields import LineListField
 from drugs.choices import DoseForm
 from drugs.models import Drug
-
-
-class LineListField(SimpleArrayField):
-    """One item on each line. The default delimiter would split "100,000 units/mL"."""
-
-    def __init__(self, item_field: Field | None = None, *, help_text: str = "") -> None:
-        super().__init__(
-            item_field or CharField(),
-            delimiter="\n",
-            required=False,
-            widget=Textarea({"rows": 4}),
-            help_text=f"One on each line. {help_text}",
-        )
-
-    def to_python(self, value: Any) -> Any:
-        if isinstance(value, str):
-            value = [line.strip() for line in value.splitlines() if line.strip()]
-        return super().to_python(value)
 
 
 class DrugAdminForm(ModelForm):

@@ -4,6 +4,7 @@ from django import forms
 from django.contrib import admin
 from django.http import HttpRequest
 
+from core.admin import FixedKeyAdmin
 from core.specialties import Specialty
 from core.spreadsheets.admin import SpreadsheetAdminMixin
 from places.editing import record_edited_fields
@@ -26,7 +27,8 @@ class PlaceForm(forms.ModelForm):
 
 
 @admin.register(Place)
-class PlaceAdmin(SpreadsheetAdminMixin, admin.ModelAdmin):
+class PlaceAdmin(SpreadsheetAdminMixin, FixedKeyAdmin):
+    key_source_fields = ("name", "zip_code")
     resource_classes = [PlaceResource]
     form = PlaceForm
     list_display = ["name", "kind", "street", "city", "state", "phone", "chain"]
@@ -46,12 +48,6 @@ class PlaceAdmin(SpreadsheetAdminMixin, admin.ModelAdmin):
         ("Hospital", {"fields": ["hospital_type", "has_emergency_services"]}),
         ("Pharmacy", {"fields": ["chain"]}),
     ]
-
-    def get_readonly_fields(self, request: HttpRequest, obj: Place | None = None) -> list[str]:
-        return ["place_id"] if obj else []
-
-    def get_prepopulated_fields(self, request: HttpRequest, obj: Place | None = None) -> Any:
-        return {} if obj else {"place_id": ["name", "zip_code"]}
 
     def save_model(self, request: HttpRequest, obj: Place, form: Any, change: bool) -> None:
         record_edited_fields(obj)

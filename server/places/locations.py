@@ -58,29 +58,29 @@ def resolve_zip_code(words: list[str]) -> Location:
     return Location(str(zip_code), zip_code.lat, zip_code.lng)
 
 
-def list_readings(words: list[str]) -> list[tuple[str, Q]]:
+def list_interpretations(words: list[str]) -> list[tuple[str, Q]]:
     """Return each (city search key, state filter) that `words` can mean, longest state first.
 
     "Port Washington" is both a city without a state and a city named Port in Washington.
     """
-    readings = []
+    interpretations = []
     for index in range(max(1, len(words) - MAX_STATE_WORD_COUNT), len(words)):
         if state := find_state(" ".join(words[index:])):
-            readings.append((build_search_key(" ".join(words[:index])), Q(state=state)))
-    return [*readings, (build_search_key(" ".join(words)), Q())]
+            interpretations.append((build_search_key(" ".join(words[:index])), Q(state=state)))
+    return [*interpretations, (build_search_key(" ".join(words)), Q())]
 
 
 def list_named_cities(words: list[str]) -> list[City]:
     if full_name := NICKNAMES.get("".join(words)):
         words = full_name.split()
     condition = Q()
-    for search_key, state_filter in list_readings(words):
+    for search_key, state_filter in list_interpretations(words):
         condition |= Q(state_filter, search_key=search_key)
     return list(City.objects.filter(condition).order_by("-zip_count", "-is_postal_name", "state"))
 
 
 def list_state_choices(state: str, named_cities: list[City]) -> list[City]:
-    """Return the largest among the state's cities and its namesakes, such as Washington, DC."""
+    """Return the largest among the state's cities and `named_cities`, such as Washington, DC."""
     in_state = City.objects.filter(state=state, is_postal_name=True).order_by("-zip_count", "name")
     cities = {*named_cities, *in_state[:MAX_CHOICE_COUNT]}
     return sorted(cities, key=lambda city: (-city.zip_count, str(city)))[:MAX_CHOICE_COUNT]
@@ -88,7 +88,7 @@ def list_state_choices(state: str, named_cities: list[City]) -> list[City]:
 
 def list_similar_cities(words: list[str]) -> list[City]:
     """Return suggestions for an incomplete or misspelled name."""
-    search_key, state_filter = list_readings(words)[0]
+    search_key, state_filter = list_interpretations(words)[0]
     if len(search_key) < MIN_PREFIX_LENGTH:
         return []
     cities = City.objects.filter(state_filter, is_postal_name=True).order_by("-zip_count", "state")

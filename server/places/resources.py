@@ -11,7 +11,6 @@ from tablib import Dataset
 
 from core.specialties import Specialty
 from core.spreadsheets.cells import (
-    normalize_label,
     parse_boolean,
     parse_choice,
     parse_identifier,
@@ -20,6 +19,7 @@ from core.spreadsheets.cells import (
 )
 from core.spreadsheets.columns import Column
 from core.spreadsheets.resources import SpreadsheetResource
+from core.text_search import normalize_label
 from places.choices import HospitalType, PlaceKind
 from places.contact_details import parse_phone_number, parse_state, parse_zip_code
 from places.editing import record_edited_fields

@@ -1,6 +1,6 @@
 """The US states and inhabited territories, by postal abbreviation."""
 
-from core.spreadsheets.cells import normalize_label
+from core.text_search import normalize_label
 
 STATE_NAMES = {
     "AL": "Alabama",

@@ -1,8 +1,8 @@
 from django.db import transaction
 from django.http import Http404
 
+from accounts.locking import lock_user
 from accounts.models import User
-from babies.profiles import lock_user
 from core.errors import ApiError
 from live_updates.publishing import publish_change
 from saved_items.models import SavedItem

@@ -2,28 +2,14 @@
 
 from typing import Any
 
-from django import forms
 from django.contrib import admin, messages
 from django.db import models
 from django.http import HttpRequest
 
+from core.content.form_fields import JsonListField, MultilineTextField
 from core.images import ReencodedImageField
 
 REVIEW_FIELDS = {"reviewed_by", "reviewed_at"}
-
-
-class MultilineTextField(forms.CharField):
-    """Browsers submit a textarea with CRLF, which would count as a change to stored LF text."""
-
-    def to_python(self, value: Any) -> str | None:
-        return super().to_python(value and value.replace("\r\n", "\n"))
-
-
-class JsonListField(forms.JSONField):
-    """Every JSON column of the content models is a list, so an empty value is stored as []."""
-
-    def to_python(self, value: Any) -> Any:
-        return super().to_python(value) or []
 
 
 class EditableContentAdmin(admin.ModelAdmin):

@@ -8,7 +8,7 @@ from decimal import Decimal
 
 from django.db import models
 
-from core.text_search import normalize_search_text
+from core.text_search import normalize_label
 
 BOOLEANS = {
     **dict.fromkeys(["yes", "y", "true", "t", "1", "x"], True),
@@ -20,11 +20,6 @@ DATE_FORMATS = [
     *("%b %d %Y", "%B %d %Y", "%d %b %Y", "%d %B %Y", "%d %b %y"),
 ]
 TIME_OF_DAY = re.compile(r"[ T]\d{1,2}:\d{2}.*")
-
-
-def normalize_label(text: str) -> str:
-    """Return the same string for "Member ID", "memberId" and "member_id"."""
-    return normalize_search_text(text).replace(" ", "")
 
 
 def parse_line(text: str) -> str:

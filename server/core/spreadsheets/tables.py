@@ -4,7 +4,6 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from core.spreadsheets.cells import normalize_label
 from core.spreadsheets.columns import Column
 from core.spreadsheets.formats import (
     HEADER_SEARCH_ROW_COUNT,
@@ -12,6 +11,7 @@ from core.spreadsheets.formats import (
     TOO_MANY_ROWS_MESSAGE,
     SpreadsheetError,
 )
+from core.text_search import normalize_label
 
 Row = Sequence[str]
 

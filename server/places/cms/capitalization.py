@@ -9,7 +9,7 @@ ACRONYMS = frozenset(
     UVA UW VA VCU WVU
     """.split()  # noqa: SIM905
 )
-# Any other word without a vowel is taken for an acronym, such as LLC or CVS.
+# Any other word without a vowel is treated as an acronym, such as LLC or CVS.
 ABBREVIATIONS_WITHOUT_VOWELS = frozenset(
     """
     BLDG BLVD CNTR CT CTR DR DRS FL FLR FT HLTH HSP HTS JR LN LTD MC MT MTN NG PL PLZ RD RM RT RX

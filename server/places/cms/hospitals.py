@@ -1,6 +1,7 @@
 """The rows of the Hospital General Information file."""
 
-from core.spreadsheets.cells import normalize_label, parse_boolean, parse_small_float
+from core.spreadsheets.cells import parse_boolean, parse_small_float
+from core.text_search import normalize_label
 from places.choices import HospitalType, PlaceKind
 from places.cms.names import format_organization_name, format_street
 from places.cms.reading import Record

@@ -42,9 +42,9 @@ class ImportCommand(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         self.outcome_counts = Counter(created=0, updated=0, unchanged=0, removed=0)
         self.skipped_counts: Counter[str] = Counter()
-        shows_progress = options["verbosity"] > 0
+        show_progress = options["verbosity"] > 0
         self.import_records(
-            read_records(options["file"], headings=self.headings, shows_progress=shows_progress)
+            read_records(options["file"], headings=self.headings, show_progress=show_progress)
         )
         counts = {**self.outcome_counts, "skipped": self.skipped_counts.total()}
         self.stdout.write(", ".join(f"{count:,} {outcome}" for outcome, count in counts.items()))

@@ -8,8 +8,8 @@ from pathlib import Path
 from django.core.management import CommandError
 from tqdm import tqdm
 
-from core.spreadsheets.cells import normalize_label
 from core.spreadsheets.formats import detect_delimiter
+from core.text_search import normalize_label
 
 Record = dict[str, str]
 
@@ -22,11 +22,9 @@ def find_column_indexes(header: list[str], headings: Mapping[str, str]) -> dict[
     return {key: labels.index(normalize_label(heading)) for key, heading in headings.items()}
 
 
-def read_lines(path: Path, *, shows_progress: bool) -> Iterator[str]:
+def read_lines(path: Path, *, show_progress: bool) -> Iterator[str]:
     size = path.stat().st_size
-    progress = tqdm(
-        total=size, unit="B", unit_scale=True, mininterval=1, disable=not shows_progress
-    )
+    progress = tqdm(total=size, unit="B", unit_scale=True, mininterval=1, disable=not show_progress)
     with progress, path.open(encoding="utf-8-sig", newline="") as file:
         for line in file:
             progress.update(len(line))
@@ -48,11 +46,11 @@ def parse_records(lines: Iterator[str], *, headings: Mapping[str, str]) -> Itera
 
 
 def read_records(
-    path: Path, *, headings: Mapping[str, str], shows_progress: bool
+    path: Path, *, headings: Mapping[str, str], show_progress: bool
 ) -> Iterator[Record | None]:
     """Yield each row's cells under the keys of `headings`, or None for a malformed row."""
     try:
-        yield from parse_records(read_lines(path, shows_progress=shows_progress), headings=headings)
+        yield from parse_records(read_lines(path, show_progress=show_progress), headings=headings)
     except UnicodeDecodeError:
         raise CommandError(f"{path} is not UTF-8 text. Use the unzipped CSV file.") from None
     except (OSError, csv.Error) as error:

@@ -6,6 +6,7 @@ from django.contrib import admin
 from django.db import models
 from django.http import HttpRequest
 
+from core.admin import FixedKeyAdmin
 from core.images import ReencodedImageField
 from store.limits import MAX_PRICE_CENTS, MIN_PRICE_CENTS
 from store.models import Category, Product, ProductImage, Variant
@@ -15,18 +16,9 @@ from store.stock import lock_variants
 MAX_STOCK = 1_000_000
 
 
-class FixedIdAdmin(admin.ModelAdmin):
-    """Saving a changed primary key would copy the row, so the id is editable only when adding."""
-
-    def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:
-        return ["id"] if obj else []
-
-    def get_prepopulated_fields(self, request: HttpRequest, obj: Any = None) -> dict[str, Any]:
-        return {} if obj else {"id": ["name"]}
-
-
 @admin.register(Category)
-class CategoryAdmin(FixedIdAdmin):
+class CategoryAdmin(FixedKeyAdmin):
+    key_source_fields = ("name",)
     fields = ["name", "id", "position"]
     list_display = ["name", "position"]
 
@@ -84,7 +76,8 @@ class ProductForm(forms.ModelForm):
 
 
 @admin.register(Product)
-class ProductAdmin(FixedIdAdmin):
+class ProductAdmin(FixedKeyAdmin):
+    key_source_fields = ("name",)
     form = ProductForm
     fields = ["name", "id", "category", "price", "description", "keywords", "is_active", "position"]
     inlines = [VariantInline, ProductImageInline]

@@ -2,21 +2,11 @@ import re
 
 from rest_framework import serializers
 
-from core.text_search import normalize_search_text
-from places.states import STATE_NAMES
+from core.text_search import normalize_label
+from places.states import find_state
 
-MILITARY_STATE_CODES = ("AA", "AE", "AP")
+MILITARY_STATES_BY_LABEL = {"aa": "AA", "ae": "AE", "ap": "AP"}
 ZIP_PATTERN = re.compile(r"([0-9]{5})(?:\s*[-–]?\s*([0-9]{4}))?")
-
-
-def normalize_state_text(text: str) -> str:
-    return normalize_search_text(text).replace(" ", "")
-
-
-STATE_CODES_BY_TEXT = {
-    **{code.lower(): code for code in (*STATE_NAMES, *MILITARY_STATE_CODES)},
-    **{normalize_state_text(name): code for code, name in STATE_NAMES.items()},
-}
 
 
 class SingleLineField(serializers.CharField):
@@ -33,7 +23,7 @@ class ShippingAddressSerializer(serializers.Serializer):
     zip = serializers.CharField(max_length=100, help_text="Five digits, or ZIP+4.")
 
     def validate_state(self, text: str) -> str:
-        code = STATE_CODES_BY_TEXT.get(normalize_state_text(text))
+        code = find_state(text) or MILITARY_STATES_BY_LABEL.get(normalize_label(text))
         if code is None:
             raise serializers.ValidationError("Enter a US state, like TX or Texas.")
         return code

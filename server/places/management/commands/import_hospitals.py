@@ -6,7 +6,7 @@ from places.cms.reading import Record
 from places.cms.rows import InvalidRowError
 from places.models import Place
 
-# A file that lacks more of the stored hospitals than this is taken for an excerpt.
+# A file that lacks more of the stored hospitals than this is treated as an excerpt.
 MAX_CLOSED_FRACTION = 0.05
 
 
