@@ -6,6 +6,9 @@ import unicodedata
 from rest_framework import serializers
 
 MAX_QUERY_LENGTH = 200
+# Arguments of PostgreSQL's translate(), for generated columns, which cannot call unaccent().
+ACCENTED_LETTERS = "àáâãäåçèéêëìíîïñòóôõöùúûü"
+UNACCENTED_LETTERS = "aaaaaaceeeeiiiinooooouuuu"
 
 
 def normalize_search_text(text: str) -> str:

@@ -7,7 +7,12 @@ from django.db import models
 
 from discounts.strengths import normalize_strength, normalize_unit
 from drugs.models import Drug
-from places.chains import build_chain_key_expression, build_chain_key_field, normalize_chain
+from places.chains import (
+    build_chain_key_expression,
+    build_chain_key_field,
+    normalize_chain,
+    validate_chain_name,
+)
 
 MAX_QUANTITY = 10_000
 MAX_STRENGTH_LENGTH = 100
@@ -29,7 +34,9 @@ class DiscountOffer(models.Model):
         max_length=20, blank=True, help_text="What the quantity counts: mL, g, tablets."
     )
     pharmacy_chain = models.CharField(
-        max_length=100, help_text="The offer shows near the pharmacies that have this chain."
+        max_length=100,
+        validators=[validate_chain_name],
+        help_text="The offer shows near the pharmacies that have this chain.",
     )
     price = models.DecimalField(
         "price (USD)",

@@ -2,11 +2,12 @@
 
 import re
 
+from django.core.validators import RegexValidator
 from django.db import models
 from django.db.models import Func, Value
 from django.db.models.functions import Lower
 
-from core.text_search import normalize_search_text
+from core.text_search import ACCENTED_LETTERS, UNACCENTED_LETTERS, normalize_search_text
 
 # Each pattern matches the normalized trade and legal names that the chain registers in NPPES.
 CHAIN_PATTERNS = {
@@ -44,6 +45,9 @@ CHAIN_REGEXES = {
     for chain, pattern in CHAIN_PATTERNS.items()
 }
 
+# Any other name would have an empty key, and so match every other such chain.
+validate_chain_name = RegexValidator("[A-Za-z0-9]", "Include the chain’s name in Latin letters.")
+
 
 def find_chain(business_name: str) -> str:
     """Return the national chain that `business_name` denotes, or an empty string."""
@@ -57,8 +61,13 @@ def normalize_chain(text: str) -> str:
 
 
 def build_chain_key_expression(name: str | Value) -> Func:
-    """Return the SQL expression for a chain's name without case, spaces or punctuation."""
-    return Func(Lower(name), Value("[^a-z0-9]"), Value(""), Value("g"), function="regexp_replace")
+    """Return the SQL expression for a chain's name without case, accents or punctuation."""
+    unaccented_name = Func(
+        Lower(name), Value(ACCENTED_LETTERS), Value(UNACCENTED_LETTERS), function="translate"
+    )
+    return Func(
+        unaccented_name, Value("[^a-z0-9]"), Value(""), Value("g"), function="regexp_replace"
+    )
 
 
 def build_chain_key_field(field_name: str) -> models.GeneratedField:

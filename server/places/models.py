@@ -5,7 +5,7 @@ from django.db import models
 from django.db.models import Q
 
 from core.specialties import Specialty
-from places.chains import build_chain_key_field
+from places.chains import build_chain_key_field, validate_chain_name
 from places.choices import HospitalType, PlaceKind
 from places.cleaning import clean_place
 from places.geometry import CubeField, build_position_expression
@@ -53,7 +53,10 @@ class Place(models.Model):
         models.CharField(max_length=40, choices=Specialty), default=list, blank=True
     )
     chain = models.CharField(
-        max_length=100, blank=True, help_text="Links a pharmacy to its chain’s discount offers."
+        max_length=100,
+        blank=True,
+        validators=[validate_chain_name],
+        help_text="Links a pharmacy to its chain’s discount offers.",
     )
     hospital_type = models.CharField(max_length=20, choices=HospitalType, blank=True)
     has_emergency_services = models.BooleanField(default=False)

@@ -52,6 +52,11 @@ class Migration(migrations.Migration):
                     models.CharField(
                         help_text="The offer shows near the pharmacies that have this chain.",
                         max_length=100,
+                        validators=[
+                            django.core.validators.RegexValidator(
+                                "[A-Za-z0-9]", "Include the chain’s name in Latin letters."
+                            )
+                        ],
                     ),
                 ),
                 (
@@ -85,7 +90,12 @@ class Migration(migrations.Migration):
                     models.GeneratedField(
                         db_persist=True,
                         expression=models.Func(
-                            django.db.models.functions.text.Lower("pharmacy_chain"),
+                            models.Func(
+                                django.db.models.functions.text.Lower("pharmacy_chain"),
+                                models.Value("àáâãäåçèéêëìíîïñòóôõöùúûü"),
+                                models.Value("aaaaaaceeeeiiiinooooouuuu"),
+                                function="translate",
+                            ),
                             models.Value("[^a-z0-9]"),
                             models.Value(""),
                             models.Value("g"),

@@ -49,6 +49,7 @@ def test_saved_file_gives_the_same_offer_as_a_clean_one(text):
         (",100,", ",many,", "Row 2, column quantity: “many”"),
         (",100,", ",0,", "Row 2, column quantity: "),
         (",100,", f",{10**30},", "Row 2, column quantity: "),
+        ("CVS", "药房", "Row 2, column pharmacy_chain: Include the chain’s name"),
         ("7.40", "-7.40", "Row 2, column price: "),
         ("7.40", "", "Row 2, column price: Enter a value."),
         ("003858", "1234567", "Row 2, column bin: “1234567”"),

@@ -52,6 +52,13 @@ def test_chain_matches_without_case_and_punctuation(guest_client, create_offer):
     assert len(list_offers(guest_client)) == 1
 
 
+def test_chain_matches_without_accents(guest_client, create_offer):
+    PharmacyFactory(chain="Farmacia Peña")
+    create_offer(pharmacy_chain="Farmacia Pena")
+
+    assert len(list_offers(guest_client)) == 1
+
+
 def test_chain_without_a_branch_is_omitted(guest_client, create_offer):
     create_offer()
 

@@ -95,4 +95,6 @@ def read_release(directory: Path, *, show_progress: bool) -> Release:
         for row in read_rows(directory / "RXNSAT.RRF", show_progress=show_progress)
         if row["ATN"] == "RXN_AVAILABLE_STRENGTH" and row["RXCUI"] in concepts
     }
+    if not strengths_by_rxcui:
+        raise CommandError(f"{directory / 'RXNSAT.RRF'} has no strengths for the concepts.")
     return Release(concepts, related_concepts, strengths_by_rxcui)

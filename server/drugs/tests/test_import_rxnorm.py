@@ -156,3 +156,13 @@ def test_missing_file_is_named(release_directory):
 
     with pytest.raises(CommandError, match="has no RXNREL.RRF"):
         run_import(release_directory)
+
+
+def test_empty_attribute_file_does_not_erase_strengths(release_directory):
+    run_import(release_directory)
+    (release_directory / "RXNSAT.RRF").write_text("")
+
+    with pytest.raises(CommandError, match="RXNSAT.RRF has no strengths"):
+        run_import(release_directory)
+
+    assert Drug.objects.get(rxcui="1").strengths == ["160 mg/5 mL"]

@@ -10,7 +10,7 @@ from django.db import reset_queries
 
 from places.cleaning import fill_in_location
 from places.cms.reading import Record, read_records
-from places.cms.rows import ExcludedRowError, InvalidRowError
+from places.cms.rows import ExcludedRowError, InvalidRowError, UnidentifiedRowError
 from places.editing import EDITABLE_FIELDS, copy_edits, list_changed_fields
 from places.models import Place, ZipCode
 
@@ -26,7 +26,7 @@ class ImportCommand(BaseCommand):
     id_prefix: str
 
     def parse_identifier(self, record: Record) -> str:
-        """Return the record's CMS identifier, or raise InvalidRowError."""
+        """Return the record's CMS identifier, or raise UnidentifiedRowError."""
         raise NotImplementedError
 
     def build_place(self, record: Record) -> Place:
@@ -42,6 +42,7 @@ class ImportCommand(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         self.outcome_counts = Counter(created=0, updated=0, unchanged=0, removed=0)
         self.skipped_counts: Counter[str] = Counter()
+        self.has_unidentified_rows = False
         show_progress = options["verbosity"] > 0
         self.import_records(
             read_records(options["file"], headings=self.headings, show_progress=show_progress)
@@ -60,14 +61,16 @@ class ImportCommand(BaseCommand):
         for record in records:
             try:
                 if record is None:
-                    raise InvalidRowError("wrong number of cells")
+                    raise UnidentifiedRowError("wrong number of cells")
                 place_id = self.id_prefix + self.parse_identifier(record)
                 is_stored = place_id in unseen_ids
                 unseen_ids.discard(place_id)
                 batch[place_id] = self.build_place(record)
             except (ExcludedRowError, InvalidRowError) as error:
                 self.skipped_counts[str(error)] += 1
-                if isinstance(error, ExcludedRowError) and is_stored:
+                if isinstance(error, UnidentifiedRowError):
+                    self.has_unidentified_rows = True
+                elif isinstance(error, ExcludedRowError) and is_stored:
                     excluded_ids.append(place_id)
             if len(batch) == BATCH_SIZE:
                 self.save_batch(batch)

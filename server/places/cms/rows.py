@@ -5,6 +5,7 @@ from typing import Any
 
 from django.db import models
 
+from core.spreadsheets.columns import CONTROL_CHARACTER
 from places.cms.capitalization import fix_capitalization
 from places.cms.reading import Record
 from places.contact_details import parse_phone_number, parse_zip_code
@@ -26,6 +27,10 @@ class InvalidRowError(Exception):
     """The row cannot be read. A stored place for it is kept."""
 
 
+class UnidentifiedRowError(InvalidRowError):
+    """The row's identifier cannot be read, so the row may belong to any stored place."""
+
+
 def build_place_from_record(record: Record, **fields: Any) -> Place:
     """Return a place with `fields` and the record's city, state, zip and phone."""
     place = Place(
@@ -35,7 +40,7 @@ def build_place_from_record(record: Record, **fields: Any) -> Place:
         raise InvalidRowError("no name or street address")
     for field_name in ("name", "street", "city"):
         text = getattr(place, field_name)
-        if len(text) > MAX_LENGTHS[field_name] or "\0" in text:
+        if len(text) > MAX_LENGTHS[field_name] or CONTROL_CHARACTER.search(text):
             raise InvalidRowError(f"invalid {field_name}")
     try:
         place.zip_code = parse_zip_code(record["zip"])

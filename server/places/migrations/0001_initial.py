@@ -180,6 +180,11 @@ class Migration(migrations.Migration):
                         blank=True,
                         help_text="Links a pharmacy to its chain’s discount offers.",
                         max_length=100,
+                        validators=[
+                            django.core.validators.RegexValidator(
+                                "[A-Za-z0-9]", "Include the chain’s name in Latin letters."
+                            )
+                        ],
                     ),
                 ),
                 (
@@ -212,7 +217,12 @@ class Migration(migrations.Migration):
                     models.GeneratedField(
                         db_persist=True,
                         expression=models.Func(
-                            django.db.models.functions.text.Lower("chain"),
+                            models.Func(
+                                django.db.models.functions.text.Lower("chain"),
+                                models.Value("àáâãäåçèéêëìíîïñòóôõöùúûü"),
+                                models.Value("aaaaaaceeeeiiiinooooouuuu"),
+                                function="translate",
+                            ),
                             models.Value("[^a-z0-9]"),
                             models.Value(""),
                             models.Value("g"),

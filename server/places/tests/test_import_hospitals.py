@@ -2,7 +2,7 @@ import pytest
 
 from places.cms import hospitals
 from places.models import Place
-from places.tests.cms_files import import_records
+from places.tests.cms_files import import_file, import_records
 
 pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("gazetteer")]
 
@@ -81,3 +81,27 @@ def test_excerpt_removes_no_hospital(import_hospitals):
     import_hospitals(*TWENTY_HOSPITALS[:10])
 
     assert Place.objects.count() == 20
+
+
+def test_file_truncated_in_its_last_row_removes_no_hospital(import_hospitals, tmp_path):
+    import_hospitals(*TWENTY_HOSPITALS)
+    path = tmp_path / "hospitals.csv"
+    path.write_bytes(path.read_bytes()[:-30])
+
+    import_file("import_hospitals", path=path)
+
+    assert Place.objects.count() == 20
+
+
+def test_unreadable_facility_id_removes_no_hospital(import_hospitals):
+    import_hospitals(*TWENTY_HOSPITALS)
+
+    import_hospitals(HOSPITAL | {"facility_id": "#REF!"}, *TWENTY_HOSPITALS[1:])
+
+    assert Place.objects.count() == 20
+
+
+def test_name_with_a_control_character_is_skipped(import_hospitals):
+    report = import_hospitals(HOSPITAL | {"name": "\x1b[32mQUAIL RUN"})
+
+    assert "Skipped 1: invalid name" in report

@@ -5,6 +5,7 @@ from django.contrib.postgres.search import SearchVector, SearchVectorField
 from django.db import models
 from django.db.models.functions import Lower
 
+from core.text_search import ACCENTED_LETTERS, UNACCENTED_LETTERS
 from store.limits import MAX_PRICE_CENTS, MIN_PRICE_CENTS
 
 
@@ -13,8 +14,8 @@ def build_search_vector(field_name: str, *, config: str, weight: str) -> SearchV
     # translate() deletes the apostrophes, which have no counterpart in the second string.
     normalized_text = models.Func(
         Lower(field_name),
-        models.Value("àáâãäåçèéêëìíîïñòóôõöùúûü-/.'’"),
-        models.Value("aaaaaaceeeeiiiinooooouuuu   "),
+        models.Value(f"{ACCENTED_LETTERS}-/.'’"),
+        models.Value(f"{UNACCENTED_LETTERS}   "),
         function="translate",
         output_field=models.TextField(),
     )

@@ -3,7 +3,7 @@ import re
 from places.cms import hospitals
 from places.cms.importer import ImportCommand
 from places.cms.reading import Record
-from places.cms.rows import InvalidRowError
+from places.cms.rows import UnidentifiedRowError
 from places.models import Place
 
 # A file that lacks more of the stored hospitals than this is treated as an excerpt.
@@ -18,7 +18,7 @@ class Command(ImportCommand):
 
     def parse_identifier(self, record: Record) -> str:
         if not re.fullmatch(r"[0-9][0-9A-Z]{4,5}", record["facility_id"]):
-            raise InvalidRowError("invalid facility ID")
+            raise UnidentifiedRowError("invalid facility ID")
         # A spreadsheet drops the leading zero.
         return record["facility_id"].zfill(6)
 
@@ -27,9 +27,10 @@ class Command(ImportCommand):
 
     def handle_absent_places(self, *, absent_ids: set[str], stored_count: int) -> None:
         """CMS omits a hospital once it has closed."""
-        if len(absent_ids) <= stored_count * MAX_CLOSED_FRACTION:
+        is_excerpt = len(absent_ids) > stored_count * MAX_CLOSED_FRACTION
+        if not is_excerpt and not self.has_unidentified_rows:
             self.remove_places(list(absent_ids))
-        else:
+        elif absent_ids:
             self.stdout.write(
                 f"Kept {len(absent_ids):,} hospitals that the file lacks: it looks incomplete."
             )

@@ -3,7 +3,7 @@ import re
 from places.cms import nppes
 from places.cms.importer import ImportCommand
 from places.cms.reading import Record
-from places.cms.rows import InvalidRowError
+from places.cms.rows import UnidentifiedRowError
 from places.models import Place
 
 
@@ -15,7 +15,7 @@ class Command(ImportCommand):
 
     def parse_identifier(self, record: Record) -> str:
         if not re.fullmatch(r"[0-9]{10}", record["npi"]):
-            raise InvalidRowError("invalid NPI")
+            raise UnidentifiedRowError("invalid NPI")
         return record["npi"]
 
     def build_place(self, record: Record) -> Place:
