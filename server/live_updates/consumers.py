@@ -1,11 +1,13 @@
 import asyncio
 import json
 import re
+from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from redis import RedisError
 
 from accounts.sessions import find_valid_session
 from live_updates.publishing import get_session_group_name, get_user_group_name
@@ -15,6 +17,9 @@ MAX_MESSAGE_LENGTH = 256
 PUSH_TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
 REVOKED_CLOSE_CODE = 4401
 TIMEOUT_CLOSE_CODE = 4408
+RESTART_CLOSE_CODE = 1012
+
+open_consumers: set["LiveUpdateConsumer"] = set()
 
 
 def parse_push_token(text: str | None) -> str | None:
@@ -28,6 +33,14 @@ def parse_push_token(text: str | None) -> str | None:
         return None
 
 
+async def close_open_consumers() -> None:
+    """Make every device of this process reconnect, and so rejoin its groups and refetch."""
+    while open_consumers:
+        # ASGI servers raise OSError if the device has just disconnected.
+        with suppress(OSError):
+            await open_consumers.pop().close(RESTART_CLOSE_CODE)
+
+
 class LiveUpdateConsumer(AsyncJsonWebsocketConsumer):
     """Forwards a user's change events to one device.
 
@@ -37,9 +50,24 @@ class LiveUpdateConsumer(AsyncJsonWebsocketConsumer):
 
     session_id: UUID | None = None
 
+    async def __call__(self, scope: dict[str, Any], receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError:
+            # Redis may have lost every group, but the layer raises in only one of the consumers.
+            await close_open_consumers()
+            raise
+        finally:
+            open_consumers.discard(self)
+
     async def connect(self) -> None:
         self.timeout_task = asyncio.create_task(self.close_after_timeout())
         await self.accept()
+        open_consumers.add(self)
+
+    async def close(self, code: int | None = None, reason: str | None = None) -> None:
+        open_consumers.discard(self)
+        await super().close(code, reason)
 
     async def disconnect(self, code: int) -> None:
         self.timeout_task.cancel()

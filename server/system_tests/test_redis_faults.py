@@ -2,8 +2,10 @@ import pytest
 from websockets.exceptions import ConnectionClosed
 
 from live_updates.consumers import REVOKED_CLOSE_CODE
+from store.models import Order
 from store.tests.shopper import submit_card
 from system_tests.support.device import APP_TIMEOUT_SECONDS, receive_message
+from system_tests.support.locks import count_blocked_statements, lock_table
 from system_tests.support.topology import restart_service, stop_service
 from system_tests.support.waiting import wait_until
 
@@ -52,6 +54,18 @@ def test_periodic_tasks_resume_after_beat_has_failed_to_enqueue(topology, shoppe
         submit_card(order)
 
     wait_until(lambda: shopper.fetch_order(order)["status"] == "paid")
+
+
+def test_a_busy_worker_survives_an_outage(topology, device):
+    with lock_table(Order):
+        # Periodic tasks occupy both of the worker's processes, so it holds the next message.
+        wait_until(lambda: count_blocked_statements(Order) == 2)
+        device.request_password_reset()
+        log_length = len(topology.read_log("worker"))
+        with stop_service(topology.redis):
+            wait_until(lambda: "Cannot connect" in topology.read_log("worker")[log_length:])
+
+    assert topology.mail_server.wait_for_message(device.user.email)
 
 
 def test_a_redis_restart_closes_every_socket_so_that_the_app_refetches(topology, device):

@@ -21,7 +21,7 @@ RELEASE_COMMANDS = [
     "load_content",
     "collectstatic --noinput",
 ]
-UNRELEASED_NAMES = [".*", "benchmarks", "conftest.py", "dev", "system_tests", "tests", "var"]
+UNRELEASED_NAMES = [".*", "benchmarks", "conftest.py", "dev", "*_tests", "tests", "var"]
 
 
 @pytest.fixture(scope="module")

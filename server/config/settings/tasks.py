@@ -2,7 +2,9 @@ from config.env import env
 
 CELERY_BROKER_URL = env.str("REDIS_URL")
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-CELERY_TASK_ACKS_LATE = True
+# With ack emulation, kombu 5.7 crashes a worker that holds a message when Redis disconnects. No
+# message needs redelivery, because the periodic tasks find pending work in the database.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"ack_emulation": False}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
