@@ -1,7 +1,8 @@
 from rest_framework import serializers
 
 from articles.choices import Cover, Tag
-from conditions.serializers import ConditionSourceSerializer
+from conditions.serializers import ConditionTitleSerializer
+from core.content.files import SourceSerializer
 from core.text_search import SearchQuerySerializer
 
 
@@ -19,14 +20,9 @@ class ArticleSummarySerializer(serializers.Serializer):
     reading_minutes = serializers.IntegerField()
 
 
-class ArticleConditionSerializer(serializers.Serializer):
-    id = serializers.CharField()
-    title = serializers.CharField()
-
-
 class ArticleSerializer(ArticleSummarySerializer):
     body = serializers.CharField()
-    conditions = ArticleConditionSerializer(many=True)
-    sources = ConditionSourceSerializer(many=True)
+    conditions = ConditionTitleSerializer(many=True)
+    sources = SourceSerializer(many=True)
     reviewed_by = serializers.CharField(allow_blank=True)
     reviewed_at = serializers.DateField(allow_null=True)

@@ -1,5 +1,3 @@
-import json
-
 from django.http import Http404, HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -9,7 +7,7 @@ from rest_framework.viewsets import GenericViewSet
 from articles.catalog import get_article_catalog
 from articles.models import Article
 from articles.serializers import ArticleQuerySerializer, ArticleSerializer, ArticleSummarySerializer
-from conditions.rendering import join_rows
+from conditions.rendering import join_page
 from core.api import GuestAccessMixin, serialize_instance, validate_query
 from core.pagination import NextPagePagination
 
@@ -27,8 +25,8 @@ class ArticleViewSet(GuestAccessMixin, GenericViewSet):
         articles = catalog.find_articles(text=filters.pop("q"), **filters)
         paginator = NextPagePagination()
         page = paginator.paginate_queryset(articles, request)
-        results = join_rows(catalog.rendered_summaries[article.id] for article in page)
-        body = b'{"results":%b,"next":%b}' % (results, json.dumps(paginator.next_url).encode())
+        results = (catalog.rendered_summaries[article.id] for article in page)
+        body = join_page(results, next_url=paginator.next_url)
         return HttpResponse(body, "application/json")
 
     @extend_schema(responses=ArticleSerializer)

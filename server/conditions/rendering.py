@@ -1,5 +1,6 @@
 """Cached serialization, which would otherwise take most of the time of a request."""
 
+import json
 from collections.abc import Iterable
 from functools import lru_cache
 from typing import Any
@@ -56,3 +57,8 @@ def serialize_condition(catalog: Catalog, condition: Condition) -> dict[str, Any
 def join_rows(rows: Iterable[bytes]) -> bytes:
     """Return a JSON array."""
     return b"[%b]" % b",".join(rows)
+
+
+def join_page(rows: Iterable[bytes], *, next_url: str | None) -> bytes:
+    """Return the JSON object {results, next}."""
+    return b'{"results":%b,"next":%b}' % (join_rows(rows), json.dumps(next_url).encode())

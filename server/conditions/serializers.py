@@ -7,6 +7,7 @@ from conditions.catalog import build_band_condition
 from conditions.checking import MAX_SYMPTOM_COUNT
 from conditions.choices import AgeBand, BodyArea, CareLevel, FirstAction, Urgency
 from conditions.models import Condition, Symptom
+from core.content.files import SourceSerializer
 from core.specialties import Specialty
 from core.text_search import SearchQuerySerializer
 
@@ -90,9 +91,12 @@ class SymptomCheckSerializer(serializers.Serializer):
     follow_up_symptoms = SymptomSummarySerializer(many=True)
 
 
-class ConditionSummarySerializer(serializers.Serializer):
+class ConditionTitleSerializer(serializers.Serializer):
     id = serializers.CharField()
     title = serializers.CharField()
+
+
+class ConditionSummarySerializer(ConditionTitleSerializer):
     icd_code = serializers.CharField()
     summary = serializers.CharField()
     care_level = serializers.ChoiceField(CareLevel.choices)
@@ -118,11 +122,6 @@ class RelatedDrugSerializer(serializers.Serializer):
     category = serializers.CharField()
 
 
-class ConditionSourceSerializer(serializers.Serializer):
-    title = serializers.CharField()
-    url = serializers.CharField()
-
-
 class ConditionContentSerializer(ConditionSummarySerializer):
     synonyms = serializers.ListField(child=serializers.CharField())
     causes = serializers.CharField()
@@ -134,7 +133,7 @@ class ConditionContentSerializer(ConditionSummarySerializer):
     symptom_ids = serializers.SerializerMethodField()
     characteristic_symptoms = RelatedSymptomSerializer(many=True)
     general_symptoms = RelatedSymptomSerializer(many=True)
-    sources = ConditionSourceSerializer(many=True)
+    sources = SourceSerializer(many=True)
     reviewed_by = serializers.CharField()
     reviewed_at = serializers.DateField(allow_null=True)
 

@@ -1,5 +1,3 @@
-import json
-
 from django.http import Http404, HttpResponse
 from django.utils.decorators import method_decorator
 from django.views.decorators.http import conditional_page
@@ -14,6 +12,7 @@ from conditions.lookup import find_conditions, find_symptoms
 from conditions.models import Condition
 from conditions.rendering import (
     CHECK_SERIALIZERS,
+    join_page,
     join_rows,
     render_condition_rows,
     render_symptom_rows,
@@ -73,8 +72,8 @@ class ConditionViewSet(GuestAccessMixin, viewsets.GenericViewSet):
         paginator = ConditionPagination()
         page = paginator.paginate_queryset(find_conditions(catalog=catalog, text=text), request)
         rows = render_condition_rows(catalog)
-        results = join_rows(rows[condition.id] for condition in page)
-        body = b'{"results":%b,"next":%b}' % (results, json.dumps(paginator.next_url).encode())
+        results = (rows[condition.id] for condition in page)
+        body = join_page(results, next_url=paginator.next_url)
         return HttpResponse(body, "application/json")
 
     @extend_schema(responses=ConditionSerializer)

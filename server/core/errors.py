@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 
 UNAVAILABLE_MESSAGE = "Tendling is unavailable right now. Please try again in a moment."
 NOT_FOUND_MESSAGE = "We couldn’t find that. It may have been removed."
-FIELD_LABELS = {"q": "search", "lat": "latitude", "lng": "longitude"}
+FIELD_LABELS = {"q": "search", "lat": "latitude", "lng": "longitude", "rxcuis": "medicines"}
 
 
 class ApiError(exceptions.APIException):

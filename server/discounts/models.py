@@ -5,8 +5,8 @@ from django.core.exceptions import ValidationError
 from django.core.validators import MaxValueValidator, MinValueValidator, RegexValidator
 from django.db import models
 
-from discounts.strengths import normalize_strength, normalize_unit
 from drugs.models import Drug
+from drugs.strengths import normalize_strength, normalize_unit
 from places.chains import (
     build_chain_key_expression,
     build_chain_key_field,

@@ -14,8 +14,8 @@ from core.spreadsheets.cells import (
 from core.spreadsheets.columns import Column
 from core.spreadsheets.resources import SpreadsheetResource
 from discounts.models import DiscountOffer
-from discounts.strengths import normalize_strength, normalize_unit
 from drugs.models import Drug
+from drugs.strengths import normalize_strength, normalize_unit
 from places.chains import normalize_chain
 
 VARIABLE_LENGTH_CODES = ["pcn", "group", "member_id"]

@@ -7,7 +7,7 @@ from django.db.models import Max, OuterRef, QuerySet, Subquery
 from django.utils import timezone
 
 from discounts.models import DiscountOffer
-from discounts.strengths import build_strength_sort_key, normalize_strength
+from drugs.strengths import build_strength_sort_key, normalize_strength
 from places.geometry import Coordinates, build_chord_length_expression
 from places.models import Place
 from places.search import (

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from conditions.serializers import ConditionTitleSerializer
 from core.content.files import SourceSerializer
 from core.text_search import SearchQuerySerializer
 from drugs.choices import AgeLimitLevel, DoseForm, Severity
@@ -38,11 +39,6 @@ class DrugRowSerializer(DrugSummarySerializer):
     )
 
 
-class DrugConditionSerializer(serializers.Serializer):
-    id = serializers.CharField()
-    title = serializers.CharField()
-
-
 class DrugSerializer(DrugSummarySerializer):
     ingredient_rxcuis = serializers.ListField(child=serializers.CharField())
     strengths = serializers.ListField(child=serializers.CharField())
@@ -53,7 +49,7 @@ class DrugSerializer(DrugSummarySerializer):
     note = serializers.CharField(help_text="Markdown. Empty for a drug imported from RxNorm.")
     pill_image_url = serializers.URLField(allow_null=True)
     sources = SourceSerializer(many=True)
-    related_conditions = DrugConditionSerializer(many=True)
+    related_conditions = ConditionTitleSerializer(many=True)
     reviewed_by = serializers.CharField()
     reviewed_at = serializers.DateField(allow_null=True)
 

@@ -1,11 +1,10 @@
-from datetime import datetime
 from typing import Any
 
-from django.utils import timezone
 from rest_framework import serializers
 
 from conditions.checking import MAX_SYMPTOM_COUNT
 from conditions.choices import CareLevel, Urgency
+from core.validators import validate_past_time
 from health_log.models import (
     MAX_NOTE_LENGTH,
     MAX_SYMPTOM_NAME_LENGTH,
@@ -13,8 +12,7 @@ from health_log.models import (
     TemperatureMethod,
     TemperatureUnit,
 )
-from medications.serializers.doses import MAX_CLOCK_SKEW, DoseRecorderSerializer
-from medications.serializers.fields import validate_year
+from medications.serializers.doses import DoseRecorderSerializer
 
 
 class HealthLogQuerySerializer(serializers.Serializer):
@@ -50,16 +48,10 @@ class NewHealthLogEntrySerializer(serializers.Serializer):
 
     id = serializers.UUIDField(source="entry_id")
     baby_id = serializers.UUIDField()
-    observed_at = serializers.DateTimeField(validators=[validate_year])
+    observed_at = serializers.DateTimeField(validators=[validate_past_time])
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, default="")
     temperature = TemperatureSerializer(allow_null=True, required=False)
     symptom_check = KeptSymptomCheckSerializer(allow_null=True, required=False)
-
-    def validate_observed_at(self, observed_at: datetime) -> datetime:
-        if observed_at > timezone.now() + MAX_CLOCK_SKEW:
-            message = "That time is in the future. Check your phone’s date and time."
-            raise serializers.ValidationError(message)
-        return observed_at
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         """Return `attrs` with the nested object flattened into the model's fields."""

@@ -1,24 +1,21 @@
 """Spelling correction and completion of typed words."""
 
-import re
-from bisect import bisect_left
 from collections import Counter
 from collections.abc import Iterable
-from itertools import takewhile
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from conditions.search.terms import EVERYDAY_WORDS, stem_word
+from core.spelling import PhoneticEncoder, list_words_with_prefix
 
 MIN_CORRECTED_LENGTH = 3
 MIN_SIMILARITY = 0.74
 SOUND_WEIGHT = 1.5
 
 # Applied in order, so that words that sound alike get the same key.
-PHONETIC_RULES = [
-    (re.compile(pattern), replacement)
-    for pattern, replacement in [
+PHONETIC_ENCODER = PhoneticEncoder(
+    [
         (r"[oa]ugh(?!t)", "of"),
         (r"ph", "f"),
         (r"igh", "i"),
@@ -38,19 +35,13 @@ PHONETIC_RULES = [
         (r"(?<=.[^aeiou])e$", ""),
         (r"(.)\1", r"\1"),
     ]
-]
-
-
-def get_phonetic_key(word: str) -> str:
-    for pattern, replacement in PHONETIC_RULES:
-        word = pattern.sub(replacement, word)
-    return word
+)
 
 
 def has_same_first_sound(first_word: str, second_word: str) -> bool:
     return (
         first_word[0] == second_word[0]
-        or get_phonetic_key(first_word)[0] == get_phonetic_key(second_word)[0]
+        or PHONETIC_ENCODER.build_key(first_word)[0] == PHONETIC_ENCODER.build_key(second_word)[0]
     )
 
 
@@ -63,7 +54,7 @@ def find_close_indexes(text: str, choices: list[str]) -> list[int]:
 
 def calculate_similarity(first_word: str, second_word: str) -> float:
     """Return the weighted sum of the similarities in spelling and in sound."""
-    keys = (get_phonetic_key(first_word), get_phonetic_key(second_word))
+    keys = (PHONETIC_ENCODER.build_key(first_word), PHONETIC_ENCODER.build_key(second_word))
     sound_similarity = OSA.normalized_similarity(*keys)
     return OSA.normalized_similarity(first_word, second_word) + SOUND_WEIGHT * sound_similarity
 
@@ -73,7 +64,7 @@ class Vocabulary:
         """`other_valid_words` are never corrected, and never offered as a correction."""
         self.word_counts = Counter(word for word in words if word.isalpha())
         self.words = sorted(self.word_counts)
-        self.phonetic_keys = [get_phonetic_key(word) for word in self.words]
+        self.phonetic_keys = [PHONETIC_ENCODER.build_key(word) for word in self.words]
         self.stems = {stem_word(word) for word in self.words}
         self.other_valid_words = EVERYDAY_WORDS.union(other_valid_words)
 
@@ -81,8 +72,7 @@ class Vocabulary:
         return word in self.other_valid_words or stem_word(word) in self.stems
 
     def list_completions(self, prefix: str) -> list[str]:
-        following_words = self.words[bisect_left(self.words, prefix) :]
-        return list(takewhile(lambda word: word.startswith(prefix), following_words))
+        return list_words_with_prefix(self.words, prefix)
 
     def split_compound(self, word: str) -> list[str]:
         """Return the two words of a compound such as "runnynose", or else only `word`."""
@@ -99,7 +89,7 @@ class Vocabulary:
             return word
         close_indexes = {
             *find_close_indexes(word, self.words),
-            *find_close_indexes(get_phonetic_key(word), self.phonetic_keys),
+            *find_close_indexes(PHONETIC_ENCODER.build_key(word), self.phonetic_keys),
         }
         close_words = (self.words[index] for index in sorted(close_indexes))
         return max(

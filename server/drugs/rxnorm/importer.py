@@ -18,7 +18,8 @@ from drugs.rxnorm.files import (
     Concept,
     Release,
 )
-from drugs.rxnorm.labels import find_dose_form, format_strength, get_strength_sort_key
+from drugs.rxnorm.labels import find_dose_form, format_strength
+from drugs.strengths import build_strength_sort_key
 
 BATCH_SIZE = 200
 IMPORTED_FIELDS = [
@@ -60,7 +61,7 @@ def list_forms(release: Release, products: list[Concept]) -> list[str]:
 def list_strengths(release: Release, products: list[Concept]) -> list[str]:
     rxnorm_strengths = [release.strengths_by_rxcui.get(product.rxcui) for product in products]
     strengths = {format_strength(strength) for strength in rxnorm_strengths if strength}
-    return sorted(strengths, key=get_strength_sort_key)
+    return sorted(strengths, key=build_strength_sort_key)
 
 
 def build_drug(release: Release, concept: Concept, equivalents: list[Concept]) -> Drug:

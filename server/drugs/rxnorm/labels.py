@@ -46,7 +46,3 @@ def format_strength(rxnorm_strength: str) -> str:
     """Convert "160 MG/5ML" to "160 mg/5 mL"."""
     spaced_strength = re.sub(r"(?<=\d)(?=[A-Z])", " ", rxnorm_strength)
     return UNIT_PATTERN.sub(lambda match: LABEL_UNITS[match[0]], spaced_strength)
-
-
-def get_strength_sort_key(strength: str) -> tuple[list[float], str]:
-    return [float(number) for number in re.findall(r"\d+(?:\.\d+)?", strength)], strength

@@ -1,13 +1,13 @@
 """Finds the indexed words that an unfinished or misspelled word may stand for."""
 
 import heapq
-import re
-from bisect import bisect_left, bisect_right
 from collections import defaultdict
 from collections.abc import Callable, Iterable
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA, JaroWinkler
+
+from core.spelling import PhoneticEncoder, list_words_with_prefix
 
 MAX_COMPLETION_COUNT = 30
 CORRECTION_CANDIDATE_COUNT = 8
@@ -17,9 +17,8 @@ MIN_CORRECTION_SIMILARITY = 0.72
 MIN_UNFINISHED_CORRECTION_LENGTH = 5
 UNFINISHED_CORRECTION_FACTOR = 0.88
 
-PHONETIC_RULES = [
-    (re.compile(pattern), replacement)
-    for pattern, replacement in [
+PHONETIC_ENCODER = PhoneticEncoder(
+    [
         ("ph", "f"),
         ("^x|z|c(?=[eiy])", "s"),
         ("x", "ks"),
@@ -28,14 +27,7 @@ PHONETIC_RULES = [
         ("[aeiouy]", "a"),
         (r"(.)\1+", r"\1"),
     ]
-]
-
-
-def build_phonetic_key(word: str) -> str:
-    """Return a key that is equal for words that sound alike, such as zertec and zyrtec."""
-    for pattern, replacement in PHONETIC_RULES:
-        word = pattern.sub(replacement, word)
-    return word
+)
 
 
 def find_nearest_keys(typed_key: str, keys: list[str], scorer: Callable[..., float]) -> list[str]:
@@ -71,7 +63,7 @@ class Vocabulary:
         self.sorted_words = sorted(self.priorities)
         self.words_by_key: dict[str, list[str]] = defaultdict(list)
         for word in self.priorities:
-            self.words_by_key[build_phonetic_key(word)].append(word)
+            self.words_by_key[PHONETIC_ENCODER.build_key(word)].append(word)
 
         # A typed word is compared with every preferred word, but with the rest only if they
         # start with the same sound.
@@ -84,9 +76,7 @@ class Vocabulary:
                 self.preferred_keys.append(key)
 
     def find_completions(self, prefix: str) -> list[str]:
-        start = bisect_left(self.sorted_words, prefix)
-        end = bisect_right(self.sorted_words, prefix, key=lambda word: word[: len(prefix)])
-        words = self.sorted_words[start:end]
+        words = list_words_with_prefix(self.sorted_words, prefix)
         return heapq.nsmallest(MAX_COMPLETION_COUNT, words, key=self.priorities.__getitem__)
 
     def find_similar_keys(self, typed_key: str) -> set[str]:
@@ -102,7 +92,7 @@ class Vocabulary:
         """Return the words that resemble `typed_word`, each with a similarity of up to 1."""
         if len(typed_word) < MIN_CORRECTION_LENGTH:
             return {}
-        typed_key = build_phonetic_key(typed_word)
+        typed_key = PHONETIC_ENCODER.build_key(typed_word)
         similarities = {
             word: calculate_similarity(typed_word, typed_key, word, key)
             for key in self.find_similar_keys(typed_key)

@@ -3,23 +3,12 @@ import uuid
 import pytest
 from django.utils import timezone
 
-from babies.tests.factories import BabyMemberFactory, BabyProfileFactory
 from health_log.tests.factories import TemperatureEntryFactory
-
-
-@pytest.fixture
-def baby(user):
-    return BabyProfileFactory(user=user)
 
 
 @pytest.fixture
 def entry(baby):
     return TemperatureEntryFactory(baby=baby)
-
-
-@pytest.fixture
-def member(baby):
-    return BabyMemberFactory(baby=baby, user__display_name="Sam")
 
 
 @pytest.fixture

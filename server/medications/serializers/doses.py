@@ -4,11 +4,11 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
+from core.validators import validate_past_time, validate_year
 from medications.models import RECORD_STATUSES, DoseStatus, DoseUnit, derive_status
 from medications.scheduling import GENERATION_HORIZON
-from medications.serializers.fields import create_amount_field, create_date_field, validate_year
+from medications.serializers.fields import create_amount_field, create_date_field
 
-MAX_CLOCK_SKEW = timedelta(minutes=15)
 # The last generated date ends up to a day after the horizon, in any time zone.
 MAX_SCHEDULED_AHEAD = GENERATION_HORIZON + timedelta(days=2)
 
@@ -37,7 +37,7 @@ class NewDoseRecordSerializer(serializers.Serializer):
         validators=[validate_year], allow_null=True, required=False
     )
     status = serializers.ChoiceField(RECORD_STATUSES)
-    acted_at = serializers.DateTimeField(validators=[validate_year])
+    acted_at = serializers.DateTimeField(validators=[validate_past_time])
     dose_amount = create_amount_field(required=False, help_text="Defaults to the scheduled amount.")
     dose_unit = serializers.ChoiceField(DoseUnit.values, required=False)
 
@@ -45,12 +45,6 @@ class NewDoseRecordSerializer(serializers.Serializer):
         if scheduled_at and scheduled_at > timezone.now() + MAX_SCHEDULED_AHEAD:
             raise serializers.ValidationError("That dose is too far ahead to record.")
         return scheduled_at
-
-    def validate_acted_at(self, acted_at: datetime) -> datetime:
-        if acted_at > timezone.now() + MAX_CLOCK_SKEW:
-            message = "That time is in the future. Check your phone’s date and time."
-            raise serializers.ValidationError(message)
-        return acted_at
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["status"] == DoseStatus.SKIPPED and not attrs.get("scheduled_at"):

@@ -1,17 +1,9 @@
-from datetime import date
 from decimal import Decimal
 from typing import Any
 
 from rest_framework import serializers
 
-# Date arithmetic overflows near the years 1 and 9999.
-SUPPORTED_YEARS = range(2000, 2101)
-
-
-def validate_year(value: date) -> None:
-    if value.year not in SUPPORTED_YEARS:
-        message = f"Choose a date from {SUPPORTED_YEARS[0]} to {SUPPORTED_YEARS[-1]}."
-        raise serializers.ValidationError(message)
+from core.validators import validate_year
 
 
 def create_date_field(**options: Any) -> serializers.DateField:

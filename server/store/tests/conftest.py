@@ -1,8 +1,6 @@
 from unittest.mock import patch
 
 import pytest
-from django.contrib.auth.models import Group
-from django.test import Client
 
 from accounts.tests.factories import UserFactory
 from dev.payments.fake_gateway import FakeGateway
@@ -29,12 +27,8 @@ def create_shopper(create_client):
 
 
 @pytest.fixture
-def fulfillment_client(db):
-    staff_user = UserFactory(is_staff=True)
-    staff_user.groups.add(Group.objects.get(name=FULFILLMENT_GROUP))
-    client = Client()
-    client.force_login(staff_user)
-    return client
+def fulfillment_client(create_staff_client):
+    return create_staff_client(FULFILLMENT_GROUP)
 
 
 @pytest.fixture

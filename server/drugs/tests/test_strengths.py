@@ -1,6 +1,6 @@
 import pytest
 
-from discounts.strengths import normalize_strength
+from drugs.strengths import normalize_strength
 
 
 @pytest.mark.parametrize(
