@@ -2629,11 +2629,11 @@ components:
         conditions:
           type: array
           items:
-            $ref: '#/components/schemas/ArticleCondition'
+            $ref: '#/components/schemas/ConditionTitle'
         sources:
           type: array
           items:
-            $ref: '#/components/schemas/ConditionSource'
+            $ref: '#/components/schemas/Source'
         reviewedBy:
           type: string
         reviewedAt:
@@ -2652,16 +2652,6 @@ components:
       - sources
       - summary
       - tags
-      - title
-    ArticleCondition:
-      type: object
-      properties:
-        id:
-          type: string
-        title:
-          type: string
-      required:
-      - id
       - title
     ArticleSummary:
       type: object
@@ -2907,7 +2897,7 @@ components:
         sources:
           type: array
           items:
-            $ref: '#/components/schemas/ConditionSource'
+            $ref: '#/components/schemas/Source'
         reviewedBy:
           type: string
         reviewedAt:
@@ -2978,16 +2968,6 @@ components:
       - score
       - title
       - urgency
-    ConditionSource:
-      type: object
-      properties:
-        title:
-          type: string
-        url:
-          type: string
-      required:
-      - title
-      - url
     ConditionSummary:
       type: object
       properties:
@@ -3010,6 +2990,16 @@ components:
       - icdCode
       - id
       - summary
+      - title
+    ConditionTitle:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+      required:
+      - id
       - title
     DiscountOffer:
       type: object
@@ -3328,7 +3318,7 @@ components:
         relatedConditions:
           type: array
           items:
-            $ref: '#/components/schemas/DrugCondition'
+            $ref: '#/components/schemas/ConditionTitle'
         reviewedBy:
           type: string
         reviewedAt:
@@ -3357,16 +3347,6 @@ components:
       - sources
       - strengthWarning
       - strengths
-    DrugCondition:
-      type: object
-      properties:
-        id:
-          type: string
-        title:
-          type: string
-      required:
-      - id
-      - title
     DrugRow:
       type: object
       properties:

@@ -54,14 +54,17 @@ class BandCatalog:
 def build_band_condition(condition: Condition, age_band: str) -> BandCondition:
     overrides = {override.age_band: override for override in condition.care_overrides.all()}
     care = overrides.get(age_band) or condition
-    characteristic_ids = frozenset(each.id for each in condition.characteristic_symptoms.all())
+    characteristic_ids = frozenset(
+        symptom.id for symptom in condition.characteristic_symptoms.all()
+    )
     return BandCondition(
         condition=condition,
         age_band=age_band,
         care_level=care.care_level,
         urgency=care.urgency or None,
         characteristic_ids=characteristic_ids,
-        symptom_ids=characteristic_ids | {each.id for each in condition.general_symptoms.all()},
+        symptom_ids=characteristic_ids
+        | {symptom.id for symptom in condition.general_symptoms.all()},
     )
 
 
@@ -113,8 +116,9 @@ class Catalog:
     def prose_words(self) -> set[str]:
         """The words of the condition pages, which serve as a dictionary of correct English."""
         texts = (
-            f"{each.summary} {each.causes} {each.treatments} {each.when_to_call}"
-            for each in self.conditions.values()
+            f"{condition.summary} {condition.causes} "
+            f"{condition.treatments} {condition.when_to_call}"
+            for condition in self.conditions.values()
         )
         return set(re.findall(r"[a-z]+", " ".join(texts).lower()))
 
@@ -126,8 +130,14 @@ class Catalog:
             for symptom in condition.characteristic_symptoms.all():
                 context.setdefault(symptom.id, []).extend([condition.title, *condition.synonyms])
         documents = [
-            Document(each.id, each.name, each.synonyms, context[each.id], bool(each.common_in))
-            for each in self.symptoms.values()
+            Document(
+                symptom.id,
+                symptom.name,
+                symptom.synonyms,
+                context[symptom.id],
+                bool(symptom.common_in),
+            )
+            for symptom in self.symptoms.values()
         ]
         return SearchIndex(documents, other_valid_words=self.prose_words)
 

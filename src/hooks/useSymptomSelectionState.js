@@ -9,7 +9,7 @@ import { useStableCallback } from './useStableCallback';
 const LIMIT_MESSAGE = `You can pick up to ${MAX_SYMPTOM_COUNT} symptoms. Remove one to add another.`;
 
 const createState = ({ ageBand, babyId } = {}) => {
-  const chosenAgeBand = Object.keys(AGE_BANDS).find((each) => each === ageBand) ?? null;
+  const chosenAgeBand = Object.keys(AGE_BANDS).find((candidate) => candidate === ageBand) ?? null;
   return { chosenAgeBand, isAgeConfirmed: Boolean(chosenAgeBand ?? babyId), symptoms: [] };
 };
 

@@ -23,7 +23,7 @@ export const listEmergencyAlerts = ({ symptoms, ageBand, check }) =>
   [...listCheckAlerts(check), ...symptoms.map((symptom) => findRedFlag(symptom, ageBand))]
     .filter(Boolean)
     .filter(
-      (alert, index, alerts) => index === alerts.findIndex((each) => isSameAlert(each, alert)),
+      (alert, index, alerts) => index === alerts.findIndex((other) => isSameAlert(other, alert)),
     )
     .sort(
       (first, second) =>

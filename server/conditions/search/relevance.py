@@ -65,7 +65,7 @@ def match_negation(
     postings: Postings, negation: QueryTerm, query_terms: list[QueryTerm]
 ) -> MatchesByPhrase:
     """The "not" of "rash that does not itch" must not match that of "does not fade"."""
-    terms = {term for each in query_terms for term in each.credits} - NEGATIVE_TERMS
+    terms = {term for query_term in query_terms for term in query_term.credits} - NEGATIVE_TERMS
     return {
         phrase: match
         for phrase, match in match_term(postings, negation).items()
@@ -114,25 +114,25 @@ def score_whole_documents(candidates: set[Phrase], matches: list[TermMatches]) -
 
 def score_documents(postings: Postings, query_terms: list[QueryTerm]) -> dict[str, float]:
     """Return a score from 0 to 1 for each document that matches."""
-    query_rarity = sum(get_rarity(postings, each) for each in query_terms)
+    query_rarity = sum(get_rarity(postings, query_term) for query_term in query_terms)
     matches = [
         TermMatches(
-            share=get_rarity(postings, each) / query_rarity,
-            by_phrase=match_negation(postings, each, query_terms)
-            if each.term == NEGATION
-            else match_term(postings, each),
+            share=get_rarity(postings, query_term) / query_rarity,
+            by_phrase=match_negation(postings, query_term, query_terms)
+            if query_term.term == NEGATION
+            else match_term(postings, query_term),
         )
-        for each in query_terms
+        for query_term in query_terms
     ]
     # "No poop for 5 days" must not find "fever for 5 days" by its modifiers alone.
-    has_only_modifiers = all(each.is_modifier for each in query_terms)
+    has_only_modifiers = all(query_term.is_modifier for query_term in query_terms)
     candidates = {
         phrase
         for query_term, term_matches in zip(query_terms, matches, strict=True)
         if has_only_modifiers or not query_term.is_modifier
         for phrase in term_matches.by_phrase
     }
-    is_negative = any(each.term in NEGATIVE_TERMS for each in query_terms)
+    is_negative = any(query_term.term in NEGATIVE_TERMS for query_term in query_terms)
     phrase_scores = score_best_phrases(postings, candidates, matches, is_negative=is_negative)
     document_scores = score_whole_documents(candidates, matches)
     return {

@@ -39,7 +39,9 @@ def replace_variants(stems: Terms, replacements: Mapping[Terms, Terms]) -> Terms
     index = 0
     while index < len(stems):
         candidates = (stems[index : index + size] for size in range(MAX_VARIANT_WORD_COUNT, 0, -1))
-        variant = next((each for each in candidates if each in replacements), (stems[index],))
+        variant = next(
+            (candidate for candidate in candidates if candidate in replacements), (stems[index],)
+        )
         result += replacements.get(variant, variant)
         index += len(variant)
     return tuple(result)

@@ -80,7 +80,7 @@ class Vocabulary:
             return [word]
         indexes = range(MIN_CORRECTED_LENGTH, len(word) - MIN_CORRECTED_LENGTH + 1)
         splits = ([word[:index], word[index:]] for index in indexes)
-        parts = next((each for each in splits if self.word_counts.keys() >= set(each)), None)
+        parts = next((split for split in splits if self.word_counts.keys() >= set(split)), None)
         return parts if parts and self.correct_spelling(word) == word else [word]
 
     def correct_spelling(self, word: str) -> str:
@@ -94,7 +94,10 @@ class Vocabulary:
         close_words = (self.words[index] for index in sorted(close_indexes))
         return max(
             # A different first sound means another word, such as "zapped" and "slapped".
-            (each for each in close_words if has_same_first_sound(each, word)),
-            key=lambda each: (calculate_similarity(each, word), self.word_counts[each]),
+            (candidate for candidate in close_words if has_same_first_sound(candidate, word)),
+            key=lambda candidate: (
+                calculate_similarity(candidate, word),
+                self.word_counts[candidate],
+            ),
             default=word,
         )

@@ -6,7 +6,7 @@ from medications.tests.caregiver import TODAY, TOMORROW, get_instant
 
 
 @pytest.fixture(autouse=True)
-def _advance_past_the_morning_dose(medication_id, set_clock):
+def advance_past_the_morning_dose(medication_id, set_clock):
     set_clock("08:30")
 
 

@@ -7,7 +7,7 @@ import EmergencyBanner from './EmergencyBanner';
 const findExtraCall = (alert, leadingAlert) => {
   const bannerButtons = BUTTONS_BY_FIRST_ACTION[leadingAlert.firstAction];
   const button = BUTTONS_BY_FIRST_ACTION[alert.firstAction].find(
-    (each) => each.phoneNumber && !bannerButtons.includes(each),
+    (candidate) => candidate.phoneNumber && !bannerButtons.includes(candidate),
   );
   return button && { ...button, onPress: () => callPhoneNumber(button.phoneNumber) };
 };
