@@ -12,8 +12,11 @@ import { drugKeys, getDrugQueryOptions, useDrugQuery } from './drugs';
 import { useMedicationsQuery } from './medications';
 import { useCurrentTime } from './useCurrentTime';
 
-/** Checks the unsaved `medication`. `savedMedication` is its state before an edit. */
-export const useMedicationReview = ({ medication, savedMedication, baby }) => {
+/**
+ * Checks the unsaved `medication`. `initialMedication` is its state when the form was opened, and
+ * `savedMedication`, during an edit, is its latest state on the server.
+ */
+export const useMedicationReview = ({ medication, initialMedication, savedMedication, baby }) => {
   const today = getCalendarDate(useCurrentTime(), baby.timeZone);
   const drugQuery = useDrugQuery(medication.rxcui);
   const medicationsQuery = useMedicationsQuery(baby.id);
@@ -35,6 +38,7 @@ export const useMedicationReview = ({ medication, savedMedication, baby }) => {
     .filter(({ rxcuiA, rxcuiB }) => [rxcuiA, rxcuiB].includes(medication.rxcui));
   const findings = listFindings({
     medication,
+    initialMedication,
     savedMedication,
     baby,
     today,

@@ -19,7 +19,8 @@ const TITLE = 'Check and save';
 
 const ReviewStep = ({ form, drug, baby, savedMedication, onBack }) => {
   const medication = convertToMedication(form.values);
-  const review = useMedicationReview({ medication, savedMedication, baby });
+  const initialMedication = convertToMedication(form.initialValues);
+  const review = useMedicationReview({ medication, initialMedication, savedMedication, baby });
   const filterFindings = (...levels) =>
     review.findings.filter(({ level }) => levels.includes(level));
 

@@ -1,5 +1,6 @@
 import { checkAmount } from './amountCheck';
 import { checkDuplicate, checkInteractionCoverage } from './combinationChecks';
+import { checkConcurrentEdit } from './concurrentEditCheck';
 import {
   checkAgeLimit,
   checkDropsUnit,
@@ -9,6 +10,7 @@ import {
 } from './drugChecks';
 
 const CHECKS = [
+  checkConcurrentEdit,
   checkAmount,
   checkDuplicate,
   checkDrugAvailability,
