@@ -14,8 +14,9 @@ export const configureAuthentication = ({ getToken, onUnauthorized }) => {
   authentication = { getToken, onUnauthorized };
 };
 
+// A request with the option `isAnonymous` is sent without the bearer token.
 apiClient.interceptors.request.use(async (config) => {
-  config.sessionToken = await authentication.getToken();
+  config.sessionToken = config.isAnonymous ? null : await authentication.getToken();
   if (config.sessionToken) config.headers.Authorization = `Bearer ${config.sessionToken}`;
   return config;
 });

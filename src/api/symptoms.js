@@ -5,7 +5,9 @@ import { apiClient } from './client';
  * @returns {Promise<import('./schema').components['schemas']['Symptom'][]>}
  */
 export const fetchSymptoms = async ({ ageBand, text, signal } = {}) => {
-  const response = await apiClient.get('/symptoms', { params: { ageBand, q: text }, signal });
+  // This response is cacheable, and iOS stores the request's headers on disk with it.
+  const options = { params: { ageBand, q: text }, signal, isAnonymous: true };
+  const response = await apiClient.get('/symptoms', options);
   return response.data;
 };
 

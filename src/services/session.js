@@ -22,9 +22,11 @@ export const subscribeToSession = (listener) => {
   return () => listeners.delete(listener);
 };
 
+const notifyListeners = () => listeners.forEach((listener) => listener());
+
 const saveSession = (nextSession) => {
   session = nextSession;
-  listeners.forEach((listener) => listener());
+  notifyListeners();
   return writeValue(SESSION_KEY, nextSession);
 };
 
@@ -51,13 +53,21 @@ const loadSession = async (services) => {
   session = (await readValue(SESSION_KEY)) ?? GUEST_SESSION;
   await restoreQueries({ userId: session.user?.id, onError });
   startPersistingQueries({ getUserId: () => session.user?.id, onError });
+  notifyListeners();
 };
 
 const restorations = new WeakMap();
 
-/** Loads the session and the offline cache, once for each `services`. Sends no request. */
+/**
+ * Loads the session and the offline cache, once for each `services`. Sends no request. After a
+ * failure the next call retries: iOS can start the app while its storage is still locked.
+ */
 export const restoreSession = (services) => {
-  if (!restorations.has(services)) restorations.set(services, loadSession(services));
+  if (!restorations.has(services)) {
+    const restoration = loadSession(services);
+    restorations.set(services, restoration);
+    restoration.catch(() => restorations.delete(services));
+  }
   return restorations.get(services);
 };
 
@@ -67,8 +77,9 @@ export const endSession = async (services) => {
   if (!user) return;
   token = null;
   removeUserQueries();
-  await saveSession(GUEST_SESSION);
+  // A failed step must not prevent the others.
   const removals = [
+    saveSession(GUEST_SESSION),
     removeUserValues(user.id),
     services.tokenStorage.deleteToken(),
     services.notifications.cancelAll(),

@@ -6,6 +6,7 @@ import { SESSION_TOKEN } from '../../dev/api-server/responses';
 import { createFakeTokenStorage } from '../../dev/services/fakeTokenStorage';
 import { fetchCurrentUser } from '../api/accounts';
 import { apiClient } from '../api/client';
+import { fetchSymptoms } from '../api/symptoms';
 import { queryClient } from './queryClient';
 import { PERSIST_FOR_USER, setPersistedQueryData, stopPersistingQueries } from './queryPersistence';
 import { getSession, restoreSession, signOut, startSession } from './session';
@@ -61,6 +62,29 @@ test('the session survives a restart', async () => {
   await launchApp();
 
   expect(await fetchCurrentUser()).toEqual(getSession().user);
+});
+
+test('the session is restored by the next call after storage was unreadable', async () => {
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('storage is locked'));
+  await expect(launchApp()).rejects.toThrow('storage is locked');
+
+  await restoreSession(services);
+
+  expect(await describeKeptData()).toEqual(ALL_KEPT);
+});
+
+test('signing out removes the user’s data when the session cannot be written', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+  await signOut(services);
+
+  expect(await describeKeptData()).toEqual(NONE_KEPT);
+});
+
+test('the token is not sent with the cacheable symptom list', async () => {
+  await fetchSymptoms();
+
+  expect(apiServer.listRequests()[0].headers.authorization).toBeUndefined();
 });
 
 test('a token that survived a reinstall is not sent', async () => {
