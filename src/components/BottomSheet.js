@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,11 +7,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
 import AppText from './AppText';
 import RoundButton from './RoundButton';
+import ToastHost from './ToastHost';
 
-/** A modal within reach of the thumb. It is open while mounted. */
+/**
+ * A modal within reach of the thumb. It is open while mounted. A native modal covers the whole
+ * app, so it shows toasts itself, and it closes when another screen opens.
+ */
 const BottomSheet = ({ title, onDismiss, children }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+
+  useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
+
   return (
     <Modal
       transparent
@@ -38,6 +48,7 @@ const BottomSheet = ({ title, onDismiss, children }) => {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 };

@@ -2,11 +2,12 @@ import { useState } from 'react';
 
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
+import BottomSheet from '../../components/BottomSheet';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import RoundAvatar from '../../components/RoundAvatar';
 import { useCurrentUserQuery } from '../../hooks/accounts';
-import DisplayNameSheet from './DisplayNameSheet';
+import DisplayNameForm, { DISPLAY_NAME_TITLE } from './DisplayNameForm';
 
 const UserCard = ({ user }) => {
   const [isEditing, setIsEditing] = useState(false);
@@ -27,7 +28,9 @@ const UserCard = ({ user }) => {
         </ListRow>
       </Card>
       {isEditing && (
-        <DisplayNameSheet displayName={user.displayName} onDismiss={() => setIsEditing(false)} />
+        <BottomSheet title={DISPLAY_NAME_TITLE} onDismiss={() => setIsEditing(false)}>
+          <DisplayNameForm displayName={user.displayName} onSaved={() => setIsEditing(false)} />
+        </BottomSheet>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import {
@@ -7,8 +7,10 @@ import {
   buildMember,
   INVITATION_CODE,
 } from '../../../dev/api-server/fixtures/babies';
+import { buildUser } from '../../../dev/api-server/fixtures/users';
 import { fillFields, findHeading, pressButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+import { updateSessionUser } from '../../services/session';
 import { buildInvitationMessage } from '../../utils/invitations';
 
 const sam = buildMember({
@@ -20,8 +22,9 @@ const sam = buildMember({
 
 const openCaregivers = async (overrides) => {
   apiServer.tables.babies.push(buildBaby(overrides));
-  await renderApp({ path: `caregivers/${buildBaby().id}`, isSignedIn: true });
+  const app = await renderApp({ path: `caregivers/${buildBaby().id}`, isSignedIn: true });
   await findHeading('Who has access');
+  return app;
 };
 
 test('the owner sends a code through the share sheet', async () => {
@@ -32,6 +35,39 @@ test('the owner sends a code through the share sheet', async () => {
   await pressButton('Send invitation');
 
   expect(Share.share).toHaveBeenCalledWith({ message: expect.stringContaining(INVITATION_CODE) });
+});
+
+test('a toast appears inside the open sheet', async () => {
+  jest.spyOn(Share, 'share').mockRejectedValue(new Error('no share target'));
+  await openCaregivers();
+
+  await pressButton('Invite a caregiver');
+  await pressButton('Send invitation');
+
+  const sheet = within(screen.getByLabelText('Your invitation is ready'));
+  expect(await sheet.findByText('We couldn’t open sharing.')).toBeOnTheScreen();
+});
+
+test('the sheet closes when an expired session opens sign-in', async () => {
+  const { services } = await openCaregivers();
+  await pressButton('Invite a caregiver');
+  const sheetHeading = await findHeading('Your invitation is ready');
+  apiServer.refuseRequests({ status: 401, message: 'Please sign in again.' });
+
+  services.push.emit({ type: 'revoked' });
+
+  await waitFor(() => expect(sheetHeading).not.toBeOnTheScreen());
+});
+
+test('an owner without a name gets the code in the sheet that asked for the name', async () => {
+  await openCaregivers();
+  await updateSessionUser(buildUser({ displayName: '' }));
+  await pressButton('Invite a caregiver');
+  const sheetHeading = await findHeading('What should we call you?');
+
+  await pressButton('Save name');
+
+  await waitFor(() => expect(sheetHeading).toHaveTextContent('Your invitation is ready'));
 });
 
 test('a refused invitation shows the server’s message', async () => {

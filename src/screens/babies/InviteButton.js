@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
 import AppButton from '../../components/AppButton';
-import InvitationSheet from '../../components/babies/InvitationSheet';
+import InvitationDetails from '../../components/babies/InvitationDetails';
+import BottomSheet from '../../components/BottomSheet';
 import { useSession } from '../../context/SessionContext';
 import { useCreateInvitationMutation } from '../../hooks/caregivers';
 import { shareText } from '../../services/links';
 import { buildInvitationMessage } from '../../utils/invitations';
-import DisplayNameSheet from '../account/DisplayNameSheet';
+import DisplayNameForm, { DISPLAY_NAME_TITLE } from '../account/DisplayNameForm';
 
 /** Creates an invitation and shows its code. An owner without a name is asked for one first. */
 const InviteButton = ({ baby }) => {
@@ -17,6 +18,11 @@ const InviteButton = ({ baby }) => {
 
   const createInvitation = () => invitationMutation.mutate(baby.id);
 
+  const closeSheet = () => {
+    setIsNameSheetOpen(false);
+    invitationMutation.reset();
+  };
+
   return (
     <>
       <AppButton
@@ -25,15 +31,21 @@ const InviteButton = ({ baby }) => {
         isLoading={invitationMutation.isPending}
         onPress={user.displayName ? createInvitation : () => setIsNameSheetOpen(true)}
       />
-      {isNameSheetOpen && (
-        <DisplayNameSheet onSaved={createInvitation} onDismiss={() => setIsNameSheetOpen(false)} />
-      )}
-      {invitation && (
-        <InvitationSheet
-          invitation={invitation}
-          onShare={() => shareText(buildInvitationMessage(baby, invitation))}
-          onDismiss={invitationMutation.reset}
-        />
+      {/* One sheet for both steps: iOS cannot present a modal while it dismisses another. */}
+      {(isNameSheetOpen || invitation) && (
+        <BottomSheet
+          title={invitation ? 'Your invitation is ready' : DISPLAY_NAME_TITLE}
+          onDismiss={closeSheet}
+        >
+          {invitation ? (
+            <InvitationDetails
+              invitation={invitation}
+              onShare={() => shareText(buildInvitationMessage(baby, invitation))}
+            />
+          ) : (
+            <DisplayNameForm onSaved={() => invitationMutation.mutateAsync(baby.id)} />
+          )}
+        </BottomSheet>
       )}
     </>
   );

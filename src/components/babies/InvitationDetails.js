@@ -5,12 +5,11 @@ import { RADIUS, SPACING } from '../../constants/layout';
 import { formatExpiry } from '../../utils/invitations';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
-import BottomSheet from '../BottomSheet';
 
-const InvitationSheet = ({ invitation, onShare, onDismiss }) => {
+const InvitationDetails = ({ invitation, onShare }) => {
   const { colors } = useTheme();
   return (
-    <BottomSheet title="Your invitation is ready" onDismiss={onDismiss}>
+    <>
       <View style={[styles.codeBox, { backgroundColor: colors.primaryContainer }]}>
         <AppText selectable variant="title" color="primary" align="center" style={styles.code}>
           {invitation.code}
@@ -23,7 +22,7 @@ const InvitationSheet = ({ invitation, onShare, onDismiss }) => {
         Send it to someone you trust. In Tendling, they open Account and tap “Join with a code”.
       </AppText>
       <AppButton icon="share-variant" label="Send invitation" onPress={onShare} />
-    </BottomSheet>
+    </>
   );
 };
 
@@ -32,4 +31,4 @@ const styles = StyleSheet.create({
   code: { letterSpacing: 1.5 },
 });
 
-export default InvitationSheet;
+export default InvitationDetails;
