@@ -26,6 +26,12 @@ const App = ({ services }) => {
   const isReady = useAppStartup(services);
   if (!isReady) return null;
 
+  const handleRenderError = (error) => {
+    services.crashReporter.reportError(error);
+    // If the first render fails, the navigator never becomes ready.
+    SplashScreen.hide();
+  };
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -39,7 +45,7 @@ const App = ({ services }) => {
               <SessionProvider>
                 <PaperProvider theme={theme}>
                   <ConfirmDialogProvider>
-                    <ErrorBoundary onError={services.crashReporter.reportError}>
+                    <ErrorBoundary onError={handleRenderError}>
                       <RootStack />
                     </ErrorBoundary>
                   </ConfirmDialogProvider>

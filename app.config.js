@@ -18,6 +18,9 @@ module.exports = {
     bundleIdentifier: 'app.tendling',
     // Without this entitlement, the Sleep focus silences a reminder at night.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: 'app.tendling',
@@ -31,6 +34,7 @@ module.exports = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
+    './plugins/withNotificationIcon',
     'expo-background-task',
     'expo-font',
     'expo-localization',

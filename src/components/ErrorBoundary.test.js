@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 
 import { renderApp } from '../../dev/testing/renderApp';
 import { getGreeting } from '../utils/greeting';
 
+jest.mock('expo-splash-screen');
 jest.mock('../utils/greeting');
 
 const renderError = new Error('render failed');
@@ -23,6 +25,12 @@ test('reports a render error', async () => {
   const { services } = await renderFailingApp();
 
   expect(services.crashReporter.reportError).toHaveBeenCalledWith(renderError);
+});
+
+test('an error in the first render hides the splash screen', async () => {
+  await renderFailingApp();
+
+  expect(SplashScreen.hide).toHaveBeenCalled();
 });
 
 test('Retry renders the app again', async () => {

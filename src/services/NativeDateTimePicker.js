@@ -16,6 +16,7 @@ const AndroidPicker = ({ mode, value, minimumDate, maximumDate, onConfirm, onDis
       is24Hour: uses24HourClock(),
       onValueChange: (event, date) => onConfirm(date),
       onDismiss,
+      onError: onDismiss,
     }),
   );
   useEffect(() => {
@@ -42,8 +43,18 @@ const IosPicker = ({ title, mode, value, minimumDate, maximumDate, onConfirm, on
   );
 };
 
+const PlatformPicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+
+const clampValue = ({ value, minimumDate, maximumDate }) => {
+  if (minimumDate && value < minimumDate) return minimumDate;
+  return maximumDate && value > maximumDate ? maximumDate : value;
+};
+
 /** Open while mounted. `mode` is `date` or `time`, and dates are in the phone's time zone. */
-const NativeDateTimePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+const NativeDateTimePicker = (props) => (
+  // iOS shows the nearest allowed date in place of `value`, without a change event.
+  <PlatformPicker {...props} value={clampValue(props)} />
+);
 
 const styles = StyleSheet.create({
   picker: { alignSelf: 'center' },

@@ -13,10 +13,13 @@ import notifee, {
 import { Platform } from 'react-native';
 
 import { REMINDER_ACTIONS } from '../constants/reminders';
+import { lightTheme } from '../constants/theme';
 import { getDeviceKey, readValue, writeValue } from './storage';
 
 const CHANNEL_ID = 'dose-reminders';
 const CATEGORY_ID = 'dose-reminder';
+// The default is the launcher icon, which Android draws as a blank shape.
+const SMALL_ICON_NAME = 'notification_icon';
 const PERMISSION_REQUESTED_KEY = getDeviceKey('notificationPermissionRequested');
 // notifee throws for a timestamp that has passed, which one can do between planning and the call.
 const MIN_TRIGGER_DELAY_MS = 2000;
@@ -42,6 +45,8 @@ const convertNotification = ({ id, title, body, data, hasActions }) => ({
   data,
   android: {
     channelId: CHANNEL_ID,
+    smallIcon: SMALL_ICON_NAME,
+    color: lightTheme.colors.primary,
     category: AndroidCategory.REMINDER,
     pressAction: { id: 'default' },
     style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },

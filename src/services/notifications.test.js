@@ -1,12 +1,19 @@
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import notifee, {
   AlarmType,
   AndroidNotificationSetting,
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
+import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
+import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import withNotificationIcon from '../../plugins/withNotificationIcon';
 import { createNotificationService } from './notifications';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
@@ -70,6 +77,24 @@ test('a reminder has its actions on both platforms', async () => {
   expect(notifee.setNotificationCategories.mock.lastCall).toMatchObject([
     [{ id: notification.ios.categoryId, actions: expectedActions }],
   ]);
+});
+
+test('a reminder passes notifee’s validators', async () => {
+  const { notification, trigger } = await scheduleReminder();
+
+  expect(() => [validateNotification(notification), validateTrigger(trigger)]).not.toThrow();
+});
+
+test('the small icon is the drawable that the config plugin adds', async () => {
+  const platformProjectRoot = await mkdtemp(path.join(tmpdir(), 'tendling-icon-'));
+  const modRequest = { projectRoot: process.cwd(), platformProjectRoot };
+  await withNotificationIcon({}).mods.android.dangerous({ modRequest });
+  const fileNames = await readdir(path.join(platformProjectRoot, 'app/src/main/res/drawable'));
+  await rm(platformProjectRoot, { recursive: true });
+
+  const { notification } = await scheduleReminder();
+
+  expect(fileNames).toEqual([`${notification.android.smallIcon}.xml`]);
 });
 
 test('typed text is escaped where the platform renders HTML', async () => {

@@ -2,6 +2,10 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+// By default NetInfo requests a Google URL every minute on iOS, for a value that the app does not
+// use. configure removes existing listeners, so it runs on import, before Bugsnag adds its own.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 // With networkMode "always" and no retries, an offline request fails at once instead of pausing,
 // and a slow one fails after a single timeout.
 export const queryClient = new QueryClient({
