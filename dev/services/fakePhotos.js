@@ -22,12 +22,21 @@ const pickSamplePhoto = async () => {
 /** The camera and the library both return one sample photo. `camera` is the initial permission. */
 export const createFakePhotoService = ({ camera = 'granted' } = {}) => {
   let cameraPermission = camera;
+  let downloadedUris = [];
   return {
     takePhoto: async () =>
       cameraPermission === 'denied' ? { status: 'denied' } : pickSamplePhoto(),
     choosePhoto: pickSamplePhoto,
-    clearCache: async () => {},
+    replaceDownloads: async ({ uris }) => {
+      downloadedUris = uris;
+    },
+    // No file is stored, so each photo loads from the server.
+    findDownload: () => null,
+    clearCache: async () => {
+      downloadedUris = [];
+    },
 
+    listDownloadedUris: () => downloadedUris,
     /** Stands in for the system settings. `permission` is `granted` or `denied`. */
     setCameraPermission: (permission) => {
       cameraPermission = permission;

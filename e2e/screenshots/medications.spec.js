@@ -1,4 +1,4 @@
-import { createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
+import { callApi, createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { getDate, getInstant, restoreClock, setClock } from '../support/clock';
 import { disconnectApi, reconnectApi, setPermissions, stallApi } from '../support/device';
@@ -95,6 +95,22 @@ test('a possible double dose', async ({ page }) => {
   await pressButton(page, 'Fix a record');
   await pressButton(page, 'Recorded 2 times');
   await captureScreen(page, 'medications/undo');
+});
+
+test('a dose of a medication that was deleted on another phone', async ({ page }) => {
+  await setClock(page, '08:05');
+  const account = await signInAsNewUser(page);
+  const medication = await createMedication(page, account, await createBaby(page, account));
+  await page.goto('/');
+  await waitForHeading(page, 'Next doses');
+  await disconnectApi(page);
+  await pressButton(page, 'Mark taken');
+  await expect(page.getByText('marked as taken')).toBeVisible();
+  await callApi(page, 'DELETE', `/medications/${medication.id}`, account);
+  await reconnectApi(page);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Got it' })).toBeVisible();
+  await captureScreen(page, 'home/record-not-saved');
 });
 
 test('a long nickname, another time zone and denied notifications', async ({ page }) => {

@@ -41,6 +41,7 @@ export const useDoseActions = (baby) => {
     const record = await recordDose(services, {
       babyId: baby.id,
       medicationId: medication.id,
+      medicationName: medication.displayName,
       scheduledAt,
       doseAmount,
       doseUnit,
@@ -69,7 +70,7 @@ export const useDoseActions = (baby) => {
       const warning = getDoseWarning({ dose, records, actedAt, viewer });
       if (warning) {
         if (!(await confirmWarning(warning))) return;
-        markDoubleDoseAnnounced(id);
+        markDoubleDoseAnnounced(baby.id, id);
       }
       await saveRecord(dose, { id, status: 'taken', actedAt });
     });

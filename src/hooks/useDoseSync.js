@@ -7,6 +7,7 @@ import { useSession } from '../context/SessionContext';
 import { doseQueue } from '../services/doses/doseQueue';
 import { synchronizeDoses } from '../services/doses/recordDose';
 import { sendDoseQueue } from '../services/doses/sendDoseQueue';
+import { synchronizePhotos } from '../services/doses/synchronizePhotos';
 import { subscribeToNotificationPresses } from '../services/reminders/notificationPresses';
 import { reconcileReminders } from '../services/reminders/reconcileReminders';
 import { useBabiesQuery } from './babies';
@@ -21,7 +22,7 @@ const getRefetchInterval = (query) => (query.state.error ? RETRY_INTERVAL_MS : R
 
 const selectData = (queries) => queries.map((query) => query.data);
 
-/** Keeps every baby's schedule loaded, and reconciles the reminders when one changes. */
+/** Keeps every baby's schedule loaded, and updates the reminders and photos when one changes. */
 const useScheduleReconciliation = (services) => {
   const { isSignedIn } = useSession();
   const { data: babies } = useBabiesQuery();
@@ -34,6 +35,7 @@ const useScheduleReconciliation = (services) => {
 
   useEffect(() => {
     reconcileReminders(services);
+    synchronizePhotos(services);
   }, [services, babies, scheduleData]);
 };
 
@@ -54,6 +56,7 @@ export const useDoseSync = () => {
   const services = useServices();
   useScheduleReconciliation(services);
   useLifecycleSync(synchronizeDoses);
+  useLifecycleSync(synchronizePhotos);
   useQueueRetry(doseQueue, sendDoseQueue);
   useNotificationNavigation(services);
 };

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { synchronizePhotos } from '../services/doses/synchronizePhotos';
 import { queryClient } from '../services/queryClient';
 import { PERSIST_FOR_USER } from '../services/queryPersistence';
 import { showToast } from '../services/toast';
@@ -12,7 +13,7 @@ const PREVIOUS_BABIES = { name: 'previousBabies', defaultValue: [], persistence:
 
 /** Removes the cached data and photos of a baby that was deleted or is no longer shared. */
 export const useRemovedBabyCleanup = () => {
-  const { crashReporter, photos } = useServices();
+  const services = useServices();
   const { data: babies } = useBabiesQuery();
 
   useEffect(() => {
@@ -22,9 +23,12 @@ export const useRemovedBabyCleanup = () => {
     );
     for (const { id, nickname } of removedBabies) {
       queryClient.removeQueries({ predicate: (query) => query.queryHash.includes(id) });
-      photos.clearCache().catch(crashReporter.reportError);
+      services.photos
+        .clearCache()
+        .then(() => synchronizePhotos(services))
+        .catch(services.crashReporter.reportError);
       showToast(`${nickname}’s profile and reminders were removed.`);
     }
     setStoredValue(PREVIOUS_BABIES, babies);
-  }, [babies, crashReporter, photos]);
+  }, [babies, services]);
 };

@@ -10,6 +10,32 @@ const PICKER_OPTIONS = { mediaTypes: ['images'] };
 
 const getUploadDirectory = () => new Directory(Paths.cache, 'photo-uploads');
 
+const getDownloadDirectory = () => new Directory(Paths.cache, 'photo-downloads');
+
+// The URI changes whenever the photo does, so a downloaded file is never out of date.
+const getDownloadFile = (uri) => new File(getDownloadDirectory(), uri.replace(/\W+/g, '-'));
+
+const downloadPhoto = async (uri, token) => {
+  const file = getDownloadFile(uri);
+  if (file.exists) return;
+  // Android leaves a partial file after an interrupted download.
+  const partialFile = new File(`${file.uri}.partial`);
+  const headers = { Authorization: `Bearer ${token}` };
+  await File.downloadFileAsync(uri, partialFile, { headers });
+  await partialFile.move(file);
+};
+
+const replaceDownloads = async ({ uris, token }) => {
+  const directory = getDownloadDirectory();
+  directory.create({ idempotent: true });
+  const expectedNames = uris.map((uri) => getDownloadFile(uri).name);
+  for (const file of directory.list()) {
+    if (!expectedNames.includes(file.name)) file.delete();
+  }
+  // A download fails without a connection, and the next call retries it.
+  await Promise.allSettled(uris.map((uri) => downloadPhoto(uri, token)));
+};
+
 const renderWithinMaxDimension = async (uri) => {
   // The picker can report a size of 0, so the size comes from the decoded image.
   const image = await ImageManipulator.manipulate(uri).renderAsync();
@@ -52,9 +78,17 @@ export const createPhotoService = () => ({
   // The system's photo picker needs no permission.
   choosePhoto: async () =>
     readPickerResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),
+  /** Downloads each of `uris` that is missing, and deletes all other downloads. */
+  replaceDownloads,
+  /** Returns the local URI of the download of `uri`, or null. */
+  findDownload: (uri) => {
+    const file = getDownloadFile(uri);
+    return file.exists ? file.uri : null;
+  },
   clearCache: async () => {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-    const directory = getUploadDirectory();
-    if (directory.exists) directory.delete();
+    for (const directory of [getUploadDirectory(), getDownloadDirectory()]) {
+      if (directory.exists) directory.delete();
+    }
   },
 });

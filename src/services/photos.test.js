@@ -1,5 +1,4 @@
 import { File, Paths } from 'expo-file-system';
-import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -17,6 +16,8 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
+
+const PHOTO_URI = 'https://api.tendling.example/medications/1/photo?version=1';
 
 const photos = createPhotoService();
 
@@ -38,6 +39,8 @@ const mockLibraryPhoto = ({ width = 800, height = 600 } = {}) => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: sourceFile.uri }] });
   return { sourceFile, resize: context.resize };
 };
+
+const downloadPhotos = (...uris) => photos.replaceDownloads({ uris, token: 'token' });
 
 afterEach(async () => {
   await photos.clearCache();
@@ -89,8 +92,43 @@ test('clearCache deletes converted photos', async () => {
   expect(new File(photo.uri).exists).toBe(false);
 });
 
-test('clearCache deletes downloaded photos', async () => {
-  await photos.clearCache();
+describe('downloads', () => {
+  const downloadFile = jest.spyOn(File, 'downloadFileAsync');
 
-  expect(Image.clearDiskCache).toHaveBeenCalled();
+  test('a downloaded photo has a local file', async () => {
+    await downloadPhotos(PHOTO_URI);
+
+    expect(new File(photos.findDownload(PHOTO_URI)).exists).toBe(true);
+  });
+
+  test('a photo is requested once, with the bearer token', async () => {
+    await downloadPhotos(PHOTO_URI);
+    await downloadPhotos(PHOTO_URI);
+
+    expect(downloadFile.mock.calls).toEqual([
+      [PHOTO_URI, expect.any(File), { headers: { Authorization: 'Bearer token' } }],
+    ]);
+  });
+
+  test('an interrupted download is not used', async () => {
+    downloadFile.mockImplementationOnce(async (uri, file) => {
+      file.create();
+      throw new Error('connection lost');
+    });
+
+    await downloadPhotos(PHOTO_URI);
+
+    expect(photos.findDownload(PHOTO_URI)).toBeNull();
+  });
+
+  test.each([
+    ['it is no longer listed', () => downloadPhotos()],
+    ['the cache is cleared', () => photos.clearCache()],
+  ])('a photo is deleted when %s', async (title, removePhoto) => {
+    await downloadPhotos(PHOTO_URI);
+
+    await removePhoto();
+
+    expect(photos.findDownload(PHOTO_URI)).toBeNull();
+  });
 });

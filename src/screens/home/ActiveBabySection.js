@@ -1,6 +1,7 @@
 import { useActiveBaby } from '../../hooks/useActiveBaby';
 import ExpiredSessionNotice from '../account/ExpiredSessionNotice';
 import ActiveBabyCard from './ActiveBabyCard';
+import DiscardedRecordNotices from './DiscardedRecordNotices';
 import NoBabyCard from './NoBabyCard';
 
 const ActiveBabySection = () => {
@@ -8,6 +9,7 @@ const ActiveBabySection = () => {
   return (
     <>
       <ExpiredSessionNotice />
+      <DiscardedRecordNotices />
       {activeBaby ? (
         <ActiveBabyCard activeBaby={activeBaby} babies={babies} onSelectBaby={setActiveBabyId} />
       ) : (

@@ -8,6 +8,7 @@ import {
   buildMedication,
 } from '../../../dev/api-server/fixtures/medications';
 import { SESSION_TOKEN } from '../../../dev/api-server/responses';
+import { createFakePhotoService } from '../../../dev/services/fakePhotos';
 import { fillFields, findHeading, pressButton } from '../../../dev/testing/interactions';
 import {
   ACETAMINOPHEN,
@@ -34,10 +35,13 @@ const reviewAndSave = async (amount) => {
   return saveMedication();
 };
 
-const openSavedMedication = (medication) => {
+const openSavedMedication = (medication, options) => {
   apiServer.tables.medications.push(medication);
-  return openMedicationForm({ query: `medicationId=${medication.id}` });
+  return openMedicationForm({ query: `medicationId=${medication.id}`, ...options });
 };
+
+const findPhoto = () =>
+  screen.findByLabelText('Photo of the medicine', { includeHiddenElements: true });
 
 describe('details', () => {
   test('a guest is asked to sign in', async () => {
@@ -221,6 +225,16 @@ describe('saving', () => {
     await waitFor(() => expect(apiServer.tables.doseRecords).toMatchObject([{ status: 'taken' }]));
   });
 
+  test('an edit warns before it reverts another caregiver’s change', async () => {
+    const { services } = await openSavedMedication(buildMedication());
+    apiServer.tables.medications[0].doseAmount = 3;
+    services.push.emit({ type: 'changed', resource: 'medications' });
+
+    await pressButton('Review');
+
+    expect(await screen.findByText(/It was changed to: 3\smL/)).toBeOnTheScreen();
+  });
+
   test('an edit does not ask about passed doses', async () => {
     await openSavedMedication(buildMedication({ times: ['00:00'] }));
 
@@ -255,16 +269,22 @@ describe('photo', () => {
     await waitFor(() => expect(apiServer.tables.medications[0].pillPhotoUri).not.toBeNull());
   });
 
-  test('a saved photo loads with the bearer token and is cached on disk', async () => {
+  test('a saved photo loads with the bearer token', async () => {
     await openSavedMedication(buildMedication({ pillPhotoUri: PHOTO_URI }));
 
-    const photo = await screen.findByLabelText('Photo of the medicine', {
-      includeHiddenElements: true,
+    expect((await findPhoto()).props.source).toMatchObject([
+      { uri: PHOTO_URI, headers: { Authorization: `Bearer ${SESSION_TOKEN}` } },
+    ]);
+  });
+
+  test('a downloaded photo loads from its file', async () => {
+    const photos = { ...createFakePhotoService(), findDownload: () => 'file:///cache/photo' };
+
+    await openSavedMedication(buildMedication({ pillPhotoUri: PHOTO_URI }), {
+      services: { photos },
     });
-    expect(photo.props).toMatchObject({
-      cachePolicy: 'memory-disk',
-      source: [{ uri: PHOTO_URI, headers: { Authorization: `Bearer ${SESSION_TOKEN}` } }],
-    });
+
+    expect((await findPhoto()).props.source).toMatchObject([{ uri: 'file:///cache/photo' }]);
   });
 
   test('a removed photo is deleted by the save', async () => {

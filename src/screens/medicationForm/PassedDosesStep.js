@@ -48,6 +48,7 @@ const PassedDosesStep = ({ medication, baby, doses, onAnswered }) => {
       id: recordId,
       babyId: baby.id,
       medicationId: medication.id,
+      medicationName: medication.displayName,
       scheduledAt: dose.scheduledAt.toISOString(),
       doseAmount,
       doseUnit,

@@ -19,6 +19,7 @@ import {
   restartApp,
   setClock,
   setMedications,
+  waitForFirstTrigger,
 } from '../../../dev/testing/doseScenario';
 import { fillFields, findHeading, pressButton } from '../../../dev/testing/interactions';
 import { apiServer, setOffline } from '../../../dev/testing/renderApp';
@@ -237,6 +238,14 @@ describe('when the phone is in another time zone', () => {
     await pressButton('Move the schedule');
 
     await waitFor(() => expect(apiServer.tables.babies[0].timeZone).toBe('America/New_York'));
+  });
+
+  test('the reminders follow the moved schedule without a live update', async () => {
+    setMedications([buildMedication({ times: ['09:00'] })]);
+
+    await pressButton('Move the schedule');
+
+    await waitForFirstTrigger('09:00');
   });
 
   test('a declined move is not asked again', async () => {

@@ -3,8 +3,10 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import { useUpdateBabyMutation } from '../../hooks/babies';
+import { doseKeys } from '../../hooks/doses';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { getDeviceTimeZone } from '../../services/locale';
+import { queryClient } from '../../services/queryClient';
 import { PERSIST_FOR_USER } from '../../services/queryPersistence';
 import { showErrorToast } from '../../services/toast';
 import { formatTimeZone, hasSameOffset } from '../../utils/doses/calendar';
@@ -31,7 +33,10 @@ const TimeZoneQuestion = ({ baby, now }) => {
   const moveSchedule = () =>
     updateBabyMutation.mutate(
       { id: baby.id, timeZone: deviceTimeZone },
-      { onError: showErrorToast },
+      {
+        onError: showErrorToast,
+        onSuccess: () => queryClient.invalidateQueries({ queryKey: doseKeys.baby(baby.id) }),
+      },
     );
 
   if (declinedMoves[baby.id] === move) {

@@ -154,6 +154,48 @@ test('a record of a deleted medication leaves the queue', async () => {
   expect(await readDoseQueue()).toEqual([]);
 });
 
+describe('when the medication is deleted before an offline dose is sent', () => {
+  const NOTICE_TITLE = 'Not saved: Amoxicillin · 4.5 mL';
+
+  const reconnectOnHome = async () => {
+    await setOffline(false);
+    await waitForEmptyQueue();
+    await restartApp();
+    await pressButton('Back');
+    await findHeading('Next doses');
+  };
+
+  beforeEach(async () => {
+    phone.notifications.setPermissions({ notifications: 'denied' });
+    await setOffline(true);
+    await markTaken();
+    setMedications([]);
+  });
+
+  test('Home reports the dose, also after a restart', async () => {
+    await reconnectOnHome();
+
+    await expectText(NOTICE_TITLE);
+  });
+
+  test('the report can be dismissed', async () => {
+    await reconnectOnHome();
+
+    await pressButton('Got it');
+
+    await waitFor(() => expect(screen.queryByText(NOTICE_TITLE)).toBeNull());
+  });
+
+  test('a dose that was undone is not reported', async () => {
+    await pressButton('Undo');
+    await expectText('Due now');
+
+    await reconnectOnHome();
+
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
+});
+
 test('a dose is not confirmed when the queue cannot be written', async () => {
   phone.crashReporter.reportError = jest.fn();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));

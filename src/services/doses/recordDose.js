@@ -24,7 +24,17 @@ const enqueueOperation = async (services, operation) => {
  */
 export const recordDose = async (
   services,
-  { id = randomUUID(), babyId, medicationId, scheduledAt, doseAmount, doseUnit, status, actedAt },
+  {
+    id = randomUUID(),
+    babyId,
+    medicationId,
+    medicationName,
+    scheduledAt,
+    doseAmount,
+    doseUnit,
+    status,
+    actedAt,
+  },
 ) => {
   const { user } = getSession();
   const record = {
@@ -37,7 +47,7 @@ export const recordDose = async (
     actedAt: actedAt.toISOString(),
     recordedBy: { id: user.id, displayName: user.displayName },
   };
-  await enqueueOperation(services, { type: 'record', babyId, record });
+  await enqueueOperation(services, { type: 'record', babyId, medicationName, record });
   return record;
 };
 

@@ -4,6 +4,7 @@ import {
   restoreHealthLogEntry,
 } from '../../api/healthLog';
 import { getEntriesQueryOptions, healthLogKeys } from '../../hooks/healthLog';
+import { formatTemperature } from '../../utils/healthLog/temperature';
 import { queryClient } from '../queryClient';
 import { createQueueSender } from '../queueSender';
 import { entryQueue } from './entryQueue';
@@ -26,10 +27,17 @@ const refreshEntries = async (baby) => {
   return queryClient.getQueryData(queryKey)?.includedOperationIds;
 };
 
+const describeRecord = ({ type, record: { temperature, observedAt } }) => {
+  if (type === 'delete') return null;
+  const label = temperature ? `Temperature of ${formatTemperature(temperature)}` : 'Symptom check';
+  return { label, occurredAt: observedAt };
+};
+
 export const sendEntryQueue = createQueueSender({
   queue: entryQueue,
   sendRequest: ({ type, record }) => REQUESTS_BY_TYPE[type](record),
   refreshCache: refreshEntries,
+  describeRecord,
 });
 
 export const synchronizeEntries = ({ crashReporter }) =>

@@ -4,11 +4,32 @@ import { getScheduleQueryOptions } from '../../hooks/doses';
 import { getMedicationsQueryOptions } from '../../hooks/medications';
 import { getDoseKey } from '../../utils/doses/doseList';
 import { recordDose, synchronizeDoses } from '../doses/recordDose';
+import { synchronizePhotos } from '../doses/synchronizePhotos';
 import { queryClient } from '../queryClient';
 import { getSession, restoreSession } from '../session';
 import { reportNotificationPress } from './notificationPresses';
 import { reconcileReminders } from './reconcileReminders';
 import { snoozeReminder } from './snoozes';
+
+const refetchSchedules = async () => {
+  const refetchQuery = (options) => queryClient.prefetchQuery({ ...options, staleTime: 0 });
+  await refetchQuery(babiesQueryOptions);
+  const babies = queryClient.getQueryData(babyKeys.list) ?? [];
+  await Promise.all(
+    babies
+      .flatMap((baby) => [getMedicationsQueryOptions(baby.id), getScheduleQueryOptions(baby)])
+      .map(refetchQuery),
+  );
+};
+
+const refreshReminders = async (services) => {
+  await restoreSession(services);
+  await synchronizeDoses(services);
+  if (!getSession().isSignedIn) return;
+  await refetchSchedules();
+  await reconcileReminders(services);
+  await synchronizePhotos(services);
+};
 
 const applyAction = async (services, { actionId, notification }) => {
   await restoreSession(services);
@@ -18,13 +39,9 @@ const applyAction = async (services, { actionId, notification }) => {
     await services.notifications.cancel([notification.id]);
     return;
   }
-  const { babyId, medicationId, scheduledAt, doseAmount, doseUnit } = notification.data;
   await recordDose(services, {
-    babyId,
-    medicationId,
-    scheduledAt,
-    doseAmount: Number(doseAmount),
-    doseUnit,
+    ...notification.data,
+    doseAmount: Number(notification.data.doseAmount),
     status: actionId,
     actedAt: new Date(),
   });
@@ -44,34 +61,14 @@ const handleNotificationEvent = async (services, event) => {
     await services.notifications.display({ ...event.notification, body, hasActions: false });
     return;
   }
-  // The system can suspend the app as soon as the handler resolves.
-  await synchronizeDoses(services);
-  // Sending the queue refetches the schedule, which can hold other caregivers' records.
-  await reconcileReminders(services);
-};
-
-const refetchSchedules = async () => {
-  const refetchQuery = (options) => queryClient.prefetchQuery({ ...options, staleTime: 0 });
-  await refetchQuery(babiesQueryOptions);
-  const babies = queryClient.getQueryData(babyKeys.list) ?? [];
-  await Promise.all(
-    babies
-      .flatMap((baby) => [getMedicationsQueryOptions(baby.id), getScheduleQueryOptions(baby)])
-      .map(refetchQuery),
-  );
-};
-
-const refreshReminders = async (services) => {
-  await restoreSession(services);
-  await synchronizeDoses(services);
-  if (!getSession().isSignedIn) return;
-  await refetchSchedules();
-  await reconcileReminders(services);
+  // For a caregiver who never opens the app, this can be the only synchronization. It is awaited,
+  // because the system can suspend the app as soon as the handler resolves.
+  await refreshReminders(services);
 };
 
 export const registerBackgroundHandlers = (services) => {
   services.notifications.setEventHandler((event) => handleNotificationEvent(services, event));
   services.backgroundTask
-    .registerTask(() => refreshReminders(services))
+    .registerTask(() => refreshReminders(services).catch(services.crashReporter.reportError))
     .catch(services.crashReporter.reportError);
 };

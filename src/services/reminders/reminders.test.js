@@ -18,10 +18,11 @@ import {
   setMedications,
   waitForFirstTrigger,
 } from '../../../dev/testing/doseScenario';
-import { fillFields, pressButton } from '../../../dev/testing/interactions';
-import { apiServer, setOffline } from '../../../dev/testing/renderApp';
+import { fillFields, findHeading, pressButton } from '../../../dev/testing/interactions';
+import { apiServer, renderApp, setOffline } from '../../../dev/testing/renderApp';
 import { reconcileReminders } from './reconcileReminders';
 
+const PHOTO_URI = 'https://api.tendling.example/medications/1/photo?version=1';
 const TWIN = buildBaby({ id: '00000000-0000-4000-8000-0000000000b2', nickname: 'Pip' });
 
 const addTwin = ({ beanTimes, pipTimes }) => {
@@ -210,12 +211,45 @@ describe('with the app closed', () => {
     expect(display.mock.calls).toMatchObject([[{ title: 'Bean: possible double dose' }]]);
   });
 
-  test('a corrected amount removes the displayed reminder of the old amount', async () => {
+  test('a corrected amount replaces the displayed reminder of the old amount', async () => {
     setMedications([buildMedication({ doseAmount: 0.45 })]);
 
     await phone.backgroundTask.runTask();
 
-    expect(phone.notifications.listDisplayed()).toEqual([]);
+    expect(phone.notifications.listDisplayed()).toMatchObject([{ data: { doseAmount: '0.45' } }]);
+  });
+
+  test('an action applies another caregiver’s new amount to the next reminder', async () => {
+    setMedications([buildMedication({ doseAmount: 3 })]);
+
+    await phone.notifications.press(reminder.id, 'taken');
+
+    expect(phone.notifications.listScheduled()[0].title).toBe('Bean: Amoxicillin · 3\u00A0mL');
+  });
+
+  test('the taken action of a removed member leaves only a report of the dose', async () => {
+    apiServer.tables.babies = [];
+    setMedications([]);
+
+    await phone.notifications.press(reminder.id, 'taken');
+
+    expect(listNotifications()).toMatchObject([{ title: 'Not saved: Amoxicillin · 4.5\u00A0mL' }]);
+  });
+
+  test('a press that launches the app opens the schedule', async () => {
+    await phone.notifications.press(reminder.id);
+
+    await renderApp({ services: phone });
+
+    expect(await findHeading('Medications')).toBeOnTheScreen();
+  });
+
+  test('the background task downloads a photo that another caregiver added', async () => {
+    setMedications([buildMedication({ pillPhotoUri: PHOTO_URI })]);
+
+    await phone.backgroundTask.runTask();
+
+    expect(phone.photos.listDownloadedUris()).toEqual([PHOTO_URI]);
   });
 
   test('a removed member loses the reminders at the next sync', async () => {
@@ -235,6 +269,30 @@ test('pressing a reminder opens that baby’s schedule', async () => {
   await phone.notifications.press(reminder.id);
 
   expect(await screen.findByRole('radio', { name: 'Pip', checked: true })).toBeOnTheScreen();
+});
+
+describe('the photo of a baby who is not on screen', () => {
+  const waitForDownloads = (expectedUris) =>
+    waitFor(() => expect(phone.photos.listDownloadedUris()).toEqual(expectedUris));
+
+  beforeEach(async () => {
+    addTwin({ beanTimes: ['20:00'], pipTimes: ['08:00'] });
+    apiServer.tables.medications[1].pillPhotoUri = PHOTO_URI;
+    await launchApp();
+  });
+
+  test('is downloaded with the schedule', async () => {
+    await waitForDownloads([PHOTO_URI]);
+  });
+
+  test('is deleted when the baby is removed', async () => {
+    await waitForDownloads([PHOTO_URI]);
+    apiServer.tables.babies.pop();
+
+    phone.push.emit({ type: 'changed', resource: 'babies' });
+
+    await waitForDownloads([]);
+  });
 });
 
 describe('no pending or displayed notification remains after', () => {

@@ -15,7 +15,7 @@ export const listReminders = ({ doseLog, snoozes, now }) =>
   omitSupersededDoses(listDoses(doseLog, now), now)
     .filter((dose) => !dose.record && dose.medication.active)
     .map((dose) => {
-      // With the amount in the id, a correction removes a displayed reminder of the old amount.
+      // With the amount in the id, a correction replaces a displayed reminder of the old amount.
       const id = `dose:${doseLog.baby.id}:${dose.key}:${dose.doseAmount}${dose.doseUnit}`;
       return { id, timestamp: snoozes[dose.key] ?? dose.timestamp, dose, doseLog };
     });
@@ -28,7 +28,7 @@ const getAdvice = ({ timestamp, dose: { medication }, doseLog: { baby, records }
   return medication.instructions;
 };
 
-const buildDoseNotification = (reminder, deviceTimeZone) => {
+export const buildDoseNotification = (reminder, deviceTimeZone) => {
   const { id, timestamp, dose } = reminder;
   const { baby } = reminder.doseLog;
   const isPhoneTime = hasSameOffset(baby.timeZone, deviceTimeZone, dose.timestamp);
@@ -44,6 +44,7 @@ const buildDoseNotification = (reminder, deviceTimeZone) => {
     data: {
       babyId: baby.id,
       medicationId: dose.medication.id,
+      medicationName: dose.medication.displayName,
       scheduledAt: dose.scheduledAt,
       doseAmount: String(dose.doseAmount),
       doseUnit: dose.doseUnit,
