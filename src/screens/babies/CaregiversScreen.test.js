@@ -65,6 +65,7 @@ test('an owner without a name gets the code in the sheet that asked for the name
   await pressButton('Invite a caregiver');
   const sheetHeading = await findHeading('What should we call you?');
 
+  await fillFields({ 'Your name': 'Alex' });
   await pressButton('Save name');
 
   await waitFor(() => expect(sheetHeading).toHaveTextContent('Your invitation is ready'));
