@@ -1,12 +1,13 @@
 """Building blocks for views."""
 
 from collections.abc import Iterable, Sequence
-from functools import cache
 from typing import Any
 
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.serializers import BaseSerializer
+
+shared_serializers: dict[type[BaseSerializer], BaseSerializer] = {}
 
 
 class GuestAccessMixin:
@@ -16,10 +17,11 @@ class GuestAccessMixin:
     permission_classes: Sequence[Any] = (AllowAny,)
 
 
-@cache
 def get_shared_serializer(serializer_class: type[BaseSerializer]) -> BaseSerializer:
     """Return one instance, without a context, for all requests. Each new one copies its fields."""
-    return serializer_class()
+    if serializer_class not in shared_serializers:
+        shared_serializers[serializer_class] = serializer_class()
+    return shared_serializers[serializer_class]
 
 
 def validate_query(request: Request, serializer_class: type[BaseSerializer]) -> dict[str, Any]:

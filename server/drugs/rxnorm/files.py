@@ -27,7 +27,7 @@ DOSE_FORM = "DF"
 TERM_TYPES = {INGREDIENT, COMBINATION, SALT, BRAND, COMPONENT, PRODUCT, DOSE_FORM}
 
 
-@dataclass(frozen=True, order=True)
+@dataclass(frozen=True, order=True, slots=True)
 class Concept:
     name: str
     rxcui: str
