@@ -94,6 +94,12 @@ def inherit_from_ingredients(drug: Drug, written_drugs: dict[str, Drug]) -> None
     ]
 
 
+def save_drugs(drugs: list[Drug]) -> None:
+    Drug.objects.bulk_create(
+        drugs, update_conflicts=True, unique_fields=["rxcui"], update_fields=IMPORTED_FIELDS
+    )
+
+
 @transaction.atomic
 def import_release(*, release: Release, show_progress: bool) -> Counter[str]:
     """Return the number of drugs by outcome. A written drug only gains search names."""
@@ -104,8 +110,10 @@ def import_release(*, release: Release, show_progress: bool) -> Counter[str]:
         concepts_by_ingredients[get_ingredients(release, concept)].append(concept)
 
     counts: Counter[str] = Counter()
-    imported_drugs, kept_drugs = [], []
-    for concept in release.concepts.values():
+    batch: list[Drug] = []
+    kept_drugs = []
+    concepts = release.concepts.values()
+    for concept in tqdm(concepts, desc="Saving", unit=" concepts", disable=not show_progress):
         if concept.term_type not in (INGREDIENT, COMBINATION):
             continue
         ingredients = get_ingredients(release, concept)
@@ -120,17 +128,13 @@ def import_release(*, release: Release, show_progress: bool) -> Counter[str]:
             counts["kept as written"] += 1
         else:
             inherit_from_ingredients(drug, written_drugs)
-            imported_drugs.append(drug)
+            batch.append(drug)
             counts["updated" if drug.rxcui in stored_rxcuis else "created"] += 1
+        if len(batch) == BATCH_SIZE:
+            save_drugs(batch)
+            batch = []
 
-    batch_starts = range(0, len(imported_drugs), BATCH_SIZE)
-    for start in tqdm(batch_starts, desc="Saving", unit=" batches", disable=not show_progress):
-        Drug.objects.bulk_create(
-            imported_drugs[start : start + BATCH_SIZE],
-            update_conflicts=True,
-            unique_fields=["rxcui"],
-            update_fields=IMPORTED_FIELDS,
-        )
+    save_drugs(batch)
     Drug.objects.bulk_update(kept_drugs, ["rxnorm_names"], batch_size=BATCH_SIZE)
     invalidate_search_index()
     return counts
