@@ -110,6 +110,7 @@ test('a dose of a medication that was deleted on another phone', async ({ page }
   await reconnectApi(page);
   await page.reload();
   await expect(page.getByRole('button', { name: 'Got it' })).toBeVisible();
+  await pressButton(page, 'Clear');
   await captureScreen(page, 'home/record-not-saved');
 });
 
