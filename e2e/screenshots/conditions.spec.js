@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { disconnectApi } from '../support/device';
+import { disconnectApi, stallApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
 test('Condition list', async ({ page }) => {
@@ -27,6 +27,13 @@ test('Condition detail', async ({ page }) => {
   await page.goto('/conditions/intussusception');
   await expect(page.getByText('Awaiting medical review')).toBeVisible();
   await captureScreen(page, 'conditions/awaiting-review');
+});
+
+test('Condition detail while loading', async ({ page }) => {
+  await stallApi(page, '/conditions');
+  await page.goto('/conditions/croup');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'conditions/loading');
 });
 
 test('Condition detail without a connection', async ({ page }) => {

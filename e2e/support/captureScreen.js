@@ -9,6 +9,8 @@ const VARIANTS = [
 ];
 
 const LAYOUT_DELAY_MS = 300;
+// Expo shows its badge whenever a file changes, and a new screenshot is such a file.
+const HIDE_REFRESH_BADGE_CSS = '.__expo_fast_refresh { display: none !important }';
 
 const listSeriousViolations = async (page) => {
   const { violations } = await new AxeBuilder({ page })
@@ -46,7 +48,7 @@ export const captureScreen = async (page, name, { height = 844 } = {}) => {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    images.push(await page.screenshot({ animations: 'disabled' }));
+    images.push(await page.screenshot({ animations: 'disabled', style: HIDE_REFRESH_BADGE_CSS }));
   }
   await saveSideBySide(page.context().browser(), images, `screenshots/${name}.png`);
 
