@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
   wrappedRow: { alignContent: 'center', columnGap: 0, flexWrap: 'wrap', rowGap: SPACING.xs },
   fullWidth: { width: '100%' },
   largeText: { flexBasis: '80%', flexGrow: 1 },
-  wrappedTrailing: { maxWidth: '100%' },
+  // An icon has blank space around its glyph, so it can overlap the padding of the Card.
+  wrappedTrailing: { marginRight: -SPACING.sm, maxWidth: '100%' },
 });
 
 export default MediaRow;

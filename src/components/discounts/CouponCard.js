@@ -7,6 +7,7 @@ import { formatDollars } from '../../utils/prescriptionFormat';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
+import MediaRow from '../MediaRow';
 import CouponCodes from './CouponCodes';
 
 /** An offer's chain, price and codes, with `children` under a perforation. */
@@ -15,16 +16,19 @@ const CouponCard = ({ offer, subtitle, badgeLabel, hasLargeCodes = false, childr
   return (
     <Card style={styles.card}>
       <View style={[styles.header, { backgroundColor: colors.primary }]}>
-        <View style={styles.titles}>
-          {badgeLabel && <Badge tone="success" label={badgeLabel} />}
+        <MediaRow
+          trailing={
+            <AppText variant="display" color="onPrimary">
+              {formatDollars(offer.price)}
+            </AppText>
+          }
+        >
+          {badgeLabel && <Badge tone="success" label={badgeLabel} style={styles.badge} />}
           <AppText role="heading" variant="heading" color="onPrimary">
             {offer.pharmacyChain}
           </AppText>
           <AppText color="onPrimary">{subtitle}</AppText>
-        </View>
-        <AppText variant="display" color="onPrimary">
-          {formatDollars(offer.price)}
-        </AppText>
+        </MediaRow>
       </View>
       <View style={styles.section}>
         <CouponCodes offer={offer} isLarge={hasLargeCodes} />
@@ -48,15 +52,11 @@ const CouponCard = ({ offer, subtitle, badgeLabel, hasLargeCodes = false, childr
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   header: {
-    alignItems: 'center',
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
     padding: SPACING.lg,
   },
-  titles: { flexBasis: '50%', flexGrow: 1, gap: 2 },
+  badge: { marginBottom: SPACING.xs },
   section: { gap: SPACING.md, padding: SPACING.lg },
 });
 

@@ -76,7 +76,7 @@ const AddressFields = ({ form }) => {
           {...sharedProps}
           ref={zipRef}
           name="shipTo.zip"
-          label="ZIP code"
+          label="Zip code"
           autoComplete="postal-code"
           textContentType="postalCode"
           inputMode="numeric"

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
-import ChoiceChips from '../../components/ChoiceChips';
 import TemperatureAdvice from '../../components/healthLog/TemperatureAdvice';
 import TemperatureCard from '../../components/healthLog/TemperatureCard';
 import TimelineDayCard from '../../components/healthLog/TimelineDayCard';
 import ScreenList from '../../components/ScreenList';
+import SegmentedChoice from '../../components/SegmentedChoice';
 import StatePanel from '../../components/StatePanel';
 import { PERIOD_OPTIONS } from '../../constants/healthLog';
 import { SPACING } from '../../constants/layout';
@@ -54,7 +54,8 @@ const HealthTimeline = ({ healthLog, query }) => {
           onOpenDangerSigns={() => navigation.navigate('EmergencyHelp')}
         />
       )}
-      <ChoiceChips
+      <SegmentedChoice
+        background="surface"
         label="Period"
         options={PERIOD_OPTIONS}
         value={dayCount}

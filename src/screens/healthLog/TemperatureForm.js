@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import Card from '../../components/Card';
-import ChoiceChips from '../../components/ChoiceChips';
 import FormScreen from '../../components/FormScreen';
 import FormTextField from '../../components/FormTextField';
 import ReadingDetailsCard from '../../components/healthLog/ReadingDetailsCard';
 import TemperatureAdvice from '../../components/healthLog/TemperatureAdvice';
+import SegmentedChoice from '../../components/SegmentedChoice';
 import { useEntriesQuery } from '../../hooks/healthLog';
 import { useDiscardChangesGuard } from '../../hooks/useDiscardChangesGuard';
 import { useDoseViewer } from '../../hooks/useDoseViewer';
@@ -61,7 +61,7 @@ const TemperatureForm = ({ baby }) => {
           enterKeyHint="done"
           autoComplete="off"
         />
-        <ChoiceChips
+        <SegmentedChoice
           label="Unit"
           options={UNIT_OPTIONS}
           value={form.values.unit}
