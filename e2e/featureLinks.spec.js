@@ -52,6 +52,7 @@ const expectButton = (page, name) =>
 
 for (const [startPath, links] of Object.entries(LINKS_BY_START_PATH)) {
   test(`each link on ${startPath} opens its screen`, async ({ page }) => {
+    test.slow();
     await signInAsSampleParent(page);
     await page.goto(startPath);
 

@@ -18,6 +18,9 @@ const PickerField = ({
   style,
 }) => {
   const { colors } = useTheme();
+  const borderStyle = error
+    ? { borderColor: colors.danger, borderWidth: 2 }
+    : { borderColor: colors.fieldOutline, borderWidth: 1 };
 
   const openPicker = () => {
     Keyboard.dismiss();
@@ -31,7 +34,7 @@ const PickerField = ({
         role="button"
         aria-label={`${label}: ${text || placeholder}`}
         onPress={openPicker}
-        style={[styles.field, { borderColor: error ? colors.danger : colors.fieldOutline }]}
+        style={[styles.field, borderStyle]}
       >
         <>
           <AppText color={text ? 'text' : 'secondaryText'} style={styles.text}>
@@ -48,7 +51,6 @@ const styles = StyleSheet.create({
   field: {
     alignItems: 'center',
     borderRadius: RADIUS.control,
-    borderWidth: 1,
     flexDirection: 'row',
     gap: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,

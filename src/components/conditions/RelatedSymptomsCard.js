@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 
+import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
@@ -14,7 +15,6 @@ const RelatedSymptomsCard = ({ characteristicSymptoms, generalSymptoms }) => {
   );
   const groups = [
     { label: 'Typical signs', tone: 'primary', symptoms: omitDangerSigns(characteristicSymptoms) },
-    { label: 'Can come with', tone: 'neutral', symptoms: omitDangerSigns(generalSymptoms) },
     {
       label: 'Signs that need emergency care',
       tone: 'danger',
@@ -22,7 +22,8 @@ const RelatedSymptomsCard = ({ characteristicSymptoms, generalSymptoms }) => {
       symptoms: dangerSigns,
     },
   ].filter(({ symptoms }) => symptoms.length > 0);
-  if (groups.length === 0) return null;
+  const generalNames = omitDangerSigns(generalSymptoms).map(({ name }) => name);
+  if (groups.length === 0 && generalNames.length === 0) return null;
 
   return (
     <Card>
@@ -37,6 +38,12 @@ const RelatedSymptomsCard = ({ characteristicSymptoms, generalSymptoms }) => {
           </ChipGroup>
         </Fragment>
       ))}
+      {generalNames.length > 0 && (
+        <>
+          <AppText variant="secondary">Can come with</AppText>
+          <AppText>{joinDetails(...generalNames)}</AppText>
+        </>
+      )}
     </Card>
   );
 };

@@ -1,18 +1,17 @@
-import { getDrugForm } from '../../constants/drugForms';
 import { formatDrugName } from '../../utils/drugNames';
 import AppIcon from '../AppIcon';
 import Card from '../Card';
+import DrugThumbnail from '../drugs/DrugThumbnail';
 import ListRow from '../ListRow';
 
 /** The drug of the current search. The whole card is the button named `actionLabel`. */
 const SearchedDrugCard = ({ drug, details, actionLabel, onPress }) => {
-  const { icon, tone } = getDrugForm(drug.forms[0]);
   const name = formatDrugName(drug.name);
   return (
     <Card aria-label={`${actionLabel}: ${name}, ${details}`} onPress={() => onPress()}>
       <ListRow
-        icon={icon}
-        tone={tone}
+        leading={<DrugThumbnail drug={drug} />}
+
         title={name}
         subtitle={details}
         trailing={<AppIcon name="pencil" />}

@@ -19,6 +19,7 @@ import { useConditionQuery } from '../../hooks/conditions';
 import { openTab } from '../../navigation/openTab';
 import { NOT_A_DIAGNOSIS } from '../../utils/careText';
 import RelatedArticlesCard from '../articles/RelatedArticlesCard';
+import EmergencyHelpButton from '../symptoms/EmergencyHelpButton';
 
 const TEXT_SECTIONS = [
   { title: 'When to call the doctor', field: 'whenToCall', icon: 'phone', tone: 'accent' },
@@ -52,7 +53,7 @@ const ConditionDetailScreen = ({ navigation, route }) => {
         )
       }
     >
-      <QueryView query={query} skeleton={<PageSkeleton />}>
+      <QueryView query={query} skeleton={<PageSkeleton />} errorFooter={<EmergencyHelpButton />}>
         {(condition) => (
           <ScreenScrollView key={conditionId} onRefresh={query.refetch}>
             <ConditionOverviewCard condition={condition} />
