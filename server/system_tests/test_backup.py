@@ -10,7 +10,7 @@ from system_tests.support.postgresql import find_program
 
 
 @pytest.fixture
-def start_restored_server(topology, tmp_path):
+def create_restored_server(topology, tmp_path):
     def run_command(*arguments):
         subprocess.run(arguments, cwd=tmp_path, check=True)
 
@@ -31,7 +31,7 @@ def start_restored_server(topology, tmp_path):
 
 
 @pytest.mark.usefixtures("load_content")
-def test_a_restored_server_gives_the_same_responses(start_restored_server, device, medication):
+def test_a_restored_server_gives_the_same_responses(create_restored_server, device, medication):
     photo = io.BytesIO()
     Image.new("RGB", (8, 8)).save(photo, "JPEG")
     photo_path = f"/medications/{medication.id}/photo"
@@ -40,7 +40,7 @@ def test_a_restored_server_gives_the_same_responses(start_restored_server, devic
     paths = [photo_path, f"/medications/{medication.id}/history", "/drugs?q=tylenl", "/symptoms"]
     expected_bodies = [device.get(path).content for path in paths]
 
-    with start_restored_server() as server:
+    with create_restored_server() as server:
         device.server = server
 
         assert [device.get(path).content for path in paths] == expected_bodies

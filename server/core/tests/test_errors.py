@@ -51,3 +51,9 @@ def test_a_database_failure_during_authentication_is_a_503(user_client):
         response = user_client.get("/me")
 
     assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+
+
+def test_a_view_with_the_plain_json_renderer_returns_the_error_format(guest_client):
+    response = guest_client.get("/products", {"categoryId": "a\0b"})
+
+    assert list(response.json()["fieldErrors"]) == ["categoryId"]
