@@ -18,8 +18,8 @@ SYNONYM_WEIGHT = 0.97
 CONTEXT_WEIGHT = 0.7
 SUBJECT_BOOST = 5
 CLAUSE_FACTOR = 0.7
-# In "cough and blue lips", the danger sign comes first.
-URGENT_CLAUSE_FACTOR = 0.8
+MIN_URGENT_SCORE = 0.5
+URGENT_MARGIN = 0.1
 COMMON_BONUS = 0.02
 EXACT_MATCH_BONUS = 0.35
 MIN_SCORE = 0.33
@@ -27,6 +27,8 @@ MIN_FRACTION_OF_BEST_SCORE = 0.4
 
 CLAUSE_SEPARATOR = re.compile(r"\b(?:and|but)\b|[;&+]|,(?!\d)", re.IGNORECASE)
 MAX_CLAUSE_COUNT = 4
+# Not a symptom of its own in a list, as in "welts on tummy and legs" or "navel is red and hot".
+DEPENDENT_TERMS = frozenset([*BODY_PART_TERMS, "hot", "pain", "red", "sore", "swollen", "warm"])
 
 
 @dataclass(frozen=True)
@@ -109,6 +111,17 @@ class SearchIndex:
         self.vocabulary = Vocabulary(words=all_words, other_valid_words=other_valid_words)
         self.postings = build_postings(phrases, document_count=len(documents))
 
+    def score_clause(self, clause: str, urgent_ids: Set[str]) -> dict[str, float]:
+        """Score one item of a list. A clear match with an urgent document outranks other items."""
+        query_terms = parse_query(clause, self.vocabulary)
+        if all(each.term in DEPENDENT_TERMS for each in query_terms):
+            return {}
+        scores = score_documents(self.postings, query_terms)
+        best_id = max(sorted(scores), key=lambda document_id: scores[document_id], default="")
+        if best_id in urgent_ids and scores[best_id] >= MIN_URGENT_SCORE:
+            scores[best_id] = 1 + URGENT_MARGIN * scores[best_id]
+        return {document_id: CLAUSE_FACTOR * score for document_id, score in scores.items()}
+
     def score_text(self, text: str, urgent_ids: Set[str]) -> dict[str, float]:
         """Score `text` as one phrase ("cold hands and feet") and as a list ("fever and rash")."""
         if is_reassurance(text):
@@ -119,16 +132,8 @@ class SearchIndex:
         if len(clauses) == 1:
             return scores
         for clause in clauses:
-            query_terms = parse_query(clause, self.vocabulary)
-            # The "legs" of "welts on tummy and legs" is not a symptom of its own.
-            if all(each.term in BODY_PART_TERMS for each in query_terms):
-                continue
-            clause_scores = score_documents(self.postings, query_terms)
-            best_score = max(clause_scores.values(), default=0)
-            for document_id, score in clause_scores.items():
-                is_urgent = score == best_score and document_id in urgent_ids
-                factor = URGENT_CLAUSE_FACTOR if is_urgent else CLAUSE_FACTOR
-                scores[document_id] = max(scores.get(document_id, 0), factor * score)
+            for document_id, score in self.score_clause(clause, urgent_ids).items():
+                scores[document_id] = max(scores.get(document_id, 0), score)
         return scores
 
     def search(

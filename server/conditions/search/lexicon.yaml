@@ -18,6 +18,9 @@ stems:
   testes: testicle
   playful: playful
   quite: quite
+  positive: positive
+  pooling: pooling
+  winded: breathless
   inhaler: inhaler
   tearful: tearful
   dropped: dropped
@@ -27,56 +30,60 @@ stems:
 
 # Ignored in queries and in indexed phrases.
 stop_words: >
-  a about actually ago all almost already also am an and another any anyone apparently appear
-  approximately are area as at attends aunt babies baby babysitter basically be because been
-  bilateral bit both boy brother but by came can child children come complain complains could
-  currently dad daddy daughter daycare definitely did do does doing done even ever father for found
-  friday from get girl give go goes going gone got gotten grandma grandpa had happen has have he
-  help her here hers herself hes him himself his history how husband i if im in infant into is it
-  its ive just kid kiddo kind kinda lately let like little lo made make may maybe me might mom mommy
-  monday most mother mum my nanny need noted notice now nursery of old on once onto or our parent
-  parents patient please possibly preschool present presenting presents pretty probably quite rather
-  recently report reports said saturday saw school seem seemed seen she shes should show sibling
-  sign since sister so some somewhat son sort start stuff sunday symptom than that thats the their
-  them then there theres these they theyre think this those thursday to today toddler tonight
-  tuesday twice up us was we wednesday weekend went were what when whenever where which while who
-  why wife will with worried would you your
+  a about actually acute ago all almost already also am an and another any anyone apparently appear
+  approximately are area as associated at attends aunt babies baby babysitter basically be because
+  been bilateral bit both boy brother but by came can child children come complain complains could
+  currently dad daddy daughter daycare definitely did do does doing done duration even ever father
+  followed following for found friday from get girl give go goes going gone got gotten grandma
+  grandpa had happen has have he help her here hers herself hes him himself his history how husband
+  i if im in infant into is it its ive just kid kiddo kind kinda lately let like little lo made make
+  may maybe me might mom mommy monday most mother mum my nanny nearly need noted notice now nursery
+  of old on once onset onto or our parent parents patient please possibly preceding preschool
+  present presenting presents pretty probably quite rather recently report reports said saturday saw
+  school seem seemed seen she shes should show sibling sign similar since sister so some somewhat
+  son sort start stuff sunday symptom than that thats the their them then there theres these they
+  theyre think this those thursday to today toddler tonight triggered tuesday twice unwitnessed up
+  us was we wednesday weekend went were what when whenever where which while who why wife will with
+  worried would you your
 
 # Correct words that no content uses. Unlisted, "pasta" would be taken for a misspelled "pasty".
 everyday_words: >
   appreciate aware backyard bell belt bike board books boots bored bounce bowl bread buddy burger
-  bus busy cage cake camp cancel candle card chasing class closet coach conversation cook cookie
-  cookies cooking cute discovered dish dressed driving duck fair fellow fence field flag flight fork
+  busy cage cake camp cancel candle card chasing class closet coach conversation cook cookie cookies
+  cooking cute digital discovered dish dressed driving duck fair fellow fence field flag flight fork
   four game garbage gate gold grass grew guess hall hills hope horse hung indeed knew laid laying
   leaf love match mess mine mirror mood movie mud naked nice occur ocean page park part party pasta
-  phase picture pie pizza plane plate plus porch pork preemie premature rail rain request ride
-  roasting sad said salad sandy sat sea seven sharing sheep shoe silly singing skirt snack sorry
-  spice spider squirt stabbed star stone stood storm street stress suffering swept swing switched
-  tank teddy temple toast tough treats trees truck twin vehicle walls wearing wife wish wondering
+  phase picture pie pizza plane plate plus porch pork preemie premature rail rain request retentive
+  ride roasting sad said salad sandy sat sea seven sharing sheep shoe silly singing skirt snack
+  sorry spice spider squirt stabbed star stone stood storm street stress suffering swept swing
+  switched tank teddy temple toast tough treats trees twin walls wearing wife wish wondering
 
 # Reassurances such as "eating well", "no fever" and "eye is not red" are not symptoms. They consist
 # of body parts and body functions, with a normal word, a normal phrase or a denied finding.
 normal_words: >
-  active afebrile alert alright asymptomatic cheerful comfortable comfortably consolable content
-  energetic fine gaining good great happily happy healthy hydrated intact interactive normal
-  normally ok okay painless playful plenty smiley smiling thriving unremarkable well
-normal_phrases: [no other symptoms, nothing else, lots of energy, full of energy,
-  lots of wet diapers, playing, growing, acting like herself, back to normal, fine in between,
-  fine right after, keeping fluids down, keeping sips down, drinking pedialyte, still has tears,
-  moist mucous membranes, moist mouth, lungs clear, chest clear, eyes clear, conjunctiva clear,
-  tummy is soft, stays pink, vaccines up to date, fully vaccinated, born at term, full term,
-  previously healthy, sick contacts, older sibling is sick, recent travel]
+  able active adequate afebrile alert alright asymptomatic calm cheerful comfortable comfortably
+  consolable content eager energetic fine gaining good great happily happy healthy hydrated intact
+  interactive maintaining normal normally ok okay painless perky playful plenty reassuring settled
+  smiley smiling thriving tolerating unremarkable usual vigorous vigorously well
+normal_phrases: [acting like herself, back to normal, born at term, chest clear,
+  chest clear on auscultation, conjunctiva clear, drinking pedialyte, eyes clear, fine in between,
+  fine in the day, fine right after, formula fed, full of energy, full term, fully vaccinated,
+  growing, keeping fluids down, keeping sips down, lots of energy, lots of wet diapers, lungs clear,
+  moist mouth, moist mucous membranes, no other symptoms, normal temperature, nothing else,
+  older sibling is sick, playing, previously healthy, recent travel, running around, sick contacts,
+  speaks in full sentences, stays pink, still has tears, still has wet diapers,
+  still running around, temperature is fine, tummy is soft, vaccines up to date]
 body_parts: >
   arm back body bottom chest conjunctiva ear eye face fontanelle foot hand head joint leg lip lung
-  mouth neck nose skin throat tongue tummy
+  mouth neck nose periorbital skin throat tongue tummy
 body_functions: >
-  act after afterward appetite behave behavior bottle breastfeed breathe color consciousness
-  development diaper drink eat energy exam feed fluid gain grow growth hear intake look milk mood
-  move otherwise other output pee play poop rest sleep still take talk temperature vision walk weight
-  wet
+  act after afterward appetite auscultation bear behave behavior bottle breastfeed breathe color
+  consciousness development diaper drink eat energy exam examination feed fluid formula gain grow
+  growth hear hydration intake look milk mood move other otherwise output pee play poop rest sleep
+  smile stand still take talk vision walk weight wet
 findings: >
-  blister blood bother bruise complaint cough diarrhea discharge distress drool faint fever fussy
-  hives injury itch lose pain pus rash red retraction seizure sick sore stiff stridor swollen
+  blister blood blue bother bruise complaint cough diarrhea discharge distress drool faint fever
+  fussy hives injury itch lose pain pus rash red retraction seizure sick sore stiff stridor swollen
   temperature tender trouble vomit wheeze
 
 # These say how much or how long, so they refine a match but cannot make one.
@@ -104,10 +111,10 @@ equivalents:
   yesterday: [since last night]
   not: ['no', non, none, never, without, wont, dont, doesnt, didnt, isnt, arent, wasnt, hasnt,
     havent, cant, cannot, couldnt, wouldnt, unable, refuse, refusal, zero, lack, denies, absence of,
-    negative for, neither, nor]
+    negative for, neither, nor, absent]
   less: [fewer, few, barely, reduced, decreased, poor, poorly, not much, not as much, not enough,
-    not many, not as many, diminished, minimal, inadequate]
-  trouble: [difficulty, difficult, problem, issue, hard time, hard to]
+    not many, not as many, diminished, minimal, inadequate, limited]
+  trouble: [difficulty, difficult, problem, issue, hard time, hard to, increased work of]
   constant: [constantly, nonstop, not stop, continuous, persistent, endless, all the time, always]
   repeated: [repeatedly, over and over, again and again, many times, several times, multiple times]
   everywhere: [all over, all over body, all over the body, whole body, entire body, full body,
@@ -154,28 +161,28 @@ equivalents:
   penis: [willy, weenie]
   vagina: [vaginal]
   diaper: [nappy]
-  pain: [painful, hurt, ache, achy, ouch, owie]
+  pain: [painful, hurt, ache, achy, ouch, owie, discomfort]
   ear pain: [earache]
   tooth pain: [toothache]
   head pain: [headache]
   tooth: [teeth]
   ear wax: [earwax]
-  nose: [nasal, nostril]
+  nose: [nasal, nostril, nares]
   nose blood: [nosebleed]
   snot: [snotty, booger, bogey, boogie, boogies]
   mucus: [mucous, mucusy, mucousy, slime, slimy]
   phlegm: [phlegmy, flem]
-  stuffy: [congested, stuffed up, bunged up]
+  stuffy: [congested, stuffed up, stuffed nose, bunged up]
   wheeze: [wheezy]
   bark: [barky]
   squeak: [squeaky]
   rattle: [rattly]
-  noise: [noisy]
+  noise: [noisy, noisily]
   eyelid: [eye lid, lid]
   eyelash: [eye lash, lash]
   pink eye: [pinkeye]
   discharge: [goop, goopy, gunk, gunky, goo, gooey, icky, crud, drainage, drain, gooky, gook, gunge,
-    gungy, gloopy, glop, mattery]
+    gungy, gloopy, glop, mattery, secretions, exudate, mucopurulent]
   fontanelle: [fontanel, soft spot]
   foot: [feet]
   blood: [bloody, bleed, bled]
@@ -197,7 +204,7 @@ equivalents:
   blue: [bluish, blueish]
   yellow: [yellowish, yellowy, yellower]
   green: [greenish]
-  red: [reddish, reddened, erythematous, erythema, redder]
+  red: [reddish, reddened, erythematous, erythema, redder, hyperemia, hyperemic]
   pink: [pinkish]
   purple: [purplish]
   white: [whitish]
@@ -225,7 +232,7 @@ equivalents:
   object: [something]
   things: [everything, anything]
   sudden: [abrupt, out of nowhere, all of a sudden]
-  breathe: [respiration]
+  breathe: [respiration, breather]
   faint: [pass out, black out, syncope]
   scrotum: [scrotal]
   groin: [inguinal]
@@ -274,6 +281,19 @@ equivalents:
   not wake: [unrousable, unarousable]
   amoxicillin: [amoxil, amox]
   fever stop: [fever gone, fever is gone, fever has gone]
+  vegetable: [veggies, veg]
+  respond: [answer]
+  pinprick: [pin prick]
+  pinpoint: [pin point]
+  television: [tv]
+  walk: [ambulate]
+  heavy: [heavily]
+  right away: [straight away]
+  throat: [pharynx, pharyngeal, oropharynx]
+  tonsil: [tonsillar]
+  gum: [gingiva, gingival]
+  repetitive: [stereotyped, stereotypy]
+  bruise: [ecchymoses]
 
 # A typed word also matches each other word of its line, at a lower weight.
 related:
@@ -352,7 +372,7 @@ categories:
     antidepressant, syrup]
   chemical: [bleach, detergent, cleaner, sanitizer, gasoline, antifreeze, pesticide, perfume,
     polish, lysol, windex, clorox, ammonia, kerosene, solvent, thinner, fertilizer, mothball,
-    nicotine]
+    nicotine, fuel, drano, shampoo, vodka]
   object: [bead, pea, bean, lego, toy, marble, pebble, rock, raisin, corn, eraser, crayon, sticker,
     stone, foam, playdough, seed]
   coin: [penny, nickel, dime, quarter]
@@ -376,3 +396,8 @@ categories:
   tooth: [molar]
   nail: [toenail, fingernail]
   pool: [pond, lake, tub, bathtub, river]
+  green: [spinach, pesto, lime]
+  car: [truck, van, bus, vehicle, motorcycle, tractor]
+  dresser: [bookshelf, bookcase, furniture, television, wardrobe, cabinet]
+  plant: [foxglove, oleander, lily, holly, yew, nightshade, philodendron, daffodil, mistletoe,
+    azalea]

@@ -76,7 +76,7 @@ def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
     if len(words) == 1:
         # A stop word such as "he" is also the start of "head".
         terms = terms or [last_word]
-    if not terms:
+    elif set(terms) <= {NEGATION}:
         return []
 
     query_terms = build_query_terms(terms, words)

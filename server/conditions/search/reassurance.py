@@ -10,8 +10,9 @@ from conditions.search.terms import LEXICON, extract_terms, split_words, stem_wo
 
 NORMAL_WORDS = frozenset(LEXICON["normal_words"].split())
 NORMAL_PHRASES = {frozenset(extract_terms(each.split())) for each in LEXICON["normal_phrases"]}
+NEGATION_WORDS = frozenset([NEGATION, *LEXICON["equivalents"][NEGATION]])
 # "Can’t cough" is a symptom, whereas "no cough" denies one.
-INABILITY_WORDS = frozenset(["cant", "cannot", "couldnt", "unable", "able", "wont"])
+INABILITY_WORDS = frozenset(["cant", "cannot", "couldnt", "unable", "wont"])
 BODY_PART_TERMS = stem_words(LEXICON["body_parts"])
 NEUTRAL_TERMS = frozenset(
     [*BODY_PART_TERMS, *stem_words(LEXICON["body_functions"]), *extract_terms(sorted(NORMAL_WORDS))]
@@ -20,15 +21,21 @@ NEUTRAL_TERMS = frozenset(
 BODY_PART = "|".join(BODY_PART_TERMS)
 FINDING = "|".join(stem_words(LEXICON["findings"]))
 DENIED_FINDING_PATTERN = re.compile(rf"\b{NEGATION} (?:(?:{BODY_PART}) )?(?:{FINDING})\b")
-DENIED_PAIR_PATTERN = re.compile(r"\b((?:no|without) \w+) or\b")
+
+
+def distribute_negation(words: list[str]) -> list[str]:
+    """Turn "not coughing or breathing" into "not coughing not breathing"."""
+    return [
+        NEGATION if word == "or" and not NEGATION_WORDS.isdisjoint(words[:index]) else word
+        for index, word in enumerate(words)
+    ]
 
 
 def extract_reported_terms(words: list[str]) -> list[str]:
     """Return the terms of `words` without the findings that they deny."""
     if not INABILITY_WORDS.isdisjoint(words):
         return extract_terms(words)
-    # "No fever or rash" becomes "no fever no rash".
-    terms = extract_terms(DENIED_PAIR_PATTERN.sub(r"\1 no", " ".join(words)).split())
+    terms = extract_terms(distribute_negation(words))
     return DENIED_FINDING_PATTERN.sub("", " ".join(terms)).split()
 
 

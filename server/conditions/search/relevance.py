@@ -9,7 +9,7 @@ from conditions.search.query import QueryTerm
 # The share of the score that the best single phrase decides. The rest is the document as a whole.
 PHRASE_SHARE = 0.5
 # Caregivers add words freely, but a phrase's missing word usually makes it another symptom.
-QUERY_COVERAGE_EXPONENT = 0.5
+QUERY_COVERAGE_EXPONENT = 0.35
 PHRASE_COVERAGE_EXPONENT = 0.9
 # The number of phrases with a term at which the document gets half of the credit for it.
 HALF_CREDIT_FREQUENCY = 0.4

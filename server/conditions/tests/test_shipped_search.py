@@ -24,6 +24,8 @@ def search_ids(catalog, text):
         "doesn’t seem to hurt",
         "keeping fluids down",
         "no other symptoms",
+        "no symptoms",
+        "able to bear weight",
         "goes to daycare",
     ],
 )
@@ -36,12 +38,14 @@ def test_reassurance_or_context_finds_no_symptom(catalog, text):
     [
         "not breathing well",
         "he can’t cough",
+        "not coughing or breathing",
         "no fever just floppy",
         "no fever won’t wake up",
         "seems fine but swallowed a battery",
         "was playing happily then collapsed",
         "breathing fine, lips are blue",
         "runny nose and a stiff neck",
+        "she has a fever and some purple spots on her legs that stay when I press them",
         "he is acting drunk",
     ],
 )
@@ -60,6 +64,10 @@ def test_red_flag_is_first_hit_among_harmless_words(catalog, text):
 )
 def test_words_with_a_shared_stem_keep_their_meanings(catalog, text, unrelated_id):
     assert unrelated_id not in search_ids(catalog, text)[:3]
+
+
+def test_temperature_after_a_reassurance_finds_fever(catalog):
+    assert search_ids(catalog, "happy but has a temperature")[0] == "fever"
 
 
 def test_everyday_word_is_not_corrected(catalog):

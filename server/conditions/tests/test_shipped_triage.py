@@ -36,6 +36,7 @@ def test_common_complaint_gives_self_care(catalog, age_band, symptom_ids, expect
         ("1-3y", ["fever", "wrist-ankle-rash"]),
         ("1-3y", ["hives-after-food", "cough"]),
         ("1-3y", ["hives", "body-swelling"]),
+        ("1-3y", ["animal-bite", "deep-cut"]),
         ("1-3y", ["excessive-thirst", "frequent-urination", "weight-loss"]),
         ("3-12m", ["wheezing", "nasal-flaring"]),
         ("3-12m", ["no-urine", "dry-mouth"]),

@@ -211,3 +211,15 @@
   reason: >-
     Call 911, and use epinephrine if it has been prescribed. Hives after a food, together with a
     cough, drooling or tummy symptoms, can be a severe allergic reaction.
+
+- id: food-reaction-with-vomiting-and-cough
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [reaction-after-food]
+    - [vomiting, forceful-vomiting]
+    - [cough, rash, itchy-skin, puffy-eyelids]
+  care_level: emergency
+  first_action: call_911
+  reason: >-
+    Call 911, and use epinephrine if it has been prescribed. Vomiting after a food, together with a
+    cough or skin changes, can be a severe allergic reaction.

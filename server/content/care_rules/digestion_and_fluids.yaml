@@ -306,7 +306,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   symptom_groups:
     - [sunken-eyes, sunken-soft-spot]
-    - [no-tears, dry-mouth, fewer-wet-diapers, refusing-feeds]
+    - [no-tears, dry-mouth, fewer-wet-diapers, refusing-feeds, frequent-watery-diarrhea,
+       repeated-vomiting]
   care_level: emergency
   first_action: go_to_er
   reason: >-

@@ -80,7 +80,7 @@
   age_bands: [3-12m, 1-3y]
   symptom_groups:
     - [minor-burn, sunburn]
-    - [blisters]
+    - [blisters, hand-foot-rash, peeling-skin]
   care_level: see_doctor
   urgency: now
   reason: >-
@@ -201,3 +201,14 @@
   reason: >-
     Cool the burn under running water, then go to the ER now. In a baby, a burn that blisters and
     peels needs hospital care.
+
+- id: deep-bite
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [animal-bite]
+    - [deep-cut]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Press on the wound with a clean cloth and go to the ER now. A deep bite needs to be cleaned and
+    closed, and may need rabies or tetanus protection.

@@ -86,7 +86,7 @@
   general_symptoms:
     [bruise, hard-to-wake, sleepier-than-usual, floppy, seizure, vomiting, bulging-soft-spot,
      breathing-pauses, high-pitched-cry, inconsolable-crying, poor-appetite, large-scalp-swelling,
-     not-using-arm, fussiness]
+     not-using-arm, fussiness, fall, limb-injury, deformed-limb]
   emergency_signs: >-
     Call 911 if your child may have been shaken or hit. Any bruise on a baby who can’t yet move
     around needs the ER.

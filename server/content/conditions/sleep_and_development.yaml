@@ -38,7 +38,7 @@
   care_level: self_care
   specialty: pediatrician
   characteristic_symptoms: [night-terrors]
-  general_symptoms: [trouble-sleeping, nightmares, heavy-sweating, fussiness]
+  general_symptoms: [trouble-sleeping, nightmares, heavy-sweating, fussiness, inconsolable-crying]
   summary: >-
     A few hours after bedtime, a child screams and thrashes with open eyes but is still asleep and
     doesn’t know you are there. It ends within minutes to half an hour, and they remember nothing.

@@ -10,7 +10,8 @@
      restless, cries when put down, seems to be in pain, uncomfortable, won’t settle, screaming,
      grizzling, agitated, irritability, cries more, needy, tearful, won’t be put down,
      crying all day, cries all the time, in a bad mood, fusses at diaper changes, a bit grumpy,
-     cried then settled, calms when held, can be soothed, crying at night and day, irritated]
+     cried then settled, calms when held, can be soothed, crying at night and day, irritated,
+     consolable crying]
 
 - id: evening-crying
   name: Long crying spells, fine in between
@@ -23,10 +24,10 @@
      crying at the same time every day, cries for hours in the evening, screams every night,
      late afternoon crying, crying jags, happy between crying spells, fussy in the evenings,
      inconsolable in the evenings, crying for hours, fine between crying spells,
-     cries 3 hours a day, period of purple crying, fine during the day,
-     crying spells in the evening, cries at the same time each night, paroxysms of crying,
-     screams every evening, cries after dinner time, crying peaks in the evening, evening screaming,
-     cries all evening, content between spells]
+     cries 3 hours a day, period of purple crying, crying spells in the evening,
+     cries at the same time each night, paroxysms of crying, screams every evening,
+     cries after dinner time, crying peaks in the evening, evening screaming, cries all evening,
+     content between spells]
 
 - id: inconsolable-crying
   name: Inconsolable crying for 2 hours
@@ -66,7 +67,7 @@
      screams then calms down, intermittent inconsolable crying, episodic abdominal pain,
      screaming spells, screaming fits, cries in bursts, screams in bursts, fits of screaming,
      crying comes and goes, sudden screaming, screams and draws legs up, screams and goes pale,
-     cramps come every 20 minutes, sudden severe crying]
+     cramps come every 20 minutes, sudden severe crying, paroxysmal abdominal pain]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -142,7 +143,8 @@
      won’t wake to eat, obtunded, reduced level of consciousness, not interacting,
      glassy eyed and not reacting, stupor, won’t stay awake, limp and unresponsive,
      just lies there and stares, can’t get her to wake, not with it, very lethargic,
-     keeps drifting off]
+     keeps drifting off, keeps falling asleep and won’t stay up, only wakes for a moment,
+     won’t come round, comatose, can’t get him to open his eyes, won’t come to]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -159,7 +161,7 @@
   synonyms:
     [confused, disoriented, doesn’t recognize me, delirious, acting drunk, dazed, not making sense,
      slurred speech, hallucinating, acting strangely, seeing things, altered mental state,
-     doesn’t know where he is, talking nonsense]
+     doesn’t know where he is, talking nonsense, acting intoxicated]
   red_flags:
     - age_bands: [3-12m, 1-3y]
       first_action: call_911
@@ -210,7 +212,8 @@
     [temper tantrums, meltdowns, throws himself on the floor, hitting, biting other kids,
      kicking and screaming, terrible twos, angry outbursts, defiant, screams when told no,
      aggressive, strops, acting out, hitting and biting, throws things when angry,
-     screams when she doesn’t get her way, throwing a fit, rage, rolls on the floor screaming]
+     screams when she doesn’t get her way, throwing a fit, rage, rolls on the floor screaming,
+     threw a fit]
 
 - id: breath-holding
   name: Holds breath when upset
@@ -254,7 +257,7 @@
      doesn’t smile back, in his own world, not interested in other kids, no pretend play,
      poor eye contact, no gestures, plays alone, signs of autism, not smiling yet,
      doesn’t look at me, doesn’t point, ignores his name, doesn’t show me things, doesn’t copy me,
-     not interested in people]
+     not interested in people, poor joint attention, little social interest]
 
 - id: repetitive-movements
   name: Repetitive movements or play
@@ -293,7 +296,7 @@
   synonyms:
     [pica, eats dirt, eats paper, craves ice, eating paint chips, chews on windowsills, eats chalk,
      eats sand, eats things that aren’t food, lead exposure, peeling paint at home, eats clay,
-     lives in an old house]
+     lives in an old house, ate a crayon, eats playdough]
 
 - id: separation-distress
   name: Cries when you leave

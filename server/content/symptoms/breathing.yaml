@@ -17,7 +17,7 @@
   synonyms:
     [seal cough, barky cough, croupy cough, cough sounds like a seal, cough like a dog, croup,
      honking cough, brassy cough, seal bark, harsh cough, hollow cough, barking cough at night,
-     barks, barking, seal like cough]
+     barks, barking, seal like cough, cough like a sea lion]
 
 - id: wet-cough
   name: Wet, chesty cough
@@ -135,7 +135,8 @@
      rattle in chest, sounds congested, raspy breathing, sounds like a pig, ruttly,
      breathing sounds funny, stertor, crackly breathing, rhonchi, crackles, rattly chest, rales,
      crepitations, snorty, rattles when breathing, grunts in sleep, noisy at night,
-     grunts and snorts while sleeping]
+     grunts and snorts while sleeping, noisy breather, breathes noisily, coarse breath sounds,
+     transmitted upper airway sounds]
 
 - id: squeaky-breathing
   name: Squeaky breathing, but comfortable
@@ -233,7 +234,8 @@
      increased work of breathing, struggling for air, can’t get enough air, out of breath,
      shortness of breath, using neck muscles to breathe, accessory muscle use, can’t get air,
      fighting to breathe, too breathless to talk, straining to breathe, heaving to breathe,
-     gulping for air, can only say one word at a time, severe wheezing, can’t finish a sentence]
+     gulping for air, can only say one word at a time, severe wheezing, can’t finish a sentence,
+     sucking for air, silent chest, poor air entry]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -256,7 +258,8 @@
      sucking in under the ribs, can see ribs with each breath, chest sinks in,
      ribs sticking out when breathing, head bobbing, ribs showing, chest dips in,
      sucking in at the ribs, skin sucks in at the throat, tummy sucking in, ribs sucking in,
-     tugging in under the ribs, chest heaving, using tummy to breathe]
+     tugging in under the ribs, chest heaving, using tummy to breathe,
+     hollow above the collarbone when breathing, indrawing]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -338,7 +341,8 @@
      went blue, dusky lips, bluish skin, blue around the mouth, turns blue when coughing,
      turns blue when feeding, face went purple, blue spells, turns blue when crying,
      blue spells with crying or feeding, cyanotic, perioral cyanosis, went blue and limp,
-     going blue, goes purple when coughing, lips turned blue, color changed to blue, dusky]
+     going blue, goes purple when coughing, lips turned blue, color changed to blue, dusky,
+     lips and fingers are blue]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -399,8 +403,8 @@
   body_area: breathing
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
-    [oxygen is low, low oxygen saturation, low sats, hypoxia, hypoxemia, pulse ox is low,
-     oxygen dropping, desaturation, low SpO2, low O2, oxygen]
+    [oxygen is low, low oxygen saturation, hypoxia, hypoxemia, pulse ox is low, oxygen dropping,
+     desaturation, low SpO2, low O2, oxygen]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

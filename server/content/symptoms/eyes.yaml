@@ -6,7 +6,7 @@
     [red eye, pink eye, pinkeye, bloodshot eyes, conjunctivitis, whites of eyes are red,
      irritated eye, sore eyes, red eyes without discharge, both eyes red, inflamed eye, eye redness,
      eye infection, conjunctival injection, eye is pink, injected conjunctiva,
-     nonpurulent conjunctivitis, red eyeball, eyes look red, pink sticky eye, red goopy eye]
+     nonpurulent conjunctivitis, red eyeball, eyes look red]
 
 - id: red-spot-in-eye
   name: Red spot on the white of the eye

@@ -12,7 +12,7 @@
      slow to feed, not drinking much, anorexia, poor oral intake, eating or drinking less,
      reduced feeding, feeding poorly, won’t touch food, appetite is down, off his milk,
      pushes food away, less interested in the bottle, picking at food, eats only a little,
-     not nursing well, won’t finish feeds, doesn’t want to eat, feeding badly]
+     not nursing well, won’t finish feeds, doesn’t want to eat, feeding badly, weak appetite]
 
 - id: refusing-feeds
   name: Refusing to feed or drink
@@ -24,7 +24,8 @@
      not drinking, refuses fluids, stopped feeding, won’t take anything, missed several feeds,
      not feeding at all, won’t take milk, nursing strike, won’t take bottle, feeding refusal,
      won’t eat or drink, won’t drink anything, pushes bottle away, refusing to drink,
-     won’t take the breast, won’t swallow any fluids, hasn’t fed all day]
+     won’t take the breast, won’t swallow any fluids, hasn’t fed all day, won’t eat at all,
+     refusing to eat anything]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -86,7 +87,8 @@
   synonyms:
     [coughs when feeding, sputters on milk, chokes on milk, gags on bottle, splutters at the breast,
      coughs when drinking, gulping and coughing, wet voice after feeds, gurgles after drinking,
-     choking during feeds, fast letdown, milk comes out of nose]
+     choking during feeds, fast letdown, milk comes out of nose, choked on water,
+     sputtered on a drink]
 
 - id: sweating-with-feeds
   name: Sweats or tires out during feeds
@@ -107,7 +109,7 @@
     [always hungry, cluster feeding, feeding constantly, wants to feed every hour, never satisfied,
      hungry after vomiting, eating more than usual, ravenous, growth spurt, nursing nonstop,
      increased appetite, hungry right after throwing up, wants to eat again right away,
-     still hungry, starving, hungry again]
+     still hungry, starving, hungry again, ate too much]
 
 - id: picky-eating
   name: Picky eating
@@ -118,7 +120,7 @@
      selective eating, throws food, food jags, only wants milk, mealtime battles, refuses solids,
      drinks lots of cow’s milk, faddy eater, only eats crackers and pasta, only eats certain foods,
      only wants snacks, drinks a lot of milk, turns down foods, refuses new foods, won’t eat meat,
-     fussy about food, eats like a bird]
+     fussy about food, eats like a bird, only eats carbs, only eats]
 
 - id: gagging-on-solids
   name: Gags on solid food

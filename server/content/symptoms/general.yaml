@@ -212,7 +212,8 @@
   synonyms:
     [pale, pale skin, looks pale, pallor, pasty, washed out, pale face, pale lips, pale gums,
      lost color, peaky, goes pale, white as a sheet, sallow, looks anemic, pale and tired,
-     white as a ghost, ghostly, no color, color drained, went white]
+     white as a ghost, ghostly, no color, color drained, went white, conjunctival pallor,
+     pale inside eyelids]
 
 - id: gray-mottled-skin
   name: Gray, ashen or mottled skin
@@ -247,11 +248,11 @@
   body_area: general
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
-    [tired, fatigue, no energy, less active, not playing, worn out, run down, tires easily,
-     exhausted, sluggish, lying around, under the weather, malaise, poorly, unwell,
-     not acting like herself, not himself, less playful, always tired, off color,
-     tired after the episode, just wants to lie down, wiped out, not acting right, a bit off,
-     low energy, mopey, subdued, less active than usual]
+    [tired, fatigue, no energy, less active, not playing, worn out, tires easily, exhausted,
+     sluggish, lying around, under the weather, malaise, poorly, unwell, not acting like herself,
+     not himself, less playful, always tired, off color, tired after the episode,
+     just wants to lie down, wiped out, not acting right, a bit off, low energy, mopey, subdued,
+     less active than usual, rundown, decreased activity]
 
 - id: heavy-sweating
   name: Sweating a lot
@@ -299,7 +300,7 @@
      bumps on back of head, enlarged nodes, lymphadenopathy, glands are up, lump in armpit,
      lump under jaw, swollen neck glands, swollen node in neck, small rubbery lump in neck,
      lump in neck that moves, cervical lymph nodes, small bumps behind ears, little lump in neck,
-     knot in neck, lump at back of head, moves under the skin]
+     knot in neck, lump at back of head, moves under the skin, lump behind ear]
 
 - id: tender-neck-lump
   name: Large or tender neck lump
@@ -336,7 +337,7 @@
     [poor weight gain, slow weight gain, failure to thrive, faltering growth, underweight,
      dropping percentiles, not back to birth weight, not putting on weight,
      falling off the growth curve, weight stalled, dropping centiles, not thriving, scrawny,
-     not regaining birth weight, gaining slowly, not growing well]
+     not regaining birth weight, gaining slowly, not growing well, crossing percentiles]
 
 - id: slow-growth
   name: Not growing taller

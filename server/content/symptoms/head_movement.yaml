@@ -90,7 +90,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [jittery, trembling, chin quiver, shaky, tremor, startles easily, Moro reflex, shaky hands,
-     quivering lip, jumpy, shuddering, legs tremble when crying, startle reflex]
+     quivering lip, jumpy, shuddering, legs tremble when crying, startle reflex, jerks awake,
+     flings arms out when startled]
 
 - id: floppy
   name: Floppy, limp or very weak
@@ -131,7 +132,7 @@
   synonyms:
     [one sided weakness, face drooping, crooked smile, can’t move one side, paralysis, stroke,
      facial droop, sudden weak arm, dragging one side, legs suddenly gave out, hemiparesis,
-     half of face not moving]
+     half of face not moving, can’t move arm and leg, can’t move legs, legs are getting weak]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -163,7 +164,7 @@
     [neck stiffness, can’t bend neck, won’t move neck, rigid neck, can’t touch chin to chest,
      cries when neck is moved, neck pain, nuchal rigidity, holds neck stiff, neck hurts,
      meningismus, can’t turn neck, won’t tip head back, can’t bend neck to look down,
-     sore stiff neck, won’t bend neck]
+     sore stiff neck, won’t bend neck, Kernig sign, Brudzinski sign]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -263,7 +264,7 @@
     [walks with a limp, has a limp, hobbling, favoring one leg, walking funny, uneven walk,
      limping in the morning, lame, waddling, antalgic gait, limping after a cold,
      sudden limp when walking, walking with a limp, started to limp on one leg, slight limp,
-     limp when walking, walks funny on one leg, dragging a leg]
+     limp when walking, walks funny on one leg, dragging a leg, new limp, mild limp, painful limp]
 
 - id: refusing-to-walk
   name: Won’t stand or put weight on a leg
@@ -295,7 +296,7 @@
   synonyms:
     [swollen joint, swollen knee, hot joint, red swollen joint, joint swelling, swollen elbow,
      puffy knee, one swollen ankle, warm knee, won’t bend joint, stiff joints, morning stiffness,
-     swollen limb, arthritis, swollen wrist]
+     swollen limb, arthritis, swollen wrist, joint effusion]
 
 - id: leg-pain
   name: Leg or joint pain
@@ -315,7 +316,7 @@
     [cries during diaper changes, screams when hip is moved, pain when lifting legs,
      holds leg bent and still, cries when leg is touched, won’t straighten leg,
      keeps hip turned out, screams at nappy change, won’t kick one leg, pain moving hip,
-     guards one leg, pseudoparalysis]
+     guards one leg, pseudoparalysis, hip held flexed and rotated]
 
 - id: hip-click
   name: Hip clunk or uneven legs

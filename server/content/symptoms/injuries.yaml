@@ -30,7 +30,8 @@
      unequal pupils, not acting right after fall, concussion, seizure after head injury,
      bruising behind ear after fall, one pupil bigger, clear fluid from nose after hitting head,
      knocked unconscious, black eyes after a fall, hit head and won’t wake, hit head and passed out,
-     dazed after a fall, acting strange after hitting head]
+     dazed after a fall, acting strange after hitting head, uneven pupils,
+     soft dent where he hit his head]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -102,7 +103,10 @@
      dresser tipped over, fell off counter, car crash, fell from balcony, fell off a bunk bed,
      fell from playground equipment, fell from high chair onto tile,
      fell onto concrete from a height, thrown from a bike, fell off the table onto tile,
-     fell from a high chair, fell downstairs, fell off a deck, fell from my arms]
+     fell from a high chair, fell downstairs, fell off a deck, fell from my arms, run over by a car,
+     run over, dresser fell on her, kicked by a horse, crushed under something heavy,
+     hit hard with a bat, fell off a ladder, fell from a moving car, fell off the roof, fell 6 feet,
+     fell several feet, TV landed on his head, gunshot wound]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -144,7 +148,7 @@
   synonyms:
     [broken arm, broken leg, broken bone, arm looks crooked, bone sticking out, deformed limb,
      fracture, bent at odd angle, heard a snap, dislocated, leg looks wrong after fall,
-     wrist out of shape, arm looks bent, leg is crooked]
+     wrist out of shape, arm looks bent, leg is crooked, bone through the skin]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -218,7 +222,7 @@
      gushing blood, hemorrhage, losing lots of blood, nosebleed won’t stop,
      circumcision keeps bleeding, cord keeps bleeding, uncontrolled bleeding, finger cut off,
      bleeding for more than 10 minutes, nosebleed for 30 minutes, bleeding through the towel,
-     blood everywhere, keeps bleeding]
+     blood everywhere, keeps bleeding, finger chopped off, amputated fingertip, severed finger]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -334,7 +338,9 @@
      pulled hot coffee onto chest, burn bigger than palm, burn all the way around,
      skin peeling off after a scald, tipped hot tea over himself, hot coffee spilled all over,
      pulled a hot pan down, scalded, big blisters from hot water, burned face, burned chest,
-     skin came off after a burn, fell into a fire, hot oil burn, hot soup spilled on lap]
+     skin came off after a burn, fell into a fire, hot oil burn, hot soup spilled on lap,
+     big blister from a burn, burn across the palm, blistered burn on hand or foot, burned all over,
+     burns on the body, firework burn, steam burn on face]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -385,7 +391,8 @@
     [near drowning, drowning, fell in the pool, found under water, slipped under in bath,
      coughing after being underwater, pulled from water, inhaled water, face down in water,
      submersion, fell in pond, head first in bucket, went under water, found face down in the bath,
-     nearly drowned, pulled out of the pool]
+     nearly drowned, pulled out of the pool, found at the bottom of the pool, found floating,
+     sank in the water]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -418,7 +425,8 @@
   synonyms:
     [bug bite, mosquito bite, flea bites, bed bug bites, itchy bite, swollen bite, spider bite,
      midge bites, chigger bites, bites on legs, gnat bite, red bump from bite, bitten by a bug,
-     itchy bumps after playing outside, itchy bites on legs, bites, mosquito bites, ant bite]
+     itchy bumps after playing outside, itchy bites on legs, bites, mosquito bites, ant bite,
+     itchy red bumps after being in the garden]
 
 - id: bee-sting
   name: Bee, wasp or fire ant sting
@@ -443,7 +451,7 @@
   synonyms:
     [dog bite, cat bite, bitten by a dog, cat scratch, bitten by another child, human bite,
      bat in the room, raccoon bite, hamster bite, bite broke the skin, puppy nipped, rat bite,
-     teeth marks, animal bite, dog bit her]
+     teeth marks, animal bite, dog bit her, puncture marks from a bite]
 
 - id: venomous-bite
   name: Snake, scorpion or widow spider bite
@@ -562,7 +570,7 @@
     [swallowed a coin, swallowed a penny, swallowed a quarter, ate a dime, swallowed a nickel,
      swallowed a marble, swallowed a bead, swallowed a Lego, swallowed a pebble,
      swallowed a cherry pit, swallowed plastic, swallowed money, swallowed a shirt button,
-     ate a coin]
+     ate a coin, swallowed a seed, swallowed gum]
 
 - id: swallowed-medicine
   name: Took medicine by accident or too much
@@ -576,7 +584,7 @@
      ate a weed gummy, pinpoint pupils, chewed a medicine patch, drank a bottle of Tylenol,
      accidental ingestion of pills, ate blood pressure pills, ate my pills,
      got into my purse and pills, chewed a tablet, drank medicine, took too much medicine,
-     pills spilled on the floor, ate gummy vitamins]
+     pills spilled on the floor, ate gummy vitamins, ingestion of an unknown amount of medicine]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_poison_control
@@ -599,7 +607,8 @@
      ingested detergent, drank nail polish remover, drank gasoline, ate ant bait, drank perfume,
      drank something under the sink, sipped bleach, licked a cleaning product,
      sprayed cleaner in mouth, ate something poisonous, drank a chemical, chewed a laundry pod,
-     ate detergent]
+     ate detergent, drinking from a bottle of cleaner, drank floor cleaner,
+     had a mouthful of a chemical]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_poison_control
@@ -615,7 +624,7 @@
   synonyms:
     [ate a plant, ate wild berries, ate a mushroom, chewed a houseplant, ate leaves, ate a flower,
      toadstool, poisonous plant, chewed pothos, ate a bulb, ate seeds from the yard,
-     unknown berries]
+     unknown berries, chewed a plant, ate something from the garden]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_poison_control
@@ -646,7 +655,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [cut on the eyeball, object stuck in the eyeball, stabbed in the eye, glass in eye,
-     penetrating eye injury, blood over the iris, misshapen pupil, bleeding from the eye]
+     penetrating eye injury, blood over the iris, misshapen pupil, bleeding from the eye,
+     pencil stuck in eye, something sharp went into the eye]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er

@@ -17,7 +17,7 @@
      spitting out saliva, sudden drooling and gagging, trouble swallowing, difficulty swallowing,
      can’t open mouth, muffled voice, hot potato voice, food stuck and drooling,
      drooling and leaning forward, gags when trying to swallow, dysphagia, won’t swallow,
-     can’t swallow spit, something stuck in the food pipe]
+     can’t swallow spit, something stuck in the food pipe, pooling of saliva, pooling secretions]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -130,7 +130,7 @@
   synonyms:
     [swollen tonsils, big tonsils, white spots on tonsils, pus on tonsils, tonsillitis, red tonsils,
      enlarged tonsils, tonsils touching, white patches in throat, kissing tonsils, tonsil exudate,
-     inflamed tonsils]
+     inflamed tonsils, petechiae on the palate]
 
 - id: hoarse-voice
   name: Hoarse voice or cry
@@ -173,7 +173,7 @@
   synonyms:
     [dry lips, sticky mouth, dry tongue, parched, no saliva, tacky mouth, dehydrated, dehydration,
      stopped drooling, mouth looks dry, cotton mouth, dry cracked lips, dry mucous membranes,
-     lips are dry, mouth is sticky]
+     lips are dry, mouth is sticky, tacky mucous membranes]
 
 - id: swollen-lips
   name: Swollen lips or face
@@ -219,7 +219,7 @@
   synonyms:
     [sucking blister, nursing blister, lip callus, milk blister on lip, sucking pad,
      blister on upper lip from feeding, breastfeeding blister, friction blister on lip,
-     cobblestone lips, peeling pad on top lip, suck callus, latch blister]
+     cobblestone lips, peeling pad on top lip, suck callus, latch blister, lip blister]
 
 - id: tooth-spots
   name: Spots or holes on the teeth

@@ -11,7 +11,7 @@
      flat pink spots, small pink spots, rash on back, rash on arms, spots fade when pressed,
      rash for 2 days, erythema, maculopapular rash, papules, red skin, skin eruption,
      faint pink spots, spotty, red marks on skin, rosy spots on belly, pink spots all over,
-     fine rash, mild rash, bumpy rash, blotchy, blotchy skin]
+     fine rash, mild rash, bumpy rash, blotchy, blotchy skin, small red spots, little red bumps]
 
 - id: diaper-rash
   name: Diaper rash
@@ -83,7 +83,7 @@
     [eczema, dry patches, rough red patches, scaly patches, dry patches on cheeks,
      rash behind knees, rash in elbow creases, atopic dermatitis, eczema flare, itchy dry patches,
      thickened skin, red flaky patches, weepy red cheeks, itchy patches on wrists and ankles,
-     dry rough cheeks, red scaly cheeks]
+     dry rough cheeks, red scaly cheeks, rough skin on backs of knees]
 
 - id: hives
   name: Hives
@@ -108,7 +108,8 @@
      rash doesn’t go away under a glass, spots don’t disappear when I press, pinprick spots,
      red dots under the skin, raised purple spots on legs and bottom, purple rash spreading fast,
      petechial rash, purpuric rash, rash like bruises, doesn’t fade when pressed,
-     dark spots that stay, purple dots, rash won’t fade, blood blisters all over]
+     dark spots that stay, purple dots, rash won’t fade, blood blisters all over, bruise like spots,
+     pinprick purple rash]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -125,7 +126,8 @@
     [unexplained bruising, bruises easily, lots of bruises, bruises on back, bruises all over,
      easy bruising, random bruises, bruises in odd places, bruise on ear, big lumpy bruises,
      covered in bruises, bruising without injury, bruises on chest or tummy,
-     bruise on a baby who can’t crawl, no idea how the bruise happened, mystery bruises]
+     bruise on a baby who can’t crawl, no idea how the bruise happened, mystery bruises,
+     bruises I can’t explain]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -144,7 +146,7 @@
      rash following three days of fever, post fever rash, fever then rash,
      rash on trunk after fever, rash after fever went away, fever broke, fever has stopped,
      fever went away, spots after fever ended, fever is gone, fever ended, fever broke then rash,
-     rash once fever dropped, fever is over]
+     rash once fever dropped, fever is over, rash after defervescence]
 
 - id: rash-spreading-from-face
   name: Rash spreading down from the face
@@ -298,7 +300,7 @@
     [skin peeling in sheets, skin looks scalded, skin sloughing off, skin slides off,
      skin looks burned, raw peeling skin, skin comes off when touched,
      widespread blistering and peeling, red tender skin all over, scalded skin syndrome,
-     Stevens Johnson, large areas of peeling, painful red skin]
+     Stevens Johnson, large areas of peeling, painful red skin, skin peeling like a burn]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -316,7 +318,8 @@
      red area getting bigger, warm red patch, skin infection, red line from wound, wound with pus,
      tender swollen red area, skin warm and swollen, redness is spreading,
      skin is red and hot to touch, skin around a cut is red and swollen, bite is now hot and red,
-     red patch spreading, skin is hot and sore, red hot patch]
+     red patch spreading, skin is hot and sore, red hot patch, red area around a scrape,
+     red area has doubled in size]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -431,7 +434,8 @@
   synonyms:
     [baby acne, newborn acne, pimples on cheeks, zits, red bumps on face, neonatal acne,
      spotty face, pimples on forehead, milk rash, breakout on face, pimples,
-     little red bumps on cheeks, red bumps and whiteheads on face, spotty cheeks]
+     little red bumps on cheeks, red bumps and whiteheads on face, spotty cheeks,
+     tiny red bumps on face]
 
 - id: tiny-white-bumps
   name: Tiny white bumps on the face
@@ -451,7 +455,8 @@
     [erythema toxicum, newborn rash, red blotches with white center, flea bite looking rash,
      blotches with yellow bump, blotchy newborn skin, splotchy rash that moves,
      red splotches on newborn, e tox, rash in first days of life, blotches that come and go,
-     red spots with yellow dots]
+     red spots with yellow dots, red spots with a tiny white bump,
+     red blotches with a pimple in the middle]
 
 - id: scalp-scales
   name: Flaky, scaly scalp (cradle cap)
@@ -506,7 +511,7 @@
     [severe jaundice, deep yellow skin, orange skin, yellow legs and feet, yellow palms and soles,
      jaundice in first 24 hours, jaundice spreading to legs, jaundice getting worse, very yellow,
      yellow all over, bright yellow skin, yellow on first day, yellow down to the legs,
-     looks orange, getting more yellow, yellow tummy and legs]
+     looks orange, yellow tummy and legs]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -523,7 +528,7 @@
   synonyms:
     [blue hands, blue feet, purple feet, purple hands, acrocyanosis, blue hands and feet,
      bluish fingers when cold, blue feet after bath, dusky hands, purplish toes and fingers,
-     blue hands but pink lips, lacy skin when cold]
+     blue hands but pink lips, lacy skin when cold, mottled only when undressed]
 
 - id: raised-red-birthmark
   name: Raised red birthmark
@@ -541,7 +546,8 @@
   synonyms:
     [stork bite, angel kiss, salmon patch, port wine stain, pink patch on back of neck,
      red mark on eyelids, red mark on forehead, nevus simplex, flat red mark,
-     mark darkens when crying, pink birthmark, stork mark]
+     mark darkens when crying, pink birthmark, stork mark, red patch between eyebrows,
+     pink patch on eyelids]
 
 - id: blue-gray-birthmark
   name: Flat blue-gray birthmark
@@ -578,7 +584,7 @@
     [cord fell off, umbilical cord bleeding a little, dried blood on belly button,
      cord stump hanging on, cord still attached, cord hasn’t fallen off, belly button bleeding,
      scab on navel, black shriveled stump, cord came off early, blood on onesie from cord,
-     gooey base of stump, cord hanging by a thread, dab of blood from cord]
+     gooey base of stump, cord hanging by a thread, dab of blood from cord, cord smells a little]
 
 - id: moist-belly-button
   name: Moist or oozing belly button
@@ -599,7 +605,7 @@
     [red around belly button, infected cord, redness around umbilical cord, omphalitis,
      pus from cord stump, foul smelling cord, swollen red navel, infected belly button,
      smelly umbilical stump, red skin around cord, pus from belly button, tender red umbilicus,
-     red ring around belly button, belly button is red and swollen]
+     red ring around belly button, belly button is red and swollen, belly button is red and hot]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er

@@ -252,7 +252,7 @@
      dry stools, pebbles in diaper, large hard stool, no poop for 2 days, no poop for 4 days,
      no poop for a week, poops only once a week, poop won’t come out, poop like little balls,
      pebbly poop, hard poop since starting solids, firm stool, trouble pooping,
-     poops every few days]
+     poops every few days, difficulty passing hard stools, goes every 3 or 4 days]
 
 - id: painful-stools
   name: Pain when pooping
@@ -261,7 +261,8 @@
   synonyms:
     [cries when pooping, painful bowel movements, hurts to poop, screams when pooping,
      straining to poop, straining, painful poo, struggles to poop, pushing hard to poop,
-     pain passing stool, says poop hurts, dyschezia with hard stool, pushes hard, strains hard]
+     pain passing stool, says poop hurts, dyschezia with hard stool, pushes hard, strains hard,
+     grunts and strains over hard poop, grunts and pushes to poop]
 
 - id: straining-soft-stool
   name: Strains, but the poop is soft
@@ -281,7 +282,7 @@
   synonyms:
     [withholding poop, afraid to poop, refuses to poop, hides to poop, crosses legs to hold it,
      won’t poop on the potty, clenches bottom, stool holding, poop smears in underwear, soiling,
-     stiffens to avoid pooping, encopresis]
+     stiffens to avoid pooping, encopresis, retentive posturing]
 
 - id: no-first-stool
   name: No poop in the first 2 days of life
@@ -318,7 +319,7 @@
   synonyms:
     [hard belly, rigid abdomen, hard swollen tummy, belly tight like a drum, tense belly,
      rock hard stomach, firm distended belly, swollen and painful belly, shiny tight belly,
-     very swollen hard abdomen, discolored belly, hard bloated stomach]
+     very swollen hard abdomen, discolored belly, hard bloated stomach, peritonism]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -349,7 +350,8 @@
      screams when belly is pressed, constant belly pain, right side pain, terrible tummy pain,
      guarding belly, appendicitis, right lower quadrant pain, pain moved to the right side,
      rebound tenderness, hurts to jump, tummy hurts too much to move, bad tummy pain,
-     won’t straighten up, hunched over, belly hurts when walking]
+     won’t straighten up, hunched over, belly hurts when walking, right iliac fossa pain,
+     pain migrating to the right, guarding, McBurney’s point tenderness]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er

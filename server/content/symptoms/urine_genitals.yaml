@@ -16,7 +16,8 @@
     [no wet diapers, not peeing, no urine, dry diaper for 8 hours, no wet diaper in 12 hours,
      hasn’t peed all day, no wet nappy, stopped peeing, no wee, dry all day, anuria, can’t pee,
      no pee since last night, only one wet diaper today, dry diaper since last night,
-     dry diaper all day, hasn’t peed, no pee today, no wet diaper since morning]
+     dry diaper all day, hasn’t peed, no pee today, no wet diaper since morning,
+     hasn’t had a wet diaper]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
