@@ -28,7 +28,9 @@ MIN_FRACTION_OF_BEST_SCORE = 0.4
 CLAUSE_SEPARATOR = re.compile(r"\b(?:and|but)\b|[;&+]|,(?!\d)", re.IGNORECASE)
 MAX_CLAUSE_COUNT = 4
 # Not a symptom of its own in a list, as in "welts on tummy and legs" or "navel is red and hot".
-DEPENDENT_TERMS = frozenset([*BODY_PART_TERMS, "hot", "pain", "red", "sore", "swollen", "warm"])
+DEPENDENT_TERMS = frozenset(
+    [*BODY_PART_TERMS, "hot", "pain", "red", "sore", "swollen", "tender", "warm"]
+)
 
 
 @dataclass(frozen=True)

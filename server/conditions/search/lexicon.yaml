@@ -71,11 +71,12 @@ normal_phrases: [acting like herself, back to normal, born at term, chest clear,
   growing, keeping fluids down, keeping sips down, lots of energy, lots of wet diapers, lungs clear,
   moist mouth, moist mucous membranes, no other symptoms, normal temperature, nothing else,
   older sibling is sick, playing, previously healthy, recent travel, running around, sick contacts,
-  speaks in full sentences, stays pink, still has tears, still has wet diapers,
-  still running around, temperature is fine, tummy is soft, vaccines up to date]
+  sipping water, soft spot pulses, speaks in full sentences, stays pink, still has tears,
+  still has wet diapers, still running around, taking sips, temperature is fine, tummy is soft,
+  vaccines up to date, white of the eye is clear]
 body_parts: >
   arm back body bottom chest conjunctiva ear eye face fontanelle foot hand head joint leg lip lung
-  mouth neck nose periorbital skin throat tongue tummy
+  mouth neck nose periorbital respiratory skin throat tongue tummy
 body_functions: >
   act after afterward appetite auscultation bear behave behavior bottle breastfeed breathe color
   consciousness development diaper drink eat energy exam examination feed fluid formula gain grow
@@ -113,7 +114,7 @@ equivalents:
     havent, cant, cannot, couldnt, wouldnt, unable, refuse, refusal, zero, lack, denies, absence of,
     negative for, neither, nor, absent]
   less: [fewer, few, barely, reduced, decreased, poor, poorly, not much, not as much, not enough,
-    not many, not as many, diminished, minimal, inadequate, limited]
+    not many, not as many, diminished, minimal, inadequate, limited, very little]
   trouble: [difficulty, difficult, problem, issue, hard time, hard to, increased work of]
   constant: [constantly, nonstop, not stop, continuous, persistent, endless, all the time, always]
   repeated: [repeatedly, over and over, again and again, many times, several times, multiple times]
@@ -161,7 +162,7 @@ equivalents:
   penis: [willy, weenie]
   vagina: [vaginal]
   diaper: [nappy]
-  pain: [painful, hurt, ache, achy, ouch, owie, discomfort]
+  pain: [painful, hurt, ache, achy, ouch, owie, discomfort, pane]
   ear pain: [earache]
   tooth pain: [toothache]
   head pain: [headache]
@@ -294,6 +295,8 @@ equivalents:
   gum: [gingiva, gingival]
   repetitive: [stereotyped, stereotypy]
   bruise: [ecchymoses]
+  better: [improving]
+  bring: [brought]
 
 # A typed word also matches each other word of its line, at a lower weight.
 related:

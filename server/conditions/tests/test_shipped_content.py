@@ -30,6 +30,11 @@ def get_advice(catalog, age_band, *symptom_ids):
         ("vignettes.jsonl", metrics.EXACT_LEVEL, 0.85),
         ("vignettes.jsonl", metrics.NO_OVERTRIAGE, 0.95),
         ("symptom_queries.jsonl", metrics.FIRST_HIT, 0.95),
+        ("held_out_vignettes.jsonl", metrics.EMERGENCY_RECALL, 1),
+        ("held_out_vignettes.jsonl", metrics.TOP_THREE, 0.9),
+        ("held_out_vignettes.jsonl", metrics.EXACT_LEVEL, 0.85),
+        ("held_out_vignettes.jsonl", metrics.NO_OVERTRIAGE, 0.95),
+        ("held_out_queries.jsonl", metrics.FIRST_HIT, 0.95),
     ],
 )
 def test_cases_meet_target(catalog, file_name, metric_name, min_pass_rate):

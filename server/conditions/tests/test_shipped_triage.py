@@ -49,3 +49,13 @@ def test_danger_signs_give_emergency(catalog, age_band, symptom_ids):
     check = check_symptoms(catalog=catalog, age_band=age_band, symptom_ids=symptom_ids)
 
     assert check.advice.care_level == "emergency"
+
+
+@pytest.mark.parametrize(
+    "symptom_ids",
+    [["dark-urine", "gas"], ["light-sensitivity", "hiccups"], ["back-arching", "spitting-up"]],
+)
+def test_harmless_symptom_does_not_cancel_a_doctor_visit(catalog, symptom_ids):
+    check = check_symptoms(catalog=catalog, age_band="0-3m", symptom_ids=symptom_ids)
+
+    assert check.advice.care_level == "see_doctor"

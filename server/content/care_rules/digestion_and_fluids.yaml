@@ -359,3 +359,13 @@
   reason: >-
     Go to the ER now. Spells of crying with blood in the poop, in a child who is vomiting, pale or
     drowsy, can be a blocked bowel.
+
+- id: dark-urine
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [dark-urine]
+  care_level: see_doctor
+  urgency: within_24_hours
+  reason: >-
+    Offer extra feeds or drinks, and call the doctor if the pee stays dark. It can mean too little
+    fluid, or in a young baby, a liver problem.

@@ -130,3 +130,12 @@
   urgency: within_days
   reason: >-
     Breast growth in a toddler is usually harmless, but the doctor should check for early puberty.
+
+- id: light-sensitivity
+  age_bands: [0-3m, 3-12m, 1-3y]
+  symptom_groups:
+    - [light-sensitivity]
+  care_level: see_doctor
+  urgency: within_24_hours
+  reason: >-
+    Call the doctor today. A child who can’t bear normal light needs to have their eyes checked.

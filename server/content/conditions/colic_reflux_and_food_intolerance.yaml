@@ -75,9 +75,7 @@
   care_level: self_care
   specialty: pediatrician
   characteristic_symptoms: [spitting-up]
-  general_symptoms:
-    [hiccups, vomiting, gas, fussiness, drool-rash, back-arching, fussy-during-feeds,
-     coughing-with-feeds]
+  general_symptoms: [hiccups, vomiting, gas, fussiness, drool-rash]
   summary: >-
     Milk rolls back out without effort, often with a burp, and your baby doesn’t mind. About half of
     young babies do it daily. It peaks near 4 months and usually stops by the first birthday.

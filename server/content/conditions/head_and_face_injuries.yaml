@@ -10,7 +10,7 @@
       care_level: emergency
   specialty: pediatrician
   characteristic_symptoms: [minor-head-bump, fall]
-  general_symptoms: [bruise, minor-cut, fussiness, headache, local-swelling, vomiting, tiredness]
+  general_symptoms: [bruise, minor-cut, fussiness, headache, local-swelling]
   emergency_signs: >-
     Under 3 months, any fall or bump to the head needs the ER, even if your baby seems fine.
   summary: >-

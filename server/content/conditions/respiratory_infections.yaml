@@ -15,7 +15,7 @@
     [fever, fever-over-a-day, slightly-warm, wet-cough, night-cough, vomiting-after-cough, vomiting,
      noisy-breathing, sore-throat, hoarse-voice, watery-eyes, fussiness, poor-appetite, tiredness,
      trouble-sleeping, swollen-glands, mouth-breathing, snoring, headache, sleepier-than-usual,
-     red-eyes, body-aches]
+     red-eyes]
   summary: >-
     A cold is a virus in the nose and throat. It is usually worst on days 2 to 4 and clears in 10 to
     14 days, though the cough can last 3 weeks. Snot that turns yellow or green for a few days is

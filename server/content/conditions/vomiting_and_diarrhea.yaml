@@ -14,8 +14,8 @@
   general_symptoms:
     [fever, high-fever, fever-over-a-day, slightly-warm, poor-appetite, tummy-pain, fussiness,
      tiredness, gas, bloating, green-stool, mucus-in-stool, diaper-rash, forceful-vomiting,
-     fewer-wet-diapers, sleepier-than-usual, trouble-sleeping, runny-nose, headache, body-aches,
-     refusing-feeds, dark-urine]
+     fewer-wet-diapers, sleepier-than-usual, trouble-sleeping, runny-nose, headache, refusing-feeds,
+     dark-urine]
   summary: >-
     Sudden vomiting, watery diarrhea or both, sometimes with a fever. Vomiting usually eases within
     a day or two, and loose poop within a week or so. The goal is to prevent dehydration.

@@ -11,7 +11,7 @@
      grizzling, agitated, irritability, cries more, needy, tearful, won’t be put down,
      crying all day, cries all the time, in a bad mood, fusses at diaper changes, a bit grumpy,
      cried then settled, calms when held, can be soothed, crying at night and day, irritated,
-     consolable crying]
+     consolable crying, cried for a minute, cried for a few minutes]
 
 - id: evening-crying
   name: Long crying spells, fine in between
@@ -116,7 +116,8 @@
     [draws knees up, knees to chest, pulls legs to tummy, scrunching up, curling up legs,
      drawing up legs, clenched fists, kicks legs when crying, tenses up when crying, squirming,
      bunching up, squirmy, pulling legs to chest, knees up when crying, red faced crying,
-     tight fists, knees to tummy, curls into a ball, grunts and squirms, balled up fists]
+     tight fists, knees to tummy, curls into a ball, grunts and squirms, balled up fists,
+     grunts and squirms at night]
 
 - id: sleepier-than-usual
   name: More sleepy or drowsy than usual
@@ -179,7 +180,8 @@
      sleep regression, up all night, restless sleep, won’t nap, poor sleep, bedtime battles,
      wakes up crying, crying at night, insomnia, waking more often, can’t fall asleep, early waking,
      wakes every hour, waking a lot, up every hour, disturbed sleep, won’t sleep through the night,
-     wakes every two hours, won’t stay in bed, only sleeps when held, tossing and turning]
+     wakes every two hours, won’t stay in bed, only sleeps when held, tossing and turning,
+     wakes many times a night, waking repeatedly]
 
 - id: night-terrors
   name: Screams while still asleep

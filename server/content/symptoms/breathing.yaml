@@ -123,7 +123,7 @@
      wheezy chest, tight chest, musical breathing, purring chest, high pitched sound breathing out,
      asthma, wheezes with every cold, recurrent wheeze, expiratory wheeze, prolonged expiration,
      needs the inhaler, squeaky chest, RSV, wheezy cough, wheezing and coughing, wheezy breathing,
-     whistling]
+     whistling, whistling sound when breathing]
 
 - id: noisy-breathing
   name: Noisy breathing

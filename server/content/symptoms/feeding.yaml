@@ -120,7 +120,7 @@
      selective eating, throws food, food jags, only wants milk, mealtime battles, refuses solids,
      drinks lots of cow’s milk, faddy eater, only eats crackers and pasta, only eats certain foods,
      only wants snacks, drinks a lot of milk, turns down foods, refuses new foods, won’t eat meat,
-     fussy about food, eats like a bird, only eats carbs, only eats]
+     fussy about food, eats like a bird, only eats carbs, only eats, will only eat bread]
 
 - id: gagging-on-solids
   name: Gags on solid food

@@ -9,7 +9,7 @@
      bonked head, fell and hit head, head injury, small lump on head, bruise on forehead,
      hit head on table, cried right away after hitting head, knot on head, cried right away,
      ran into the door, lump on forehead, fell on head, egg on head, whacked head,
-     tipped over and hit head]
+     tipped over and hit head, fell and knocked head, fell from sitting and hit head]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -201,7 +201,7 @@
   synonyms:
     [cut, scrape, graze, scratch, skinned knee, abrasion, small cut, paper cut, scraped elbow,
      nicked finger, rug burn, boo boo, shallow cut, bleeding stopped, stopped bleeding,
-     scratch on arm]
+     scratch on arm, stopped with pressure]
 
 - id: deep-cut
   name: Deep or gaping cut

@@ -37,7 +37,8 @@
      red dots in the diaper area, diaper rash with small spots, cream isn’t helping,
      rash in the groin creases, not getting better with cream, satellite lesions,
      angry red diaper rash, red dots around the diaper rash,
-     small red spots spreading from the diaper rash, spots at the edge of the rash]
+     small red spots spreading from the diaper rash, spots at the edge of the rash,
+     red bumps in the diaper folds]
 
 - id: red-ring-around-anus
   name: Bright red ring around the anus
@@ -319,7 +320,7 @@
      tender swollen red area, skin warm and swollen, redness is spreading,
      skin is red and hot to touch, skin around a cut is red and swollen, bite is now hot and red,
      red patch spreading, skin is hot and sore, red hot patch, red area around a scrape,
-     red area has doubled in size]
+     red area has doubled in size, redness spreading around a bug bite, warm and tender]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
