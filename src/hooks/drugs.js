@@ -39,11 +39,13 @@ export const useDrugQuery = (rxcui) =>
   useQuery({ ...getDrugQueryOptions(rxcui), enabled: Boolean(rxcui) });
 
 /** Ignores repeated rxcuis, and is disabled while fewer than two remain. */
-export const useInteractionsQuery = (rxcuis) => {
+export const getInteractionsQueryOptions = (rxcuis) => {
   const distinctRxcuis = [...new Set(rxcuis)].sort();
-  return useQuery({
+  return {
     queryKey: drugKeys.interactions(distinctRxcuis),
     queryFn: ({ signal }) => fetchInteractions(distinctRxcuis, signal),
     enabled: distinctRxcuis.length >= MIN_INTERACTION_DRUG_COUNT,
-  });
+  };
 };
+
+export const useInteractionsQuery = (rxcuis) => useQuery(getInteractionsQueryOptions(rxcuis));

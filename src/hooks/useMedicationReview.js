@@ -1,6 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
 
-import { fetchInteractions } from '../api/drugs';
 import { getCalendarDate } from '../utils/dateFormat';
 import {
   buildInteractionBatches,
@@ -8,7 +7,7 @@ import {
   listOtherRxcuis,
 } from '../utils/medicationForm/combinationChecks';
 import { listFindings } from '../utils/medicationForm/review';
-import { drugKeys, getDrugQueryOptions, useDrugQuery } from './drugs';
+import { getDrugQueryOptions, getInteractionsQueryOptions, useDrugQuery } from './drugs';
 import { useMedicationsQuery } from './medications';
 import { useCurrentTime } from './useCurrentTime';
 
@@ -25,10 +24,9 @@ export const useMedicationReview = ({ medication, initialMedication, savedMedica
   const otherRxcuis = listOtherRxcuis(medication, otherMedications);
   const otherDrugQueries = useQueries({ queries: otherRxcuis.map(getDrugQueryOptions) });
   const interactionQueries = useQueries({
-    queries: buildInteractionBatches(medication.rxcui, otherRxcuis).map((rxcuis) => ({
-      queryKey: drugKeys.interactions(rxcuis),
-      queryFn: ({ signal }) => fetchInteractions(rxcuis, signal),
-    })),
+    queries: buildInteractionBatches(medication.rxcui, otherRxcuis).map(
+      getInteractionsQueryOptions,
+    ),
   });
 
   const queries = [drugQuery, medicationsQuery, ...otherDrugQueries, ...interactionQueries];
