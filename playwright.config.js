@@ -27,7 +27,8 @@ module.exports = defineConfig({
   },
   webServer: {
     command: 'npm run -s manage -- prepare_database --reset && npm run dev',
-    env: { API_PORT, APP_PORT, DATABASE_URL },
+    // CI turns off Metro's file watcher, which would reload the app during a test.
+    env: { API_PORT, APP_PORT, DATABASE_URL, CI: 'true' },
     url: `${APP_URL}/status`,
     reuseExistingServer: Boolean(process.env.E2E_REUSE_SERVERS),
     gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
