@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import AppText from './AppText';
 import RoundButton from './RoundButton';
 import ToastHost from './ToastHost';
@@ -44,7 +45,7 @@ const BottomSheet = ({ title, onDismiss, children }) => {
             <RoundButton icon="close" label="Close" onPress={onDismiss} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

@@ -36,6 +36,7 @@ const Chip = ({
           variant="label"
           color={contentColor}
           numberOfLines={maxWidth && 1}
+          ellipsizeMode={maxWidth && 'middle'}
           style={styles.label}
         >
           {label}

@@ -14,11 +14,11 @@ const ScreenHeader = ({ title, overline, actions, isTabRoot = false }) => {
   const { width, fontScale } = useWindowDimensions();
   const hasLargeTitle = isTabRoot && width / fontScale >= MIN_WIDTH_FOR_LARGE_TITLE;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isTabRoot && styles.tabRootHeader]}>
       {!isTabRoot && <RoundButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
       <View style={styles.titles}>
         {overline ? (
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={1} ellipsizeMode="middle">
             {overline}
           </AppText>
         ) : null}
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  tabRootHeader: { gap: SPACING.xs },
   titles: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   actions: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.lg,
     paddingLeft: SPACING.md,
   },
-  text: { flex: 1, paddingVertical: SPACING.xs },
+  text: { flex: 1, paddingVertical: SPACING.sm },
 });
 
 export default StaleDataNotice;

@@ -27,7 +27,9 @@ const OrderStatusCard = ({ order }) => {
         {PAID_STATUSES.includes(order.status) && <OrderTimeline order={order} />}
         {order.trackingNumber ? (
           <ListRow icon="barcode" tone="neutral" title="Tracking number">
-            <AppText selectable>{order.trackingNumber}</AppText>
+            <AppText selectable variant="secondary" color="text">
+              {order.trackingNumber}
+            </AppText>
           </ListRow>
         ) : null}
       </DividedRows>
