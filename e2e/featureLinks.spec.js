@@ -154,7 +154,7 @@ test.describe('a saved page opens from its segment of Saved', () => {
   };
 
   for (const savedPage of [
-    { segment: 'Conditions', path: '/conditions/eczema', title: 'Eczema' },
+    { segment: 'Conditions', path: '/conditions/eczema', title: 'Eczema and dry skin' },
     { segment: 'Drugs', path: '/drugs/723', title: 'Amoxicillin' },
     { segment: 'Articles', path: '/articles/tummy-time', title: 'Tummy time without tears' },
   ]) {

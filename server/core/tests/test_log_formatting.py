@@ -20,7 +20,7 @@ def server_error_log(user_client, caplog):
     error = RuntimeError("Bean has croup")
     error.__cause__ = KeyError("alex@example.com")
     user_client.raise_request_exception = False
-    with patch("babies.views.get_visible_babies", side_effect=error):
+    with patch("babies.views.get_request_user", side_effect=error):
         user_client.get(f"/babies/{uuid.UUID(int=7)}?q=fever")
     return caplog.text
 
