@@ -20,4 +20,9 @@ const createProject = (platform) => ({
   moduleNameMapper: { '^axios$': require.resolve('axios'), '^yaml$': require.resolve('yaml') },
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  // Each screen test file loads the whole app, so workers are restarted as they grow.
+  workerIdleMemoryLimit: '2GB',
+};

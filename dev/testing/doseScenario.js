@@ -7,23 +7,8 @@ import { registerBackgroundHandlers } from '../../src/services/reminders/backgro
 import { buildBaby } from '../api-server/fixtures/babies';
 import { buildDoseRecord, buildMedication } from '../api-server/fixtures/medications';
 import { buildDoseEvents, getInstant, getIsoTime } from './doseFixtures';
+import { startFakeClock } from './fakeClock';
 import { apiServer, renderApp, terminateApp } from './renderApp';
-
-// Only Date is faked, because requests go over a real socket.
-const REAL_APIS = [
-  'cancelAnimationFrame',
-  'clearImmediate',
-  'clearInterval',
-  'clearTimeout',
-  'hrtime',
-  'nextTick',
-  'performance',
-  'queueMicrotask',
-  'requestAnimationFrame',
-  'setImmediate',
-  'setInterval',
-  'setTimeout',
-];
 
 /** The fake services of the current test's phone. */
 export let phone;
@@ -86,7 +71,7 @@ export const deliverReminder = async (clockTime) => {
 export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: getInstant('07:00'), doNotFake: REAL_APIS, advanceTimers: true });
+  startFakeClock(getInstant('07:00'));
   apiServer.tables.babies = [buildBaby()];
   setMedications([buildMedication()]);
 });

@@ -9,6 +9,8 @@ import {
 } from '../../../dev/api-server/fixtures/medications';
 import { SESSION_TOKEN } from '../../../dev/api-server/responses';
 import { createFakePhotoService } from '../../../dev/services/fakePhotos';
+import { getInstant } from '../../../dev/testing/doseFixtures';
+import { startFakeClock } from '../../../dev/testing/fakeClock';
 import { fillFields, findHeading, pressButton } from '../../../dev/testing/interactions';
 import {
   ACETAMINOPHEN,
@@ -42,6 +44,9 @@ const openSavedMedication = (medication, options) => {
 
 const findPhoto = () =>
   screen.findByLabelText('Photo of the medicine', { includeHiddenElements: true });
+
+// After 08:00, the default dose time, saving would also ask about that dose.
+beforeEach(() => startFakeClock(getInstant('07:00')));
 
 describe('details', () => {
   test('a guest is asked to sign in', async () => {
