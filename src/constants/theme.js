@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles every component.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { FONT_FAMILY, TEXT_VARIANTS } from './typography';
 
@@ -64,26 +65,29 @@ const fonts = {
   ...TEXT_VARIANTS,
 };
 
-const createTheme = (paperTheme, { gradient, ...colors }) => ({
-  ...paperTheme,
+const createTheme = ({ gradient, ...colors }, { isDark }) => ({
+  ...DefaultTheme,
+  dark: isDark,
   fonts,
   gradient,
   cardShadow: `0 2px 10px ${colors.shadow}`,
   colors: {
-    ...paperTheme.colors,
+    ...DefaultTheme.colors,
     ...colors,
     ...EMERGENCY_COLORS,
     // Paper's own components read these names.
     background: gradient[1],
     onSurface: colors.text,
     onSurfaceVariant: colors.secondaryText,
+    onSurfaceDisabled: colors.secondaryText,
     surfaceVariant: colors.divider,
+    surfaceDisabled: colors.divider,
     outline: colors.fieldOutline,
     outlineVariant: colors.divider,
     error: colors.danger,
-    elevation: { ...paperTheme.colors.elevation, level2: colors.surface, level3: colors.surface },
+    elevation: { ...DefaultTheme.colors.elevation, level2: colors.surface, level3: colors.surface },
   },
 });
 
-export const lightTheme = createTheme(MD3LightTheme, LIGHT_TOKENS);
-export const darkTheme = createTheme(MD3DarkTheme, DARK_TOKENS);
+export const lightTheme = createTheme(LIGHT_TOKENS, { isDark: false });
+export const darkTheme = createTheme(DARK_TOKENS, { isDark: true });
