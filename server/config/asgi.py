@@ -1,3 +1,4 @@
+import gc
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
@@ -6,6 +7,10 @@ from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+# The default of 700 promotes the objects of unfinished requests, which triggers full collections.
+# Each of those scans the in-memory search indexes and pauses every request.
+gc.set_threshold(10_000)
 
 # This loads the app registry, which the imports below need.
 http_application = get_asgi_application()

@@ -22,6 +22,8 @@ SERVER_COMMAND = (
     "uvicorn config.asgi:application --no-proxy-headers --lifespan off --ws-max-size 1024"
     " --timeout-keep-alive 620 --timeout-graceful-shutdown 20"
 )
+# Django runs each request in a new thread, and glibc would give each thread its own arena.
+SERVER_VARIABLES = ["MALLOC_ARENA_MAX=2"]
 WORKER_COMMAND = "celery --app config worker --concurrency 2 --without-gossip --without-mingle"
 BEAT_COMMAND = "celery --app config beat"
 
@@ -125,4 +127,4 @@ def create_redis(*, port: int, **popen_options: Any) -> Service:
 
 def create_server(*, port: int, **popen_options: Any) -> Service:
     command = build_python_command(SERVER_COMMAND, "--host", HOST, "--port", str(port))
-    return Service(command, port=port, **popen_options)
+    return Service(["env", *SERVER_VARIABLES, *command], port=port, **popen_options)
