@@ -22,6 +22,28 @@ export const setMedications = (medications, eventOptions) => {
   apiServer.tables.doseEvents = medications.flatMap((row) => buildDoseEvents(row, eventOptions));
 };
 
+const TWIN = buildBaby({ id: '00000000-0000-4000-8000-0000000000b2', nickname: 'Pip' });
+
+export const addTwin = ({ beanTimes, pipTimes }) => {
+  apiServer.tables.babies.push(TWIN);
+  setMedications(
+    [
+      buildMedication({ times: beanTimes }),
+      buildMedication({
+        id: '00000000-0000-4000-8000-0000000000e3',
+        babyId: TWIN.id,
+        times: pipTimes,
+      }),
+    ],
+    { dayCount: 7 },
+  );
+};
+
+export const listNotifications = () => [
+  ...phone.notifications.listScheduled(),
+  ...phone.notifications.listDisplayed(),
+];
+
 /** Adds a record of today's 08:00 dose to the server. */
 export const addMorningRecord = (overrides) =>
   apiServer.tables.doseRecords.push(

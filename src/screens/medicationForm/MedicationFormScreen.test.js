@@ -6,6 +6,7 @@ import { buildDrug, buildInteraction } from '../../../dev/api-server/fixtures/dr
 import {
   buildAsNeededMedication,
   buildMedication,
+  PHOTO_URI,
 } from '../../../dev/api-server/fixtures/medications';
 import { SESSION_TOKEN } from '../../../dev/api-server/responses';
 import { createFakePhotoService } from '../../../dev/services/fakePhotos';
@@ -22,8 +23,6 @@ import {
 } from '../../../dev/testing/medicationForm';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/symptomChecker';
-
-const PHOTO_URI = 'https://api.tendling.example/medications/1/photo?version=1';
 
 /** Resolves to the stand-in's row once the form has left the review. */
 const saveMedication = async () => {
