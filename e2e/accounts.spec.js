@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { fillFields, pickBirthDate, tapButton } from './support/accountForms';
 import { callApi, createAccount, createBaby, PASSWORD, signInAsNewUser } from './support/accounts';
+import { getDate } from './support/clock';
+import { fillFields, tapButton } from './support/controls';
 import { collectErrors, expect, test } from './support/fixtures';
 
 const getCheckButton = (page, nickname) =>
@@ -15,7 +16,9 @@ test('a guest signs up, adds a baby and is still signed in after a restart', asy
   await tapButton(page, 'Create account');
 
   await fillFields(page, { Nickname: 'Bean', Pounds: '17', Ounces: '10' });
-  await pickBirthDate(page, 220);
+  await tapButton(page, /^Birth date/);
+  await fillFields(page, { 'Picker value': getDate(-220) });
+  await tapButton(page, 'Done');
   await tapButton(page, 'Save profile');
   await expect(getCheckButton(page, 'Bean')).toBeVisible();
   await page.goto('/');

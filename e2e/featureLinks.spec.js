@@ -1,4 +1,4 @@
-import { tapButton } from './support/accountForms';
+import { tapButton } from './support/controls';
 import { callApi, createBaby, signInAsNewUser, signInAsSampleParent } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { searchLocation } from './support/places';

@@ -1,4 +1,4 @@
-import { fillFields, tapButton } from '../support/accountForms';
+import { fillFields, tapButton } from '../support/controls';
 import { signInAsNewUser, signInAsSampleParent, storeSession } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';

@@ -1,4 +1,4 @@
-import { fillFields, tapButton } from '../support/accountForms';
+import { fillFields, tapButton } from '../support/controls';
 import {
   callApi,
   createAccount,

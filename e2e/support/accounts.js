@@ -16,6 +16,10 @@ export const callApi = async (page, method, path, { token, data } = {}) => {
   return response.status() === 204 ? null : response.json();
 };
 
+/** Returns the first page of the list at `path`. */
+export const fetchRows = async (page, { token }, path) =>
+  (await callApi(page, 'GET', path, { token })).results;
+
 /** Returns the `{ token, user }` of a new account. */
 export const createAccount = (page) =>
   callApi(page, 'POST', '/auth/sign-up', {

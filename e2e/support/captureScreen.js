@@ -38,9 +38,11 @@ const saveSideBySide = async (browser, images, path) => {
 
 /**
  * Writes screenshots/<name>.png with the current screen in both themes at 320 and 390 dp, and
- * checks both themes with axe. A larger `height` shows more of a scrolling screen.
+ * checks both themes with axe. It first waits until `text` is visible. A larger `height` shows
+ * more of a scrolling screen.
  */
-export const captureScreen = async (page, name, { height = 844 } = {}) => {
+export const captureScreen = async (page, name, { text, height = 844 } = {}) => {
+  if (text) await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   const originalViewport = page.viewportSize();
   const images = [];
   await page.mouse.move(0, 0);
