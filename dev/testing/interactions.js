@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 /** Does not await the press handler, whose promise stays pending while a dialog is open. */
-export const pressButton = async (name) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
+export const pressControl = async (role, name) => {
+  fireEvent.press(await screen.findByRole(role, { name }));
 };
+
+export const pressButton = (name) => pressControl('button', name);
 
 /** Like pressButton, but first waits until the button is enabled. */
 export const pressEnabledButton = async (name) => {

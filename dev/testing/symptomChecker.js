@@ -1,10 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl } from './interactions';
 import { renderApp } from './renderApp';
-
-export const pressControl = async (role, name) => {
-  fireEvent.press(await screen.findByRole(role, { name }));
-};
 
 export const openSymptomStep = async (ageLabel = '0–3 months') => {
   await renderApp({ path: 'symptoms' });

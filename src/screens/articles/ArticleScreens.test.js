@@ -2,9 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildArticle } from '../../../dev/api-server/fixtures/articles';
 import { buildCondition } from '../../../dev/api-server/fixtures/conditions';
-import { pressButton } from '../../../dev/testing/interactions';
+import { pressButton, pressControl } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/symptomChecker';
 
 const CROUP_ARTICLE = buildArticle({
   id: 'croup-research',

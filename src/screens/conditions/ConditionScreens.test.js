@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCondition } from '../../../dev/api-server/fixtures/conditions';
+import { pressControl } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/symptomChecker';
 
 const ECZEMA = buildCondition({ id: 'eczema', title: 'Eczema', summary: 'Dry, itchy skin.' });
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
+import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp, setOffline } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/symptomChecker';
 
 beforeEach(async () => {
   await setOffline(true);

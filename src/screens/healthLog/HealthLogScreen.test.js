@@ -7,9 +7,14 @@ import {
   buildDoseRecord,
   OTHER_CAREGIVER,
 } from '../../../dev/api-server/fixtures/medications';
-import { fillFields, findHeading, pressButton } from '../../../dev/testing/interactions';
+import {
+  fillFields,
+  findHeading,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
-import { pickSymptoms, pressControl } from '../../../dev/testing/symptomChecker';
+import { pickSymptoms } from '../../../dev/testing/symptomChecker';
 import { signOut } from '../../services/session';
 
 const TWIN = buildBaby({ id: '00000000-0000-4000-8000-0000000000b2', nickname: 'Twin' });

@@ -12,7 +12,12 @@ import { SESSION_TOKEN } from '../../../dev/api-server/responses';
 import { createFakePhotoService } from '../../../dev/services/fakePhotos';
 import { getInstant } from '../../../dev/testing/doseFixtures';
 import { startFakeClock } from '../../../dev/testing/fakeClock';
-import { fillFields, findHeading, pressButton } from '../../../dev/testing/interactions';
+import {
+  fillFields,
+  findHeading,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/interactions';
 import {
   ACETAMINOPHEN,
   AMOXICILLIN,
@@ -22,7 +27,6 @@ import {
   reviewAmount,
 } from '../../../dev/testing/medicationForm';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/symptomChecker';
 
 /** Resolves to the stand-in's row once the form has left the review. */
 const saveMedication = async () => {

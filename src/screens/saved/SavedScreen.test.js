@@ -6,9 +6,8 @@ import { buildDrug } from '../../../dev/api-server/fixtures/drugs';
 import { buildPlace } from '../../../dev/api-server/fixtures/places';
 import { buildSavedItem } from '../../../dev/api-server/fixtures/savedItems';
 import { buildUser } from '../../../dev/api-server/fixtures/users';
-import { fillFields, pressButton } from '../../../dev/testing/interactions';
+import { fillFields, pressButton, pressControl } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/symptomChecker';
 import { signOut } from '../../services/session';
 import { getUserKey, listKeys, readValue, writeValue } from '../../services/storage';
 

@@ -7,8 +7,9 @@ import {
   buildRedFlag,
   buildSymptomCheck,
 } from '../../../dev/api-server/fixtures/conditions';
+import { pressControl } from '../../../dev/testing/interactions';
 import { apiServer } from '../../../dev/testing/renderApp';
-import { openSymptomStep, pickSymptoms, pressControl } from '../../../dev/testing/symptomChecker';
+import { openSymptomStep, pickSymptoms } from '../../../dev/testing/symptomChecker';
 
 const CHECK_REQUEST = 'POST /symptom-checks';
 

@@ -8,8 +8,9 @@ import {
   buildSymptom,
   buildSymptomCheck,
 } from '../../../dev/api-server/fixtures/conditions';
+import { pressControl } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
-import { openSymptomStep, pickSymptoms, pressControl } from '../../../dev/testing/symptomChecker';
+import { openSymptomStep, pickSymptoms } from '../../../dev/testing/symptomChecker';
 
 const FEVER_ALERT = buildRedFlag().title;
 const EIGHT_NAMES = [1, 2, 3, 4, 5, 6, 7, 8].map((number) => `Symptom ${number}`);
