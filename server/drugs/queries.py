@@ -51,7 +51,7 @@ def list_collection_rows(*, collection: str) -> models.QuerySet[Drug, Any]:
 def list_search_rows(*, query: str) -> list[dict[str, Any]]:
     return [
         {
-            **match.drug.summary,
+            **match.drug.build_summary(),
             "matched_name": match.matched_name,
             "is_suggestion": match.is_suggestion,
         }

@@ -1,8 +1,7 @@
 """The inverted index of drug names, which each server process keeps in memory."""
 
-import sys
 import threading
-from collections import defaultdict
+from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any
@@ -11,99 +10,56 @@ from uuid import UUID
 from django.db.models import Q
 
 from drugs.models import SUMMARY_FIELDS, Drug, SearchIndexVersion
+from drugs.search.documents import build_document, parse_document
+from drugs.search.postings import Postings
 from drugs.search.vocabulary import Vocabulary
-from drugs.search.words import split_words
 
-MAX_JOINED_NAME_LENGTH = 12
-
-
-@dataclass(frozen=True, slots=True)
-class IndexedName:
-    text: str
-    words: tuple[str, ...]
-
-
-@dataclass(frozen=True, slots=True)
-class IndexedDrug:
-    # The values of SUMMARY_FIELDS, so that a search needs no second query.
-    summary: dict[str, Any]
-    has_note: bool
-    # The names as they are spelled, followed by those of list_joined_names.
-    names: list[IndexedName]
-    spelled_name_count: int
-    # The words of every name, the category and the forms.
-    words: tuple[str, ...]
-    row_hash: int
+ROWS_PER_FETCH = 200
 
 
 @dataclass(frozen=True)
 class SearchIndex:
     # In order of priority, which decides between equal scores.
-    drugs: list[IndexedDrug]
-    drug_indexes_by_word: dict[str, list[int]]
+    documents: list[str]
+    postings: Postings
     vocabulary: Vocabulary
-    # The words that occur in a name as it is spelled, without those of list_joined_names.
-    name_words: set[str]
+    # The words that occur only in joined names, categories and forms.
+    non_name_words: set[str]
+
+    def is_name_word(self, word: str) -> bool:
+        return word in self.postings and word not in self.non_name_words
 
 
-def split_shared_words(text: str) -> tuple[str, ...]:
-    """Intern the words, so that memory holds each of them once."""
-    return tuple(map(sys.intern, split_words(text)))
-
-
-def list_names(row: dict[str, Any]) -> list[IndexedName]:
-    texts = [row["name"], *row["brand_names"], *row["synonyms"], *row["rxnorm_names"]]
-    names = [IndexedName(text, split_shared_words(text)) for text in dict.fromkeys(texts)]
-    return [name for name in names if name.words]
-
-
-def list_joined_names(names: list[IndexedName]) -> list[IndexedName]:
-    """Return the short names as one word each, so that "polyvisol" finds Poly-Vi-Sol."""
-    return [
-        IndexedName(name.text, (joined_word,))
-        for name in names
-        if len(name.words) > 1 and len(joined_word := "".join(name.words)) <= MAX_JOINED_NAME_LENGTH
-    ]
-
-
-def build_indexed_drug(row: dict[str, Any]) -> IndexedDrug:
-    spelled_names = list_names(row)
-    names = spelled_names + list_joined_names(spelled_names)
-    words = [word for name in names for word in name.words]
-    words += split_shared_words(" ".join([row["category"], *row["forms"]]))
-    return IndexedDrug(
-        summary={field: row[field] for field in SUMMARY_FIELDS},
-        has_note=row["has_note"],
-        names=names,
-        spelled_name_count=len(spelled_names),
-        words=tuple(dict.fromkeys(words)),
-        row_hash=hash(repr(row)),
-    )
-
-
-def load_indexed_drugs(*, previous_drugs: list[IndexedDrug]) -> list[IndexedDrug]:
-    """Reuse those of `previous_drugs` whose row has not changed."""
+def load_documents(*, previous_documents: list[str]) -> list[str]:
+    """Reuse the equal strings of `previous_documents`, so that a rebuild holds only one copy."""
     rows: Iterable[Any] = (
         Drug.objects.annotate(has_note=~Q(note=""))
         .order_by("-is_common", "-has_note", "ingredients__len", "name")
         .values(*SUMMARY_FIELDS, "synonyms", "rxnorm_names", "has_note")
-        .iterator()
+        .iterator(ROWS_PER_FETCH)
     )
-    drugs_by_row_hash = {drug.row_hash: drug for drug in previous_drugs}
-    return [drugs_by_row_hash.get(hash(repr(row))) or build_indexed_drug(row) for row in rows]
+    shared_documents = {document: document for document in previous_documents}
+    return [shared_documents.get(document, document) for document in map(build_document, rows)]
 
 
-def build_search_index(drugs: list[IndexedDrug]) -> SearchIndex:
-    drug_indexes_by_word = defaultdict(list)
-    name_words: set[str] = set()
-    for drug_index, drug in enumerate(drugs):
-        for name in drug.names[: drug.spelled_name_count]:
-            name_words.update(name.words)
-        for word in drug.words:
-            drug_indexes_by_word[word].append(drug_index)
-    written_words = {word for drug in drugs if drug.has_note for word in drug.words}
-    vocabulary = Vocabulary(drug_indexes_by_word, preferred_words=written_words)
-    return SearchIndex(drugs, dict(drug_indexes_by_word), vocabulary, name_words)
+def build_search_index(documents: list[str]) -> SearchIndex:
+    document_counts_by_word: Counter[str] = Counter()
+    non_name_words: set[str] = set()
+    written_words: set[str] = set()
+    for drug in map(parse_document, documents):
+        words = drug.list_words()
+        # A word enters non_name_words at its first occurrence, and leaves it with any name.
+        non_name_words.update(word for word in words if word not in document_counts_by_word)
+        non_name_words.difference_update(*(name_words for _, name_words in drug.names))
+        document_counts_by_word.update(words)
+        if drug.has_note:
+            written_words.update(words)
+
+    postings = Postings(document_counts_by_word)
+    for document_index, drug in enumerate(map(parse_document, documents)):
+        postings.add_document(document_index, drug.list_words())
+    vocabulary = Vocabulary(list(document_counts_by_word), preferred_words=written_words)
+    return SearchIndex(documents, postings, vocabulary, non_name_words)
 
 
 class SearchIndexCache:
@@ -119,8 +75,9 @@ class SearchIndexCache:
             return self.index
         with self.build_lock:
             if self.index is None or self.version != version:
-                drugs = load_indexed_drugs(previous_drugs=self.index.drugs if self.index else [])
-                self.index, self.version = build_search_index(drugs), version
+                previous_documents = self.index.documents if self.index else []
+                documents = load_documents(previous_documents=previous_documents)
+                self.index, self.version = build_search_index(documents), version
             return self.index
 
 
@@ -129,4 +86,5 @@ index_cache = SearchIndexCache()
 
 def get_search_index() -> SearchIndex:
     """Return the current index. It costs one query unless a drug has changed."""
-    return index_cache.get_index(SearchIndexVersion.objects.values_list("value", flat=True).first())
+    versions = SearchIndexVersion.objects.values_list("value", flat=True)
+    return index_cache.get_index(next(iter(versions), None))

@@ -4,7 +4,8 @@ import heapq
 from collections import defaultdict
 from dataclasses import dataclass
 
-from drugs.search.index import IndexedDrug, IndexedName, SearchIndex, get_search_index
+from drugs.search.documents import IndexedDrug, parse_document
+from drugs.search.index import SearchIndex, get_search_index
 from drugs.search.terms import Term, parse_query
 from drugs.search.words import PACKAGING_WEIGHT, get_word_weight
 
@@ -38,19 +39,20 @@ def select_candidates(terms: list[Term], index: SearchIndex) -> list[IndexedDrug
     for term in terms:
         best_scores: dict[int, float] = {}
         for word, score in sorted(term.scores_by_word.items(), key=lambda item: item[1]):
-            best_scores.update(dict.fromkeys(index.drug_indexes_by_word[word], score))
-        for drug_index, score in best_scores.items():
-            totals[drug_index] += score
-    drug_indexes = heapq.nlargest(MAX_CANDIDATE_COUNT, sorted(totals), key=totals.__getitem__)
-    return [index.drugs[drug_index] for drug_index in sorted(drug_indexes)]
+            best_scores.update(dict.fromkeys(index.postings.get_document_indexes(word), score))
+        for document_index, score in best_scores.items():
+            totals[document_index] += score
+    best_indexes = heapq.nlargest(MAX_CANDIDATE_COUNT, sorted(totals), key=totals.__getitem__)
+    documents = [index.documents[document_index] for document_index in sorted(best_indexes)]
+    return [parse_document(document) for document in documents]
 
 
-def calculate_completeness(name: IndexedName, matched_words: set[str]) -> float:
-    """Return a factor that is 1 when every word of `name` is in matched_words."""
-    missing_weights = [get_word_weight(word) for word in name.words if word not in matched_words]
+def calculate_completeness(name_words: list[str], matched_words: set[str]) -> float:
+    """Return a factor that is 1 when each of name_words is in matched_words."""
+    missing_weights = [get_word_weight(word) for word in name_words if word not in matched_words]
     if not missing_weights:
         return 1
-    missing_fraction = sum(missing_weights) / sum(map(get_word_weight, name.words))
+    missing_fraction = sum(missing_weights) / sum(map(get_word_weight, name_words))
     penalty = INCOMPLETE_NAME_PENALTY if max(missing_weights) > PACKAGING_WEIGHT else 0
     return 1 - penalty - MISSING_WEIGHT_PENALTY * missing_fraction
 
@@ -64,7 +66,7 @@ def is_uncertain_match(matched_terms: list[Term], unmatched_terms: list[Term]) -
 
 
 def match_drug(drug: IndexedDrug, terms: list[Term], matched_words: set[str]) -> DrugMatch | None:
-    drug_words = tuple(matched_words.intersection(drug.words))
+    drug_words = matched_words.intersection(drug.list_words())
     scored_terms = [(term, term.get_best_score(drug_words)) for term in terms]
     is_suggestion = is_uncertain_match(
         matched_terms=[term for term, score in scored_terms if score],
@@ -75,13 +77,13 @@ def match_drug(drug: IndexedDrug, terms: list[Term], matched_words: set[str]) ->
 
     outside_scores = [(term, score * OUTSIDE_NAME_FACTOR) for term, score in scored_terms if score]
     best_name, best_score = None, sum(score for _, score in outside_scores)
-    for name in drug.names:
-        if matched_words.isdisjoint(name.words):
+    for name, name_words in drug.names + drug.joined_names:
+        if matched_words.isdisjoint(name_words):
             continue
-        total = sum(max(term.get_best_score(name.words), score) for term, score in outside_scores)
-        name_score = total * calculate_completeness(name, matched_words)
+        total = sum(max(term.get_best_score(name_words), score) for term, score in outside_scores)
+        name_score = total * calculate_completeness(name_words, matched_words)
         if best_name is None or name_score > best_score:
-            best_name, best_score = name.text, name_score
+            best_name, best_score = name, name_score
 
     note_factor = 1 if drug.has_note else NO_NOTE_FACTOR
     return DrugMatch(drug, best_name, is_suggestion, best_score * note_factor)

@@ -1,5 +1,6 @@
 """Turns a query into terms: each typed word with the indexed words that it may stand for."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from drugs.search.index import SearchIndex
@@ -17,7 +18,7 @@ class Term:
     scores_by_word: dict[str, float]
     is_corrected: bool
 
-    def get_best_score(self, words: tuple[str, ...]) -> float:
+    def get_best_score(self, words: Iterable[str]) -> float:
         matched_words = self.scores_by_word.keys() & words
         return max(map(self.scores_by_word.__getitem__, matched_words)) if matched_words else 0
 
@@ -26,7 +27,7 @@ def is_split_name(first_word: str, second_word: str, index: SearchIndex) -> bool
     if first_word in LABEL_WORD_WEIGHTS or second_word in LABEL_WORD_WEIGHTS:
         return False
     joined_word = first_word + second_word
-    return len(joined_word) >= MIN_JOINED_LENGTH and joined_word in index.name_words
+    return len(joined_word) >= MIN_JOINED_LENGTH and index.is_name_word(joined_word)
 
 
 def join_split_words(words: list[str], index: SearchIndex) -> list[str]:
@@ -48,7 +49,7 @@ def build_term(typed_word: str, index: SearchIndex, *, is_last_word: bool) -> Te
     if is_last_word or may_be_abbreviation:
         completions = index.vocabulary.find_completions(typed_word)
         similarities = dict.fromkeys(completions, COMPLETION_SIMILARITY)
-    if typed_word in index.drug_indexes_by_word:
+    if typed_word in index.postings:
         similarities[typed_word] = 1
 
     # A known word is never corrected: hydroxyzine must not suggest hydralazine.

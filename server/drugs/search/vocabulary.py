@@ -1,8 +1,10 @@
 """Finds the indexed words that an unfinished or misspelled word may stand for."""
 
 import heapq
+from array import array
+from bisect import bisect_left
 from collections import defaultdict
-from collections.abc import Callable, Iterable
+from collections.abc import Callable
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA, JaroWinkler
@@ -57,13 +59,16 @@ def calculate_similarity(typed_word: str, typed_key: str, word: str, key: str) -
 
 
 class Vocabulary:
-    def __init__(self, words: Iterable[str], *, preferred_words: set[str]) -> None:
+    def __init__(self, words: list[str], *, preferred_words: set[str]) -> None:
         """`words` is in order of priority, which decides among too many completions."""
-        self.priorities = {word: index for index, word in enumerate(words)}
-        self.sorted_words = sorted(self.priorities)
-        self.words_by_key: dict[str, list[str]] = defaultdict(list)
-        for word in self.priorities:
-            self.words_by_key[PHONETIC_ENCODER.build_key(word)].append(word)
+        self.sorted_words = sorted(words)
+        # For each of sorted_words, its index in `words`.
+        self.priorities = array("I", [0]) * len(words)
+        # Most keys have one word, and a tuple of one is half the size of a list.
+        self.words_by_key: dict[str, tuple[str, ...]] = defaultdict(tuple)
+        for priority, word in enumerate(words):
+            self.priorities[bisect_left(self.sorted_words, word)] = priority
+            self.words_by_key[PHONETIC_ENCODER.build_key(word)] += (word,)
 
         # A typed word is compared with every preferred word, but with the rest only if they
         # start with the same sound.
@@ -77,7 +82,10 @@ class Vocabulary:
 
     def find_completions(self, prefix: str) -> list[str]:
         words = list_words_with_prefix(self.sorted_words, prefix)
-        return heapq.nsmallest(MAX_COMPLETION_COUNT, words, key=self.priorities.__getitem__)
+        start_index = bisect_left(self.sorted_words, prefix)
+        indexes = range(start_index, start_index + len(words))
+        best_indexes = heapq.nsmallest(MAX_COMPLETION_COUNT, indexes, self.priorities.__getitem__)
+        return [self.sorted_words[index] for index in best_indexes]
 
     def find_similar_keys(self, typed_key: str) -> set[str]:
         other_keys = self.other_keys_by_initial.get(typed_key[0], [])

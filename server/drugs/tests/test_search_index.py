@@ -14,11 +14,11 @@ def test_returns_the_previous_index_during_a_rebuild():
         assert get_search_index() is previous_index
 
 
-def test_a_rebuild_reuses_the_entry_of_an_unchanged_drug():
+def test_a_rebuild_reuses_the_document_of_an_unchanged_drug():
     DrugFactory(name="acetaminophen")
-    [previous_entry] = get_search_index().drugs
+    [previous_document] = get_search_index().documents
     DrugFactory(name="ibuprofen")
 
-    [unchanged_entry, _] = get_search_index().drugs
+    [unchanged_document, _] = get_search_index().documents
 
-    assert unchanged_entry is previous_entry
+    assert unchanged_document is previous_document
