@@ -35,6 +35,7 @@ module.exports = {
   },
   plugins: [
     './plugins/withNotificationIcon',
+    './plugins/withStorageLimit',
     'expo-background-task',
     'expo-font',
     'expo-localization',
@@ -42,7 +43,11 @@ module.exports = {
     ['@stripe/stripe-react-native', { enableGooglePay: false }],
     [
       'expo-build-properties',
-      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        // Without the scene life cycle, a build from Xcode 27 terminates at launch.
+        ios: { enableSceneSupport: true },
+      },
     ],
     [
       'expo-image-picker',

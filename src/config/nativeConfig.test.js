@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 
 let manifest;
+let gradleProperties;
 let ios;
 
 beforeAll(() => {
@@ -12,6 +13,7 @@ beforeAll(() => {
   );
   const { modResults } = JSON.parse(output)._internal;
   ({ manifest } = modResults.android.manifest);
+  ({ gradleProperties } = modResults.android);
   ({ ios } = modResults);
 });
 
@@ -46,9 +48,19 @@ describe('Android', () => {
   test('excludes the offline cache from backups', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
   });
+
+  test('raises AsyncStorage’s limit above the size of the offline cache', () => {
+    expect(gradleProperties).toContainEqual(
+      expect.objectContaining({ key: 'AsyncStorage_db_size_in_MB', value: '64' }),
+    );
+  });
 });
 
 describe('iOS', () => {
+  test('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
+  });
+
   test('describes only the permissions that the app uses', () => {
     const descriptions = Object.entries(ios.infoPlist).filter(([key]) =>
       key.endsWith('UsageDescription'),

@@ -18,6 +18,8 @@ import { getDeviceKey, readValue, writeValue } from './storage';
 
 const CHANNEL_ID = 'dose-reminders';
 const CATEGORY_ID = 'dose-reminder';
+// The id for which notifee opens the app.
+const OPEN_ACTION_ID = 'default';
 // The default is the launcher icon, which Android draws as a blank shape.
 const SMALL_ICON_NAME = 'notification_icon';
 const PERMISSION_REQUESTED_KEY = getDeviceKey('notificationPermissionRequested');
@@ -35,7 +37,10 @@ const registerChannelAndCategory = async () => {
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  await notifee.setNotificationCategories([{ id: CATEGORY_ID, actions: REMINDER_ACTIONS }]);
+  // On iOS, Expo starts JavaScript only when a scene connects. A terminated app would therefore
+  // never receive an action that leaves it in the background.
+  const actions = REMINDER_ACTIONS.map((action) => ({ ...action, foreground: true }));
+  await notifee.setNotificationCategories([{ id: CATEGORY_ID, actions }]);
 };
 
 const convertNotification = ({ id, title, body, data, hasActions }) => ({
@@ -47,8 +52,9 @@ const convertNotification = ({ id, title, body, data, hasActions }) => ({
     channelId: CHANNEL_ID,
     smallIcon: SMALL_ICON_NAME,
     color: lightTheme.colors.primary,
-    category: AndroidCategory.REMINDER,
-    pressAction: { id: 'default' },
+    // By default, Do Not Disturb allows an alarm and silences the REMINDER category.
+    category: AndroidCategory.ALARM,
+    pressAction: { id: OPEN_ACTION_ID },
     style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
     actions: hasActions
       ? REMINDER_ACTIONS.map((action) => ({ title: action.title, pressAction: { id: action.id } }))
@@ -95,6 +101,27 @@ const scheduleNotifications = async (notifications) => {
   );
 };
 
+/** The event is `{ actionId, notification }`. `actionId` is `open` or in REMINDER_ACTIONS. */
+const setEventHandler = (handleEvent) => {
+  const forwardEvent = async ({ type, detail: { notification, pressAction } }) => {
+    const isAction = type === EventType.ACTION_PRESS;
+    const opensApp = type === EventType.PRESS || (isAction && Platform.OS === 'ios');
+    if (opensApp) await handleEvent({ actionId: 'open', notification });
+    if (isAction) await handleEvent({ actionId: pressAction.id, notification });
+  };
+  notifee.onBackgroundEvent(forwardEvent);
+  notifee.onForegroundEvent(forwardEvent);
+};
+
+/** Resolves to the notification whose press launched the app. iOS sends an event instead. */
+const getLaunchNotification = async () => {
+  if (Platform.OS !== 'android') return null;
+  const { notification = null, pressAction } = (await notifee.getInitialNotification()) ?? {};
+  // notifee also returns the last action that ran in the background, however long ago that was.
+  const isBackgroundAction = pressAction && pressAction.id !== OPEN_ACTION_ID;
+  return isBackgroundAction ? null : notification;
+};
+
 export const createNotificationService = () => ({
   /** Resolves to `granted`, `denied` or `undetermined`, as requestPermission does. */
   getPermission,
@@ -121,20 +148,6 @@ export const createNotificationService = () => ({
   cancel: (ids) => Promise.all(ids.map((id) => notifee.cancelNotification(id))),
   cancelAll: () => notifee.cancelAllNotifications(),
 
-  /** The event is `{ actionId, notification }`. `actionId` is `open` or in REMINDER_ACTIONS. */
-  setEventHandler: (handleEvent) => {
-    const forwardEvent = async ({ type, detail: { notification, pressAction } }) => {
-      if (type === EventType.PRESS) await handleEvent({ actionId: 'open', notification });
-      if (type === EventType.ACTION_PRESS) {
-        await handleEvent({ actionId: pressAction.id, notification });
-      }
-    };
-    notifee.onBackgroundEvent(forwardEvent);
-    notifee.onForegroundEvent(forwardEvent);
-  },
-  /** Resolves to the notification whose press launched the app. iOS sends an event instead. */
-  getLaunchNotification: async () => {
-    if (Platform.OS !== 'android') return null;
-    return (await notifee.getInitialNotification())?.notification ?? null;
-  },
+  setEventHandler,
+  getLaunchNotification,
 });

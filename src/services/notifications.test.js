@@ -79,6 +79,22 @@ test('a reminder has its actions on both platforms', async () => {
   ]);
 });
 
+test('a reminder is exempt from Do Not Disturb on both platforms', async () => {
+  const { notification } = await scheduleReminder();
+
+  expect(notification).toMatchObject({
+    android: { category: 'alarm' },
+    ios: { interruptionLevel: 'timeSensitive' },
+  });
+});
+
+test('each iOS action opens the app, so that JavaScript starts', async () => {
+  await scheduleReminder();
+
+  const [[{ actions }]] = notifee.setNotificationCategories.mock.lastCall;
+  expect(actions.map((action) => action.foreground)).toEqual([true, true, true]);
+});
+
 test('a reminder passes notifee’s validators', async () => {
   const { notification, trigger } = await scheduleReminder();
 
@@ -127,7 +143,7 @@ test('a blocked channel counts as denied', async () => {
 describe.each(['onBackgroundEvent', 'onForegroundEvent'])('%s', (subscriptionName) => {
   test.each([
     ['PRESS', ['open']],
-    ['ACTION_PRESS', ['taken']],
+    ['ACTION_PRESS', Platform.select({ android: ['taken'], ios: ['open', 'taken'] })],
     ['DISMISSED', []],
     ['DELIVERED', []],
   ])('forwards %s as %j', async (typeName, expectedActionIds) => {
@@ -138,5 +154,25 @@ describe.each(['onBackgroundEvent', 'onForegroundEvent'])('%s', (subscriptionNam
     await emitEvent({ type: EventType[typeName], detail: { pressAction: { id: 'taken' } } });
 
     expect(actionIds).toEqual(expectedActionIds);
+  });
+});
+
+describe('the launch notification', () => {
+  const notification = { id: 'dose' };
+
+  test('is the pressed one on Android, and is left to the press event on iOS', async () => {
+    const pressAction = { id: 'default' };
+    notifee.getInitialNotification.mockResolvedValue({ notification, pressAction });
+
+    expect(await service.getLaunchNotification()).toBe(
+      Platform.select({ android: notification, ios: null }),
+    );
+  });
+
+  test('is not one whose action ran in the background', async () => {
+    const pressAction = { id: 'taken' };
+    notifee.getInitialNotification.mockResolvedValue({ notification, pressAction });
+
+    expect(await service.getLaunchNotification()).toBeNull();
   });
 });
