@@ -1,10 +1,18 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import AppButton from '../components/AppButton';
 import BottomSheet from '../components/BottomSheet';
 import { uses24HourClock } from './locale';
+
+// Hermes caches the time zone until the app restarts, so after a journey its local time differs
+// from the native picker's. The two therefore exchange clock readings in a fixed zone.
+const PICKER_TIME_ZONE = 'UTC';
+
+const convertToPickerDate = (localDate) => localDate && fromZonedTime(localDate, PICKER_TIME_ZONE);
 
 const AndroidPicker = ({ mode, value, minimumDate, maximumDate, onConfirm, onDismiss }) => {
   const openDialog = useEffectEvent(() =>
@@ -13,6 +21,7 @@ const AndroidPicker = ({ mode, value, minimumDate, maximumDate, onConfirm, onDis
       value,
       minimumDate,
       maximumDate,
+      timeZoneName: PICKER_TIME_ZONE,
       is24Hour: uses24HourClock(),
       onValueChange: (event, date) => onConfirm(date),
       onDismiss,
@@ -35,6 +44,7 @@ const IosPicker = ({ title, mode, value, minimumDate, maximumDate, onConfirm, on
         value={selectedDate}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
+        timeZoneName={PICKER_TIME_ZONE}
         onValueChange={(event, date) => setSelectedDate(date)}
         style={styles.picker}
       />
@@ -50,10 +60,16 @@ const clampValue = ({ value, minimumDate, maximumDate }) => {
   return maximumDate && value > maximumDate ? maximumDate : value;
 };
 
-/** Open while mounted. `mode` is `date` or `time`, and dates are in the phone's time zone. */
-const NativeDateTimePicker = (props) => (
-  // iOS shows the nearest allowed date in place of `value`, without a change event.
-  <PlatformPicker {...props} value={clampValue(props)} />
+/** Open while mounted. `mode` is `date` or `time`, and each Date is read in local time. */
+const NativeDateTimePicker = ({ value, minimumDate, maximumDate, onConfirm, ...pickerProps }) => (
+  <PlatformPicker
+    {...pickerProps}
+    // iOS shows the nearest allowed date in place of `value`, without a change event.
+    value={convertToPickerDate(clampValue({ value, minimumDate, maximumDate }))}
+    minimumDate={convertToPickerDate(minimumDate)}
+    maximumDate={convertToPickerDate(maximumDate)}
+    onConfirm={(pickerDate) => onConfirm(toZonedTime(pickerDate, PICKER_TIME_ZONE))}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
@@ -8,33 +8,55 @@ import NativeDateTimePicker from './NativeDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
-  default: () => null,
+  default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-const confirmInitialValue = Platform.select({
-  ios: () => fireEvent.press(screen.getByRole('button', { name: 'Done' })),
-  android: () => {
-    const [{ value, onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
-    onValueChange({}, value);
+const nativePicker = Platform.select({ ios: DateTimePicker, android: DateTimePickerAndroid.open });
+const onConfirm = jest.fn();
+
+const getNativeProps = () => nativePicker.mock.lastCall[0];
+
+const openPicker = (props) =>
+  renderAsync(
+    <ThemeProvider theme={lightTheme}>
+      <NativeDateTimePicker onConfirm={onConfirm} {...props} />
+    </ThemeProvider>,
+  );
+
+/** Without `pickedDate`, confirms the value that the picker opened with. */
+const confirmPicker = Platform.select({
+  ios: (pickedDate) => {
+    if (pickedDate) act(() => getNativeProps().onValueChange({}, pickedDate));
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   },
+  android: (pickedDate) => getNativeProps().onValueChange({}, pickedDate ?? getNativeProps().value),
+});
+
+afterEach(() => jest.clearAllMocks());
+
+test('the native picker shows the same clock time in any system time zone', async () => {
+  await openPicker({ mode: 'time', value: new Date(2027, 0, 11, 8, 0) });
+
+  expect(getNativeProps()).toMatchObject({
+    value: new Date('2027-01-11T08:00Z'),
+    timeZoneName: 'UTC',
+  });
+});
+
+test('a picked clock time is confirmed as that local time', async () => {
+  await openPicker({ mode: 'time', value: new Date(2027, 0, 11, 8, 0) });
+
+  confirmPicker(new Date('2027-01-11T20:30Z'));
+
+  expect(onConfirm).toHaveBeenCalledWith(new Date(2027, 0, 11, 20, 30));
 });
 
 test('a value before minimumDate is confirmed as minimumDate, which the picker shows', async () => {
   const minimumDate = new Date(2027, 0, 20);
-  const onConfirm = jest.fn();
-  await renderAsync(
-    <ThemeProvider theme={lightTheme}>
-      <NativeDateTimePicker
-        mode="date"
-        value={new Date(2027, 0, 11)}
-        minimumDate={minimumDate}
-        onConfirm={onConfirm}
-      />
-    </ThemeProvider>,
-  );
+  await openPicker({ mode: 'date', value: new Date(2027, 0, 11), minimumDate });
 
-  confirmInitialValue();
+  confirmPicker();
 
   expect(onConfirm).toHaveBeenCalledWith(minimumDate);
 });

@@ -1,6 +1,9 @@
 import Bugsnag from '@bugsnag/expo';
+import * as SecureStore from 'expo-secure-store';
 
 import { createCrashReporter } from './crashReporter';
+
+const API_KEY = '0123456789abcdef0123456789abcdef';
 
 const mockReports = [];
 
@@ -8,7 +11,7 @@ const mockReports = [];
 jest.mock('@bugsnag/delivery-expo', () => () => ({
   sendEvent: (payload) => mockReports.push(JSON.stringify(payload)),
 }));
-jest.mock('expo-secure-store', () => ({ getItem: () => null, setItem: () => {} }));
+jest.mock('expo-secure-store', () => ({ getItem: jest.fn(() => null), setItem: () => {} }));
 
 const createReport = async (thrownValue) => {
   Bugsnag.notify(thrownValue);
@@ -22,11 +25,19 @@ test('does not start Bugsnag without a key', () => {
   expect(Bugsnag.isStarted()).toBe(false);
 });
 
+test('an unreadable keychain does not prevent the launch', () => {
+  SecureStore.getItem.mockImplementationOnce(() => {
+    throw new Error('Could not decrypt the value');
+  });
+
+  expect(createCrashReporter(API_KEY)).toEqual({ reportError: expect.any(Function) });
+});
+
 describe('with a key', () => {
   beforeAll(() => {
     jest.spyOn(console, 'debug').mockImplementation(() => {});
     jest.spyOn(console, 'warn').mockImplementation(() => {});
-    createCrashReporter('0123456789abcdef0123456789abcdef');
+    createCrashReporter(API_KEY);
   });
 
   test('a report keeps the error class and the stack', async () => {

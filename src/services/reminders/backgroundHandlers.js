@@ -5,6 +5,7 @@ import { getMedicationsQueryOptions } from '../../hooks/medications';
 import { getDoseKey } from '../../utils/doses/doseList';
 import { recordDose, synchronizeDoses } from '../doses/recordDose';
 import { synchronizePhotos } from '../doses/synchronizePhotos';
+import { synchronizeEntries } from '../healthLog/sendEntryQueue';
 import { queryClient } from '../queryClient';
 import { getSession, restoreSession } from '../session';
 import { reportNotificationPress } from './notificationPresses';
@@ -22,12 +23,13 @@ const refetchSchedules = async () => {
   );
 };
 
-const refreshReminders = async (services) => {
+const synchronizeInBackground = async (services) => {
   await restoreSession(services);
   await synchronizeDoses(services);
   if (!getSession().isSignedIn) return;
   await refetchSchedules();
   await reconcileReminders(services);
+  await synchronizeEntries(services);
   await synchronizePhotos(services);
 };
 
@@ -36,7 +38,6 @@ const applyAction = async (services, { actionId, notification }) => {
   if (!getSession().user) return;
   if (actionId === 'snooze') {
     snoozeReminder(getDoseKey(notification.data));
-    await services.notifications.cancel([notification.id]);
     return;
   }
   await recordDose(services, {
@@ -46,6 +47,14 @@ const applyAction = async (services, { actionId, notification }) => {
     actedAt: new Date(),
   });
 };
+
+const buildFailureNotice = ({ id, data }) => ({
+  id,
+  title: data.medicationName,
+  body: 'That wasn’t saved. Open Tendling to record this dose.',
+  hasActions: false,
+  data,
+});
 
 const handleNotificationEvent = async (services, event) => {
   if (event.actionId === 'open') {
@@ -57,18 +66,17 @@ const handleNotificationEvent = async (services, event) => {
   } catch (error) {
     services.crashReporter.reportError(error);
     // The system has removed the notification, which the caregiver takes as a confirmation.
-    const body = 'That wasn’t saved. Open Tendling to record this dose.';
-    await services.notifications.display({ ...event.notification, body, hasActions: false });
+    await services.notifications.display(buildFailureNotice(event.notification));
     return;
   }
   // For a caregiver who never opens the app, this can be the only synchronization. It is awaited,
   // because the system can suspend the app as soon as the handler resolves.
-  await refreshReminders(services);
+  await synchronizeInBackground(services);
 };
 
 export const registerBackgroundHandlers = (services) => {
   services.notifications.setEventHandler((event) => handleNotificationEvent(services, event));
   services.backgroundTask
-    .registerTask(() => refreshReminders(services).catch(services.crashReporter.reportError))
+    .registerTask(() => synchronizeInBackground(services).catch(services.crashReporter.reportError))
     .catch(services.crashReporter.reportError);
 };

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildReading } from '../../../dev/api-server/fixtures/healthLog';
 import {
   buildMedication,
   OTHER_CAREGIVER,
@@ -22,6 +23,7 @@ import {
 } from '../../../dev/testing/doseScenario';
 import { findHeading } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline } from '../../../dev/testing/renderApp';
+import { entryQueue } from '../healthLog/entryQueue';
 
 describe('with the app closed', () => {
   let reminder;
@@ -55,7 +57,9 @@ describe('with the app closed', () => {
 
     await phone.notifications.press(reminder.id, 'taken');
 
-    expect(phone.notifications.listDisplayed()[0].body).toContain('That wasn’t saved');
+    expect(phone.notifications.listDisplayed()).toMatchObject([
+      { title: 'Amoxicillin', body: expect.stringContaining('That wasn’t saved') },
+    ]);
   });
 
   test('a snoozed reminder repeats in 10 minutes, also after a restart', async () => {
@@ -135,6 +139,15 @@ describe('with the app closed', () => {
     await phone.backgroundTask.runTask();
 
     expect(phone.photos.listDownloadedUris()).toEqual([PHOTO_URI]);
+  });
+
+  test('the background task sends a temperature that was recorded offline', async () => {
+    const reading = buildReading();
+    await entryQueue.appendOperation({ type: 'create', babyId: reading.babyId, record: reading });
+
+    await phone.backgroundTask.runTask();
+
+    expect(apiServer.tables.healthLogEntries).toEqual([reading]);
   });
 
   test('a removed member loses the reminders at the next sync', async () => {
