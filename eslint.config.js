@@ -32,8 +32,16 @@ const BARREL_IMPORTS = ['@expo/vector-icons', 'date-fns', 'date-fns-tz'].map((na
   message: 'Import a subpath: Metro bundles everything that the package index exports.',
 }));
 
+const TIME_ZONE_FORMAT_IMPORTS = {
+  group: ['date-fns-tz/format*'],
+  message: 'This module imports all of date-fns. Use formatInTimeZone from utils/dateFormat.',
+};
+
 const restrictImports = (...patterns) => ({
-  'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns }],
+  'no-restricted-imports': [
+    'error',
+    { paths: BARREL_IMPORTS, patterns: [TIME_ZONE_FORMAT_IMPORTS, ...patterns] },
+  ],
 });
 
 module.exports = defineConfig([

@@ -1,4 +1,4 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -8,6 +8,10 @@ import { getDeviceTimeZone, uses24HourClock } from '../services/locale';
 const REFERENCE_DATE = '2001-01-10';
 
 const getTimePattern = () => (uses24HourClock() ? 'HH:mm' : 'h:mm\u00A0a');
+
+// date-fns-tz's function of this name imports all of date-fns into the bundle.
+export const formatInTimeZone = (instant, timeZone, pattern) =>
+  format(toZonedTime(instant, timeZone), pattern);
 
 /** Formats an instant (a Date or an ISO string) with the phone's 12- or 24-hour setting. */
 export const formatTime = (instant, timeZone = getDeviceTimeZone()) =>

@@ -1,8 +1,8 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { formatInTimeZone } from '../../utils/dateFormat';
 import { formatDayHours } from '../../utils/placeFormat';
 import AppText from '../AppText';
 import Card from '../Card';

@@ -1,7 +1,9 @@
 // Calendar dates are `yyyy-MM-dd` strings, and clock times are `HH:mm` strings.
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { millisecondsInDay } from 'date-fns/constants';
+
+import { formatInTimeZone } from '../dateFormat';
 
 export const addCalendarDays = (calendarDate, dayCount) =>
   new Date(Date.parse(calendarDate) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
@@ -24,7 +26,7 @@ export const convertToInstant = (calendarDate, clockTime, timeZone) => {
 
 /** Compares offsets, because one zone can have several names. */
 export const hasSameOffset = (firstZone, secondZone, instant) =>
-  formatInTimeZone(instant, firstZone, 'xxx') === formatInTimeZone(instant, secondZone, 'xxx');
+  toZonedTime(instant, firstZone).getTime() === toZonedTime(instant, secondZone).getTime();
 
 /** Returns "New York time" for "America/New_York". */
 export const formatTimeZone = (timeZone) =>
