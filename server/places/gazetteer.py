@@ -5,14 +5,15 @@ The package holds over 100 MB once it is read, so server processes query the tab
 
 import math
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from functools import cache
 from statistics import median
 from typing import Any
 
 import zipcodes
-from django.db import connection, transaction
+from django.db import transaction
 
+from core.bulk_loading import replace_rows
 from places.city_names import build_search_key
 from places.states import STATE_NAMES
 
@@ -60,16 +61,6 @@ def build_city_rows(records: list[Record]) -> Iterator[tuple]:
         names, city_records = zip(*(postal_pairs or pairs), strict=True)
         center = find_center(list(city_records))
         yield search_key, names[0], state, *center, len(city_records), bool(postal_pairs)
-
-
-def replace_rows(*, table: str, columns: str, rows: Iterable[tuple]) -> None:
-    # Every new database loads these rows, and COPY is several times faster than bulk_create.
-    with connection.cursor() as cursor:
-        cursor.execute(f"DELETE FROM {table}")
-        with cursor.copy(f"COPY {table} ({columns}) FROM STDIN") as copy:
-            for row in rows:
-                copy.write_row(row)
-        cursor.execute(f"ANALYZE {table}")
 
 
 @transaction.atomic

@@ -1,8 +1,6 @@
-"""Streams NLM's Rich Release Format (RRF) files, keeping only what the import needs."""
+"""Streams NLM's Rich Release Format (RRF) files."""
 
-from collections import defaultdict
 from collections.abc import Iterator
-from dataclasses import dataclass
 from pathlib import Path
 
 from django.core.management import CommandError
@@ -24,77 +22,37 @@ BRAND = "BN"
 COMPONENT = "SCDC"
 PRODUCT = "SCD"
 DOSE_FORM = "DF"
-TERM_TYPES = {INGREDIENT, COMBINATION, SALT, BRAND, COMPONENT, PRODUCT, DOSE_FORM}
+
+Row = dict[str, str]
 
 
-@dataclass(frozen=True, order=True, slots=True)
-class Concept:
-    name: str
-    rxcui: str
-    term_type: str
-
-
-@dataclass(frozen=True)
-class Release:
-    concepts: dict[str, Concept]
-    related_concepts: dict[Concept, set[Concept]]
-    strengths_by_rxcui: dict[str, str]
-
-    def get_related(self, concept: Concept, term_type: str) -> frozenset[Concept]:
-        related = self.related_concepts.get(concept, ())
-        return frozenset(other for other in related if other.term_type == term_type)
-
-
-def read_rows(path: Path, *, show_progress: bool) -> Iterator[dict[str, str]]:
-    """Yield the rows whose source is RxNorm itself."""
-    columns = COLUMNS_BY_FILE_NAME[path.name].split()
-    try:
-        with path.open(encoding="utf-8-sig") as file:
-            lines = tqdm(file, desc=path.name, unit=" rows", disable=not show_progress)
-            for line_number, line in enumerate(lines, start=1):
-                if line.isspace():
-                    continue
-                # Every field, the last one included, ends with a pipe.
-                values = line.split("|")[:-1]
-                if len(values) != len(columns):
-                    raise CommandError(
-                        f"{path}: line {line_number}: expected {len(columns)} fields that each "
-                        f"end with '|', found {len(values)}. Use the file as NLM published it."
-                    )
-                row = dict(zip(columns, values, strict=True))
-                if row["SAB"] == "RXNORM":
-                    yield row
-    except (OSError, UnicodeDecodeError) as error:
-        raise CommandError(f"{path}: cannot be read as UTF-8 text: {error}") from None
-
-
-def read_release(directory: Path, *, show_progress: bool) -> Release:
+def validate_release_directory(directory: Path) -> None:
     for file_name in COLUMNS_BY_FILE_NAME:
         if not (directory / file_name).is_file():
             raise CommandError(f"{directory} has no {file_name}. Pass the release's rrf directory.")
 
-    concepts = {
-        row["RXCUI"]: Concept(row["STR"], row["RXCUI"], row["TTY"])
-        for row in read_rows(directory / "RXNCONSO.RRF", show_progress=show_progress)
-        if row["TTY"] in TERM_TYPES and row["CVF"] == PRESCRIBABLE_CONTENT_FLAG
-    }
-    if not concepts:
-        raise CommandError(f"{directory / 'RXNCONSO.RRF'} has no prescribable RxNorm concepts.")
 
-    related_concepts = defaultdict(set)
-    for row in read_rows(directory / "RXNREL.RRF", show_progress=show_progress):
-        first, second = concepts.get(row["RXCUI1"]), concepts.get(row["RXCUI2"])
-        if first and second:
-            related_concepts[first].add(second)
-            related_concepts[second].add(first)
-    if not related_concepts:
-        raise CommandError(f"{directory / 'RXNREL.RRF'} has no relationships between the concepts.")
+def read_lines(path: Path, *, show_progress: bool) -> Iterator[str]:
+    try:
+        with path.open(encoding="utf-8-sig") as file:
+            yield from tqdm(file, desc=path.name, unit=" rows", disable=not show_progress)
+    except (OSError, UnicodeDecodeError) as error:
+        raise CommandError(f"{path}: cannot be read as UTF-8 text: {error}") from None
 
-    strengths_by_rxcui = {
-        row["RXCUI"]: row["ATV"]
-        for row in read_rows(directory / "RXNSAT.RRF", show_progress=show_progress)
-        if row["ATN"] == "RXN_AVAILABLE_STRENGTH" and row["RXCUI"] in concepts
-    }
-    if not strengths_by_rxcui:
-        raise CommandError(f"{directory / 'RXNSAT.RRF'} has no strengths for the concepts.")
-    return Release(concepts, related_concepts, strengths_by_rxcui)
+
+def read_rows(path: Path, *, show_progress: bool) -> Iterator[Row]:
+    """Yield the rows whose source is RxNorm itself."""
+    columns = COLUMNS_BY_FILE_NAME[path.name].split()
+    source_index = columns.index("SAB")
+    for line_number, line in enumerate(read_lines(path, show_progress=show_progress), start=1):
+        if line.isspace():
+            continue
+        # Every field, the last one included, ends with a pipe.
+        values = line.split("|")[:-1]
+        if len(values) != len(columns):
+            raise CommandError(
+                f"{path}: line {line_number}: expected {len(columns)} fields that each "
+                f"end with '|', found {len(values)}. Use the file as NLM published it."
+            )
+        if values[source_index] == "RXNORM":
+            yield dict(zip(columns, values, strict=True))

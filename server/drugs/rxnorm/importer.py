@@ -1,24 +1,18 @@
 """Adds the drugs of an RxNorm release to the Drug table."""
 
-from collections import Counter, defaultdict
+from collections import Counter
+from collections.abc import Iterable, Iterator
+from pathlib import Path
 
-from django.db import transaction
 from django.db.models import Q
 from tqdm import tqdm
 
+from core.bulk_loading import split_into_batches
 from drugs.models import MAX_DRUG_NAME_LENGTH, Drug, invalidate_search_index
-from drugs.rxnorm.files import (
-    BRAND,
-    COMBINATION,
-    COMPONENT,
-    DOSE_FORM,
-    INGREDIENT,
-    PRODUCT,
-    SALT,
-    Concept,
-    Release,
-)
+from drugs.rxnorm.concepts import Concept, read_equivalent_concepts
+from drugs.rxnorm.files import BRAND, COMBINATION, INGREDIENT, PRODUCT, SALT
 from drugs.rxnorm.labels import find_dose_form, format_strength
+from drugs.rxnorm.staging import stage_release
 from drugs.strengths import build_strength_sort_key
 
 BATCH_SIZE = 200
@@ -35,49 +29,45 @@ IMPORTED_FIELDS = [
 ]
 
 
-def get_ingredients(release: Release, concept: Concept) -> frozenset[Concept]:
-    if concept.term_type == INGREDIENT:
-        return frozenset([concept])
-    # A product is linked to its ingredients through components, and a combination can be linked
-    # through salts.
-    parts = [concept]
-    if concept.term_type == PRODUCT:
-        parts += release.get_related(concept, COMPONENT)
-    if concept.term_type == COMBINATION:
-        parts += release.get_related(concept, SALT)
-    return frozenset().union(*(release.get_related(part, INGREDIENT) for part in parts))
-
-
-def list_forms(release: Release, products: list[Concept]) -> list[str]:
+def list_forms(products: list[Concept]) -> list[str]:
     """Return the forms of `products`, the most frequent first."""
-    counts = Counter(
-        find_dose_form(dose_form.name)
-        for product in products
-        for dose_form in release.get_related(product, DOSE_FORM)
-    )
-    return [form for form, _ in counts.most_common() if form]
+    names = [name for product in products for name in product.dose_form_names]
+    return [form for form, _ in Counter(map(find_dose_form, names)).most_common() if form]
 
 
-def list_strengths(release: Release, products: list[Concept]) -> list[str]:
-    rxnorm_strengths = [release.strengths_by_rxcui.get(product.rxcui) for product in products]
-    strengths = {format_strength(strength) for strength in rxnorm_strengths if strength}
+def list_strengths(products: list[Concept]) -> list[str]:
+    strengths = {format_strength(product.strength) for product in products if product.strength}
     return sorted(strengths, key=build_strength_sort_key)
 
 
-def build_drug(release: Release, concept: Concept, equivalents: list[Concept]) -> Drug:
+def build_drug(concept: Concept, equivalents: list[Concept]) -> Drug:
     """`equivalents` are the concepts that have exactly the ingredients of `concept`."""
-    ingredients = sorted(get_ingredients(release, concept))
+    ingredients = sorted(concept.ingredients)
     products = [other for other in equivalents if other.term_type == PRODUCT]
     return Drug(
         rxcui=concept.rxcui,
         name=concept.name,
-        ingredients=[ingredient.name for ingredient in ingredients],
-        ingredient_rxcuis=[ingredient.rxcui for ingredient in ingredients],
+        ingredients=[name for name, _ in ingredients],
+        ingredient_rxcuis=[rxcui for _, rxcui in ingredients],
         brand_names=[other.name for other in equivalents if other.term_type == BRAND],
         rxnorm_names=[other.name for other in equivalents if other.term_type in (BRAND, SALT)],
-        forms=list_forms(release, products),
-        strengths=list_strengths(release, products),
+        forms=list_forms(products),
+        strengths=list_strengths(products),
     )
+
+
+def build_drugs(groups: Iterable[list[Concept]], outcome_counts: Counter[str]) -> Iterator[Drug]:
+    """Yield a drug for each ingredient and combination, and count those that are skipped."""
+    for equivalents in groups:
+        for concept in equivalents:
+            if concept.term_type not in (INGREDIENT, COMBINATION):
+                continue
+            if concept.term_type == COMBINATION and len(concept.ingredients) < 2:
+                outcome_counts["skipped: combination with fewer than 2 ingredients"] += 1
+            elif len(concept.name) > MAX_DRUG_NAME_LENGTH:
+                outcome_counts[f"skipped: name longer than {MAX_DRUG_NAME_LENGTH} characters"] += 1
+            else:
+                yield build_drug(concept, equivalents)
 
 
 def inherit_from_ingredients(drug: Drug, written_drugs: dict[str, Drug]) -> None:
@@ -94,47 +84,38 @@ def inherit_from_ingredients(drug: Drug, written_drugs: dict[str, Drug]) -> None
     ]
 
 
-def save_drugs(drugs: list[Drug]) -> None:
+def save_drugs(drugs: list[Drug], written_drugs: dict[str, Drug]) -> Counter[str]:
+    """Return the number of drugs by outcome. A written drug only gains search names."""
+    kept_drugs = [drug for drug in drugs if drug.rxcui in written_drugs]
+    Drug.objects.bulk_update(kept_drugs, ["rxnorm_names"])
+
+    imported_drugs = [drug for drug in drugs if drug.rxcui not in written_drugs]
+    for drug in imported_drugs:
+        inherit_from_ingredients(drug, written_drugs)
+    stored_count = Drug.objects.filter(rxcui__in=[drug.rxcui for drug in imported_drugs]).count()
     Drug.objects.bulk_create(
-        drugs, update_conflicts=True, unique_fields=["rxcui"], update_fields=IMPORTED_FIELDS
+        imported_drugs,
+        update_conflicts=True,
+        unique_fields=["rxcui"],
+        update_fields=IMPORTED_FIELDS,
+    )
+    return Counter(
+        {
+            "kept as written": len(kept_drugs),
+            "updated": stored_count,
+            "created": len(imported_drugs) - stored_count,
+        }
     )
 
 
-@transaction.atomic
-def import_release(*, release: Release, show_progress: bool) -> Counter[str]:
-    """Return the number of drugs by outcome. A written drug only gains search names."""
-    written_drugs = Drug.objects.filter(Q(is_edited=True) | ~Q(note="")).in_bulk()
-    stored_rxcuis = set(Drug.objects.values_list("rxcui", flat=True))
-    concepts_by_ingredients = defaultdict(list)
-    for concept in sorted(release.concepts.values()):
-        concepts_by_ingredients[get_ingredients(release, concept)].append(concept)
-
-    counts: Counter[str] = Counter()
-    batch: list[Drug] = []
-    kept_drugs = []
-    concepts = release.concepts.values()
-    for concept in tqdm(concepts, desc="Saving", unit=" concepts", disable=not show_progress):
-        if concept.term_type not in (INGREDIENT, COMBINATION):
-            continue
-        ingredients = get_ingredients(release, concept)
-        if concept.term_type == COMBINATION and len(ingredients) < 2:
-            counts["skipped: combination with fewer than 2 ingredients"] += 1
-            continue
-        drug = build_drug(release, concept, concepts_by_ingredients[ingredients])
-        if len(drug.name) > MAX_DRUG_NAME_LENGTH:
-            counts[f"skipped: name longer than {MAX_DRUG_NAME_LENGTH} characters"] += 1
-        elif drug.rxcui in written_drugs:
-            kept_drugs.append(drug)
-            counts["kept as written"] += 1
-        else:
-            inherit_from_ingredients(drug, written_drugs)
-            batch.append(drug)
-            counts["updated" if drug.rxcui in stored_rxcuis else "created"] += 1
-        if len(batch) == BATCH_SIZE:
-            save_drugs(batch)
-            batch = []
-
-    save_drugs(batch)
-    Drug.objects.bulk_update(kept_drugs, ["rxnorm_names"], batch_size=BATCH_SIZE)
-    invalidate_search_index()
-    return counts
+def import_release(directory: Path, *, show_progress: bool) -> Counter[str]:
+    """Return the number of drugs by outcome."""
+    outcome_counts: Counter[str] = Counter()
+    with stage_release(directory, show_progress=show_progress):
+        written_drugs = Drug.objects.filter(Q(is_edited=True) | ~Q(note="")).in_bulk()
+        drugs = build_drugs(read_equivalent_concepts(), outcome_counts)
+        progress = tqdm(drugs, desc="Saving", unit=" drugs", disable=not show_progress)
+        for batch in split_into_batches(progress, BATCH_SIZE):
+            outcome_counts += save_drugs(batch, written_drugs)
+        invalidate_search_index()
+    return outcome_counts

@@ -79,6 +79,25 @@ def test_forms_and_strengths_read_as_on_a_label(release_directory):
     assert (drug.forms, drug.strengths) == (["liquid"], ["160 mg/5 mL"])
 
 
+def test_combination_finds_an_ingredient_through_its_salt(release_directory):
+    relationships = [("3", "has_part", "4"), *RELATIONSHIPS[1:]]
+    (release_directory / "RXNREL.RRF").write_text(
+        "".join(format_relationship(*row) for row in relationships)
+    )
+
+    run_import(release_directory)
+
+    assert Drug.objects.get(rxcui="3").ingredients == ["alphacillin", "betazole"]
+
+
+def test_repeated_line_is_imported_once(release_directory):
+    append_concept_line(release_directory, format_concept(*CONCEPTS[0]))
+
+    run_import(release_directory)
+
+    assert Drug.objects.get(rxcui="1").ingredients == ["alphacillin"]
+
+
 def test_second_import_creates_nothing(release_directory):
     assert run_import(release_directory) == "3 created\n"
     assert run_import(release_directory) == "3 updated\n"

@@ -3,7 +3,6 @@ from typing import Any
 
 from django.core.management import BaseCommand, CommandParser
 
-from drugs.rxnorm.files import read_release
 from drugs.rxnorm.importer import import_release
 
 
@@ -16,8 +15,6 @@ class Command(BaseCommand):
         )
 
     def handle(self, *args: Any, **options: Any) -> None:
-        show_progress = options["verbosity"] > 0
-        release = read_release(options["directory"], show_progress=show_progress)
-        counts = import_release(release=release, show_progress=show_progress)
+        counts = import_release(options["directory"], show_progress=options["verbosity"] > 0)
         for outcome, count in sorted(counts.items()):
             self.stdout.write(f"{count} {outcome}")
