@@ -3,6 +3,9 @@
 from functools import partial
 from typing import Any
 
+from django.db.models import Func, TextField, Value
+from tablib import Dataset
+
 from core.spreadsheets.cells import (
     parse_date,
     parse_digits,
@@ -11,21 +14,17 @@ from core.spreadsheets.cells import (
     parse_integer,
     parse_line,
 )
-from core.spreadsheets.columns import Column
+from core.spreadsheets.columns import Column, Row
 from core.spreadsheets.resources import SpreadsheetResource
 from discounts.models import DiscountOffer
 from drugs.models import Drug
 from drugs.strengths import normalize_strength, normalize_unit
-from places.chains import normalize_chain
+from places.chains import build_chain_key, normalize_chain
 
 VARIABLE_LENGTH_CODES = ["pcn", "group", "member_id"]
-
-
-def parse_rxcui(text: str) -> str:
-    rxcui = parse_identifier(text)
-    if not Drug.objects.filter(rxcui=rxcui).exists():
-        raise ValueError("Enter the RxCUI of a drug in the drug reference, such as 723.")
-    return rxcui
+# The fields of unique_discount_offer, in the order of import_id_fields.
+KEY_FIELDS = ["drug", "strength", "quantity", "chain_key", "bin"]
+KEY_SEPARATOR = "\t"
 
 
 def parse_chain(text: str) -> str:
@@ -33,7 +32,7 @@ def parse_chain(text: str) -> str:
 
 
 class DiscountOfferResource(SpreadsheetResource):
-    rxcui = Column("drug_id", parse=parse_rxcui, is_required=True)
+    rxcui = Column("drug_id", parse=parse_identifier, is_required=True)
     drug_name = Column("drug__name", readonly=True, aliases=["drug"])
     strength = Column("strength", parse=normalize_strength, is_required=True)
     quantity = Column("quantity", parse=parse_integer, is_required=True, aliases=["qty"])
@@ -50,8 +49,6 @@ class DiscountOfferResource(SpreadsheetResource):
     member_id = Column("member_id", parse=parse_identifier, is_required=True)
     valid_until = Column("valid_until", parse=parse_date, is_required=True)
 
-    validates_constraints = False
-
     class Meta:
         model = DiscountOffer
         import_id_fields = ["rxcui", "strength", "quantity", "pharmacy_chain", "bin"]
@@ -60,16 +57,37 @@ class DiscountOfferResource(SpreadsheetResource):
             *("bin", "pcn", "group", "member_id", "valid_until"),
         ]
 
-    def get_instance(self, instance_loader: Any, row: dict[str, str]) -> DiscountOffer | None:
-        """Unlike the library's loader, ignore the case and punctuation of the chain."""
-        columns = [self.fields[name] for name in self.get_import_id_fields()]
-        offer = DiscountOffer(**{column.attribute: column.clean(row) for column in columns})
-        return offer.find_same_offers().first()
+    def before_import(self, dataset: Dataset, **kwargs: Any) -> None:
+        rxcuis = self.fields["rxcui"].collect_valid_values(dataset)
+        self.drugs = Drug.objects.only("name").in_bulk(rxcuis)
+        self.fields["rxcui"].parse = self.parse_known_rxcui
+        super().before_import(dataset, **kwargs)
 
-    def import_instance(self, instance: DiscountOffer, row: dict[str, str], **kwargs: Any) -> None:
+    def parse_known_rxcui(self, text: str) -> str:
+        rxcui = parse_identifier(text)
+        if rxcui not in self.drugs:
+            raise ValueError("Enter the RxCUI of a drug in the drug reference, such as 723.")
+        return rxcui
+
+    def build_key(self, row: Row) -> str:
+        values = {name: self.fields[name].clean(row) for name in self.get_import_id_fields()}
+        values["pharmacy_chain"] = build_chain_key(values["pharmacy_chain"])
+        return KEY_SEPARATOR.join(map(str, values.values()))
+
+    def load_instances(self, keys: set[str]) -> dict[str, DiscountOffer]:
+        key = Func(
+            Value(KEY_SEPARATOR), *KEY_FIELDS, function="concat_ws", output_field=TextField()
+        )
+        offers = DiscountOffer.objects.annotate(key=key).filter(drug__in=self.drugs, key__in=keys)
+        for offer in offers:
+            offer.drug = self.drugs[offer.drug_id]
+        return {offer.key: offer for offer in offers}
+
+    def import_instance(self, instance: DiscountOffer, row: Row, **kwargs: Any) -> None:
         # A spreadsheet that opens a CSV export drops the leading zeros of the stored codes.
         for name in VARIABLE_LENGTH_CODES:
             stored_code = getattr(instance, name)
             if row[name] and row[name].zfill(len(stored_code)) == stored_code:
                 row[name] = stored_code
         super().import_instance(instance, row, **kwargs)
+        instance.drug = self.drugs[instance.drug_id]

@@ -3,7 +3,7 @@ import unicodedata
 from decimal import Decimal
 
 UNIT_SPELLINGS = {"ml": "mL", "meq": "mEq", "iu": "IU", "ug": "mcg", "μg": "mcg", "gm": "g"}
-GROUPED_NUMBER = r"[1-9][0-9]{0,2}(,[0-9]{3})+"
+GROUPED_NUMBER = r"[1-9][0-9]{0,2}(,[0-9]{3})+(\.[0-9]+)?"
 NUMBER = re.compile(rf"{GROUPED_NUMBER}\b|[0-9]*\.[0-9]+|[0-9]+(,[0-9]+)?")
 
 

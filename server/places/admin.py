@@ -32,7 +32,7 @@ class PlaceAdmin(SpreadsheetAdminMixin, FixedKeyAdmin):
     resource_classes = [PlaceResource]
     form = PlaceForm
     list_display = ["name", "kind", "street", "city", "state", "phone", "chain"]
-    list_filter = ["kind", "has_emergency_services", "state"]
+    list_filter = ["kind", "hospital_type", "has_emergency_services", "state"]
     search_fields = ["name", "city", "=zip_code", "=place_id", "=chain"]
     show_full_result_count = False
     fieldsets = [
@@ -50,5 +50,6 @@ class PlaceAdmin(SpreadsheetAdminMixin, FixedKeyAdmin):
     ]
 
     def save_model(self, request: HttpRequest, obj: Place, form: Any, change: bool) -> None:
-        record_edited_fields(obj)
+        if change:
+            record_edited_fields(obj, stored_place=Place.objects.get(pk=obj.pk))
         super().save_model(request, obj, form, change)

@@ -60,8 +60,14 @@ def normalize_chain(text: str) -> str:
     return find_chain(text) or text
 
 
+def build_chain_key(name: str) -> str:
+    """Return a chain's name without case, accents or punctuation."""
+    unaccented_name = name.lower().translate(str.maketrans(ACCENTED_LETTERS, UNACCENTED_LETTERS))
+    return re.sub("[^a-z0-9]", "", unaccented_name)
+
+
 def build_chain_key_expression(name: str | Value) -> Func:
-    """Return the SQL expression for a chain's name without case, accents or punctuation."""
+    """Return the SQL equivalent of build_chain_key."""
     unaccented_name = Func(
         Lower(name), Value(ACCENTED_LETTERS), Value(UNACCENTED_LETTERS), function="translate"
     )

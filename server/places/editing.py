@@ -15,11 +15,10 @@ def list_changed_fields(first: Place, second: Place, field_names: list[str]) -> 
     return [name for name in field_names if getattr(first, name) != getattr(second, name)]
 
 
-def record_edited_fields(place: Place) -> None:
-    """Add the fields that differ from the stored row to place.edited_fields. Call before save."""
-    if stored_place := Place.objects.filter(pk=place.pk).first():
-        changed_fields = list_changed_fields(place, stored_place, EDITABLE_FIELDS)
-        place.edited_fields = sorted({*stored_place.edited_fields, *changed_fields})
+def record_edited_fields(place: Place, *, stored_place: Place) -> None:
+    """Add the fields that differ from stored_place to place.edited_fields. Call before save."""
+    changed_fields = list_changed_fields(place, stored_place, EDITABLE_FIELDS)
+    place.edited_fields = sorted({*stored_place.edited_fields, *changed_fields})
 
 
 def copy_edits(*, source: Place, target: Place) -> None:

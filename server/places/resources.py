@@ -2,11 +2,11 @@
 
 import hashlib
 import re
-from contextlib import suppress
 from functools import partial
 from typing import Any
 
 from django.utils.text import slugify
+from import_export.results import RowResult
 from tablib import Dataset
 
 from core.specialties import Specialty
@@ -17,13 +17,14 @@ from core.spreadsheets.cells import (
     parse_line,
     parse_small_float,
 )
-from core.spreadsheets.columns import Column
+from core.spreadsheets.columns import Column, Row
 from core.spreadsheets.resources import SpreadsheetResource
 from core.text_search import normalize_label
 from places.choices import HospitalType, PlaceKind
+from places.cleaning import clean_place
 from places.contact_details import parse_phone_number, parse_state, parse_zip_code
 from places.editing import record_edited_fields
-from places.models import Place
+from places.models import Place, ZipCode
 
 
 def parse_specialties(text: str) -> list[str]:
@@ -77,10 +78,9 @@ class PlaceResource(SpreadsheetResource):
         aliases=["has emergency services"],
     )
 
-    validates_constraints = False
-
     class Meta:
         model = Place
+        store_instance = True
         import_id_fields = ["place_id"]
         fields = [
             *("place_id", "kind", "name", "street", "city", "state", "zip", "lat", "lng", "phone"),
@@ -90,19 +90,26 @@ class PlaceResource(SpreadsheetResource):
     def before_import(self, dataset: Dataset, **kwargs: Any) -> None:
         if "place_id" not in dataset.headers:
             dataset.append_col([""] * len(dataset), header="place_id")
+        self.zip_codes = ZipCode.objects.in_bulk(self.fields["zip"].collect_valid_values(dataset))
+        super().before_import(dataset, **kwargs)
 
-    def before_import_row(self, row: dict[str, str], **kwargs: Any) -> None:
-        # An invalid zip code is reported when its column is imported.
-        with suppress(ValueError):
-            row["place_id"] = row["place_id"] or build_place_id(
-                name=row["name"], street=row["street"], zip_code=parse_zip_code(row["zip"])
-            )
+    def build_key(self, row: Row) -> str:
+        return self.fields["place_id"].clean(row) or build_place_id(
+            name=row["name"], street=row["street"], zip_code=parse_zip_code(row["zip"])
+        )
+
+    def before_import_row(self, row: Row, **kwargs: Any) -> None:
+        row["place_id"] = self.find_key(row) or row["place_id"]
 
     def after_init_instance(self, instance: Place, *args: Any, **kwargs: Any) -> None:
         instance.clear_approximate_coordinates()
 
-    def before_save_instance(self, instance: Place, *args: Any, **kwargs: Any) -> None:
-        record_edited_fields(instance)
+    def clean_instance(self, instance: Place) -> None:
+        clean_place(instance, zip_code=self.zip_codes.get(instance.zip_code))
+
+    def after_import_row(self, row: Row, row_result: RowResult, **kwargs: Any) -> None:
+        if row_result.is_update():
+            record_edited_fields(row_result.instance, stored_place=row_result.original)
 
     def export_resource(self, instance: Place, **kwargs: Any) -> list[Any]:
         instance.clear_approximate_coordinates()

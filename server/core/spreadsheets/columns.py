@@ -1,12 +1,17 @@
 import re
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Sequence
+from contextlib import suppress
 from typing import Any
 
 from django.utils.text import Truncator
 from import_export.fields import Field
+from tablib import Dataset
 
 MAX_QUOTED_LENGTH = 60
 CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f]")
+
+# The text of each cell, by column name.
+Row = dict[str, str]
 
 
 class Column(Field):
@@ -34,7 +39,7 @@ class Column(Field):
         self.blank_value = blank_value
         self.aliases = aliases
 
-    def clean(self, row: Mapping[str, str], **kwargs: Any) -> Any:
+    def clean(self, row: Row, **kwargs: Any) -> Any:
         text = row.get(self.column_name, "")
         if not text and self.is_required:
             raise ValueError("Enter a value.")
@@ -47,6 +52,13 @@ class Column(Field):
         except ValueError as error:
             quoted_text = Truncator(text).chars(MAX_QUOTED_LENGTH)
             raise ValueError(f"“{quoted_text}” is not valid. {error}") from None
+
+    def collect_valid_values(self, dataset: Dataset) -> set[Any]:
+        values = set()
+        for text in set(dataset[self.column_name]):
+            with suppress(ValueError):
+                values.add(self.clean({self.column_name: text}))
+        return values
 
     def export(self, instance: Any, **kwargs: Any) -> Any:
         value = self.get_value(instance)

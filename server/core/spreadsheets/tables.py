@@ -13,7 +13,7 @@ from core.spreadsheets.formats import (
 )
 from core.text_search import normalize_label
 
-Row = Sequence[str]
+Cells = Sequence[str]
 
 
 @dataclass
@@ -24,7 +24,7 @@ class Table:
     ignored_headings: list[str]
 
 
-def match_headings(row: Row, columns: Sequence[Column]) -> dict[int, str]:
+def match_headings(row: Cells, columns: Sequence[Column]) -> dict[int, str]:
     """Return the column name of each cell in `row` that is a known heading, by cell index."""
     names_by_label = {
         normalize_label(heading): column.column_name
@@ -44,7 +44,7 @@ def validate_header(column_names: list[str], columns: Sequence[Column], row_numb
             raise SpreadsheetError(f"Row {row_number}: column {name} appears {count} times.")
 
 
-def extract_table(grid: Sequence[Row], columns: Sequence[Column]) -> Table:
+def extract_table(grid: Sequence[Cells], columns: Sequence[Column]) -> Table:
     header = max(grid[:HEADER_SEARCH_ROW_COUNT], key=lambda row: len(match_headings(row, columns)))
     header_number = grid.index(header) + 1
     names_by_index = match_headings(header, columns)

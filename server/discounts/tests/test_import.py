@@ -85,10 +85,19 @@ def test_conflicting_rows_are_refused():
     assert messages == ["Row 3: Row 2 has the same discount offer. Remove one."]
 
 
-def test_second_import_updates_the_offer_despite_the_case_of_its_chain():
-    import_offers(CLEAN_FILE.replace("CVS", "Corner Drug"))
+def test_query_count_is_independent_of_the_row_count(django_assert_max_num_queries):
+    rows = [ROW.replace(",100,", f",{quantity},") for quantity in range(1, 51)]
+    import_offers("\n".join([HEADER, *rows[:25]]).replace("7.40", "9"))
 
-    import_offers(CLEAN_FILE.replace("CVS,7.40", "CORNER DRUG,9"))
+    with django_assert_max_num_queries(20):
+        assert import_offers("\n".join([HEADER, *rows])) == []
+
+
+@pytest.mark.parametrize("chain", ["PEÑA’S DRUG", "Penas drug"])
+def test_second_import_updates_the_offer_despite_the_spelling_of_its_chain(chain):
+    import_offers(CLEAN_FILE.replace("CVS", "Peña’s Drug"))
+
+    import_offers(CLEAN_FILE.replace("CVS,7.40", f"{chain},9"))
 
     assert DiscountOffer.objects.get().price == 9
 

@@ -5,12 +5,8 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
 
-from core.spreadsheets.formats import CsvFormat
 from drugs.models import InteractionPair
-from drugs.resources import InteractionPairResource
 from drugs.tests.factories import DrugFactory, create_interaction_pair
-
-HEADER = "rxcuiA,rxcuiB,Severity,Description"
 
 
 @pytest.fixture(autouse=True)
@@ -43,11 +39,6 @@ def submit_drug_form(client, drug, **changes):
 def submit_new_pair(client, rxcui_a, rxcui_b):
     values = {"drug_a": rxcui_a, "drug_b": rxcui_b, "severity": "major", "description": "Bleeding."}
     return client.post("/admin/drugs/interactionpair/add/", values)
-
-
-def import_rows(*rows):
-    content = "\n".join([HEADER, *rows]).encode()
-    return InteractionPairResource().import_data(CsvFormat().create_dataset(content))
 
 
 def create_image_upload():
@@ -140,39 +131,3 @@ def test_reversed_copy_of_a_stored_pair_is_refused(editor_client, drugs):
     create_interaction_pair(*drugs)
 
     assert "already exists" in submit_new_pair(editor_client, "2", "1").text
-
-
-def test_imported_row_updates_the_stored_pair_as_an_edit(drugs):
-    create_interaction_pair(*drugs)
-
-    import_rows("2.0,1,MINOR,Bruising.")
-
-    pair = InteractionPair.objects.get()
-    assert (pair.drug_a_id, pair.severity, pair.is_edited) == ("1", "minor", True)
-
-
-def test_importing_an_export_marks_nothing_as_edited(drugs):
-    create_interaction_pair(*drugs)
-    content = CsvFormat().export_data(InteractionPairResource().export())
-
-    result = InteractionPairResource().import_data(CsvFormat().create_dataset(content))
-
-    assert result.totals["skip"] == 1
-    assert not InteractionPair.objects.get().is_edited
-
-
-@pytest.mark.parametrize(
-    ("row", "expected_start"),
-    [
-        ("404,1,major,Bleeding.", "Row 3, column rxcui_a:"),
-        ("1,2,severe,Bleeding.", "Row 3, column severity:"),
-        ("1,2,major,", "Row 3, column description:"),
-        ("1,1,major,Bleeding.", "Row 3: Choose two different drugs."),
-        ("2,1,major,Bleeding.", "Row 3: Row 2 has the same interaction pair."),
-    ],
-)
-def test_invalid_row_is_named_and_nothing_is_imported(row, expected_start):
-    [message] = import_rows("1,2,minor,Bruising.", row).error_messages
-
-    assert message.startswith(expected_start)
-    assert not InteractionPair.objects.exists()

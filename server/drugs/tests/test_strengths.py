@@ -12,6 +12,7 @@ from drugs.strengths import normalize_strength
         ("100,000 units/mL", "100,000 units/mL"),
         ("90µg/puff", "90 mcg/puff"),
         ("600 mg-42.90 mg/5 mL", "600 mg-42.9 mg/5 mL"),
+        ("1,234.50 mg", "1,234.5 mg"),
         ("0,05 mg", "0.05 mg"),
     ],
 )

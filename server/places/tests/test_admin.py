@@ -78,6 +78,21 @@ def test_absent_column_keeps_the_stored_value():
     assert Place.objects.get().hours == "24/7"
 
 
+def test_import_records_the_edited_fields():
+    import_place()
+
+    import_place(hours="24/7")
+
+    assert Place.objects.get().edited_fields == ["hours"]
+
+
+def test_query_count_is_independent_of_the_row_count(django_assert_max_num_queries):
+    rows = [f"doctor,Clinic {number},12 Main St,02134" for number in range(50)]
+
+    with django_assert_max_num_queries(20):
+        assert import_csv(PlaceResource, "\n".join([",".join(CELLS), *rows])) == []
+
+
 def test_new_zip_code_moves_an_approximate_place():
     import_place(place_id="fernwood")
 

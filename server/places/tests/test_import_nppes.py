@@ -41,7 +41,7 @@ def edit_place(**fields):
     place = Place.objects.get()
     for name, value in fields.items():
         setattr(place, name, value)
-    record_edited_fields(place)
+    record_edited_fields(place, stored_place=Place.objects.get(pk=place.pk))
     place.save()
 
 
