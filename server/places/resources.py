@@ -104,6 +104,19 @@ class PlaceResource(SpreadsheetResource):
     def after_init_instance(self, instance: Place, *args: Any, **kwargs: Any) -> None:
         instance.clear_approximate_coordinates()
 
+    def import_instance(self, instance: Place, row: Row, **kwargs: Any) -> None:
+        stored_zip_code, stored_street = instance.zip_code, instance.street
+        super().import_instance(instance, row, **kwargs)
+        # An absent column keeps its stored value, unless that belongs to the previous address.
+        if instance.zip_code != stored_zip_code:
+            outdated_names = ["city", "state", "lat", "lng"]
+        elif normalize_label(instance.street) != normalize_label(stored_street):
+            outdated_names = ["lat", "lng"]
+        else:
+            outdated_names = []
+        for name in outdated_names:
+            self.fields[name].save(instance, row)
+
     def clean_instance(self, instance: Place) -> None:
         clean_place(instance, zip_code=self.zip_codes.get(instance.zip_code))
 

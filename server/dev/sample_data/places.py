@@ -45,7 +45,7 @@ MAX_OFFSET_DEGREES = 0.012
 INCOMPLETE_FRACTION = 0.2
 
 
-def describe_places(random: Random) -> Iterator[dict[str, Any]]:
+def generate_place_fields(random: Random) -> Iterator[dict[str, Any]]:
     """Yield the fields of one metro area's places, apart from their address and phone."""
     for specialty in Specialty:
         for neighborhood in random.sample(NEIGHBORHOODS, PRACTICE_COUNTS.get(specialty, 1)):
@@ -90,7 +90,7 @@ def list_metro_zip_codes(downtown: ZipCode) -> list[ZipCode]:
 def build_metro_places(*, downtown: ZipCode, area_code: str) -> Iterator[Place]:
     random = Random(downtown.code)
     zip_codes = list_metro_zip_codes(downtown)
-    for index, fields in enumerate(describe_places(random)):
+    for index, fields in enumerate(generate_place_fields(random)):
         zip_code = zip_codes[int(random.triangular(0, len(zip_codes), 0))]
         place = Place(
             place_id=f"{ID_PREFIX}{downtown.code}-{index}",

@@ -25,8 +25,8 @@ def create_product(*, stock: dict[str, int], **fields: Any) -> None:
         Variant(product=product, label=label, stock=unit_count, position=position)
         for position, (label, unit_count) in enumerate(stock.items())
     )
-    with (PRODUCTS_DIRECTORY / "pictures" / f"{product.pk}.png").open("rb") as picture:
-        ProductImage.objects.create(product=product, image=reencode_image(File(picture)))
+    with (PRODUCTS_DIRECTORY / "images" / f"{product.pk}.png").open("rb") as image_file:
+        ProductImage.objects.create(product=product, image=reencode_image(File(image_file)))
 
 
 def load_sample_data() -> None:

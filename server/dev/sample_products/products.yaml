@@ -1,5 +1,5 @@
 # Fictional products, in display order. `stock` maps each variant's label to its unit count.
-# After editing pictures/<id>.svg, render it: rsvg-convert -w 800 -o <id>.png <id>.svg
+# After editing images/<id>.svg, render it: rsvg-convert -w 800 -o <id>.png <id>.svg
 
 - id: digital-thermometer
   category_id: health

@@ -3,12 +3,23 @@ from django.urls import Resolver404, resolve
 from django.utils import timezone
 
 
-def test_clock_is_set_until_it_is_restored(guest_client):
+@pytest.fixture
+def override_clock(guest_client):
     guest_client.put("/dev/clock", {"now": "2001-02-03T12:00:00Z"})
-    overridden_year = timezone.now().year
+    yield
     guest_client.delete("/dev/clock")
 
-    assert overridden_year == 2001 != timezone.now().year
+
+@pytest.mark.usefixtures("override_clock")
+def test_put_sets_the_clock():
+    assert timezone.now().year == 2001
+
+
+@pytest.mark.usefixtures("override_clock")
+def test_delete_restores_the_system_clock(guest_client):
+    guest_client.delete("/dev/clock")
+
+    assert timezone.now().year > 2001
 
 
 def test_production_has_no_clock_endpoint():

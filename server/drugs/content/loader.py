@@ -49,8 +49,17 @@ def build_drug_fields(entry: Entry, entries: dict[str, Entry]) -> Entry:
     }
 
 
+def index_by_name(drug_entries: dict[str, Entry]) -> dict[str, Entry]:
+    drugs_by_name: dict[str, Entry] = {}
+    for rxcui, entry in drug_entries.items():
+        if entry["name"] in drugs_by_name:
+            raise ContentError(f"drugs: {entry['name']} ({rxcui}): name: Another entry has it.")
+        drugs_by_name[entry["name"]] = entry
+    return drugs_by_name
+
+
 def read_pairs(content_directory: Path, drug_entries: dict[str, Entry]) -> dict[str, Entry]:
-    drugs_by_name = {entry["name"]: entry for entry in drug_entries.values()}
+    drugs_by_name = index_by_name(drug_entries)
     groups = read_entries(
         content_directory / "drug_groups",
         DrugGroupEntrySerializer,

@@ -55,4 +55,6 @@ def read_rows(path: Path, *, show_progress: bool) -> Iterator[Row]:
                 f"end with '|', found {len(values)}. Use the file as NLM published it."
             )
         if values[source_index] == "RXNORM":
+            if "\0" in line:
+                raise CommandError(f"{path}: line {line_number}: contains a NUL character.")
             yield dict(zip(columns, values, strict=True))

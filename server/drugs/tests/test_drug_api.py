@@ -70,14 +70,21 @@ def test_page_of_a_combination_lists_its_ingredients(guest_client):
     assert page["ingredients"] == ["amoxicillin", "clavulanate"]
 
 
-def test_page_lists_related_conditions_in_one_query(guest_client, django_assert_num_queries):
+def test_page_costs_one_query(guest_client, django_assert_num_queries):
+    drug = DrugFactory()
+    drug.conditions.add(*ConditionFactory.create_batch(2))
+
+    with django_assert_num_queries(1):
+        guest_client.get(f"/drugs/{drug.rxcui}")
+
+
+def test_page_lists_related_conditions(guest_client):
     drug = DrugFactory()
     drug.conditions.add(
         ConditionFactory(id="teething", title="Teething"), ConditionFactory(id="flu", title="Flu")
     )
 
-    with django_assert_num_queries(1):
-        page = guest_client.get(f"/drugs/{drug.rxcui}").json()
+    page = guest_client.get(f"/drugs/{drug.rxcui}").json()
 
     assert page["relatedConditions"] == [
         {"id": "flu", "title": "Flu"},

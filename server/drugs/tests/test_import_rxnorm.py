@@ -162,6 +162,13 @@ def test_combination_without_ingredients_is_reported_as_skipped(release_director
     assert "1 skipped: combination with fewer than 2 ingredients" in run_import(release_directory)
 
 
+def test_nul_character_is_named(release_directory):
+    append_concept_line(release_directory, format_concept("10", "IN", "gamma\0mine"))
+
+    with pytest.raises(CommandError, match="RXNCONSO.RRF: line 10: contains a NUL"):
+        run_import(release_directory)
+
+
 def test_truncated_line_is_named_and_nothing_is_imported(release_directory):
     append_concept_line(release_directory, "10|ENG||")
 

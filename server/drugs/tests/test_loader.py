@@ -1,5 +1,6 @@
 import pytest
 import yaml
+from django.core.management import CommandError, call_command
 
 from core.content.files import ContentError
 from drugs.content.loader import load_drug_content
@@ -71,6 +72,21 @@ def test_combination_gets_the_names_of_its_ingredients(load_entries):
 def test_unknown_ingredient_is_an_error(load_entries):
     with pytest.raises(ContentError, match="404 is not a single-ingredient entry"):
         load_entries(drugs=[IBUPROFEN, build_drug_entry("4", "mixture", ingredients=["1", "404"])])
+
+
+def test_repeated_drug_name_is_an_error(load_entries):
+    with pytest.raises(ContentError, match=r"ibuprofen \(2\): name: Another entry"):
+        load_entries(drugs=[IBUPROFEN, build_drug_entry("2", "ibuprofen")])
+
+
+def test_missing_content_directory_deletes_nothing(load_entries, settings, tmp_path):
+    load_entries(drugs=[IBUPROFEN])
+    settings.CONTENT_DIRECTORY = tmp_path / "missing"
+
+    with pytest.raises(CommandError, match="has no YAML files"):
+        call_command("load_content")
+
+    assert Drug.objects.exists()
 
 
 def test_dose_limit_removed_from_the_file_is_cleared(load_entries):

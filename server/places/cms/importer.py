@@ -8,6 +8,7 @@ from typing import Any
 from django.core.management import BaseCommand, CommandParser
 from django.db import reset_queries
 
+from core.bulk_loading import split_into_batches
 from places.cleaning import fill_in_location
 from places.cms.reading import Record, read_records
 from places.cms.rows import ExcludedRowError, InvalidRowError, UnidentifiedRowError
@@ -109,6 +110,6 @@ class ImportCommand(BaseCommand):
         reset_queries()
 
     def remove_places(self, place_ids: list[str]) -> None:
-        for start in range(0, len(place_ids), BATCH_SIZE):
-            Place.objects.filter(pk__in=place_ids[start : start + BATCH_SIZE]).delete()
+        for batch in split_into_batches(place_ids, BATCH_SIZE):
+            Place.objects.filter(pk__in=batch).delete()
         self.outcome_counts["removed"] += len(place_ids)

@@ -39,6 +39,7 @@ HEADINGS = {
     },
 }
 TAXONOMY_KEYS = [(f"taxonomy_{number}", f"is_primary_{number}") for number in TAXONOMY_NUMBERS]
+PERSON_ENTITY_TYPE = "1"
 ORGANIZATION_ENTITY_TYPE = "2"
 DOING_BUSINESS_AS_NAME_TYPE = "3"
 WITHHELD_VALUE = "<UNAVAIL>"
@@ -65,7 +66,9 @@ def classify_record(record: Record) -> tuple[PlaceKind, list[str]]:
     )
     if record["entity_type"] == ORGANIZATION_ENTITY_TYPE:
         return classify_organization(codes=codes, primary_code=primary_code)
-    return classify_person(codes=codes, primary_code=primary_code)
+    if record["entity_type"] == PERSON_ENTITY_TYPE:
+        return classify_person(codes=codes, primary_code=primary_code)
+    raise InvalidRowError("Entity Type Code is neither 1 nor 2")
 
 
 def get_trade_name(record: Record) -> str:

@@ -36,13 +36,18 @@ def parse_records(lines: Iterator[str], *, headings: Mapping[str, str]) -> Itera
     rows = csv.reader(chain([header_line], lines), delimiter=detect_delimiter(header_line))
     header = next(rows)
     indexes = find_column_indexes(header, headings)
+    has_rows = False
     for row in rows:
         if not any(cell.strip() for cell in row):
             continue
+        has_rows = True
         if len(row) == len(header):
-            yield {key: row[index].strip() for key, index in indexes.items()}
+            # A program that reads a column as numbers saves the code 2 as "2.0".
+            yield {key: row[index].strip().removesuffix(".0") for key, index in indexes.items()}
         else:
             yield None
+    if not has_rows:
+        raise CommandError("The file has no rows below its header.")
 
 
 def read_records(

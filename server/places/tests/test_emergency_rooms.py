@@ -31,8 +31,14 @@ def test_omits_hospital_without_emergency_room_for_babies(guest_client, fields):
     assert list_names(guest_client) == []
 
 
-def test_lists_five_hospitals_with_one_query(guest_client, django_assert_num_queries):
+def test_lists_at_most_five_hospitals(guest_client):
     EmergencyRoomFactory.create_batch(6)
 
+    assert len(list_names(guest_client)) == 5
+
+
+def test_list_costs_one_query(guest_client, django_assert_num_queries):
+    EmergencyRoomFactory.create_batch(3)
+
     with django_assert_num_queries(1):
-        assert len(list_names(guest_client)) == 5
+        list_names(guest_client)

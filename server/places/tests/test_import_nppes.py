@@ -45,12 +45,32 @@ def edit_place(**fields):
     place.save()
 
 
-def test_doctor_is_imported_in_mixed_case(import_providers):
+@pytest.mark.parametrize(
+    ("attribute", "expected_value"),
+    [
+        ("place_id", "npi-1000000001"),
+        ("name", "Ann McKay, MD"),
+        ("phone", "(617) 555-0100"),
+        ("address", "12 Main St, Ste 4, Allston, MA 02134"),
+    ],
+)
+def test_cell_is_converted(import_providers, attribute, expected_value):
     import_providers(PEDIATRICIAN)
 
-    place = Place.objects.get(pk="npi-1000000001")
-    assert (place.name, place.phone) == ("Ann McKay, MD", "(617) 555-0100")
-    assert place.address == "12 Main St, Ste 4, Allston, MA 02134"
+    assert getattr(Place.objects.get(), attribute) == expected_value
+
+
+def test_codes_saved_as_decimal_numbers_change_nothing(import_providers):
+    import_providers(PHARMACY)
+
+    report = import_providers(PHARMACY | {"npi": "1000000001.0", "entity_type": "2.0"})
+
+    assert "1 unchanged" in report
+
+
+def test_file_without_rows_is_refused(import_providers):
+    with pytest.raises(CommandError, match="no rows below its header"):
+        import_providers()
 
 
 def test_position_is_the_center_of_the_zip_code(import_providers):
@@ -99,6 +119,7 @@ def test_withheld_trade_name_gives_the_legal_name(import_providers):
         (PEDIATRICIAN | {"country": "DE", "zip": "10001"}, "outside the US"),
         (PEDIATRICIAN | {"zip": "00000"}, "unknown zip code"),
         (PEDIATRICIAN | {"npi": "1E+09"}, "invalid NPI"),
+        (PHARMACY | {"entity_type": "Organization"}, "Entity Type Code is neither 1 nor 2"),
         (PEDIATRICIAN | {"last_name": "A" * 300}, "invalid name"),
     ],
 )

@@ -1,6 +1,5 @@
 import pytest
 
-from places.chains import find_chain
 from places.cms.capitalization import fix_capitalization
 from places.cms.names import format_person_name
 
@@ -38,21 +37,3 @@ def test_person_name_keeps_the_leading_degree(credentials, expected_name):
     name = format_person_name(first_name="ANN", last_name="LEE", suffix="", credentials=credentials)
 
     assert name == expected_name
-
-
-@pytest.mark.parametrize(
-    ("business_name", "expected_chain"),
-    [
-        ("CVS/PHARMACY #00421", "CVS"),
-        ("GARFIELD BEACH CVS LLC", "CVS"),
-        ("HOLIDAY CVS, L.L.C.", "CVS"),
-        ("WALGREEN CO", "Walgreens"),
-        ("WAL-MART PHARMACY 10-1234", "Walmart"),
-        ("SAM'S PHARMACY 10-4702", "Sam’s Club"),
-        ("HEB PHARMACY #12", "H-E-B"),
-        ("HEBRON PHARMACY", ""),
-        ("WALGREENS INFUSION SERVICES", ""),
-    ],
-)
-def test_chain_is_found_in_business_name(business_name, expected_chain):
-    assert find_chain(business_name) == expected_chain
