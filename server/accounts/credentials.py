@@ -5,8 +5,8 @@ from django.contrib.auth.password_validation import validate_password
 from django.core.exceptions import ValidationError
 from django.db import IntegrityError, transaction
 
-from accounts.models import DeviceSession, PasswordReset, User
-from accounts.sessions import hash_token, revoke_sessions
+from accounts.models import DeviceSession, PasswordReset, User, hash_token
+from accounts.sessions import revoke_sessions
 from core.errors import ApiError
 
 

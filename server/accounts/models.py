@@ -1,12 +1,21 @@
+import hashlib
 import secrets
 import uuid
 from typing import Any, ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
-from django.db import models
+from django.db import models, transaction
 from django.db.models.functions import Lower
 from django.utils import timezone
+
+
+def generate_token() -> str:
+    return secrets.token_urlsafe(32)
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
 
 
 class UserManager(BaseUserManager["User"]):
@@ -47,16 +56,22 @@ class User(AbstractBaseUser, PermissionsMixin):
     def clean(self) -> None:
         self.email = UserManager.normalize_email(self.email)
 
+    @transaction.atomic
+    def check_password(self, raw_password: str) -> bool:
+        """Keep the sessions when Django hashes the same password again with newer parameters."""
+        previous_hash = self.password
+        is_correct = super().check_password(raw_password)
+        if self.password != previous_hash:
+            sessions = self.device_sessions.filter(password_digest=hash_token(previous_hash))
+            sessions.update(password_digest=hash_token(self.password))
+        return is_correct
+
 
 class StaffAccount(User):
     """The users that the back office lists. Caregivers' accounts are not among them."""
 
     class Meta:
         proxy = True
-
-
-def generate_token() -> str:
-    return secrets.token_urlsafe(32)
 
 
 class DeviceSession(models.Model):

@@ -1,21 +1,16 @@
 """Creation, lookup and revocation of device sessions."""
 
-import hashlib
 from datetime import timedelta
 
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from accounts.models import DeviceSession, User, generate_token
+from accounts.models import DeviceSession, User, generate_token, hash_token
 from live_updates.publishing import publish_revocation
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_WRITE_INTERVAL = timedelta(days=1)
 MAX_SESSIONS_PER_USER = 50
-
-
-def hash_token(token: str) -> str:
-    return hashlib.sha256(token.encode()).hexdigest()
 
 
 def revoke_sessions(*, sessions: QuerySet[DeviceSession]) -> None:
