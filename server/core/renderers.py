@@ -1,8 +1,10 @@
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from djangorestframework_camel_case.util import camelize
 from rest_framework.renderers import JSONRenderer
+from rest_framework.utils.encoders import JSONEncoder
 
 CONTAINER_TYPES = (dict, list, tuple)
 
@@ -25,7 +27,9 @@ def camelize_keys(data: Any) -> Any:
 
 
 class CachingCamelCaseJSONRenderer(JSONRenderer):
-    """Unlike the library's renderer, converts each distinct key only once."""
+    """Unlike the library's renderer, converts each distinct key once, and encodes with orjson."""
 
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
-        return super().render(camelize_keys(data), *args, **kwargs)
+        if data is None:
+            return b""
+        return orjson.dumps(camelize_keys(data), JSONEncoder().default, orjson.OPT_UTC_Z)
