@@ -1,24 +1,30 @@
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from django.db.models import Max, OuterRef, QuerySet, Subquery
+from django.db.models import Func, JSONField, Max, OuterRef, QuerySet, Subquery
 from django.utils import timezone
 
 from discounts.models import DiscountOffer
 from drugs.strengths import build_strength_sort_key, normalize_strength
-from places.geometry import Coordinates, build_chord_length_expression
+from places.geometry import Coordinates, build_chord_length_expression, calculate_chord_length
 from places.models import Place
 from places.search import (
     calculate_covering_radius_km,
     filter_branches,
     get_distance_km,
-    order_by_distance,
 )
 
 # The US time zone in which a day ends last.
 WESTERNMOST_TIME_ZONE = "Pacific/Pago_Pago"
+
+BRANCH_FIELDS = [field.name for field in Place._meta.fields if not field.generated]
+# A subquery returns one column, so the values of a branch are one JSON array.
+BRANCH_ROWS = filter_branches(chain_key=OuterRef("chain_key")).values_list(
+    Func(*BRANCH_FIELDS, function="jsonb_build_array", output_field=JSONField())
+)
 
 
 @dataclass
@@ -57,21 +63,22 @@ def list_offer_options(*, rxcui: str) -> list[Any]:
     )
 
 
+def build_pharmacy(branch_values: list[Any], *, origin: Coordinates) -> Place:
+    """Return the Place of a row of BRANCH_ROWS, annotated for get_distance_km."""
+    pharmacy: Any = Place(**dict(zip(BRANCH_FIELDS, branch_values, strict=True)))
+    pharmacy.chord_length = calculate_chord_length(origin, Coordinates(pharmacy.lat, pharmacy.lng))
+    return pharmacy
+
+
 def attach_nearest_branches(
     offers: QuerySet[DiscountOffer], *, origin: Coordinates
-) -> list[LocalOffer]:
-    """Return the offers whose chain has a branch, at any distance."""
-    branches = filter_branches(chain_key=OuterRef("chain_key"))
-    nearest_branch = branches.order_by(build_chord_length_expression(origin)).values("pk")[:1]
-    annotated_offers = list(offers.annotate(branch_id=Subquery(nearest_branch)))
-
-    pharmacies = Place.objects.filter(pk__in={offer.branch_id for offer in annotated_offers})
-    pharmacies_by_id = {place.pk: place for place in order_by_distance(pharmacies, origin=origin)}
-    return [
-        LocalOffer(offer, pharmacy, get_distance_km(pharmacy))
-        for offer in annotated_offers
-        if (pharmacy := pharmacies_by_id.get(offer.branch_id))
-    ]
+) -> Iterator[LocalOffer]:
+    """Yield the offers whose chain has a branch, at any distance."""
+    nearest_branch = BRANCH_ROWS.order_by(build_chord_length_expression(origin))[:1]
+    for offer in offers.annotate(branch_values=Subquery(nearest_branch)):
+        if offer.branch_values:
+            pharmacy = build_pharmacy(offer.branch_values, origin=origin)
+            yield LocalOffer(offer, pharmacy, get_distance_km(pharmacy))
 
 
 def search_offers(

@@ -62,6 +62,9 @@ def convert_chord_length_to_km(chord_length: float) -> float:
     return 2 * EARTH_RADIUS_KM * math.asin(min(chord_length / 2, 1))
 
 
+def calculate_chord_length(first: Coordinates, second: Coordinates) -> float:
+    return math.dist(calculate_unit_vector(first), calculate_unit_vector(second))
+
+
 def calculate_distance_km(first: Coordinates, second: Coordinates) -> float:
-    chord_length = math.dist(calculate_unit_vector(first), calculate_unit_vector(second))
-    return convert_chord_length_to_km(chord_length)
+    return convert_chord_length_to_km(calculate_chord_length(first, second))
