@@ -33,13 +33,12 @@ class AttemptThrottle(SimpleRateThrottle):
     def get_cache_key(self, request: Request, view: APIView) -> str:
         return self.digest
 
-    @transaction.atomic
-    def record_attempt(self, request: Request) -> None:
+    def record_attempt(self, request: Request) -> bool:
+        """Return whether the attempt is allowed. Call it inside a transaction."""
         # allow_request reads and then writes the history, which loses concurrent attempts.
         with connection.cursor() as cursor:
             cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [self.digest])
-        if not self.allow_request(request, APIView()):
-            raise TooManyAttemptsError(wait_seconds=self.wait() or 1)
+        return self.allow_request(request, APIView())
 
 
 def throttle_attempt(request: Request, *, scope: str, identifier: str) -> None:
@@ -48,8 +47,14 @@ def throttle_attempt(request: Request, *, scope: str, identifier: str) -> None:
     Call it outside a transaction, because a rollback would discard the count.
     """
     ip_address = BaseThrottle().get_ident(request)
-    AttemptThrottle(scope="ip_address", identifier=ip_address).record_attempt(request)
-    AttemptThrottle(scope=scope, identifier=identifier).record_attempt(request)
+    throttles = [
+        AttemptThrottle(scope="ip_address", identifier=ip_address),
+        AttemptThrottle(scope=scope, identifier=identifier),
+    ]
+    with transaction.atomic():
+        exceeded = next((item for item in throttles if not item.record_attempt(request)), None)
+    if exceeded:
+        raise TooManyAttemptsError(wait_seconds=exceeded.wait() or 1)
 
 
 def delete_expired_counters() -> None:

@@ -13,6 +13,9 @@ class BabyProfileQuerySet(models.QuerySet["BabyProfile"]):
     def filter_by_member(self, user: User) -> "BabyProfileQuerySet":
         return self.filter(members__user=user)
 
+    def lock_rows(self) -> "BabyProfileQuerySet":
+        return self.select_for_update(of=["self"], no_key=True)
+
     def annotate_is_shared(self) -> "BabyProfileQuerySet":
         other_members = BabyMember.objects.filter(baby=models.OuterRef("pk")).exclude(
             user=models.OuterRef("user")
@@ -57,6 +60,10 @@ class BabyMember(models.Model):
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+def list_member_user_ids(*, baby_id: uuid.UUID) -> list[uuid.UUID]:
+    return list(BabyMember.objects.filter(baby_id=baby_id).values_list("user_id", flat=True))
 
 
 class Invitation(models.Model):

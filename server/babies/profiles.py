@@ -12,9 +12,10 @@ from django.utils import timezone
 
 from accounts.locking import lock_user
 from accounts.models import User
-from babies.models import BabyMember, BabyProfile
+from babies.models import BabyMember, BabyProfile, list_member_user_ids
 from core.errors import ApiError
-from live_updates.publishing import publish_baby_change
+from core.idempotency import create_or_get
+from live_updates.publishing import publish_baby_change, publish_change
 from medications.editing import apply_time_zone_change
 from medications.photos import delete_photos_on_commit
 
@@ -23,7 +24,7 @@ MAX_AGE_YEARS = 18
 
 
 def lock_baby(*, baby_id: UUID) -> BabyProfile:
-    return get_object_or_404(BabyProfile.objects.select_for_update(no_key=True), pk=baby_id)
+    return get_object_or_404(BabyProfile.objects.lock_rows(), pk=baby_id)
 
 
 def require_owner(*, baby: BabyProfile, user: User) -> None:
@@ -47,7 +48,6 @@ def add_member(*, baby: BabyProfile, user: User) -> None:
         message = f"You can have up to {MAX_BABIES_PER_USER} baby profiles. Remove one first."
         raise ApiError(message, code="too_many_babies")
     BabyMember.objects.create(baby=baby, user=user)
-    publish_baby_change(baby_id=baby.pk, resource="babies")
 
 
 @transaction.atomic
@@ -55,11 +55,10 @@ def create_baby(*, user: User, baby_id: UUID, fields: dict[str, Any]) -> None:
     """Create the profile. A repeated request with the same `baby_id` updates it instead."""
     validate_birth_date(birth_date=fields["birth_date"], time_zone=fields["time_zone"])
     lock_user(user=user)
-    baby, is_created = BabyProfile.objects.get_or_create(
-        pk=baby_id, defaults={"user": user, **fields}
-    )
+    baby, is_created = create_or_get(BabyProfile(pk=baby_id, user=user, **fields))
     if is_created:
         add_member(baby=baby, user=user)
+        publish_change(user_ids=[user.pk], resource="babies")
     elif baby.user_id == user.pk:
         update_baby(baby_id=baby_id, fields=fields)
     else:
@@ -83,6 +82,6 @@ def update_baby(*, baby_id: UUID, fields: dict[str, Any]) -> None:
 @transaction.atomic
 def delete_baby(*, baby_id: UUID) -> None:
     baby = lock_baby(baby_id=baby_id)
-    publish_baby_change(baby_id=baby.pk, resource="babies")
+    publish_change(user_ids=list_member_user_ids(baby_id=baby.pk), resource="babies")
     delete_photos_on_commit(medications=baby.medications.all())
     baby.delete()

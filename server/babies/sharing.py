@@ -11,10 +11,10 @@ from django.utils.crypto import get_random_string
 from accounts.codes import hash_code
 from accounts.locking import lock_user
 from accounts.models import User
-from babies.models import BabyMember, BabyProfile, Invitation
+from babies.models import BabyMember, BabyProfile, Invitation, list_member_user_ids
 from babies.profiles import add_member, lock_baby, require_owner
 from core.errors import ApiError
-from live_updates.publishing import publish_baby_change, publish_change
+from live_updates.publishing import publish_change
 
 INVITATION_LIFETIME = timedelta(hours=48)
 MAX_INVITATIONS_PER_BABY = 10
@@ -31,8 +31,8 @@ class InvalidInvitationError(ApiError):
         super().__init__(message, code="invalid_code", field="code")
 
 
-def validate_member_limit(*, baby: BabyProfile) -> None:
-    if baby.members.count() >= MAX_MEMBERS_PER_BABY:
+def validate_member_limit(*, member_count: int) -> None:
+    if member_count >= MAX_MEMBERS_PER_BABY:
         message = f"A baby can have up to {MAX_MEMBERS_PER_BABY} caregivers."
         raise ApiError(message, code="too_many_members")
 
@@ -41,7 +41,7 @@ def validate_member_limit(*, baby: BabyProfile) -> None:
 def create_invitation(*, baby_id: UUID) -> tuple[Invitation, str]:
     """Return a new invitation and its code."""
     baby = lock_baby(baby_id=baby_id)
-    validate_member_limit(baby=baby)
+    validate_member_limit(member_count=baby.members.count())
     now = timezone.now()
     if baby.invitations.filter(expires_at__gt=now).count() >= MAX_INVITATIONS_PER_BABY:
         message = f"You have {MAX_INVITATIONS_PER_BABY} unused invitations. Cancel one first."
@@ -56,21 +56,21 @@ def create_invitation(*, baby_id: UUID) -> tuple[Invitation, str]:
 @transaction.atomic
 def accept_invitation(*, user: User, code: str) -> BabyProfile:
     """Make `user` a member. A refusal rolls back, and so leaves the code usable."""
-    matches = Invitation.objects.filter(code_hash=hash_code(code), expires_at__gt=timezone.now())
-    invitation = matches.first()
-    if invitation is None:
-        raise InvalidInvitationError
+    code_hash = hash_code(code)
     lock_user(user=user)
-    baby = lock_baby(baby_id=invitation.baby_id)
-    # A concurrent request can have used the code while this one waited for the locks.
-    deleted_count, _ = matches.delete()
-    if deleted_count == 0:
+    baby = BabyProfile.objects.filter(invitations__code_hash=code_hash).lock_rows().first()
+    # A concurrent request can have used the code while this one waited for the lock.
+    invitations = Invitation.objects.filter(code_hash=code_hash, expires_at__gt=timezone.now())
+    deleted_count, _ = invitations.delete()
+    if baby is None or deleted_count == 0:
         raise InvalidInvitationError
-    if baby.members.filter(user=user).exists():
+    member_user_ids = list_member_user_ids(baby_id=baby.pk)
+    if user.pk in member_user_ids:
         message = "You already care for this baby. The code is for someone else to use."
         raise ApiError(message, code="already_member", field="code")
-    validate_member_limit(baby=baby)
+    validate_member_limit(member_count=len(member_user_ids))
     add_member(baby=baby, user=user)
+    publish_change(user_ids=[*member_user_ids, user.pk], resource="babies")
     return baby
 
 
@@ -86,7 +86,7 @@ def remove_member(*, baby_id: UUID, member_id: UUID, user: User) -> None:
     elif baby.user_id == user.pk:
         message = "You created this profile, so you can’t leave it. You can delete it instead."
         raise ApiError(message, code="owner_cannot_leave")
-    publish_baby_change(baby_id=baby.pk, resource="babies")
+    publish_change(user_ids=list_member_user_ids(baby_id=baby.pk), resource="babies")
     member.delete()
 
 

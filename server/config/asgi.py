@@ -13,16 +13,17 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 gc.set_threshold(10_000)
 
 # This loads the app registry, which the imports below need.
-http_application = get_asgi_application()
+django_application = get_asgi_application()
 
 from core.body_limits import BodyLimitMiddleware  # noqa: E402
+from core.deferred_callbacks import DeferredCallbackMiddleware  # noqa: E402
 from live_updates.consumers import LiveUpdateConsumer  # noqa: E402
+
+http_application = BodyLimitMiddleware(DeferredCallbackMiddleware(django_application))
 
 # There is no Origin check, because the socket is authenticated by a token and not by a cookie.
 websocket_application = URLRouter(
     [path("live-updates", LiveUpdateConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
 )
 
-application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(http_application), "websocket": websocket_application}
-)
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

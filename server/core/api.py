@@ -7,7 +7,7 @@ from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.serializers import BaseSerializer
 
-shared_serializers: dict[type[BaseSerializer], BaseSerializer] = {}
+shared_serializers: dict[tuple[type[BaseSerializer], bool], BaseSerializer] = {}
 
 
 class GuestAccessMixin:
@@ -17,11 +17,14 @@ class GuestAccessMixin:
     permission_classes: Sequence[Any] = (AllowAny,)
 
 
-def get_shared_serializer(serializer_class: type[BaseSerializer]) -> BaseSerializer:
+def get_shared_serializer(
+    serializer_class: type[BaseSerializer], *, partial: bool = False
+) -> BaseSerializer:
     """Return one instance, without a context, for all requests. Each new one copies its fields."""
-    if serializer_class not in shared_serializers:
-        shared_serializers[serializer_class] = serializer_class()
-    return shared_serializers[serializer_class]
+    key = (serializer_class, partial)
+    if key not in shared_serializers:
+        shared_serializers[key] = serializer_class(partial=partial)
+    return shared_serializers[key]
 
 
 def validate_query(request: Request, serializer_class: type[BaseSerializer]) -> dict[str, Any]:
@@ -30,6 +33,12 @@ def validate_query(request: Request, serializer_class: type[BaseSerializer]) -> 
 
 def validate_body(request: Request, serializer_class: type[BaseSerializer]) -> dict[str, Any]:
     return get_shared_serializer(serializer_class).run_validation(request.data)
+
+
+def validate_partial_body(
+    request: Request, serializer_class: type[BaseSerializer]
+) -> dict[str, Any]:
+    return get_shared_serializer(serializer_class, partial=True).run_validation(request.data)
 
 
 def serialize_instance(instance: Any, serializer_class: type[BaseSerializer]) -> dict[str, Any]:

@@ -3,8 +3,9 @@
 from typing import Any
 
 from celery import Task
-from django.db import transaction
 from kombu import pools
+
+from core.deferred_callbacks import defer_on_commit
 
 BROKER_TIMEOUT_SECONDS = 1
 
@@ -29,4 +30,4 @@ def enqueue_on_commit(task: Task, *args: Any, **kwargs: Any) -> None:
         with pool.acquire(block=True, timeout=BROKER_TIMEOUT_SECONDS) as connection:
             task.apply_async(args, kwargs, connection=connection, retry=False)
 
-    transaction.on_commit(enqueue_task, robust=True)
+    defer_on_commit(enqueue_task)

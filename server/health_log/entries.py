@@ -13,6 +13,7 @@ from django.utils import timezone
 from accounts.models import User
 from babies.models import BabyProfile
 from core.errors import ApiError
+from core.idempotency import create_or_get
 from health_log.models import HealthLogEntry
 from live_updates.publishing import publish_baby_change
 
@@ -39,10 +40,9 @@ def list_recent_entries(*, user: User, baby_id: UUID) -> QuerySet[HealthLogEntry
 @transaction.atomic
 def create_entry(*, user: User, entry_id: UUID, baby_id: UUID, **fields: Any) -> bool:
     """Return whether a row was created. A repeated `entry_id` changes nothing."""
-    babies = BabyProfile.objects.filter_by_member(user).select_for_update(of=["self"], no_key=True)
-    baby = get_object_or_404(babies, id=baby_id)
-    entry, is_created = HealthLogEntry.objects.get_or_create(
-        id=entry_id, defaults={"baby": baby, "recorded_by": user, **fields}
+    baby = get_object_or_404(BabyProfile.objects.filter_by_member(user).lock_rows(), id=baby_id)
+    entry, is_created = create_or_get(
+        HealthLogEntry(id=entry_id, baby=baby, recorded_by=user, **fields)
     )
     if entry.baby_id != baby.id:
         raise Http404

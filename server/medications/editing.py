@@ -10,10 +10,16 @@ from django.shortcuts import get_object_or_404
 from accounts.models import User
 from babies.models import BabyProfile
 from core.errors import ApiError
+from core.idempotency import create_or_get
 from live_updates.publishing import publish_baby_change
 from medications.models import Medication
-from medications.photos import delete_photos_on_commit
-from medications.scheduling import extend_events, extend_outdated_schedules, regenerate_events
+from medications.photos import delete_files_on_commit
+from medications.scheduling import (
+    extend_events,
+    extend_outdated_schedules,
+    generate_first_events,
+    regenerate_events,
+)
 
 MAX_MEDICATIONS_PER_BABY = 100
 
@@ -39,23 +45,22 @@ def create_medication(
     *, user: User, medication_id: UUID, baby_id: UUID, fields: dict[str, Any]
 ) -> tuple[Medication, bool]:
     """Return (medication, is_created). A repeated `medication_id` returns the existing row."""
-    # The lock serializes the retries of one request, and the count against the maximum.
-    babies = BabyProfile.objects.filter_by_member(user).select_for_update(of=["self"], no_key=True)
-    baby = get_object_or_404(babies, id=baby_id)
-    if existing := Medication.objects.filter(id=medication_id).first():
-        if existing.baby_id != baby.id:
-            raise Http404
-        return existing, False
-    if baby.medications.count() >= MAX_MEDICATIONS_PER_BABY:
+    # The lock serializes the count against the maximum.
+    baby = get_object_or_404(BabyProfile.objects.filter_by_member(user).lock_rows(), id=baby_id)
+    medication = Medication(id=medication_id, baby=baby, **fields)
+    validate_schedule(medication)
+    medication, is_created = create_or_get(medication)
+    if medication.baby_id != baby.id:
+        raise Http404
+    if not is_created:
+        return medication, False
+    if baby.medications.count() > MAX_MEDICATIONS_PER_BABY:
         raise ApiError(
             f"A profile holds up to {MAX_MEDICATIONS_PER_BABY} medications. "
             "Delete an old one to add this one.",
             code="too_many_medications",
         )
-    medication = Medication(id=medication_id, baby=baby, **fields)
-    validate_schedule(medication)
-    medication.save()
-    extend_events(medication=medication)
+    generate_first_events(medication=medication)
     publish_schedule_change(baby_id=baby.id)
     return medication, True
 
@@ -63,7 +68,7 @@ def create_medication(
 def update_medication(*, medication: Medication, changes: dict[str, Any]) -> None:
     """The caller has locked the row of `medication`."""
     # Doses of earlier today belong to the schedule as it was before this change.
-    extend_events(medication=medication)
+    extend_events(medications=[medication])
     for name, value in changes.items():
         setattr(medication, name, value)
     validate_schedule(medication)
@@ -80,6 +85,6 @@ def apply_time_zone_change(*, baby: BabyProfile) -> None:
 
 def delete_medication(*, medication: Medication) -> None:
     """The caller has locked the row of `medication`."""
-    delete_photos_on_commit(medications=Medication.objects.filter(id=medication.id))
+    delete_files_on_commit([medication.pill_photo.name])
     medication.delete()
     publish_schedule_change(baby_id=medication.baby_id)

@@ -1,5 +1,6 @@
 import uuid
 from datetime import datetime, timedelta
+from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
 from django.core.files.storage import Storage, storages
@@ -55,6 +56,9 @@ class DoseQuantity(models.Model):
         constraints = [
             models.CheckConstraint(name="%(class)s_positive_amount", condition=Q(dose_amount__gt=0))
         ]
+
+    def get_quantity(self) -> dict[str, Any]:
+        return {"dose_amount": self.dose_amount, "dose_unit": self.dose_unit}
 
 
 class MedicationQuerySet(models.QuerySet["Medication"]):

@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 
 from django.db.models import CharField, F, Q, QuerySet, UUIDField, Value
 from django.db.models.functions import Coalesce
+from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -28,11 +29,10 @@ DOSE_FIELDS = (
 
 # A request only adds its filters to these, which is faster than building the whole queryset.
 EVENT_ROWS = DoseEvent.objects.order_by("scheduled_at", "medication_id").values(*DOSE_FIELDS)
-RECORD_ROWS: QuerySet[DoseRecord, Any] = DoseRecord.objects.values(
+RECORD_ROWS: QuerySet[DoseRecord, Any] = DoseRecord.objects.filter(is_voided=False).values(
     *DOSE_FIELDS, recorder_id=F("recorded_by_id"), recorder_name=F("recorded_by__display_name")
 )
-VALID_RECORD_ROWS = RECORD_ROWS.filter(is_voided=False)
-HISTORY_RECORD_ROWS = VALID_RECORD_ROWS.annotate(dose_time=Coalesce("scheduled_at", "acted_at"))
+HISTORY_RECORD_ROWS = RECORD_ROWS.annotate(dose_time=Coalesce("scheduled_at", "acted_at"))
 HISTORY_EVENT_ROWS = DoseEvent.objects.filter(status=DoseStatus.PENDING).values(
     *DOSE_FIELDS,
     recorder_id=Value(None, UUIDField()),
@@ -84,17 +84,19 @@ def list_records(
     """Return the records that were scheduled for the dates, or acted on during them."""
     baby = get_baby(user=user, baby_id=baby_id)
     start, end = get_time_range(baby=baby, first_date=first_date, last_date=last_date)
-    records = VALID_RECORD_ROWS.filter(
+    records = RECORD_ROWS.filter(
         Q(acted_at__gte=start, acted_at__lt=end) | Q(scheduled_at__gte=start, scheduled_at__lt=end),
         medication__baby=baby,
     )
     return records.order_by("acted_at", "id")
 
 
-def list_history(*, medication: Medication) -> QuerySet[DoseRecord, Any]:
+def list_history(*, user: User, medication_id: UUID) -> QuerySet[DoseRecord, Any]:
     """Return the medication's records and missed events, newest first."""
-    records = HISTORY_RECORD_ROWS.filter(medication=medication)
+    if not Medication.objects.filter_by_member(user).filter(id=medication_id).exists():
+        raise Http404
+    records = HISTORY_RECORD_ROWS.filter(medication_id=medication_id)
     missed_events = HISTORY_EVENT_ROWS.filter(
-        medication=medication, scheduled_at__lte=timezone.now() - MISSED_AFTER
+        medication_id=medication_id, scheduled_at__lte=timezone.now() - MISSED_AFTER
     )
     return records.union(missed_events, all=True).order_by("-dose_time", "id")

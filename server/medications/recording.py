@@ -11,9 +11,11 @@ from django.utils import timezone
 
 from accounts.models import User
 from core.errors import ApiError
+from core.idempotency import create_or_get
 from live_updates.publishing import publish_baby_change
 from medications.models import DoseEvent, DoseRecord, DoseStatus, Medication
-from medications.scheduling import extend_events, get_daily_schedule, regenerate_events
+from medications.planning import get_daily_schedule
+from medications.scheduling import extend_events, regenerate_events
 
 MAX_RECORDS_PER_MEDICATION = 20_000
 
@@ -71,26 +73,28 @@ def record_dose(
     """Return (record, is_created). A repeated `record_id` returns the existing row unchanged."""
     medications = Medication.objects.filter_by_member(user).lock_rows()
     medication = get_object_or_404(medications, id=medication_id)
-    if existing := DoseRecord.objects.filter(id=record_id).first():
-        if existing.medication_id != medication.id:
-            raise Http404
-        return existing, False
-    if medication.records.count() >= MAX_RECORDS_PER_MEDICATION:
+    extend_events(medications=[medication])
+    event = find_event(medication=medication, scheduled_at=scheduled_at)
+    record, is_created = create_or_get(
+        DoseRecord(
+            id=record_id,
+            medication=medication,
+            scheduled_at=scheduled_at,
+            status=status,
+            acted_at=acted_at,
+            dose_amount=dose_amount or (event or medication).dose_amount,
+            dose_unit=dose_unit or (event or medication).dose_unit,
+            recorded_by=user,
+        )
+    )
+    if record.medication_id != medication.id:
+        raise Http404
+    if not is_created:
+        return record, False
+    if medication.records.count() > MAX_RECORDS_PER_MEDICATION:
         message = "This medication’s history is full. Add it again as a new medication."
         raise ApiError(message, code="too_many_records")
 
-    extend_events(medication=medication)
-    event = find_event(medication=medication, scheduled_at=scheduled_at)
-    record = DoseRecord.objects.create(
-        id=record_id,
-        medication=medication,
-        scheduled_at=scheduled_at,
-        status=status,
-        acted_at=acted_at,
-        dose_amount=dose_amount or (event or medication).dose_amount,
-        dose_unit=dose_unit or (event or medication).dose_unit,
-        recorded_by=user,
-    )
     if event:
         update_event_status(event)
         if is_off_schedule(event, medication):
@@ -111,7 +115,7 @@ def void_record(*, user: User, record_id: UUID) -> None:
     record.is_voided = True
     record.save(update_fields=["is_voided"])
     if event := find_event(medication=medication, scheduled_at=record.scheduled_at):
-        extend_events(medication=medication)
+        extend_events(medications=[medication])
         update_event_status(event)
         if event.scheduled_at > timezone.now() or is_off_schedule(event, medication):
             # While it was recorded, edits did not apply to the event, and it covered a slot.

@@ -4,17 +4,18 @@ from typing import TypedDict
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Count, Q
+from django.db.models import Count
 from django.http import Http404
 
 from accounts.locking import lock_user
 from accounts.models import User
 from core.errors import ApiError
-from store.limits import MAX_ORDERS_PER_USER, MAX_UNPAID_ORDERS_PER_USER
+from core.idempotency import create_or_get
+from store.limits import MAX_ORDERS_PER_USER, MAX_TOTAL_CENTS, MAX_UNPAID_ORDERS_PER_USER
 from store.models import Order, OrderLine, OrderStatus, ProductImage, Variant
 from store.money import format_cents
 from store.payments.gateway import PaymentGateway
-from store.stock import adjust_stock, lock_variants
+from store.stock import lock_variants, reserve_stock
 
 
 class CartLine(TypedDict):
@@ -31,13 +32,11 @@ class CartChangedError(ApiError):
 
 def check_order_limits(*, user: User) -> None:
     """The counts include the order that the current transaction has inserted."""
-    counts = user.orders.aggregate(
-        total=Count("pk"), unpaid=Count("pk", filter=Q(status=OrderStatus.PENDING_PAYMENT))
-    )
-    if counts["total"] > MAX_ORDERS_PER_USER:
+    counts_by_status = dict(user.orders.values_list("status").annotate(order_count=Count("*")))
+    if sum(counts_by_status.values()) > MAX_ORDERS_PER_USER:
         message = f"This account has reached its limit of {MAX_ORDERS_PER_USER:,} orders."
         raise ApiError(message, code="order_limit", status_code=409)
-    if counts["unpaid"] > MAX_UNPAID_ORDERS_PER_USER:
+    if counts_by_status.get(OrderStatus.PENDING_PAYMENT, 0) > MAX_UNPAID_ORDERS_PER_USER:
         message = "You have too many unpaid orders. Cancel one in Orders, then try again."
         raise ApiError(message, code="unpaid_order_limit", status_code=409)
 
@@ -93,8 +92,10 @@ def place_order(
 ) -> tuple[Order, bool]:
     """Return (order, is_created). A repeated `order_id` returns the first request's order."""
     lock_user(user=user)
-    order, is_created = Order.objects.get_or_create(
-        pk=order_id, defaults={"user": user, "ship_to": ship_to, "total_cents": 0}
+    # A wrong total is refused below. Until then, it must fit the column.
+    stored_total_cents = min(expected_total_cents, MAX_TOTAL_CENTS)
+    order, is_created = create_or_get(
+        Order(pk=order_id, user=user, ship_to=ship_to, total_cents=stored_total_cents)
     )
     if order.user_id != user.pk:
         raise Http404
@@ -102,13 +103,11 @@ def place_order(
         return order, False
     check_order_limits(user=user)
     order_lines = build_lines(order=order, cart_lines=lines)
-    order.total_cents = sum(line.total_cents for line in order_lines)
-    if order.total_cents != expected_total_cents:
-        raise CartChangedError(f"Your total is now {format_cents(order.total_cents)}.")
-    order.save(update_fields=["total_cents"])
+    total_cents = sum(line.total_cents for line in order_lines)
+    if total_cents != expected_total_cents:
+        raise CartChangedError(f"Your total is now {format_cents(total_cents)}.")
     OrderLine.objects.bulk_create(order_lines)
-    for line in order_lines:
-        adjust_stock(variant_id=line.variant_id, change=-line.qty)
+    reserve_stock(lines=order_lines)
     return order, True
 
 
@@ -119,6 +118,9 @@ def start_payment(*, gateway: PaymentGateway, order: Order) -> str | None:
     if order.payment_ref:
         return gateway.retrieve_payment(payment_ref=order.payment_ref).client_secret
     payment = gateway.create_payment(order_id=order.pk, amount_cents=order.total_cents)
-    # If the order was cancelled during the call, withholding the secret prevents the charge.
     pending_order = Order.objects.filter(pk=order.pk, status=OrderStatus.PENDING_PAYMENT)
-    return payment.client_secret if pending_order.update(payment_ref=payment.ref) else None
+    if not pending_order.update(payment_ref=payment.ref):
+        # The order was cancelled during the call. Withholding the secret prevents the charge.
+        return None
+    order.payment_ref = payment.ref
+    return payment.client_secret

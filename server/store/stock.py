@@ -1,11 +1,12 @@
 """Every change to Variant.stock. Call these functions inside a transaction."""
 
+from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
 from django.db.models import F
 
-from store.models import Order, Variant
+from store.models import Order, OrderLine, Variant
 
 
 def lock_variants(*, variant_ids: Iterable[UUID]) -> dict[UUID, Variant]:
@@ -19,11 +20,16 @@ def lock_variants(*, variant_ids: Iterable[UUID]) -> dict[UUID, Variant]:
     return {variant.pk: variant for variant in variants}
 
 
-def adjust_stock(*, variant_id: UUID, change: int) -> None:
-    Variant.objects.filter(pk=variant_id).update(stock=F("stock") + change)
+def reserve_stock(*, lines: Iterable[OrderLine]) -> None:
+    """The caller has locked the variants. Lines with the same quantity share one UPDATE."""
+    variant_ids_by_qty = defaultdict(list)
+    for line in lines:
+        variant_ids_by_qty[line.qty].append(line.variant_id)
+    for qty, variant_ids in variant_ids_by_qty.items():
+        Variant.objects.filter(pk__in=variant_ids).update(stock=F("stock") - qty)
 
 
 def release_stock(*, order: Order) -> None:
-    quantities = dict(order.lines.values_list("variant_id", "qty"))
-    for variant_id in lock_variants(variant_ids=list(quantities)):
-        adjust_stock(variant_id=variant_id, change=quantities[variant_id])
+    """Each UPDATE locks its variant, so they run in the order of lock_variants."""
+    for variant_id, qty in order.lines.order_by("variant_id").values_list("variant_id", "qty"):
+        Variant.objects.filter(pk=variant_id).update(stock=F("stock") + qty)

@@ -16,8 +16,8 @@ from dev.sample_data.accounts import PARENT_EMAIL
 from drugs.models import Drug
 from medications.editing import create_medication
 from medications.models import MISSED_AFTER, DoseStatus, Medication
+from medications.planning import get_daily_schedule
 from medications.recording import record_dose
-from medications.scheduling import get_daily_schedule
 
 ACETAMINOPHEN_HOURS_AGO = [46, 39, 31.5, 22, 14, 2.5]
 IBUPROFEN_HOURS_AGO = [35, 26, 9]

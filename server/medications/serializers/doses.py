@@ -6,7 +6,7 @@ from rest_framework import serializers
 
 from core.validators import validate_past_time, validate_year
 from medications.models import RECORD_STATUSES, DoseStatus, DoseUnit, derive_status
-from medications.scheduling import GENERATION_HORIZON
+from medications.planning import GENERATION_HORIZON
 from medications.serializers.fields import create_amount_field, create_date_field
 
 # The last generated date ends up to a day after the horizon, in any time zone.
@@ -54,8 +54,8 @@ class NewDoseRecordSerializer(serializers.Serializer):
         return attrs
 
 
-# The classes below describe the responses in the OpenAPI file. The functions after them build
-# the responses, at a fraction of the cost of running every row through a serializer's fields.
+# The classes below describe the responses. The functions after them build the rows of a list, at
+# a fraction of the cost of running every row through a serializer's fields.
 
 
 class DoseEventSerializer(serializers.Serializer):
@@ -93,7 +93,7 @@ def serialize_event(row: dict[str, Any]) -> dict[str, Any]:
 
 
 def serialize_record(row: dict[str, Any]) -> dict[str, Any]:
-    """`row` is from RECORD_ROWS or list_history."""
+    """`row` is from list_records or list_history."""
     body = serialize_event(row)
     recorder = {"id": body.pop("recorder_id"), "display_name": body.pop("recorder_name")}
     body.pop("dose_time", None)

@@ -9,5 +9,5 @@ def create_account_data(*, user, baby):
     medication = MedicationFactory(
         baby=baby, start_date=timezone.localdate(), pill_photo=ContentFile(b"photo", "photo.jpg")
     )
-    extend_events(medication=medication)
+    extend_events(medications=[medication])
     DoseRecordFactory(medication=medication, recorded_by=user)

@@ -100,3 +100,13 @@ def test_event_list_query_count(owner, django_assert_num_queries):
 
     with django_assert_num_queries(3):
         owner.list_events(TODAY, "2027-01-18")
+
+
+@pytest.mark.parametrize("medication_count", [1, 5])
+def test_generation_query_count(owner, set_clock, django_assert_num_queries, medication_count):
+    for _ in range(medication_count):
+        owner.add_medication()
+    set_clock("06:00", TOMORROW)
+
+    with django_assert_num_queries(9):
+        owner.list_events(TODAY, "2027-01-18")

@@ -2,6 +2,9 @@ import pytest
 
 from live_updates import publishing
 
+# Changes are sent only after a commit.
+pytestmark = pytest.mark.django_db(transaction=True)
+
 
 @pytest.fixture
 def member_resources(member, medication_id, set_clock, monkeypatch):
@@ -13,7 +16,7 @@ def member_resources(member, medication_id, set_clock, monkeypatch):
             resources.append(resource)
 
     set_clock("08:30")
-    monkeypatch.setattr(publishing, "publish_change", collect_change)
+    monkeypatch.setattr(publishing, "send_change", collect_change)
     return resources
 
 

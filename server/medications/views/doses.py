@@ -6,10 +6,10 @@ from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
 from accounts.authentication import get_request_user
-from core.api import validate_body, validate_query
+from core.api import serialize_instance, validate_body, validate_query
 from core.pagination import NextPagePagination
 from medications.models import DoseRecord
-from medications.queries import RECORD_ROWS, list_events, list_records
+from medications.queries import list_events, list_records
 from medications.recording import record_dose, void_record
 from medications.serializers.doses import (
     DateRangeQuerySerializer,
@@ -58,8 +58,8 @@ class DoseRecordViewSet(GenericViewSet):
         """A repeated `id` changes nothing, even after an undo, and has status 200."""
         fields = validate_body(request, NewDoseRecordSerializer)
         record, is_created = record_dose(user=get_request_user(request), **fields)
-        row = RECORD_ROWS.get(id=record.id)
-        return Response(serialize_record(row), status=201 if is_created else 200)
+        body = serialize_instance(record, DoseRecordSerializer)
+        return Response(body, status=201 if is_created else 200)
 
     def destroy(self, request: Request, pk: UUID) -> Response:
         void_record(user=get_request_user(request), record_id=pk)

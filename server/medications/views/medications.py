@@ -13,7 +13,7 @@ from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
 from accounts.authentication import get_request_user
-from core.api import validate_body, validate_query
+from core.api import validate_body, validate_partial_body, validate_query
 from core.images import IMAGE_CONTENT_TYPE
 from core.pagination import NextPagePagination
 from medications.editing import (
@@ -87,9 +87,8 @@ class MedicationViewSet(GenericViewSet):
     @transaction.atomic
     def partial_update(self, request: Request, pk: uuid.UUID) -> Response:
         medication = self.lock_medication()
-        serializer = MedicationChangeSerializer(data=request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
-        update_medication(medication=medication, changes=serializer.validated_data)
+        changes = validate_partial_body(request, MedicationChangeSerializer)
+        update_medication(medication=medication, changes=changes)
         return self.build_response(medication)
 
     @transaction.atomic
@@ -100,7 +99,8 @@ class MedicationViewSet(GenericViewSet):
     @extend_schema(responses=DoseHistoryEntrySerializer(many=True))
     @action(detail=True, url_path="history")
     def list_history(self, request: Request, pk: uuid.UUID) -> Response:
-        page = self.paginate_queryset(list_history(medication=self.get_object()))
+        rows = list_history(user=get_request_user(request), medication_id=pk)
+        page = self.paginate_queryset(rows)
         return self.get_paginated_response([serialize_record(row) for row in page or []])
 
     @extend_schema(responses={(200, IMAGE_CONTENT_TYPE): OpenApiTypes.BINARY})

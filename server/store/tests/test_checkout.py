@@ -17,6 +17,18 @@ def test_order_reserves_stock_and_starts_a_payment_for_its_total(shopper, varian
     assert get_stock(variant) == 3
 
 
+def test_each_line_reserves_its_own_quantity(shopper):
+    variants = VariantFactory.create_batch(3, stock=5, product__price_cents=100)
+    lines = [
+        {"variantId": variant.pk, "qty": qty}
+        for variant, qty in zip(variants, [1, 3, 1], strict=True)
+    ]
+
+    shopper.place_order(lines=lines, expectedTotalCents=500)
+
+    assert [get_stock(variant) for variant in variants] == [4, 2, 4]
+
+
 def test_line_keeps_the_name_and_price_of_the_purchase(shopper, variant):
     order = shopper.place_order(variant)
 

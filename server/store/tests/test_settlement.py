@@ -145,7 +145,7 @@ def test_payment_that_succeeds_after_the_order_closed_is_refunded(shopper, varia
 
 def test_order_is_not_cancelled_when_a_payment_was_attached_during_settlement(db):
     order_without_payment = OrderFactory()
-    start_payment(gateway=FakeGateway(), order=order_without_payment)
+    start_payment(gateway=FakeGateway(), order=Order.objects.get())
 
     settled = settle_order(order=order_without_payment, cancel_if_unpaid=True)
 

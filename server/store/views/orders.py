@@ -52,7 +52,9 @@ class OrderViewSet(GenericViewSet):
         gateway = get_gateway()
         order, is_created = place_order(user=get_request_user(request), **fields)
         client_secret = start_payment(gateway=gateway, order=order)
-        order = get_object_or_404(self.get_queryset(), pk=order.pk)
+        if client_secret is None:
+            # Another request can have closed the order during the gateway call.
+            order = get_object_or_404(self.get_queryset(), pk=order.pk)
         body = serialize_orders([order], request)[0] | {"client_secret": client_secret}
         return Response(body, status.HTTP_201_CREATED if is_created else status.HTTP_200_OK)
 
