@@ -4,113 +4,39 @@ A request costs one query, for CatalogVersion. Any write from any process change
 """
 
 import re
-from dataclasses import dataclass
 from functools import cached_property, lru_cache
 from uuid import UUID
 
-from django.db import connection
+from django.db.models import Prefetch
 
-from conditions.care import Advice
+from conditions.bands import build_band_catalog
 from conditions.choices import AgeBand, Prevalence
-from conditions.models import CareRule, CatalogVersion, Condition, RedFlag, Symptom
+from conditions.models import CareRule, CatalogVersion, Condition, Symptom
 from conditions.search.index import Document, SearchIndex
-
-
-@dataclass(frozen=True, kw_only=True)
-class BandCondition:
-    """A condition as it presents in one age band."""
-
-    condition: Condition
-    age_band: str
-    care_level: str
-    urgency: str | None
-    characteristic_ids: frozenset[str]
-    symptom_ids: frozenset[str]
-
-
-@dataclass(frozen=True, kw_only=True)
-class BandRule:
-    symptom_groups: list[frozenset[str]]
-    symptom_ids: frozenset[str]
-    advice: Advice
-
-    def list_unmatched_groups(self, symptom_ids: list[str]) -> list[frozenset[str]]:
-        return [group for group in self.symptom_groups if group.isdisjoint(symptom_ids)]
-
-
-@dataclass(frozen=True, kw_only=True)
-class BandCatalog:
-    """The content that applies to one age band. Each dict is keyed by symptom or condition id."""
-
-    symptoms: dict[str, Symptom]
-    red_flags: dict[str, RedFlag]
-    conditions: dict[str, BandCondition]
-    rules: list[BandRule]
-
-    def list_rules_with_any(self, symptom_ids: list[str]) -> list[BandRule]:
-        return [rule for rule in self.rules if not rule.symptom_ids.isdisjoint(symptom_ids)]
-
-
-def build_band_condition(condition: Condition, age_band: str) -> BandCondition:
-    overrides = {override.age_band: override for override in condition.care_overrides.all()}
-    care = overrides.get(age_band) or condition
-    characteristic_ids = frozenset(
-        symptom.id for symptom in condition.characteristic_symptoms.all()
-    )
-    return BandCondition(
-        condition=condition,
-        age_band=age_band,
-        care_level=care.care_level,
-        urgency=care.urgency or None,
-        characteristic_ids=characteristic_ids,
-        symptom_ids=characteristic_ids
-        | {symptom.id for symptom in condition.general_symptoms.all()},
-    )
-
-
-def build_band_rule(rule: CareRule) -> BandRule:
-    symptom_groups = [
-        frozenset(symptom.id for symptom in group.symptoms.all())
-        for group in rule.symptom_groups.all()
-    ]
-    return BandRule(
-        symptom_groups=symptom_groups,
-        symptom_ids=frozenset().union(*symptom_groups),
-        advice=Advice(
-            care_level=rule.care_level,
-            urgency=rule.urgency or None,
-            first_action=rule.first_action or None,
-            reason=rule.reason,
-        ),
-    )
 
 
 class Catalog:
     def __init__(self) -> None:
         self.symptoms = Symptom.objects.prefetch_related("red_flags").in_bulk()
+        # Each link loads its own copy of the symptom, so the copies omit the synonyms.
+        linked_symptoms = Symptom.objects.only("name", "age_bands")
         self.conditions = Condition.objects.prefetch_related(
-            "care_overrides", "characteristic_symptoms__red_flags", "general_symptoms__red_flags"
+            "care_overrides",
+            Prefetch("characteristic_symptoms", linked_symptoms.prefetch_related("red_flags")),
+            Prefetch("general_symptoms", linked_symptoms.prefetch_related("red_flags")),
         ).in_bulk()
-        self.rules = list(CareRule.objects.prefetch_related("symptom_groups__symptoms"))
-        self.bands = {age_band: self.build_band(age_band) for age_band in AgeBand.values}
-
-    def build_band(self, age_band: str) -> BandCatalog:
-        symptoms = [symptom for symptom in self.symptoms.values() if age_band in symptom.age_bands]
-        return BandCatalog(
-            symptoms={symptom.id: symptom for symptom in symptoms},
-            red_flags={
-                symptom.id: red_flag
-                for symptom in symptoms
-                for red_flag in symptom.red_flags.all()
-                if red_flag.age_band == age_band
-            },
-            conditions={
-                condition.id: build_band_condition(condition, age_band)
-                for condition in self.conditions.values()
-                if age_band in condition.age_bands
-            },
-            rules=[build_band_rule(rule) for rule in self.rules if age_band in rule.age_bands],
+        rules = CareRule.objects.prefetch_related(
+            Prefetch("symptom_groups__symptoms", linked_symptoms)
         )
+        self.bands = {
+            age_band: build_band_catalog(
+                age_band,
+                symptoms=self.symptoms.values(),
+                conditions=self.conditions.values(),
+                rules=rules,
+            )
+            for age_band in AgeBand.values
+        }
 
     @cached_property
     def prose_words(self) -> set[str]:
@@ -131,11 +57,11 @@ class Catalog:
                 context.setdefault(symptom.id, []).extend([condition.title, *condition.synonyms])
         documents = [
             Document(
-                symptom.id,
-                symptom.name,
-                symptom.synonyms,
-                context[symptom.id],
-                bool(symptom.common_in),
+                id=symptom.id,
+                name=symptom.name,
+                synonyms=symptom.synonyms,
+                context=context[symptom.id],
+                is_common=bool(symptom.common_in),
             )
             for symptom in self.symptoms.values()
         ]
@@ -163,8 +89,4 @@ def load_catalog(version: UUID | None) -> Catalog:
 
 
 def get_catalog() -> Catalog:
-    # The ORM takes longer to build this query than a symptom check takes to compute.
-    with connection.cursor() as cursor:
-        cursor.execute(f"SELECT version FROM {CatalogVersion._meta.db_table}")
-        row = cursor.fetchone()
-    return load_catalog(row[0] if row else None)
+    return load_catalog(CatalogVersion.objects.values_list("version", flat=True).first())

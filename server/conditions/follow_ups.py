@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 
-from conditions.catalog import BandCatalog
+from conditions.bands import BandCatalog
 from conditions.choices import CareLevel
 from conditions.models import Symptom
 from conditions.scoring import Match
@@ -17,7 +17,7 @@ def get_strength(match: Match, symptom_id: str) -> float:
     return 1 if symptom_id in match.candidate.characteristic_ids else GENERAL_SYMPTOM_STRENGTH
 
 
-def calculate_separations(matches: list[Match], symptom_ids: set[str]) -> dict[str, float]:
+def calculate_variances(matches: list[Match], symptom_ids: set[str]) -> dict[str, float]:
     """Return the variance of each symptom's strength across `matches`, weighted by 1 / rank.
 
     An absent symptom has strength 0. A symptom that all share has variance 0.
@@ -45,14 +45,14 @@ def find_danger_sign_ids(*, band: BandCatalog, symptom_ids: list[str]) -> set[st
     return danger_sign_ids
 
 
-def calculate_supports(matches: list[Match], symptom_ids: set[str]) -> dict[str, float]:
+def calculate_total_strengths(matches: list[Match], symptom_ids: set[str]) -> dict[str, float]:
     """Return how strongly `matches` together point to each of `symptom_ids`."""
-    supports: dict[str, float] = defaultdict(float)
+    total_strengths: dict[str, float] = defaultdict(float)
     for match in matches:
         weight = match.score**2 * (1 + match.characteristic_count)
         for symptom_id in match.candidate.symptom_ids & symptom_ids:
-            supports[symptom_id] += weight * get_strength(match, symptom_id)
-    return supports
+            total_strengths[symptom_id] += weight * get_strength(match, symptom_id)
+    return total_strengths
 
 
 def select_highest(values: dict[str, float], count: int) -> list[str]:
@@ -65,8 +65,8 @@ def select_follow_ups(
     """Danger signs come from the whole `ranking`, because emergencies are rarely in its top 10."""
     available_ids = band.symptoms.keys() - symptom_ids
     danger_sign_ids = available_ids & find_danger_sign_ids(band=band, symptom_ids=symptom_ids)
-    supports = calculate_supports(ranking, danger_sign_ids)
-    separations = calculate_separations(shown_matches, available_ids - danger_sign_ids)
-    follow_up_ids = select_highest(supports, MAX_DANGER_SIGN_COUNT)
-    follow_up_ids += select_highest(separations, MAX_FOLLOW_UP_COUNT - len(follow_up_ids))
+    total_strengths = calculate_total_strengths(ranking, danger_sign_ids)
+    variances = calculate_variances(shown_matches, available_ids - danger_sign_ids)
+    follow_up_ids = select_highest(total_strengths, MAX_DANGER_SIGN_COUNT)
+    follow_up_ids += select_highest(variances, MAX_FOLLOW_UP_COUNT - len(follow_up_ids))
     return [band.symptoms[symptom_id] for symptom_id in follow_up_ids]

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from conditions.catalog import BandCondition
+from conditions.bands import BandCondition
 from conditions.choices import CareLevel, Prevalence, Urgency
 
 MIN_SCORE = 0.34

@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from conditions.catalog import build_band_condition
+from conditions.bands import build_band_condition
 from conditions.checking import MAX_SYMPTOM_COUNT
 from conditions.choices import AgeBand, BodyArea, CareLevel, FirstAction, Urgency
 from conditions.models import Condition, Symptom

@@ -1,7 +1,7 @@
 """The overall care level of a check, which is computed before the ranking is cut."""
 
+from conditions.bands import BandCatalog
 from conditions.care import Advice
-from conditions.catalog import BandCatalog
 from conditions.choices import CareLevel, FirstAction, Urgency
 from conditions.models import RedFlag
 from conditions.scoring import Match, select_results

@@ -21,7 +21,6 @@ class VignetteSerializer(serializers.Serializer):
     accepted_conditions = serializers.ListField(child=serializers.CharField())
     icd10_prefixes = serializers.ListField(child=serializers.CharField(), default=list)
     care_level = serializers.ChoiceField(CareLevel.choices)
-    alternate_care_level = serializers.ChoiceField(CareLevel.choices, allow_null=True, default=None)
 
 
 def create_case_serializer(*, data: Any) -> serializers.Serializer:

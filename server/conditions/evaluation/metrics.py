@@ -13,7 +13,6 @@ FIRST_HIT = "First hit is right"
 EMERGENCY_RECALL = "Emergencies called an emergency"
 TOP_THREE = "Right condition in the top 3"
 EXACT_LEVEL = "Care level exact"
-ACCEPTED_LEVEL = "Care level exact or the labelled alternate"
 NO_OVERTRIAGE = "Self-care cases not sent to emergency"
 
 
@@ -56,7 +55,6 @@ def evaluate_vignette(catalog: Catalog, case: Case) -> Outcome:
     is_passed_by_metric = {
         TOP_THREE: any(is_accepted_condition(condition, case) for condition in top_conditions),
         EXACT_LEVEL: care_level == expected_level,
-        ACCEPTED_LEVEL: care_level in (expected_level, case["alternate_care_level"]),
     }
     if expected_level == CareLevel.EMERGENCY:
         is_passed_by_metric[EMERGENCY_RECALL] = care_level == CareLevel.EMERGENCY

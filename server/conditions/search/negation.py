@@ -2,9 +2,10 @@
 
 from itertools import dropwhile, pairwise
 
-from conditions.search.terms import RELATED_TERMS, stem_words
+from conditions.search.terms import LEXICON, RELATED_TERMS, stem_words
 
 NEGATION = "not"
+NEGATION_WORDS = frozenset([NEGATION, *LEXICON["equivalents"][NEGATION]])
 NEGATIVE_TERMS = RELATED_TERMS[NEGATION]
 # These also apply to the terms before them, as in "eating less".
 TRAILING_NEGATIVE_TERMS = frozenset(stem_words("less trouble"))

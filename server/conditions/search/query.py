@@ -2,12 +2,11 @@
 
 from dataclasses import dataclass
 
-from conditions.search.negation import NEGATION, find_denied_terms
-from conditions.search.reassurance import extract_reported_terms
-from conditions.search.terms import MODIFIER_TERMS, RELATED_TERMS, extract_terms, split_words
+from conditions.search.negation import NEGATION, NEGATION_WORDS, find_denied_terms
+from conditions.search.reassurance import extract_reported_terms, is_reassurance
+from conditions.search.terms import MODIFIER_TERMS, RELATED_TERMS, extract_terms
 from conditions.search.vocabulary import Vocabulary
 
-MAX_WORD_COUNT = 30
 MIN_PREFIX_LENGTH = 2
 
 # In "rash but no fever", the rash is what the caregiver is looking for.
@@ -64,10 +63,15 @@ def build_query_terms(terms: list[str], words: list[str]) -> list[QueryTerm]:
     ]
 
 
-def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
-    """The last word of `text` may be incomplete, so it also matches its completions."""
-    words = [word for word in split_words(text) if len(word) >= MIN_PREFIX_LENGTH][:MAX_WORD_COUNT]
-    words = [part for word in words for part in vocabulary.split_compound(word)]
+def parse_complete_clause(words: list[str], vocabulary: Vocabulary) -> list[QueryTerm]:
+    terms = extract_reported_terms([vocabulary.correct_spelling(word) for word in words])
+    return [] if set(terms) <= {NEGATION} else build_query_terms(terms, words)
+
+
+def parse_last_clause(words: list[str], vocabulary: Vocabulary) -> list[QueryTerm]:
+    """The last of `words` may be incomplete, so it also matches its completions."""
+    if words and len(words[-1]) < MIN_PREFIX_LENGTH:
+        words = words[:-1]
     if not words:
         return []
     completion_credits = get_completion_credits(words[-1], vocabulary)
@@ -83,3 +87,20 @@ def parse_query(text: str, vocabulary: Vocabulary) -> list[QueryTerm]:
     if len(words) == 1 or terms[-1] in extract_terms([last_word]):
         query_terms[-1].credits = completion_credits | query_terms[-1].credits
     return query_terms
+
+
+def parse_clauses(clauses: list[list[str]], vocabulary: Vocabulary) -> list[list[QueryTerm]]:
+    """Return one query for each of `clauses` that is not a reassurance."""
+    all_words = [word for words in clauses for word in words]
+    # "Normally" applies to both clauses of "eating and sleeping normally". A negation does not.
+    if not clauses or (NEGATION_WORDS.isdisjoint(all_words) and is_reassurance(all_words)):
+        return []
+    *complete_clauses, last_clause = clauses
+    queries = [
+        parse_complete_clause(words, vocabulary)
+        for words in complete_clauses
+        if not is_reassurance(words)
+    ]
+    if not is_reassurance(last_clause):
+        queries.append(parse_last_clause(last_clause, vocabulary))
+    return [query for query in queries if query]

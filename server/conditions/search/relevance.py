@@ -1,9 +1,10 @@
-"""Relevance of documents to a query. Each term is weighted by its rarity among the documents."""
+"""Relevance of documents to a query. Each term is weighted by its IDF."""
 
 from collections import defaultdict
 from dataclasses import dataclass
 
 from conditions.search.negation import NEGATION, NEGATIVE_TERMS
+from conditions.search.postings import Phrase, Postings
 from conditions.search.query import QueryTerm
 
 # The share of the score that the best single phrase decides. The rest is the document as a whole.
@@ -16,39 +17,22 @@ HALF_CREDIT_FREQUENCY = 0.4
 MISSING_NEGATION_FACTOR = 0.5
 
 
-@dataclass(frozen=True, eq=False, kw_only=True)
-class Phrase:
-    document_id: str
-    terms: frozenset[str]
-    negated_terms: frozenset[str]
-    weight: float
-
-
-@dataclass(frozen=True, kw_only=True)
-class Postings:
-    phrases_by_term: dict[str, list[Phrase]]
-    # The inverse document frequency of each term.
-    term_rarities: dict[str, float]
-    # How much of each phrase each of its terms makes up. They sum to 1.
-    term_shares: dict[Phrase, dict[str, float]]
-
-
 # (credit, indexed term) of a query term's best match in each phrase.
 MatchesByPhrase = dict[Phrase, tuple[float, str]]
 
 
 @dataclass(frozen=True)
 class TermMatches:
-    # The query term's share of the query's rarity.
+    # The query term's share of the query's total IDF.
     share: float
     by_phrase: MatchesByPhrase
 
 
-def get_rarity(postings: Postings, query_term: QueryTerm) -> float:
-    """A term that is not indexed takes the rarity of its most frequent match."""
-    rarities = postings.term_rarities
-    match_rarities = (rarities[term] for term in query_term.credits if term in rarities)
-    return query_term.weight * (rarities.get(query_term.term) or min(match_rarities, default=1))
+def get_idf(postings: Postings, query_term: QueryTerm) -> float:
+    """A term that is not indexed takes the IDF of its most frequent match."""
+    idfs = postings.term_idfs
+    match_idfs = (idfs[term] for term in query_term.credits if term in idfs)
+    return query_term.weight * (idfs.get(query_term.term) or min(match_idfs, default=1))
 
 
 def match_term(postings: Postings, query_term: QueryTerm) -> MatchesByPhrase:
@@ -114,10 +98,10 @@ def score_whole_documents(candidates: set[Phrase], matches: list[TermMatches]) -
 
 def score_documents(postings: Postings, query_terms: list[QueryTerm]) -> dict[str, float]:
     """Return a score from 0 to 1 for each document that matches."""
-    query_rarity = sum(get_rarity(postings, query_term) for query_term in query_terms)
+    query_idf = sum(get_idf(postings, query_term) for query_term in query_terms)
     matches = [
         TermMatches(
-            share=get_rarity(postings, query_term) / query_rarity,
+            share=get_idf(postings, query_term) / query_idf,
             by_phrase=match_negation(postings, query_term, query_terms)
             if query_term.term == NEGATION
             else match_term(postings, query_term),

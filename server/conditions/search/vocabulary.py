@@ -6,12 +6,18 @@ from collections.abc import Iterable
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
+from conditions.search.keyboard import SPACE_BAR_NEIGHBORS, list_keystroke_variants
+from conditions.search.negation import NEGATION_WORDS
 from conditions.search.terms import EVERYDAY_WORDS, stem_word
 from core.spelling import PhoneticEncoder, list_words_with_prefix
 
 MIN_CORRECTED_LENGTH = 3
 MIN_SIMILARITY = 0.74
 SOUND_WEIGHT = 1.5
+# A shorter word is one keystroke from too many others.
+MIN_KEYSTROKE_ERROR_LENGTH = 4
+KEYSTROKE_ERROR_BONUS = 0.3
+MIN_COMPOUND_PART_LENGTH = 2
 
 # Applied in order, so that words that sound alike get the same key.
 PHONETIC_ENCODER = PhoneticEncoder(
@@ -59,6 +65,19 @@ def calculate_similarity(first_word: str, second_word: str) -> float:
     return OSA.normalized_similarity(first_word, second_word) + SOUND_WEIGHT * sound_similarity
 
 
+def list_splits(word: str) -> list[list[str]]:
+    """Return the pairs that give `word` if the space between them is omitted or mistyped."""
+    indexes = range(MIN_COMPOUND_PART_LENGTH, len(word) - MIN_COMPOUND_PART_LENGTH + 1)
+    return [
+        *([word[:index], word[index:]] for index in indexes),
+        *(
+            [word[:index], word[index + 1 :]]
+            for index in indexes[:-1]
+            if word[index] in SPACE_BAR_NEIGHBORS
+        ),
+    ]
+
+
 class Vocabulary:
     def __init__(self, *, words: Iterable[str], other_valid_words: Iterable[str]) -> None:
         """`other_valid_words` are never corrected, and never offered as a correction."""
@@ -75,28 +94,44 @@ class Vocabulary:
         return list_words_with_prefix(self.words, prefix)
 
     def split_compound(self, word: str) -> list[str]:
-        """Return the two words of a compound such as "runnynose", or else only `word`."""
+        """Return the two words of "runnynose" or "stiffbneck", or else only `word`."""
         if self.is_valid(word) or self.list_completions(word):
             return [word]
-        indexes = range(MIN_CORRECTED_LENGTH, len(word) - MIN_CORRECTED_LENGTH + 1)
-        splits = ([word[:index], word[index:]] for index in indexes)
-        parts = next((split for split in splits if self.word_counts.keys() >= set(split)), None)
-        return parts if parts and self.correct_spelling(word) == word else [word]
+        splits = (each for each in list_splits(word) if self.word_counts.keys() >= set(each))
+        parts = next(splits, None)
+        if parts is None or OSA.distance(word, self.correct_spelling(word)) == 1:
+            return [word]
+        return parts
 
-    def correct_spelling(self, word: str) -> str:
-        """Return the closest word by spelling and sound, or `word` if it is valid or has none."""
-        if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha() or self.is_valid(word):
-            return word
+    def split_compounds(self, words: list[str]) -> list[str]:
+        return [part for word in words for part in self.split_compound(word)]
+
+    def find_similar_words(self, word: str) -> set[str]:
         close_indexes = {
             *find_close_indexes(word, self.words),
             *find_close_indexes(PHONETIC_ENCODER.build_key(word), self.phonetic_keys),
         }
-        close_words = (self.words[index] for index in sorted(close_indexes))
+        close_words = (self.words[index] for index in close_indexes)
+        # A different first sound means another word, such as "zapped" and "slapped".
+        similar_words = {each for each in close_words if has_same_first_sound(each, word)}
+        # A false negation would deny the next word: "neon green" is not "none green".
+        return similar_words - NEGATION_WORDS
+
+    def find_mistyped_words(self, word: str) -> set[str]:
+        if len(word) < MIN_KEYSTROKE_ERROR_LENGTH:
+            return set()
+        return self.word_counts.keys() & list_keystroke_variants(word)
+
+    def correct_spelling(self, word: str) -> str:
+        """Return the closest word by keys, spelling and sound, or `word` if valid or unmatched."""
+        if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha() or self.is_valid(word):
+            return word
+        mistyped_words = self.find_mistyped_words(word)
         return max(
-            # A different first sound means another word, such as "zapped" and "slapped".
-            (candidate for candidate in close_words if has_same_first_sound(candidate, word)),
+            sorted(mistyped_words | self.find_similar_words(word)),
             key=lambda candidate: (
-                calculate_similarity(candidate, word),
+                calculate_similarity(candidate, word)
+                + KEYSTROKE_ERROR_BONUS * (candidate in mistyped_words and candidate[0] == word[0]),
                 self.word_counts[candidate],
             ),
             default=word,

@@ -121,7 +121,7 @@ def test_clinical_change_with_new_review_keeps_it(edit_croup, croup):
         ({"general_symptoms": ["cough"]}, "not both"),
     ],
 )
-def test_inconsistent_condition_is_refused(edit_croup, changes, expected_message):
+def test_inconsistent_condition_is_rejected(edit_croup, changes, expected_message):
     assert expected_message in edit_croup(**changes).text
 
 
@@ -131,7 +131,7 @@ def test_synonyms_are_entered_one_per_line(editor_client):
     assert Symptom.objects.get().synonyms == ["feels hot", "hot, flushed"]
 
 
-def test_red_flag_outside_age_bands_is_refused(editor_client):
+def test_red_flag_outside_age_bands_is_rejected(editor_client):
     red_flag = {"age_band": "1-3y", "first_action": "go_to_er", "title": "T", "instruction": "I"}
 
     response = add_symptom(editor_client, **build_inline_data("red_flags", red_flag))
@@ -147,13 +147,13 @@ def test_new_combination_applies_to_next_check(editor_client, run_check):
     assert run_check("hives", "vomiting", age_band="1-3y")["careLevel"] == "emergency"
 
 
-def test_rule_without_groups_is_refused(editor_client):
+def test_rule_without_groups_is_rejected(editor_client):
     add_care_rule(editor_client, first_action="call_911")
 
     assert not CareRule.objects.exists()
 
 
-def test_emergency_rule_without_first_action_is_refused(editor_client):
+def test_emergency_rule_without_first_action_is_rejected(editor_client):
     SymptomFactory(id="hives")
 
     assert "takes a first action" in add_care_rule(editor_client, ["hives"]).text

@@ -45,10 +45,16 @@ def test_call_to_911_precedes_other_first_actions(run_check):
     RedFlagFactory(symptom__id="poison", first_action="call_poison_control")
     RedFlagFactory(symptom__id="seizure", first_action="call_911")
 
-    check = run_check("poison", "seizure")
+    assert run_check("poison", "seizure")["firstAction"] == "call_911"
 
-    assert check["firstAction"] == "call_911"
-    assert [red_flag["symptomId"] for red_flag in check["redFlags"]] == ["seizure", "poison"]
+
+def test_red_flags_are_ordered_by_first_action(run_check):
+    RedFlagFactory(symptom__id="poison", first_action="call_poison_control")
+    RedFlagFactory(symptom__id="seizure", first_action="call_911")
+
+    red_flags = run_check("poison", "seizure")["redFlags"]
+
+    assert [red_flag["symptomId"] for red_flag in red_flags] == ["seizure", "poison"]
 
 
 def test_first_action_of_red_flag_overrides_that_of_condition(run_check):

@@ -247,3 +247,15 @@
   reason: >-
     Go to the ER now. Fast breathing in a baby who sweats or tires during feeds can mean that the
     heart is under strain.
+
+- id: diabetes-sign-with-fast-breathing
+  age_bands: [3-12m, 1-3y]
+  symptom_groups:
+    - [excessive-thirst, frequent-urination]
+    - [fast-breathing]
+    - [vomiting, repeated-vomiting, tummy-pain, tiredness, weight-loss]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. Fast breathing in an unwell child who is very thirsty or peeing a lot can mean
+    dangerously high blood sugar or severe dehydration.

@@ -212,3 +212,13 @@
   reason: >-
     Press on the wound with a clean cloth and go to the ER now. A deep bite needs to be cleaned and
     closed, and may need rabies or tetanus protection.
+
+- id: infant-head-bump-or-fall
+  age_bands: [3-12m]
+  symptom_groups:
+    - [minor-head-bump, fall]
+  care_level: see_doctor
+  urgency: now
+  reason: >-
+    Call the doctor now and describe what happened. A head injury is hard to judge in a baby, and
+    one under 6 months needs to be seen.

@@ -193,3 +193,14 @@
   reason: >-
     Go to the ER now. A swollen belly and bloody poop in a young baby who is unwell can mean that
     the bowel is inflamed or blocked.
+
+- id: young-infant-vomiting-with-fluid-loss
+  age_bands: [0-3m]
+  symptom_groups:
+    - [vomiting]
+    - [weight-loss, fewer-wet-diapers, sunken-soft-spot, dry-mouth]
+  care_level: emergency
+  first_action: go_to_er
+  reason: >-
+    Go to the ER now. A young baby who is vomiting and also losing weight or getting dehydrated may
+    have a blockage, and can get worse quickly.

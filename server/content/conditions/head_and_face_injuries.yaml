@@ -8,6 +8,9 @@
   care_overrides:
     - age_band: 0-3m
       care_level: emergency
+    - age_band: 3-12m
+      care_level: see_doctor
+      urgency: now
   specialty: pediatrician
   characteristic_symptoms: [minor-head-bump, fall]
   general_symptoms: [bruise, minor-cut, fussiness, headache, local-swelling]
@@ -29,7 +32,7 @@
     - **Call 911** if your child passed out, has a seizure or is hard to wake.
     - **Go to the ER** for vomiting, unsteadiness, crying that won’t stop or a large soft swelling,
       or any head bump under 3 months.
-    - **Call the doctor now** for a bump under 6 months, or if your child is not acting like
+    - **Call the doctor now** for a bump under 1 year, or if your child is not acting like
       themselves.
   related_drugs: ['161']
   sources:

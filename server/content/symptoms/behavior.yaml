@@ -11,7 +11,7 @@
      grizzling, agitated, irritability, cries more, needy, tearful, won’t be put down,
      crying all day, cries all the time, in a bad mood, fusses at diaper changes, a bit grumpy,
      cried then settled, calms when held, can be soothed, crying at night and day, irritated,
-     consolable crying, cried for a minute, cried for a few minutes]
+     consolable crying, cried for a minute, cried for a few minutes, crying for 20 minutes]
 
 - id: evening-crying
   name: Long crying spells, fine in between
@@ -128,7 +128,7 @@
     [sleepy, sleeping more, drowsy, sleeping a lot, extra naps, dozy, sleeping all day, long naps,
      sleeps through feeds, falls asleep while feeding, groggy, needs waking for feeds, somnolent,
      sleeping more than usual, quieter than usual, sleepy afterward, extra sleepy,
-     sleepier than usual]
+     sleepier than usual, sleeping too much]
 
 - id: hard-to-wake
   name: Lethargic, hard to wake or unresponsive
@@ -145,7 +145,8 @@
      glassy eyed and not reacting, stupor, won’t stay awake, limp and unresponsive,
      just lies there and stares, can’t get her to wake, not with it, very lethargic,
      keeps drifting off, keeps falling asleep and won’t stay up, only wakes for a moment,
-     won’t come round, comatose, can’t get him to open his eyes, won’t come to]
+     won’t come round, comatose, can’t get him to open his eyes, won’t come to,
+     eyes open but not responding]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -162,7 +163,7 @@
   synonyms:
     [confused, disoriented, doesn’t recognize me, delirious, acting drunk, dazed, not making sense,
      slurred speech, hallucinating, acting strangely, seeing things, altered mental state,
-     doesn’t know where he is, talking nonsense, acting intoxicated]
+     doesn’t know where he is, talking nonsense, acting intoxicated, encephalopathic]
   red_flags:
     - age_bands: [3-12m, 1-3y]
       first_action: call_911

@@ -289,9 +289,9 @@
   body_area: breathing
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
-    [nasal flaring, flaring nostrils, nostrils widen, nose flaring, nostrils going in and out,
-     wide nostrils when breathing, nostrils opening wide, nostrils moving,
-     nose spreads with breaths, flared nose, nostrils pumping, alar flaring]
+    [nasal flaring, flaring nostrils, nostrils widen, nose flaring, wide nostrils when breathing,
+     nostrils opening wide, nostrils moving, nose spreads with breaths, flared nose,
+     nostrils pumping, alar flaring, nostrils flapping]
   red_flags:
     - age_bands: [0-3m]
       first_action: go_to_er
@@ -311,7 +311,7 @@
      barely breathing, shallow slow breaths, forgets to breathe, no breath for 20 seconds, BRUE,
      quit breathing, long gaps between breaths, apneic episode, had to rub her to make her breathe,
      holds breath for a long time in sleep, breathing stops and starts,
-     stopped breathing for a while]
+     stopped breathing for a while, no pulse, no heartbeat, needed CPR, needed rescue breaths]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -342,7 +342,7 @@
      turns blue when feeding, face went purple, blue spells, turns blue when crying,
      blue spells with crying or feeding, cyanotic, perioral cyanosis, went blue and limp,
      going blue, goes purple when coughing, lips turned blue, color changed to blue, dusky,
-     lips and fingers are blue]
+     lips and fingers are blue, hands feet and lips are blue]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

@@ -169,5 +169,6 @@
   synonyms:
     [hearing loss, not hearing, doesn’t startle at loud noise, doesn’t turn to sound,
      muffled hearing, turns TV up, failed hearing test, deaf, hard of hearing,
-     not responding to sounds, says what a lot, blocked ears, glue ear, trouble hearing,
-     doesn’t react to loud sounds, ignores noises, doesn’t turn to my voice]
+     not responding to sounds, blocked ears, glue ear, trouble hearing,
+     doesn’t react to loud sounds, ignores noises, doesn’t turn to my voice,
+     asks me to repeat myself, doesn’t respond to noises]

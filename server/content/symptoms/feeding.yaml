@@ -88,7 +88,7 @@
     [coughs when feeding, sputters on milk, chokes on milk, gags on bottle, splutters at the breast,
      coughs when drinking, gulping and coughing, wet voice after feeds, gurgles after drinking,
      choking during feeds, fast letdown, milk comes out of nose, choked on water,
-     sputtered on a drink]
+     sputtered on a drink, chokes on the bottle]
 
 - id: sweating-with-feeds
   name: Sweats or tires out during feeds

@@ -195,7 +195,7 @@
     [looks very sick, seriously ill, looks terrible, sickest I’ve ever seen,
      something is seriously wrong, getting worse fast, looks awful, toxic looking, extremely unwell,
      going downhill, gravely ill, deteriorating quickly, toxic appearing, ill appearing,
-     very unwell, acting very sick, really sick, very sick, looks really unwell]
+     very unwell, acting very sick, really sick, very sick, looks really unwell, moribund]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -225,7 +225,7 @@
      blotchy and cold, pale and mottled, pale and clammy, cold and clammy, dusky skin,
      grayish color, mottling, pale and blotchy, blotchy purple skin, blotchy bluish legs, bad color,
      skin looks patchy and cold, slow capillary refill, poor perfusion, turned gray, gray,
-     blotchy and clammy, lacy purple skin, mottled legs]
+     blotchy and clammy, lacy purple skin, mottled legs, skin is an odd color]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

@@ -81,7 +81,8 @@
     [twitching in sleep, jerks while sleeping, sleep myoclonus, jerks when falling asleep,
      sleep starts, arms twitch during naps, twitches stop when woken, leg jerks in sleep,
      hypnic jerks, jumpy in sleep, jerking only when asleep, sleep jerks, stops when woken,
-     stops when I wake her, legs jump while sleeping, startles in sleep]
+     stops when I wake her, legs jump while sleeping, startles in sleep,
+     eyes roll when falling asleep]
 
 - id: jitteriness
   name: Jittery or trembling
@@ -103,7 +104,8 @@
      lost head control, limp and weak, no muscle tone, too weak to move, hypotonia, not moving much,
      pale and limp, muscle weakness, floppy arms and legs, limp baby, getting weaker, head flops,
      weak all over, floppy or very weak, too weak to stand, can’t sit up anymore, limp,
-     limp and pale, like a wet noodle, weak, no strength, dead weight, too weak to lift head]
+     limp and pale, like a wet noodle, weak, no strength, dead weight, too weak to lift head,
+     went limp after a fall]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -264,7 +266,8 @@
     [walks with a limp, has a limp, hobbling, favoring one leg, walking funny, uneven walk,
      limping in the morning, lame, waddling, antalgic gait, limping after a cold,
      sudden limp when walking, walking with a limp, started to limp on one leg, slight limp,
-     limp when walking, walks funny on one leg, dragging a leg, new limp, mild limp, painful limp]
+     limp when walking, walks funny on one leg, dragging a leg, new limp, mild limp, painful limp,
+     limp on the left leg, limp on the right leg, limp is getting worse]
 
 - id: refusing-to-walk
   name: Won’t stand or put weight on a leg

@@ -31,7 +31,7 @@
      bruising behind ear after fall, one pupil bigger, clear fluid from nose after hitting head,
      knocked unconscious, black eyes after a fall, hit head and won’t wake, hit head and passed out,
      dazed after a fall, acting strange after hitting head, uneven pupils,
-     soft dent where he hit his head]
+     soft dent where he hit his head, anisocoria]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -48,7 +48,8 @@
     [threw up after hitting head, vomiting after fall, sick after head bump,
      vomited twice after fall, keeps vomiting after head bump, puking after banging head,
      repeated vomiting after head injury, throwing up since falling, fell and vomited,
-     nausea after head knock, hit head and is throwing up, vomits after falling off bed]
+     nausea after head knock, hit head and is throwing up, vomits after falling off bed,
+     fell off the couch and vomited]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -106,7 +107,8 @@
      fell from a high chair, fell downstairs, fell off a deck, fell from my arms, run over by a car,
      run over, dresser fell on her, kicked by a horse, crushed under something heavy,
      hit hard with a bat, fell off a ladder, fell from a moving car, fell off the roof, fell 6 feet,
-     fell several feet, TV landed on his head, gunshot wound]
+     fell several feet, TV landed on his head, gunshot wound, fell off the monkey bars,
+     fell off a climbing frame]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -222,7 +224,8 @@
      gushing blood, hemorrhage, losing lots of blood, nosebleed won’t stop,
      circumcision keeps bleeding, cord keeps bleeding, uncontrolled bleeding, finger cut off,
      bleeding for more than 10 minutes, nosebleed for 30 minutes, bleeding through the towel,
-     blood everywhere, keeps bleeding, finger chopped off, amputated fingertip, severed finger]
+     blood everywhere, keeps bleeding, finger chopped off, amputated fingertip, severed finger,
+     nosebleed for an hour]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -313,7 +316,7 @@
   synonyms:
     [burn, minor burn, small burn, touched something hot, burned finger, first degree burn,
      red mark from hot pan, touched the stove, burnt hand, mild scald, superficial burn,
-     touched radiator]
+     touched radiator, touched a hot iron, touched the curling iron]
 
 - id: blistering-burn
   name: Small burn with a blister
@@ -392,7 +395,7 @@
      coughing after being underwater, pulled from water, inhaled water, face down in water,
      submersion, fell in pond, head first in bucket, went under water, found face down in the bath,
      nearly drowned, pulled out of the pool, found at the bottom of the pool, found floating,
-     sank in the water]
+     sank in the water, fell head first into the toilet]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -584,7 +587,8 @@
      ate a weed gummy, pinpoint pupils, chewed a medicine patch, drank a bottle of Tylenol,
      accidental ingestion of pills, ate blood pressure pills, ate my pills,
      got into my purse and pills, chewed a tablet, drank medicine, took too much medicine,
-     pills spilled on the floor, ate gummy vitamins, ingestion of an unknown amount of medicine]
+     pills spilled on the floor, ate gummy vitamins, ingestion of an unknown amount of medicine,
+     too many mL]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_poison_control
@@ -608,7 +612,7 @@
      drank something under the sink, sipped bleach, licked a cleaning product,
      sprayed cleaner in mouth, ate something poisonous, drank a chemical, chewed a laundry pod,
      ate detergent, drinking from a bottle of cleaner, drank floor cleaner,
-     had a mouthful of a chemical]
+     had a mouthful of a chemical, chewed a glow stick]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_poison_control

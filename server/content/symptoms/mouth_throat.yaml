@@ -17,7 +17,8 @@
      spitting out saliva, sudden drooling and gagging, trouble swallowing, difficulty swallowing,
      can’t open mouth, muffled voice, hot potato voice, food stuck and drooling,
      drooling and leaning forward, gags when trying to swallow, dysphagia, won’t swallow,
-     can’t swallow spit, something stuck in the food pipe, pooling of saliva, pooling secretions]
+     can’t swallow spit, something stuck in the food pipe, pooling of saliva, pooling secretions,
+     trismus]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -192,7 +193,8 @@
   synonyms:
     [swollen tongue, tongue swelling, throat swelling, throat closing, swollen throat, tight throat,
      tongue looks too big suddenly, swollen lips and tongue, anaphylaxis, severe allergic reaction,
-     airway swelling, puffy tongue, used the EpiPen, throat feels tight]
+     airway swelling, puffy tongue, used the EpiPen, throat feels tight, needed epinephrine,
+     fat tongue]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

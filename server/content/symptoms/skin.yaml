@@ -11,7 +11,8 @@
      flat pink spots, small pink spots, rash on back, rash on arms, spots fade when pressed,
      rash for 2 days, erythema, maculopapular rash, papules, red skin, skin eruption,
      faint pink spots, spotty, red marks on skin, rosy spots on belly, pink spots all over,
-     fine rash, mild rash, bumpy rash, blotchy, blotchy skin, small red spots, little red bumps]
+     fine rash, mild rash, bumpy rash, blotchy, blotchy skin, small red spots, little red bumps,
+     blanching rash, passed the glass test]
 
 - id: diaper-rash
   name: Diaper rash
@@ -22,7 +23,7 @@
     [nappy rash, red bottom, sore bottom, red bum, rash on butt, redness in diaper area, raw bottom,
      chafed bottom, diaper dermatitis, irritated diaper area, rash on buttocks, red butt cheeks,
      red skin under the diaper, redness on buttocks, raw where the diaper sits, diaper burn,
-     pink bottom, red diaper area, sore diaper area]
+     pink bottom, red diaper area, sore diaper area, cries when wiped, bottom hurts when cleaned]
 
 - id: bright-red-diaper-rash
   name: Bright red diaper rash with dots
@@ -110,7 +111,7 @@
      red dots under the skin, raised purple spots on legs and bottom, purple rash spreading fast,
      petechial rash, purpuric rash, rash like bruises, doesn’t fade when pressed,
      dark spots that stay, purple dots, rash won’t fade, blood blisters all over, bruise like spots,
-     pinprick purple rash]
+     pinprick purple rash, blood spots on the chest or legs, red freckles]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -436,7 +437,7 @@
     [baby acne, newborn acne, pimples on cheeks, zits, red bumps on face, neonatal acne,
      spotty face, pimples on forehead, milk rash, breakout on face, pimples,
      little red bumps on cheeks, red bumps and whiteheads on face, spotty cheeks,
-     tiny red bumps on face]
+     tiny red bumps on face, face is breaking out]
 
 - id: tiny-white-bumps
   name: Tiny white bumps on the face

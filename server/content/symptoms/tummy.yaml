@@ -85,7 +85,7 @@
   synonyms:
     [vomiting blood, throwing up blood, bloody vomit, coffee ground vomit, blood in spit up,
      red vomit, hematemesis, brown vomit, blood in sick, puking blood, coughing up blood,
-     clots in vomit]
+     clots in vomit, hemoptysis]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
