@@ -4,7 +4,8 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from conditions.care import Advice
-from conditions.models import CareRule, Condition, RedFlag, Symptom
+from conditions.links import LinkedCondition, LinkedRule
+from conditions.models import Condition, RedFlag, Symptom
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -42,31 +43,24 @@ class BandCatalog:
         return [rule for rule in self.rules if not rule.symptom_ids.isdisjoint(symptom_ids)]
 
 
-def build_band_condition(condition: Condition, age_band: str) -> BandCondition:
-    overrides = {override.age_band: override for override in condition.care_overrides.all()}
-    care = overrides.get(age_band) or condition
-    characteristic_ids = frozenset(
-        symptom.id for symptom in condition.characteristic_symptoms.all()
-    )
+def build_band_condition(linked: LinkedCondition, age_band: str) -> BandCondition:
+    overrides = {override.age_band: override for override in linked.condition.care_overrides.all()}
+    care = overrides.get(age_band) or linked.condition
     return BandCondition(
-        condition=condition,
+        condition=linked.condition,
         age_band=age_band,
         care_level=care.care_level,
         urgency=care.urgency or None,
-        characteristic_ids=characteristic_ids,
-        symptom_ids=characteristic_ids
-        | {symptom.id for symptom in condition.general_symptoms.all()},
+        characteristic_ids=linked.characteristic_ids,
+        symptom_ids=linked.symptom_ids,
     )
 
 
-def build_band_rule(rule: CareRule) -> BandRule:
-    symptom_groups = [
-        frozenset(symptom.id for symptom in group.symptoms.all())
-        for group in rule.symptom_groups.all()
-    ]
+def build_band_rule(linked: LinkedRule) -> BandRule:
+    rule = linked.rule
     return BandRule(
-        symptom_groups=symptom_groups,
-        symptom_ids=frozenset().union(*symptom_groups),
+        symptom_groups=linked.symptom_groups,
+        symptom_ids=frozenset().union(*linked.symptom_groups),
         advice=Advice(
             care_level=rule.care_level,
             urgency=rule.urgency or None,
@@ -80,8 +74,8 @@ def build_band_catalog(
     age_band: str,
     *,
     symptoms: Iterable[Symptom],
-    conditions: Iterable[Condition],
-    rules: Iterable[CareRule],
+    conditions: Iterable[LinkedCondition],
+    rules: Iterable[LinkedRule],
 ) -> BandCatalog:
     band_symptoms = [symptom for symptom in symptoms if age_band in symptom.age_bands]
     return BandCatalog(
@@ -93,9 +87,9 @@ def build_band_catalog(
             if red_flag.age_band == age_band
         },
         conditions={
-            condition.id: build_band_condition(condition, age_band)
-            for condition in conditions
-            if age_band in condition.age_bands
+            linked.condition.id: build_band_condition(linked, age_band)
+            for linked in conditions
+            if age_band in linked.condition.age_bands
         },
-        rules=[build_band_rule(rule) for rule in rules if age_band in rule.age_bands],
+        rules=[build_band_rule(linked) for linked in rules if age_band in linked.rule.age_bands],
     )

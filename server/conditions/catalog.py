@@ -7,32 +7,24 @@ import re
 from functools import cached_property, lru_cache
 from uuid import UUID
 
-from django.db.models import Prefetch
-
 from conditions.bands import build_band_catalog
 from conditions.choices import AgeBand, Prevalence
-from conditions.models import CareRule, CatalogVersion, Condition, Symptom
+from conditions.links import load_linked_conditions, load_linked_rules
+from conditions.models import CatalogVersion, Symptom
 from conditions.search.index import Document, SearchIndex
 
 
 class Catalog:
     def __init__(self) -> None:
         self.symptoms = Symptom.objects.prefetch_related("red_flags").in_bulk()
-        # Each link loads its own copy of the symptom, so the copies omit the synonyms.
-        linked_symptoms = Symptom.objects.only("name", "age_bands")
-        self.conditions = Condition.objects.prefetch_related(
-            "care_overrides",
-            Prefetch("characteristic_symptoms", linked_symptoms.prefetch_related("red_flags")),
-            Prefetch("general_symptoms", linked_symptoms.prefetch_related("red_flags")),
-        ).in_bulk()
-        rules = CareRule.objects.prefetch_related(
-            Prefetch("symptom_groups__symptoms", linked_symptoms)
-        )
+        self.linked_conditions = load_linked_conditions(self.symptoms)
+        self.conditions = {each.condition.id: each.condition for each in self.linked_conditions}
+        rules = load_linked_rules(self.symptoms)
         self.bands = {
             age_band: build_band_catalog(
                 age_band,
                 symptoms=self.symptoms.values(),
-                conditions=self.conditions.values(),
+                conditions=self.linked_conditions,
                 rules=rules,
             )
             for age_band in AgeBand.values
@@ -52,9 +44,9 @@ class Catalog:
     def symptom_index(self) -> SearchIndex:
         # Caregivers also type the condition that they suspect, such as "ear infection".
         context = {symptom.id: [symptom.description] for symptom in self.symptoms.values()}
-        for condition in self.conditions.values():
-            for symptom in condition.characteristic_symptoms.all():
-                context.setdefault(symptom.id, []).extend([condition.title, *condition.synonyms])
+        for linked in self.linked_conditions:
+            for symptom in linked.characteristic_symptoms:
+                context[symptom.id] += [linked.condition.title, *linked.condition.synonyms]
         documents = [
             Document(
                 id=symptom.id,
@@ -71,13 +63,13 @@ class Catalog:
     def condition_index(self) -> SearchIndex:
         documents = [
             Document(
-                id=condition.id,
-                name=condition.title,
-                synonyms=[*condition.synonyms, condition.icd_code],
-                context=[symptom.name for symptom in condition.characteristic_symptoms.all()],
-                is_common=condition.prevalence == Prevalence.VERY_COMMON,
+                id=linked.condition.id,
+                name=linked.condition.title,
+                synonyms=[*linked.condition.synonyms, linked.condition.icd_code],
+                context=[symptom.name for symptom in linked.characteristic_symptoms],
+                is_common=linked.condition.prevalence == Prevalence.VERY_COMMON,
             )
-            for condition in self.conditions.values()
+            for linked in self.linked_conditions
         ]
         return SearchIndex(documents, other_valid_words=self.prose_words)
 

@@ -9,6 +9,7 @@ from rest_framework.serializers import BaseSerializer
 
 from conditions.catalog import Catalog
 from conditions.choices import AgeBand
+from conditions.links import LinkedCondition
 from conditions.models import Condition
 from conditions.serializers import (
     ConditionContentSerializer,
@@ -42,9 +43,27 @@ def render_condition_rows(catalog: Catalog) -> dict[str, bytes]:
     return render_rows_by_id(ConditionSummarySerializer(catalog.conditions.values(), many=True))
 
 
+def build_condition_content(catalog: Catalog, linked: LinkedCondition) -> dict[str, Any]:
+    condition = linked.condition
+    return {
+        **vars(condition),
+        "care_by_age_band": [
+            band.conditions[condition.id]
+            for band in catalog.bands.values()
+            if condition.id in band.conditions
+        ],
+        "symptom_ids": [
+            each.id for each in linked.characteristic_symptoms + linked.general_symptoms
+        ],
+        "characteristic_symptoms": linked.characteristic_symptoms,
+        "general_symptoms": linked.general_symptoms,
+    }
+
+
 @lru_cache(maxsize=1)
 def serialize_condition_contents(catalog: Catalog) -> dict[str, dict[str, Any]]:
-    serializer = ConditionContentSerializer(catalog.conditions.values(), many=True)
+    contents = [build_condition_content(catalog, each) for each in catalog.linked_conditions]
+    serializer = ConditionContentSerializer(contents, many=True)
     return {content["id"]: content for content in serializer.data}
 
 

@@ -1,12 +1,10 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from conditions.bands import build_band_condition
 from conditions.checking import MAX_SYMPTOM_COUNT
 from conditions.choices import AgeBand, BodyArea, CareLevel, FirstAction, Urgency
-from conditions.models import Condition, Symptom
+from conditions.models import Symptom
 from core.content.files import SourceSerializer
 from core.specialties import Specialty
 from core.text_search import SearchQuerySerializer
@@ -129,23 +127,13 @@ class ConditionContentSerializer(ConditionSummarySerializer):
     when_to_call = serializers.CharField()
     emergency_signs = serializers.CharField()
     specialty = serializers.ChoiceField(Specialty.choices)
-    care_by_age_band = serializers.SerializerMethodField()
-    symptom_ids = serializers.SerializerMethodField()
+    care_by_age_band = AgeBandCareSerializer(many=True, read_only=True)
+    symptom_ids = serializers.ListField(child=serializers.CharField(), read_only=True)
     characteristic_symptoms = RelatedSymptomSerializer(many=True)
     general_symptoms = RelatedSymptomSerializer(many=True)
     sources = SourceSerializer(many=True)
     reviewed_by = serializers.CharField()
     reviewed_at = serializers.DateField(allow_null=True)
-
-    @extend_schema_field(AgeBandCareSerializer(many=True))
-    def get_care_by_age_band(self, condition: Condition) -> Any:
-        age_bands = [age_band for age_band in AgeBand.values if age_band in condition.age_bands]
-        band_conditions = [build_band_condition(condition, age_band) for age_band in age_bands]
-        return AgeBandCareSerializer(band_conditions, many=True).data
-
-    def get_symptom_ids(self, condition: Condition) -> list[str]:
-        symptoms = [*condition.characteristic_symptoms.all(), *condition.general_symptoms.all()]
-        return [symptom.id for symptom in symptoms]
 
 
 class ConditionSerializer(ConditionContentSerializer):

@@ -15,13 +15,13 @@ LINKING_WORDS = BOUNDARY_WORDS.union(LEXICON["subordinating_words"].split())
 
 
 class ClauseSplitter:
-    def __init__(self, indexed_phrases: Iterable[tuple[str, ...]], vocabulary: Vocabulary) -> None:
+    def __init__(self, indexed_texts: Iterable[str], vocabulary: Vocabulary) -> None:
         self.vocabulary = vocabulary
-        variants = (tuple(each.split()) for each in chain(*LEXICON["equivalents"].values()))
+        texts = chain(indexed_texts, *LEXICON["equivalents"].values())
         # Each boundary word inside a phrase, with its neighbors: ("cold", "and", "clammy").
         self.indexed_trigrams = {
-            words[index - 1 : index + 2]
-            for words in chain(indexed_phrases, variants)
+            tuple(words[index - 1 : index + 2])
+            for words in map(str.split, texts)
             for index in range(1, len(words) - 1)
             if words[index] in BOUNDARY_WORDS
         }

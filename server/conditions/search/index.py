@@ -1,6 +1,6 @@
 """An in-memory index of documents, each a set of short phrases."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence, Set
 from dataclasses import dataclass
 from itertools import chain
@@ -60,18 +60,20 @@ def find_best_id(scores: dict[str, float]) -> str:
 class SearchIndex:
     def __init__(self, documents: Sequence[Document], *, other_valid_words: Iterable[str]) -> None:
         self.common_ids = {document.id for document in documents if document.is_common}
-        self.ids_by_exact_words: dict[tuple[str, ...], list[str]] = defaultdict(list)
-        all_words = list_lexicon_words()
+        self.ids_by_exact_text: dict[str, list[str]] = defaultdict(list)
+        word_counts = Counter(list_lexicon_words())
         phrases = []
         for document in documents:
             for text, weight in document.list_weighted_texts():
                 words = split_words(text)
-                all_words += words
+                word_counts.update(words)
                 phrases.append(build_phrase(document_id=document.id, words=words, weight=weight))
                 if words and weight > CONTEXT_WEIGHT:
-                    self.ids_by_exact_words[tuple(words)].append(document.id)
-        self.vocabulary = Vocabulary(words=all_words, other_valid_words=other_valid_words)
-        self.clause_splitter = ClauseSplitter(self.ids_by_exact_words, self.vocabulary)
+                    self.ids_by_exact_text[" ".join(words)].append(document.id)
+        self.vocabulary = Vocabulary(
+            words=word_counts.elements(), other_valid_words=other_valid_words
+        )
+        self.clause_splitter = ClauseSplitter(self.ids_by_exact_text, self.vocabulary)
         self.postings = build_postings(phrases, document_count=len(documents))
         self.mention_index = MentionIndex(each for each in phrases if each.weight > CONTEXT_WEIGHT)
 
@@ -106,7 +108,7 @@ class SearchIndex:
         clauses = self.clause_splitter.split_text(text)
         queries = parse_clauses(clauses, self.vocabulary)
         relevances = self.score_clauses(queries, urgent_ids)
-        exact_ids = self.ids_by_exact_words.get(tuple(chain(*clauses)), [])
+        exact_ids = self.ids_by_exact_text.get(" ".join(chain(*clauses)), [])
         scores = {
             document_id: relevances.get(document_id, 0)
             + COMMON_BONUS * (document_id in self.common_ids)

@@ -5,9 +5,9 @@ from collections.abc import Iterable, Set
 from dataclasses import dataclass
 
 from conditions.search.negation import NEGATION
-from conditions.search.postings import Phrase
+from conditions.search.postings import Phrase, normalize_terms
 from conditions.search.query import QueryTerm
-from conditions.search.terms import MODIFIER_TERMS
+from conditions.search.terms import MODIFIER_TERMS, Terms
 
 MAX_MENTION_TERM_COUNT = 6
 MIN_URGENT_PHRASE_FRACTION = 0.7
@@ -23,11 +23,11 @@ class Mention:
 
 class MentionIndex:
     def __init__(self, phrases: Iterable[Phrase]) -> None:
-        self.phrases_by_term_set: dict[frozenset[str], list[Phrase]] = defaultdict(list)
+        self.phrases_by_term_set: dict[Terms, list[Phrase]] = defaultdict(list)
         # A document is listed once for each of its phrases that has the term.
         self.document_ids_by_term: dict[str, list[str]] = defaultdict(list)
         for phrase in phrases:
-            if not phrase.terms <= MODIFIER_TERMS:
+            if not MODIFIER_TERMS.issuperset(phrase.terms):
                 self.phrases_by_term_set[phrase.terms].append(phrase)
             for term in phrase.terms:
                 self.document_ids_by_term[term].append(phrase.document_id)
@@ -39,7 +39,7 @@ class MentionIndex:
             for start in range(len(terms))
             if start == 0 or terms[start - 1] != NEGATION
             for end in range(start + 1, min(start + MAX_MENTION_TERM_COUNT, len(terms)) + 1)
-            for phrase in self.phrases_by_term_set.get(frozenset(terms[start:end]), ())
+            for phrase in self.phrases_by_term_set.get(normalize_terms(terms[start:end]), ())
         ]
 
     def is_ambiguous(self, phrase: Phrase, urgent_ids: Set[str]) -> bool:

@@ -1,12 +1,14 @@
 """The inverted index from terms to the phrases that contain them."""
 
 import math
+import sys
 from collections import Counter, defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from conditions.search.negation import find_negated_terms
 from conditions.search.reassurance import extract_reported_terms
-from conditions.search.terms import TERM_FACTORS
+from conditions.search.terms import TERM_FACTORS, Terms
 
 SUBJECT_BOOST = 5
 
@@ -14,8 +16,8 @@ SUBJECT_BOOST = 5
 @dataclass(frozen=True, eq=False, kw_only=True, slots=True)
 class Phrase:
     document_id: str
-    terms: frozenset[str]
-    negated_terms: frozenset[str]
+    terms: Terms
+    negated_terms: Terms
     weight: float
 
 
@@ -28,12 +30,17 @@ class Postings:
     term_shares: dict[Phrase, dict[str, float]]
 
 
+def normalize_terms(terms: Iterable[str]) -> Terms:
+    """Return the distinct `terms` sorted and interned, which takes far less memory than a set."""
+    return tuple(sorted(map(sys.intern, set(terms))))
+
+
 def build_phrase(*, document_id: str, words: list[str], weight: float) -> Phrase:
     terms = extract_reported_terms(words)
     return Phrase(
         document_id=document_id,
-        terms=frozenset(terms),
-        negated_terms=find_negated_terms(terms),
+        terms=normalize_terms(terms),
+        negated_terms=normalize_terms(find_negated_terms(terms)),
         weight=weight,
     )
 
