@@ -123,6 +123,7 @@ class PlaceResource(SpreadsheetResource):
     def after_import_row(self, row: Row, row_result: RowResult, **kwargs: Any) -> None:
         if row_result.is_update():
             record_edited_fields(row_result.instance, stored_place=row_result.original)
+        super().after_import_row(row, row_result, **kwargs)
 
     def export_resource(self, instance: Place, **kwargs: Any) -> list[Any]:
         instance.clear_approximate_coordinates()

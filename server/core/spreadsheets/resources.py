@@ -5,7 +5,7 @@ from typing import Any
 from django.core.exceptions import NON_FIELD_ERRORS, ValidationError
 from django.db.models import Model
 from import_export.resources import ModelResource
-from import_export.results import Result
+from import_export.results import Result, RowResult
 from tablib import Dataset
 
 from core.spreadsheets.columns import Row
@@ -103,6 +103,12 @@ class SpreadsheetResource(ModelResource):
                 error.update_error_dict(errors)
         if errors:
             raise ValidationError(errors)
+
+    def after_import_row(self, row: Row, row_result: RowResult, **kwargs: Any) -> None:
+        # Only a preview shows the differences, which take more memory than the row itself.
+        if not kwargs["dry_run"]:
+            row_result.diff = None
+        row_result.original = None
 
     def bulk_update(self, *args: Any, **kwargs: Any) -> None:
         """Upsert, which is many times faster than the CASE expressions of QuerySet.bulk_update."""
