@@ -24,8 +24,7 @@ def request_password_reset(*, email: str) -> None:
             unique_fields=["user"],
             update_fields=["requested_at", "sent_at", "failed_attempt_count"],
         )
-    # Also for an unknown email, so that the broker's latency does not reveal a registered one.
-    enqueue_on_commit(send_pending_reset_codes)
+        enqueue_on_commit(send_pending_reset_codes)
 
 
 def lock_usable_reset(*, email: str) -> PasswordReset | None:

@@ -18,7 +18,7 @@ from core.api import GuestAccessMixin, serialize_instance, validate_body
 def respond_with_new_session(user: User, status_code: int = status.HTTP_200_OK) -> Response:
     session, token = create_session(user=user)
     body = serialize_instance({"token": token, "session": session}, serializers.SessionSerializer)
-    return Response(body, status=status_code, headers={"Cache-Control": "no-store"})
+    return Response(body, status=status_code)
 
 
 class GuestAuthViewSet(GuestAccessMixin, ViewSet):

@@ -7,7 +7,6 @@ from typing import Any
 from django.core.exceptions import PermissionDenied
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
-from djangorestframework_camel_case.util import camelize
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
@@ -84,8 +83,7 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
         error = ApiError(UNAVAILABLE_MESSAGE, code="unavailable", status_code=503)
     response = exception_handler(error, context)
     if response is not None and isinstance(error, exceptions.APIException):
-        # Some views use a renderer that does not convert keys.
-        response.data = camelize(build_error_body(error))
+        response.data = build_error_body(error)
     return response
 
 

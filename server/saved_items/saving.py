@@ -8,7 +8,7 @@ from live_updates.publishing import publish_change
 from saved_items.models import SavedItem
 from saved_items.targets import find_target_title
 
-# The app stores the page of every saved item, and Android allows it 6 MB in total.
+# The app downloads and stores the page of every saved item.
 MAX_SAVED_ITEM_COUNT = 200
 
 

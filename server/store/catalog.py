@@ -48,11 +48,7 @@ def add_product_details(*, products: list[Row], build_url: Callable[[str], str])
     media_url = build_url(settings.MEDIA_URL)
     return [
         {
-            "id": product["id"],
-            "categoryId": product["category_id"],
-            "name": product["name"],
-            "description": product["description"],
-            "priceCents": product["price_cents"],
+            **product,
             "currency": CURRENCY,
             "variants": variants,
             "images": [media_url + filepath_to_uri(name) for name in image_names],

@@ -110,8 +110,7 @@ class MedicationViewSet(GenericViewSet):
         if not photo:
             raise Http404
         with photo.open() as file:
-            headers = {"Cache-Control": "private, no-store"}
-            return HttpResponse(file.read(), content_type=IMAGE_CONTENT_TYPE, headers=headers)
+            return HttpResponse(file.read(), content_type=IMAGE_CONTENT_TYPE)
 
     @extend_schema(request=PillPhotoSerializer)
     @download_photo.mapping.put

@@ -50,6 +50,12 @@ def test_saved_item_takes_the_title_of_its_target(user_client, item_type, create
 
     assert response.status_code == 201
     assert response.json()["title"] == get_title(target)
+
+
+@for_each_type
+def test_saved_item_is_listed_as_available(user_client, item_type, create_target):
+    response = post_item(user_client, item_type, create_target().pk)
+
     assert response.json()["isAvailable"]
     assert list_items(user_client) == [response.json()]
 

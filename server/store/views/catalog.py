@@ -1,7 +1,6 @@
 from django.http import Http404
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import ListAPIView
-from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -22,8 +21,6 @@ class CategoryListView(GuestAccessMixin, ListAPIView):
 class ProductViewSet(GuestAccessMixin, GenericViewSet):
     serializer_class = serializers.ProductSerializer
     lookup_value_converter = "slug"
-    # The rows already have camelCase keys. Converting them would take a third of the request.
-    renderer_classes = [JSONRenderer]
 
     @extend_schema(parameters=[serializers.ProductQuerySerializer])
     def list(self, request: Request) -> Response:
