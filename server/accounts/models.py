@@ -3,11 +3,13 @@ import secrets
 import uuid
 from typing import Any, ClassVar
 
+from django.contrib.auth import hashers
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.db import models, transaction
 from django.db.models.functions import Lower
 from django.utils import timezone
+from django.utils.crypto import salted_hmac
 
 
 def generate_token() -> str:
@@ -56,15 +58,20 @@ class User(AbstractBaseUser, PermissionsMixin):
     def clean(self) -> None:
         self.email = UserManager.normalize_email(self.email)
 
-    @transaction.atomic
     def check_password(self, raw_password: str) -> bool:
-        """Keep the sessions when Django hashes the same password again with newer parameters."""
+        return hashers.check_password(raw_password, self.password, self.rehash_password)
+
+    @transaction.atomic
+    def rehash_password(self, raw_password: str) -> None:
+        """Apply the hasher's current parameters. Unlike Django's own update, keep the sessions."""
         previous_hash = self.password
-        is_correct = super().check_password(raw_password)
-        if self.password != previous_hash:
+        # With a derived salt, concurrent sign-ins calculate the same hash.
+        salt = salted_hmac("accounts.rehash", previous_hash, algorithm="sha256").hexdigest()[:32]
+        self.password = hashers.make_password(raw_password, salt)
+        # The filter leaves a password that has changed since this row was read.
+        if User.objects.filter(pk=self.pk, password=previous_hash).update(password=self.password):
             sessions = self.device_sessions.filter(password_digest=hash_token(previous_hash))
             sessions.update(password_digest=hash_token(self.password))
-        return is_correct
 
 
 class StaffAccount(User):

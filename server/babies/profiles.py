@@ -17,7 +17,7 @@ from core.errors import ApiError
 from core.idempotency import create_or_get
 from live_updates.publishing import publish_baby_change, publish_change
 from medications.editing import apply_time_zone_change
-from medications.photos import delete_photos_on_commit
+from medications.photos import delete_files_on_commit
 
 MAX_BABIES_PER_USER = 20
 MAX_AGE_YEARS = 18
@@ -83,5 +83,7 @@ def update_baby(*, baby_id: UUID, fields: dict[str, Any]) -> None:
 def delete_baby(*, baby_id: UUID) -> None:
     baby = lock_baby(baby_id=baby_id)
     publish_change(user_ids=list_member_user_ids(baby_id=baby.pk), resource="babies")
-    delete_photos_on_commit(medications=baby.medications.all())
+    # Without these locks, a concurrent request could add a dose or a photo to a deleted row.
+    medications = baby.medications.select_for_update().order_by("id")
+    delete_files_on_commit(medications.values_list("pill_photo", flat=True))
     baby.delete()

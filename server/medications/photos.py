@@ -4,7 +4,6 @@ from collections.abc import Iterable
 
 from django.core.files.base import File
 from django.db import transaction
-from django.db.models import QuerySet
 
 from live_updates.publishing import publish_baby_change
 from medications.models import Medication, get_private_storage
@@ -18,11 +17,6 @@ def delete_files_on_commit(names: Iterable[str]) -> None:
             get_private_storage().delete(file_name)
 
     transaction.on_commit(delete_files, robust=True)
-
-
-def delete_photos_on_commit(*, medications: QuerySet[Medication]) -> None:
-    """Call this before deleting `medications`, in the same transaction."""
-    delete_files_on_commit(medications.values_list("pill_photo", flat=True))
 
 
 def replace_photo(*, medication: Medication, photo: File | None) -> None:

@@ -76,6 +76,10 @@ def extend_events(*, medications: Iterable[Medication]) -> None:
     outdated_medications = list(filter(is_generation_behind, medications))
     if not outdated_medications:
         return
+    for medication in outdated_medications:
+        if medication.generated_time_zone != medication.baby.time_zone:
+            # After waiting for a lock, PostgreSQL rereads the medication but not the joined baby.
+            medication.baby.refresh_from_db(fields=["time_zone"])
     recent_events = load_recent_events(outdated_medications)
     plans = [
         plan_events(

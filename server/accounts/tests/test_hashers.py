@@ -4,7 +4,9 @@ from functools import partial
 import pytest
 from django.contrib.auth.hashers import Argon2PasswordHasher
 
+from accounts.credentials import replace_password
 from accounts.hashers import BoundedArgon2PasswordHasher
+from accounts.models import User
 from accounts.tests.factories import PASSWORD
 from core.tests.concurrency import run_concurrently
 
@@ -42,6 +44,28 @@ def test_updating_a_hash_does_not_revive_an_ended_session(guest_client, user, us
     sign_in(guest_client, user)
 
     assert user_client.get("/me").status_code == 401
+
+
+def test_an_updated_hash_is_not_updated_again(user):
+    user.check_password(PASSWORD)
+
+    assert not BoundedArgon2PasswordHasher().must_update(user.password)
+
+
+def test_the_later_of_two_overlapping_sign_ins_gets_a_valid_session(user, create_client):
+    User.objects.get().check_password(PASSWORD)
+
+    user.check_password(PASSWORD)
+
+    assert create_client(user).get("/me").status_code == 200
+
+
+def test_a_sign_in_during_a_reset_does_not_restore_the_old_password(user):
+    replace_password(user=User.objects.get(), new_password="purple-giraffe-socks")
+
+    user.check_password(PASSWORD)
+
+    assert not User.objects.get().check_password(PASSWORD)
 
 
 @pytest.mark.parametrize("method_name", ["encode", "verify"])

@@ -1,11 +1,14 @@
 import uuid
+from threading import Event
 
 import pytest
+from django.db import connection, transaction
 
 from core.tests.concurrency import run_concurrently
 from medications.models import DoseRecord, Medication
-from medications.scheduling import extend_outdated_schedules
+from medications.scheduling import extend_events, extend_outdated_schedules
 from medications.tests.caregiver import TOMORROW
+from system_tests.support.waiting import wait_until
 
 
 def test_read_that_started_before_an_edit_does_not_restore_the_old_times(
@@ -18,6 +21,41 @@ def test_read_that_started_before_an_edit_does_not_restore_the_old_times(
     extend_outdated_schedules(medications=medications_before_edit)
 
     assert owner.describe_day("2027-01-19") == ["09:00 pending"]
+
+
+def test_write_that_waited_for_a_time_zone_change_keeps_the_new_zone(owner, baby, medication_id):
+    owner.client.patch(f"/babies/{baby.id}", {"timeZone": "Asia/Tokyo"})
+    medication = Medication.objects.get()
+    medication.baby = baby
+
+    extend_events(medications=[medication])
+
+    assert Medication.objects.get().generated_time_zone == "Asia/Tokyo"
+
+
+def is_blocking_another_connection():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+        return cursor.rowcount > 0
+
+
+@pytest.mark.django_db(transaction=True)
+def test_baby_is_deleted_while_a_dose_is_being_recorded(owner, member, baby, medication_id):
+    dose_recorded = Event()
+
+    @transaction.atomic
+    def record_dose():
+        member.record_dose(medication_id, "08:00", "07:00")
+        dose_recorded.set()
+        wait_until(is_blocking_another_connection)
+
+    def delete_baby():
+        wait_until(dose_recorded.is_set)
+        return owner.client.delete(f"/babies/{baby.id}")
+
+    _, response = run_concurrently(record_dose, delete_baby)
+
+    assert response.status_code == 204
 
 
 @pytest.mark.django_db(transaction=True)
