@@ -6,8 +6,8 @@ import { useConfirmDialog } from '../context/ConfirmDialogContext';
 import { getDeviceTimeZone } from '../services/locale';
 import { nameSchema } from '../utils/accountValidation';
 import { getAgeBand } from '../utils/babyAge';
+import { getWeightDialog } from '../utils/babyDialogs';
 import { getCalendarDate } from '../utils/dateFormat';
-import { formatWeight } from '../utils/weight';
 import { getWeightFields, isWeightUnusuallyHigh, parseWeightFields } from '../utils/weightInput';
 import { useCreateBabyMutation, useUpdateBabyMutation } from './babies';
 import { useActiveBaby } from './useActiveBaby';
@@ -23,13 +23,6 @@ const validationSchema = object({
       'The birth date can’t be in the future.',
       (birthDate = '') => birthDate <= getCalendarDate(new Date()),
     ),
-});
-
-const getWeightDialog = (weightKg) => ({
-  title: 'Is that the right weight?',
-  message: `${formatWeight(weightKg, 'metric')} is ${formatWeight(weightKg, 'us')}, which is more than most babies weigh at this age. Check the number and the unit.`,
-  confirmLabel: 'Yes, it’s right',
-  cancelLabel: 'Change it',
 });
 
 /** The form that edits `baby`, or creates a profile and makes it active if `baby` is undefined. */
@@ -64,9 +57,9 @@ export const useBabyForm = ({ baby, onSaved }) => {
       ...getWeightFields(baby?.weightKg),
     },
     validationSchema,
-    validate: (values) => parseWeightFields(values, baby?.weightKg).errors,
+    validate: (values) => parseWeightFields(values).errors,
     onSubmit: async ({ nickname, birthDate, ...weightFields }) => {
-      const { weightKg } = parseWeightFields(weightFields, baby?.weightKg);
+      const { weightKg } = parseWeightFields(weightFields);
       const ageBand = getAgeBand(birthDate, getCalendarDate(new Date()));
       const needsConfirmation =
         weightKg !== baby?.weightKg && isWeightUnusuallyHigh(weightKg, ageBand);

@@ -13,8 +13,8 @@ const RootStack = () => {
     <>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={MainTabs} />
-        {stackRoutes.map(({ name, component, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} />
+        {stackRoutes.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
       <AppSync />

@@ -5,6 +5,9 @@ import AppIcon from '../components/AppIcon';
 import AppText from '../components/AppText';
 import { SPACING } from '../constants/layout';
 
+// "Symptoms" then fills its quarter of a 320 dp screen.
+const MAX_FONT_SCALE = 1.15;
+
 const TabBar = ({ state, descriptors, navigation, insets }) => {
   const { colors, cardShadow } = useTheme();
   const barStyle = {
@@ -37,7 +40,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
             <View style={[styles.indicator, { backgroundColor }]}>
               <AppIcon name={descriptors[route.key].options.tabIcon} color={color} />
             </View>
-            <AppText variant="caption" color={color} maxFontSizeMultiplier={1.15}>
+            <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {route.name}
             </AppText>
           </Pressable>

@@ -39,7 +39,7 @@ export const getAccountDeletionDialog = ({ babies, unsentCounts }) => {
     .filter((baby) => baby.isOwner && baby.isShared)
     .map((baby) => baby.nickname);
   return {
-    title: 'Delete your account for good?',
+    title: 'Delete your account?',
     message: joinSentences(
       'The baby profiles you created are deleted for everyone.',
       sharedNicknames.length > 0 &&
@@ -52,35 +52,3 @@ export const getAccountDeletionDialog = ({ babies, unsentCounts }) => {
     isDestructive: true,
   };
 };
-
-export const getBabyDeletionDialog = ({ nickname, isShared }) => ({
-  title: `Delete ${nickname}’s profile?`,
-  message: joinSentences(
-    'Its medications, photos, doses, reminders and health log are deleted too.',
-    isShared && 'The other caregivers also lose them.',
-    'This can’t be undone.',
-  ),
-  confirmLabel: 'Delete for good',
-  cancelLabel: 'Keep profile',
-  isDestructive: true,
-});
-
-export const getMemberRemovalDialog = ({ nickname }, memberName) => ({
-  title: `Remove ${memberName}?`,
-  message: `They lose access to ${nickname}’s profile now, and unused codes stop working. Tell them yourself, because their phone keeps its reminders until it next connects. What they recorded stays.`,
-  confirmLabel: 'Remove caregiver',
-  isDestructive: true,
-});
-
-export const getLeaveDialog = ({ nickname }, unsentCounts) => ({
-  title: `Leave ${nickname}’s profile?`,
-  message: joinSentences(
-    'Its reminders stop on this phone, and you’ll need a new invitation to come back.',
-    hasUnsentRecords(unsentCounts)
-      ? 'Doses and health log entries that this phone hasn’t sent yet for this baby will be lost.'
-      : 'What you recorded stays.',
-  ),
-  confirmLabel: 'Yes, leave',
-  cancelLabel: 'Stay',
-  isDestructive: true,
-});

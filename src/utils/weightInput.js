@@ -12,7 +12,8 @@ const validateRange = (weightKg, rangeErrors) =>
     ? { weightKg: Number(weightKg.toFixed(3)) }
     : { errors: rangeErrors };
 
-const parseKilograms = ({ kilograms }) => {
+const parseKilograms = (kilograms) => {
+  if (kilograms.trim() === '') return { weightKg: null };
   const { value, error } = parseDecimalInput(kilograms);
   if (error) return { errors: { kilograms: error } };
   return validateRange(value, {
@@ -21,6 +22,7 @@ const parseKilograms = ({ kilograms }) => {
 };
 
 const parsePoundsAndOunces = (fields) => {
+  if (fields.pounds.trim() === '' && fields.ounces.trim() === '') return { weightKg: null };
   const pounds = parseDecimalInput(fields.pounds.trim() || '0');
   const ounces = parseDecimalInput(fields.ounces.trim() || '0');
   if (pounds.error) return { errors: { pounds: pounds.error } };
@@ -31,28 +33,22 @@ const parsePoundsAndOunces = (fields) => {
   });
 };
 
-const UNIT_SYSTEMS = {
-  metric: { fieldNames: ['kilograms'], parseFields: parseKilograms },
-  us: { fieldNames: ['pounds', 'ounces'], parseFields: parsePoundsAndOunces },
-};
-
 export const getWeightFields = (weightKg) => {
   if (!weightKg) return { pounds: '', ounces: '', kilograms: '' };
   const { pounds, ounces } = convertToPoundsAndOunces(weightKg);
   return { pounds: String(pounds), ounces: String(ounces), kilograms: String(weightKg) };
 };
 
-/**
- * Returns `{ weightKg }`, which is null for empty fields, or `{ errors }` by field name. Fields
- * that still show `savedWeightKg` return it exactly, so that rounding to ounces does not alter it.
- */
-export const parseWeightFields = ({ unitSystem, ...fields }, savedWeightKg = null) => {
-  const { fieldNames, parseFields } = UNIT_SYSTEMS[unitSystem];
-  const savedFields = getWeightFields(savedWeightKg);
-  if (fieldNames.every((name) => fields[name].trim() === '')) return { weightKg: null };
-  if (fieldNames.every((name) => fields[name] === savedFields[name]))
-    return { weightKg: savedWeightKg };
-  return parseFields(fields);
+/** Returns `{ weightKg }`, which is null for empty fields, or `{ errors }` by field name. */
+export const parseWeightFields = ({ unitSystem, kilograms, pounds, ounces }) => {
+  const metricResult = parseKilograms(kilograms);
+  if (unitSystem === 'metric') return metricResult;
+  // Pounds and ounces are rounded, so `kilograms` holds the exact weight until they are edited.
+  const convertedFields = getWeightFields(metricResult.weightKg);
+  const isUnedited = pounds === convertedFields.pounds && ounces === convertedFields.ounces;
+  return metricResult.weightKg && isUnedited
+    ? metricResult
+    : parsePoundsAndOunces({ pounds, ounces });
 };
 
 export const isWeightUnusuallyHigh = (weightKg, ageBand) =>

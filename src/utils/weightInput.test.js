@@ -1,6 +1,11 @@
 import { getWeightFields, parseWeightFields } from './weightInput';
 
-const buildUsFields = (pounds, ounces = '') => ({ unitSystem: 'us', pounds, ounces });
+const buildUsFields = (pounds, ounces = '') => ({
+  unitSystem: 'us',
+  kilograms: '',
+  pounds,
+  ounces,
+});
 const buildMetricFields = (kilograms) => ({ unitSystem: 'metric', kilograms });
 
 test.each([
@@ -24,7 +29,7 @@ test.each([
 });
 
 test('unedited pounds and ounces keep the saved weight exactly', () => {
-  expect(parseWeightFields({ unitSystem: 'us', ...getWeightFields(8) }, 8)).toEqual({
+  expect(parseWeightFields({ unitSystem: 'us', ...getWeightFields(8) })).toEqual({
     weightKg: 8,
   });
 });
@@ -35,7 +40,7 @@ test('every whole number of ounces survives storage in kilograms', () => {
       pounds: String(Math.floor(totalOunces / 16)),
       ounces: String(totalOunces % 16),
     };
-    const { weightKg } = parseWeightFields({ unitSystem: 'us', ...fields });
+    const { weightKg } = parseWeightFields(buildUsFields(fields.pounds, fields.ounces));
     expect(getWeightFields(weightKg)).toMatchObject(fields);
   }
 });

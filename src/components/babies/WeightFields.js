@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { useNextField } from '../../hooks/useNextField';
 import { getWeightFields, parseWeightFields } from '../../utils/weightInput';
 import FormTextField from '../FormTextField';
 import SegmentedChoice from '../SegmentedChoice';
@@ -10,11 +11,12 @@ const UNIT_OPTIONS = [
   { value: 'metric', label: 'kg' },
 ];
 
-const WeightFields = ({ form, savedWeightKg }) => {
+const WeightFields = ({ form }) => {
+  const [ouncesRef, poundsProps] = useNextField();
   const fieldProps = { form, inputMode: 'decimal', enterKeyHint: 'done', style: styles.field };
 
   const convertFields = (unitSystem) => {
-    const { weightKg, errors } = parseWeightFields(form.values, savedWeightKg);
+    const { weightKg, errors } = parseWeightFields(form.values);
     const convertedFields = errors ? {} : getWeightFields(weightKg);
     form.setValues({ ...form.values, ...convertedFields, unitSystem });
   };
@@ -32,8 +34,8 @@ const WeightFields = ({ form, savedWeightKg }) => {
           <FormTextField name="kilograms" label="Kilograms" {...fieldProps} />
         ) : (
           <>
-            <FormTextField name="pounds" label="Pounds" {...fieldProps} />
-            <FormTextField name="ounces" label="Ounces" {...fieldProps} />
+            <FormTextField name="pounds" label="Pounds" {...fieldProps} {...poundsProps} />
+            <FormTextField ref={ouncesRef} name="ounces" label="Ounces" {...fieldProps} />
           </>
         )}
       </View>

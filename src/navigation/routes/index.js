@@ -13,8 +13,8 @@ import { savedRoutes } from './savedRoutes';
 import { storeRoutes } from './storeRoutes';
 
 /**
- * Each route is `{ name, component, path, options }`. `path` is its deep link: a string, or
- * React Navigation's linking object. A route with a `tabIcon` is a tab, in this order.
+ * Each route is `{ name, component, path }`. `path` is its deep link: a string, or React
+ * Navigation's linking object. A route with a `tabIcon` is a tab, in this order.
  */
 const routes = [
   ...homeRoutes,

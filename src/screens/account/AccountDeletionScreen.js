@@ -1,12 +1,13 @@
 import { object } from 'yup';
 
+import DeletionEffectsCard from '../../components/account/DeletionEffectsCard';
 import PasswordField from '../../components/account/PasswordField';
 import Card from '../../components/Card';
-import DividedRows from '../../components/DividedRows';
-import FormScreen from '../../components/FormScreen';
-import ListRow from '../../components/ListRow';
-import SectionHeader from '../../components/SectionHeader';
+import FormSubmitButton from '../../components/FormSubmitButton';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
 import { useConfirmDialog } from '../../context/ConfirmDialogContext';
+import { useSession } from '../../context/SessionContext';
 import { useDeleteAccountMutation } from '../../hooks/accounts';
 import { useActiveBaby } from '../../hooks/useActiveBaby';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -15,16 +16,16 @@ import { openTab } from '../../navigation/openTab';
 import { showToast } from '../../services/toast';
 import { getAccountDeletionDialog } from '../../utils/accountDialogs';
 import { currentPasswordSchema } from '../../utils/accountValidation';
-import { formatList } from '../../utils/text';
+import GuestScreen from './GuestScreen';
 
 const validationSchema = object({ password: currentPasswordSchema });
 
 const AccountDeletionScreen = ({ navigation }) => {
+  const { user } = useSession();
   const { babies } = useActiveBaby();
   const unsentCounts = useUnsentCounts();
   const requestConfirmation = useConfirmDialog();
   const deleteAccountMutation = useDeleteAccountMutation();
-  const joinedNicknames = babies.filter((baby) => !baby.isOwner).map((baby) => baby.nickname);
 
   const form = useApiForm({
     initialValues: { password: '' },
@@ -38,48 +39,36 @@ const AccountDeletionScreen = ({ navigation }) => {
     },
   });
 
+  // A deletion also ends the session, just before this screen closes.
+  if (!user && deleteAccountMutation.isIdle) {
+    return (
+      <GuestScreen
+        screenTitle="Delete account"
+        title="You’re signed out"
+        message="Sign in to delete your account."
+      />
+    );
+  }
   return (
-    <FormScreen
+    <Screen
       title="Delete account"
-      form={form}
-      submitLabel="Delete my account"
-      submitVariant="danger"
+      footer={
+        <FormSubmitButton
+          form={form}
+          variant="danger"
+          label="Delete my account"
+          // The form is already submitting while the dialog is open.
+          isLoading={deleteAccountMutation.isPending}
+        />
+      }
     >
-      <Card>
-        <SectionHeader title="What happens" />
-        <DividedRows>
-          <ListRow
-            icon="baby-face-outline"
-            tone="danger"
-            title="Baby profiles you created"
-            subtitle="Deleted for everyone, with their medications, photos, doses, reminders and health log."
-          />
-          {joinedNicknames.length > 0 && (
-            <ListRow
-              icon="account-multiple"
-              tone="danger"
-              title="Profiles shared with you"
-              subtitle={`What you recorded for ${formatList(joinedNicknames)} stays, without your name.`}
-            />
-          )}
-          <ListRow
-            icon="package-variant-closed"
-            tone="danger"
-            title="Orders"
-            subtitle="Orders that haven’t shipped are cancelled and refunded. Your order history is deleted."
-          />
-          <ListRow
-            icon="account"
-            tone="danger"
-            title="Everything else"
-            subtitle="Your email, name and saved pages are deleted."
-          />
-        </DividedRows>
-      </Card>
-      <Card>
-        <PasswordField form={form} name="password" label="Password" hint="So we know it’s you." />
-      </Card>
-    </FormScreen>
+      <ScreenScrollView>
+        <DeletionEffectsCard babies={babies} />
+        <Card>
+          <PasswordField form={form} name="password" label="Password" hint="So we know it’s you." />
+        </Card>
+      </ScreenScrollView>
+    </Screen>
   );
 };
 

@@ -51,8 +51,8 @@ const AccountScreen = ({ navigation }) => {
         ) : (
           <StatePanel
             illustration="baby"
-            title="Care for your baby together"
-            message="A free account adds dose reminders, a health log, saved pages, and sharing with another caregiver."
+            title="Keep it all in one place"
+            message="A free account adds dose reminders, a shared health log and saved pages."
             action={{ label: 'Sign in or create an account', onPress: requireSignIn }}
           >
             <AppButton

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
 import BabyListStatus from '../../components/babies/BabyListStatus';
 import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
@@ -13,7 +14,6 @@ import { useBabiesQuery } from '../../hooks/babies';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { formatBabySummary } from '../../utils/babySummary';
-import { joinDetails } from '../../utils/text';
 
 const BabyProfilesCard = () => {
   const navigation = useNavigation();
@@ -37,12 +37,15 @@ const BabyProfilesCard = () => {
             key={baby.id}
             leading={<RoundAvatar icon="baby-face-outline" tone="accent" />}
             title={baby.nickname}
-            subtitle={joinDetails(
-              formatBabySummary(baby, { currentTime, unitSystem }),
-              baby.isShared && 'Shared',
-            )}
+            subtitle={formatBabySummary(baby, { currentTime, unitSystem })}
             onPress={() => navigation.navigate('BabyForm', { babyId: baby.id })}
-          />
+          >
+            {baby.isShared && (
+              <AppText variant="label" color="tertiary">
+                Shared
+              </AppText>
+            )}
+          </ListRow>
         ))}
       </DividedRows>
       <ButtonRow>

@@ -11,6 +11,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { useNextField } from '../../hooks/useNextField';
 import { showToast } from '../../services/toast';
 import { currentPasswordSchema, newPasswordSchema } from '../../utils/accountValidation';
+import GuestScreen from './GuestScreen';
 
 const validationSchema = object({
   currentPassword: currentPasswordSchema,
@@ -31,6 +32,15 @@ const NewPasswordScreen = ({ navigation }) => {
     },
   });
 
+  if (!user) {
+    return (
+      <GuestScreen
+        screenTitle="Change password"
+        title="You’re signed out"
+        message="Sign in to change your password."
+      />
+    );
+  }
   return (
     <FormScreen title="Change password" form={form} submitLabel="Save password">
       <Card>
@@ -51,7 +61,7 @@ const NewPasswordScreen = ({ navigation }) => {
         <AppButton
           variant="text"
           label="Forgot your password?"
-          onPress={() => navigation.replace('PasswordReset', { email: user?.email })}
+          onPress={() => navigation.replace('PasswordReset', { email: user.email })}
         />
       </Card>
     </FormScreen>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { object } from 'yup';
 
 import EmailField from '../../components/account/EmailField';
+import AppButton from '../../components/AppButton';
 import Card from '../../components/Card';
 import FormIntro from '../../components/FormIntro';
 import FormScreen from '../../components/FormScreen';
@@ -24,6 +25,12 @@ const PasswordResetScreen = ({ route }) => {
     },
   });
 
+  // The app can be terminated while the email is being read, and a new request revokes that code.
+  const skipRequest = async () => {
+    const errors = await form.setFieldTouched('email');
+    if (!errors.email) setIsCodeRequested(true);
+  };
+
   if (isCodeRequested) {
     return (
       <ResetCodeForm
@@ -40,11 +47,9 @@ const PasswordResetScreen = ({ route }) => {
       submitLabel="Email me a code"
     >
       <Card>
-        <FormIntro
-          illustration="lock"
-          message="We’ll email you a code, so you can choose a new password."
-        />
+        <FormIntro illustration="lock" message="We’ll email you a code to set a new one." />
         <EmailField form={form} enterKeyHint="send" onSubmitEditing={form.submitForm} />
+        <AppButton variant="text" label="I already have a code" onPress={skipRequest} />
       </Card>
     </FormScreen>
   );

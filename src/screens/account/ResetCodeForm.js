@@ -50,7 +50,7 @@ const ResetCodeForm = ({ email, onChangeEmail }) => {
       <Card>
         <Notice
           icon="email-outline"
-          message={`If ${email} has an account, a code is on its way. It works for 15 minutes.`}
+          message={`If ${email} has an account, look there for your code. It works for 15 minutes.`}
         />
         <FormTextField
           form={form}

@@ -36,7 +36,7 @@ const SIGN_UP_MODE = {
   illustration: 'baby',
   message: 'Get dose reminders, keep a health log, and share the care.',
   validationSchema: object({ email: emailSchema, password: newPasswordSchema }),
-  otherModeRow: { icon: 'login', title: 'I already have an account' },
+  otherModeRow: { icon: 'login', title: 'I have an account', subtitle: 'Sign in instead.' },
 };
 
 const SignInScreen = ({ navigation, route }) => {

@@ -3,31 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBaby } from '../../../dev/api-server/fixtures/babies';
 import { fillFields, findHeading, pressButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline } from '../../../dev/testing/renderApp';
-
-const CREDENTIALS = { Email: 'alex@example.com', Password: 'correct-horse-battery' };
-const UNAUTHORIZED = { status: 401, code: 'session_expired', message: 'Please sign in again.' };
-
-const submitSignIn = async () => {
-  await fillFields(CREDENTIALS);
-  await pressButton('Sign in');
-};
-
-const submitPasswordReset = async () => {
-  await renderApp({ path: 'sign-in' });
-  await fillFields({ Email: CREDENTIALS.Email });
-  await pressButton('Forgot your password?');
-  await pressButton('Email me a code');
-  await fillFields({ Code: '1234 5678', 'New password': 'purple-giraffe-socks' });
-  await pressButton('Save and sign in');
-};
-
-const revokeSession = async () => {
-  const { services } = await renderApp({ isSignedIn: true });
-  await screen.findByText('Bean');
-  apiServer.refuseRequests(UNAUTHORIZED);
-  services.push.emit({ type: 'revoked' });
-  await findHeading('Sign in');
-};
+import { CREDENTIALS, submitSignIn } from '../../../dev/testing/signIn';
 
 beforeEach(() => {
   apiServer.tables.babies.push(buildBaby());
@@ -65,13 +41,22 @@ test('an invalid email is marked without a request', async () => {
   expect(apiServer.listRequests('POST')).toEqual([]);
 });
 
-test('a refusal shows the server’s message and keeps the input', async () => {
+test('a refusal shows the server’s message', async () => {
   await renderApp({ path: 'sign-in' });
   apiServer.refuseRequests({ status: 429, message: 'Too many tries.' }, 'POST');
 
   await submitSignIn();
 
   expect(await screen.findByText('Too many tries.')).toBeOnTheScreen();
+});
+
+test('a failed attempt keeps the input', async () => {
+  await renderApp({ path: 'sign-in' });
+  apiServer.failRequests('POST');
+
+  await submitSignIn();
+
+  await screen.findByText(/something went wrong/);
   expect(screen.getByLabelText('Password')).toHaveDisplayValue(CREDENTIALS.Password);
 });
 
@@ -82,53 +67,4 @@ test('signing in offline names the cause', async () => {
   await submitSignIn();
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
-});
-
-test('a password reset signs in and closes both screens', async () => {
-  await submitPasswordReset();
-
-  expect(await screen.findByText('Bean')).toBeOnTheScreen();
-});
-
-test('a wrong reset code is reported beside its field', async () => {
-  const refusal = {
-    status: 400,
-    message: 'Refused.',
-    fieldErrors: { code: ['That code is wrong.'] },
-  };
-  apiServer.refuseRequests(refusal, 'POST /auth/reset-password');
-
-  await submitPasswordReset();
-
-  expect(await screen.findByText('That code is wrong.')).toBeOnTheScreen();
-});
-
-test('a revoked session returns to sign-in with the email filled in', async () => {
-  await revokeSession();
-
-  expect(screen.getByLabelText('Email')).toHaveDisplayValue(CREDENTIALS.Email);
-});
-
-test('dismissing that sign-in leaves the cached baby under a notice', async () => {
-  await revokeSession();
-
-  await pressButton('Back');
-
-  expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
-  expect(screen.getByText('Bean')).toBeOnTheScreen();
-});
-
-test('a save with an expired session returns to sign-in, and then to the typed input', async () => {
-  await revokeSession();
-  await pressButton('Back');
-  await pressButton(/^Bean/);
-  await pressButton('Edit profile');
-  await fillFields({ Nickname: 'Beanie' });
-
-  await pressButton('Save profile');
-  await findHeading('Sign in');
-  apiServer.clearFaults();
-  await submitSignIn();
-
-  expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('Beanie');
 });

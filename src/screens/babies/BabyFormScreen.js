@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useSession } from '../../context/SessionContext';
 import { useBaby, useDeleteBabyMutation } from '../../hooks/babies';
-import { getBabyDeletionDialog } from '../../utils/accountDialogs';
+import { getBabyDeletionDialog } from '../../utils/babyDialogs';
 import { formatTimeZone } from '../../utils/doses/calendar';
 import BabyProfileForm from './BabyProfileForm';
 import MissingBabyScreen from './MissingBabyScreen';
@@ -50,9 +50,7 @@ const BabyFormScreen = ({ navigation, route }) => {
           <ListRow
             icon="account-multiple"
             title="Caregivers"
-            subtitle={
-              baby.isShared ? 'See who shares this profile' : 'Invite a partner or a sitter'
-            }
+            subtitle={baby.isShared ? 'See who has access' : 'Invite a partner or sitter'}
             onPress={() => navigation.navigate('Caregivers', { babyId })}
           />
           <ListRow
@@ -62,16 +60,16 @@ const BabyFormScreen = ({ navigation, route }) => {
             subtitle={formatTimeZone(baby.timeZone)}
           />
         </DividedRows>
-        {baby.isOwner && (
-          <AppButton
-            variant="danger"
-            icon="trash-can-outline"
-            label="Delete profile"
-            isLoading={deleteBabyMutation.isPending}
-            onPress={confirmDeletion}
-          />
-        )}
       </Card>
+      {baby.isOwner && (
+        <AppButton
+          variant="danger"
+          icon="trash-can-outline"
+          label="Delete profile"
+          isLoading={deleteBabyMutation.isPending}
+          onPress={confirmDeletion}
+        />
+      )}
     </BabyProfileForm>
   );
 };

@@ -12,6 +12,11 @@ import SectionHeader from '../../components/SectionHeader';
 import { useBabyForm } from '../../hooks/useBabyForm';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDiscardChangesGuard } from '../../hooks/useDiscardChangesGuard';
+import { formatAge } from '../../utils/babyAge';
+import { getCalendarDate } from '../../utils/dateFormat';
+
+// The age exposes a wrong year, which would select the advice for another age band.
+const describeAge = (birthDate, today) => birthDate && `Age: ${formatAge(birthDate, today)}`;
 
 /** Edits `baby`, or creates a profile if it is undefined. `children` follow the fields. */
 const BabyProfileForm = ({ baby, children }) => {
@@ -52,6 +57,7 @@ const BabyProfileForm = ({ baby, children }) => {
           mode="date"
           label="Birth date"
           value={form.values.birthDate}
+          hint={describeAge(form.values.birthDate, getCalendarDate(currentTime))}
           maximumDate={currentTime}
           error={form.getFieldError('birthDate')}
           onChange={(birthDate) => form.setFieldValue('birthDate', birthDate)}
@@ -59,7 +65,7 @@ const BabyProfileForm = ({ baby, children }) => {
       </Card>
       <Card>
         <SectionHeader title="Weight" detail="Optional" />
-        <WeightFields form={form} savedWeightKg={initialBaby?.weightKg} />
+        <WeightFields form={form} />
         <AppText variant="secondary">A recent weight helps us spot a mistyped dose.</AppText>
       </Card>
       {children}

@@ -1,21 +1,10 @@
-import Screen from '../../components/Screen';
 import { useBaby } from '../../hooks/babies';
-import CaregiverList from './CaregiverList';
-import InviteButton from './InviteButton';
+import BabyCaregivers from './BabyCaregivers';
 import MissingBabyScreen from './MissingBabyScreen';
 
 const CaregiversScreen = ({ route }) => {
   const baby = useBaby(route.params.babyId);
-  if (!baby) return <MissingBabyScreen title="Caregivers" />;
-  return (
-    <Screen
-      overline={baby.nickname}
-      title="Caregivers"
-      footer={baby.isOwner && <InviteButton baby={baby} />}
-    >
-      <CaregiverList baby={baby} />
-    </Screen>
-  );
+  return baby ? <BabyCaregivers baby={baby} /> : <MissingBabyScreen title="Caregivers" />;
 };
 
 export default CaregiversScreen;

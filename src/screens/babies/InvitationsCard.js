@@ -1,8 +1,8 @@
-import AppButton from '../../components/AppButton';
 import Card from '../../components/Card';
 import DividedRows from '../../components/DividedRows';
 import ListRow from '../../components/ListRow';
 import RoundAvatar from '../../components/RoundAvatar';
+import RoundButton from '../../components/RoundButton';
 import SectionHeader from '../../components/SectionHeader';
 import { useCancelInvitationMutation } from '../../hooks/caregivers';
 import { formatExpiry } from '../../utils/invitations';
@@ -20,10 +20,10 @@ const InvitationsCard = ({ babyId, invitations }) => {
             title="Unused code"
             subtitle={`Until ${formatExpiry(expiresAt)}`}
             trailing={
-              <AppButton
-                variant="outlined"
-                label="Cancel"
-                accessibilityLabel="Cancel invitation"
+              <RoundButton
+                icon="close"
+                background="neutralContainer"
+                label="Cancel invitation"
                 isLoading={cancelMutation.isPending && cancelMutation.variables.invitationId === id}
                 onPress={() => cancelMutation.mutate({ babyId, invitationId: id })}
               />

@@ -1,6 +1,5 @@
-import Screen from '../../components/Screen';
-import SignInGate from '../../components/SignInGate';
 import { useSession } from '../../context/SessionContext';
+import GuestScreen from '../account/GuestScreen';
 import JoinBabyForm from './JoinBabyForm';
 
 const JoinBabyScreen = ({ route }) => {
@@ -8,13 +7,12 @@ const JoinBabyScreen = ({ route }) => {
   const code = route.params?.code ?? '';
   if (user) return <JoinBabyForm key={code} initialCode={code} displayName={user.displayName} />;
   return (
-    <Screen title="Join with a code">
-      <SignInGate
-        illustration="baby"
-        title="You’re invited"
-        message="Sign in or create a free account to share a baby’s reminders and health log."
-      />
-    </Screen>
+    <GuestScreen
+      screenTitle="Join with a code"
+      illustration="baby"
+      title="You’re invited"
+      message="Sign in or create a free account to share a baby’s reminders and health log."
+    />
   );
 };
 

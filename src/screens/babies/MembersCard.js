@@ -5,12 +5,13 @@ import Card from '../../components/Card';
 import DividedRows from '../../components/DividedRows';
 import ListRow from '../../components/ListRow';
 import RoundAvatar from '../../components/RoundAvatar';
+import RoundButton from '../../components/RoundButton';
 import SectionHeader from '../../components/SectionHeader';
 import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useLeaveBabyMutation, useRemoveMemberMutation } from '../../hooks/caregivers';
 import { useUnsentCounts } from '../../hooks/useUnsentCounts';
 import { openTab } from '../../navigation/openTab';
-import { getLeaveDialog, getMemberRemovalDialog } from '../../utils/accountDialogs';
+import { getLeaveDialog, getMemberRemovalDialog } from '../../utils/babyDialogs';
 import { formatDate } from '../../utils/dateFormat';
 
 const getMemberName = ({ displayName, isCurrentUser }) => {
@@ -29,7 +30,7 @@ const MembersCard = ({ baby, members }) => {
   const leaveMutation = useLeaveBabyMutation({ onSuccess: () => openTab(navigation, 'Home') });
 
   const confirmRemoval = async (member) => {
-    if (!(await requestConfirmation(getMemberRemovalDialog(baby, getMemberName(member))))) return;
+    if (!(await requestConfirmation(getMemberRemovalDialog(getMemberName(member))))) return;
     removeMutation.mutate({ babyId: baby.id, memberId: member.id });
   };
 
@@ -40,10 +41,11 @@ const MembersCard = ({ baby, members }) => {
   };
 
   const renderRemoveButton = (member) => (
-    <AppButton
-      variant="danger"
-      label="Remove"
-      accessibilityLabel={`Remove ${getMemberName(member)}`}
+    <RoundButton
+      icon="account-remove"
+      color="danger"
+      background="dangerContainer"
+      label={`Remove ${getMemberName(member)}`}
       isLoading={removeMutation.isPending && removeMutation.variables.memberId === member.id}
       onPress={() => confirmRemoval(member)}
     />
