@@ -7,7 +7,7 @@ import FormTextField from '../../src/components/FormTextField';
 import Notice from '../../src/components/Notice';
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { useApiForm } from '../../src/hooks/useApiForm';
-import { formatCents } from '../../src/utils/storeText';
+import { formatCents } from '../../src/utils/money';
 
 // The sheet renders outside App, and useApiForm needs this service.
 const SHEET_SERVICES = { crashReporter: { reportError: console.error } };

@@ -1,8 +1,8 @@
 import { formatReadingTime } from '../utils/articles';
+import { formatAddress } from '../utils/placeFormat';
 import { PLACE_KINDS } from './places';
 
-export const SAVE_SIGN_IN_REASON =
-  'Sign in to save pages. Only you can see them, and they open without a connection.';
+export const SAVE_SIGN_IN_REASON = 'Sign in to save pages. They’re private, and they open offline.';
 
 const createPlaceType = (kind) => ({
   label: PLACE_KINDS[kind].pluralLabel,
@@ -11,7 +11,7 @@ const createPlaceType = (kind) => ({
   emptyMessage: `Tap the bookmark on a ${kind} to keep the address and phone number at hand.`,
   browseLink: { label: 'Find care nearby', tabName: 'Doctors', params: { kind } },
   getRoute: (placeId) => ['Place', { placeId }],
-  getSubtitle: (place) => place.address,
+  getSubtitle: (place) => formatAddress(place.address),
 });
 
 /** `getRoute(refId)` returns the arguments of `navigate`. `getSubtitle` takes the detail page. */

@@ -5,6 +5,7 @@ export const LOW_STOCK_THRESHOLD = 5;
 export const CHECKOUT_SIGN_IN_REASON = 'Sign in to pay and follow your order. Your cart is saved.';
 
 export const PAID_STATUSES = ['paid', 'shipped', 'delivered'];
+export const FINAL_STATUSES = ['delivered', 'cancelled', 'failed'];
 
 export const ORDER_STATUSES = {
   pending_payment: { label: 'Awaiting payment', icon: 'clock-outline', tone: 'warning' },

@@ -12,8 +12,7 @@ const MUTATION_KEY = ['checkout'];
 
 const UNAVAILABLE_MESSAGE =
   'The store isn’t taking payments right now. Your cart is saved for later.';
-const DECLINED_MESSAGE =
-  'Your card was declined. You haven’t been charged and your cart is saved, so you can try another card.';
+const DECLINED_MESSAGE = 'Your card was declined. You weren’t charged, so try another card.';
 const INCOMPLETE_MESSAGE =
   'The payment didn’t go through, and you haven’t been charged. Please try again.';
 

@@ -14,8 +14,11 @@ export const useSaveActions = () => {
   const { mutate } = useSavedChangeMutation();
 
   return useMemo(() => {
-    const showConfirmation = () =>
-      showToast('Added to Saved.', { label: 'View', onPress: () => navigation.navigate('Saved') });
+    const showConfirmation = ({ item: { type } }) =>
+      showToast('Added to Saved.', {
+        label: 'View',
+        onPress: () => navigation.navigate('Saved', { type }),
+      });
 
     const saveItem = (item) =>
       requireSignIn({

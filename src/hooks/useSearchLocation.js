@@ -1,12 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { getErrorMessage } from '../api/errors';
 import { resolveLocation } from '../api/places';
 import { useServices } from '../context/ServicesContext';
 import { PERSIST_FOR_DEVICE } from '../services/queryPersistence';
-import { buildDeviceLocation, isOutdated, validateLocationText } from '../utils/searchLocation';
+import {
+  buildDeviceLocation,
+  isPositionStale,
+  validateLocationText,
+} from '../utils/searchLocation';
 import { getStoredValue, useStoredValue } from './useStoredValue';
 
 // `{ label, lat, lng }`, with `locatedAt` if it came from the phone.
@@ -17,12 +21,13 @@ const SEARCH_LOCATION = {
 };
 
 /**
- * The remembered location that Doctors, Nearest ER and Discounts share, and the props of the
+ * The stored location that Doctors, Nearest ER and Discounts share, and the props of the
  * LocationField that changes it. With `startsWithDevice`, the screen first asks for the position.
  */
 export const useSearchLocation = ({ startsWithDevice = false } = {}) => {
   const services = useServices();
   const [location, setLocation] = useStoredValue(SEARCH_LOCATION);
+  const inputRef = useRef(null);
   // Typed text that has not become a location yet, or null.
   const [draft, setDraft] = useState(null);
   const [validationError, setValidationError] = useState(null);
@@ -31,7 +36,7 @@ export const useSearchLocation = ({ startsWithDevice = false } = {}) => {
   const textMutation = useMutation({ mutationFn: resolveLocation });
   const { mutate: requestPosition } = positionMutation;
 
-  // Callbacks passed to mutate do not run after reset, so a late answer cannot undo newer input.
+  // Callbacks passed to mutate do not run after reset, so a late result cannot replace newer input.
   const locateDevice = useCallback(
     () =>
       requestPosition(undefined, {
@@ -46,7 +51,7 @@ export const useSearchLocation = ({ startsWithDevice = false } = {}) => {
 
   useFocusEffect(
     useCallback(() => {
-      if (needsPosition || isOutdated(getStoredValue(SEARCH_LOCATION))) locateDevice();
+      if (needsPosition || isPositionStale(getStoredValue(SEARCH_LOCATION))) locateDevice();
     }, [locateDevice, needsPosition]),
   );
 
@@ -85,7 +90,9 @@ export const useSearchLocation = ({ startsWithDevice = false } = {}) => {
     isLocating: needsPosition || positionMutation.isPending,
     submitDraft,
     selectDevice,
+    focusField: () => inputRef.current.focus(),
     fieldProps: {
+      inputRef,
       text: draft ?? location?.label ?? '',
       error: textMutation.error ? getErrorMessage(textMutation.error) : validationError,
       deviceFailure: positionMutation.data?.failure,

@@ -1,5 +1,6 @@
-import { MAX_LINE_QUANTITY } from '../constants/store';
-import { formatCents, formatLineTitle } from './storeText';
+import { MAX_LINE_COUNT, MAX_LINE_QUANTITY } from '../constants/store';
+import { formatCents } from './money';
+import { formatLineTitle } from './storeText';
 
 /** A cart line has the fields of an order line, and the last known `stock`. */
 export const createCartLine = (product, variant, qty) => ({
@@ -35,6 +36,15 @@ export const addLine = (lines, newLine) => {
   if (currentQty === 0) return [...lines, newLine];
   const qty = Math.min(currentQty + newLine.qty, getMaxQuantity(newLine.stock));
   return setQuantity(lines, newLine.variantId, qty);
+};
+
+/** Adds the order lines whose variant is not in the cart, up to MAX_LINE_COUNT lines. */
+export const addOrderLines = (lines, orderLines) => {
+  const newLines = orderLines
+    .filter((line) => getQuantity(lines, line.variantId) === 0)
+    // The stock is unknown until the cart requests it.
+    .map((line) => ({ ...line, stock: MAX_LINE_QUANTITY }));
+  return [...lines, ...newLines].slice(0, MAX_LINE_COUNT);
 };
 
 /** Keeps the units that were added after the order was placed. */

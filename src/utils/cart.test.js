@@ -1,5 +1,6 @@
 import { buildLine, LAVENDER_ID, MINT_ID } from '../../dev/api-server/fixtures/store';
-import { addLine, applyCartChanges, listCartChanges, subtractLines } from './cart';
+import { MAX_LINE_COUNT } from '../constants/store';
+import { addLine, addOrderLines, applyCartChanges, listCartChanges, subtractLines } from './cart';
 
 test.each([
   { stock: 40, expectedQty: 10 },
@@ -8,6 +9,20 @@ test.each([
   const line = buildLine({ qty: 6, stock });
 
   expect(addLine([line], line)).toEqual([{ ...line, qty: expectedQty }]);
+});
+
+test('adding an order does not double the lines that are still in the cart', () => {
+  const lines = [buildLine({ qty: 2 })];
+
+  expect(addOrderLines(lines, lines)).toEqual(lines);
+});
+
+test('adding an order leaves a full cart unchanged', () => {
+  const lines = Array.from({ length: MAX_LINE_COUNT }, (_, index) =>
+    buildLine({ variantId: String(index) }),
+  );
+
+  expect(addOrderLines(lines, [buildLine()])).toEqual(lines);
 });
 
 test('subtracting an order keeps the units that were added later', () => {

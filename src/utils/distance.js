@@ -1,25 +1,28 @@
-import { capitalizeFirstLetter } from './text';
-
 const UNITS = { us: { symbol: 'mi', lengthKm: 1.609344 }, metric: { symbol: 'km', lengthKm: 1 } };
 const MIN_WHOLE_NUMBER_DISTANCE = 10;
+const WHOLE_NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 
 /** Returns a whole number of miles or kilometers: "16 mi". */
 export const formatWholeDistance = (distanceKm, unitSystem) => {
   const { symbol, lengthKm } = UNITS[unitSystem];
-  const distance = Math.max(1, Math.round(distanceKm / lengthKm));
-  return `${distance.toLocaleString('en-US')}\u00A0${symbol}`;
+  return `${WHOLE_NUMBER_FORMAT.format(Math.round(distanceKm / lengthKm))}\u00A0${symbol}`;
 };
 
-/** Returns "0.6 mi", or "about 2 mi" for a place that is located only by its zip code. */
-export const formatDistance = ({ distanceKm, isApproximate }, unitSystem) => {
-  if (isApproximate) return `about\u00A0${formatWholeDistance(distanceKm, unitSystem)}`;
+const roundsToZero = ({ distanceKm, isApproximate }, unitSystem) =>
+  isApproximate && Math.round(distanceKm / UNITS[unitSystem].lengthKm) === 0;
+
+/** Returns "0.6 mi", or "About 2 mi" or "Nearby" for a place located only by its zip code. */
+export const formatDistance = (place, unitSystem) => {
+  if (roundsToZero(place, unitSystem)) return 'Nearby';
+  const wholeDistance = formatWholeDistance(place.distanceKm, unitSystem);
+  if (place.isApproximate) return `About\u00A0${wholeDistance}`;
   const { symbol, lengthKm } = UNITS[unitSystem];
-  const distance = Math.max(0.1, distanceKm / lengthKm).toFixed(1);
+  const distance = Math.max(0.1, place.distanceKm / lengthKm).toFixed(1);
   return Number(distance) < MIN_WHOLE_NUMBER_DISTANCE
     ? `${distance}\u00A0${symbol}`
-    : formatWholeDistance(distanceKm, unitSystem);
+    : wholeDistance;
 };
 
-/** Returns "0.6 mi away" or "About 2 mi away". */
+/** Returns "0.6 mi away", "About 2 mi away" or "Nearby". */
 export const formatDistanceAway = (place, unitSystem) =>
-  `${capitalizeFirstLetter(formatDistance(place, unitSystem))} away`;
+  roundsToZero(place, unitSystem) ? 'Nearby' : `${formatDistance(place, unitSystem)} away`;

@@ -6,8 +6,9 @@ test.each([
   [{ distanceKm: 16.05 }, 'us', '10 mi'],
   [{ distanceKm: 3200 }, 'us', '1,988 mi'],
   [{ distanceKm: 1 }, 'metric', '1.0 km'],
-  [{ distanceKm: 3.4, isApproximate: true }, 'us', 'about 2 mi'],
-  [{ distanceKm: 0, isApproximate: true }, 'us', 'about 1 mi'],
+  [{ distanceKm: 3.4, isApproximate: true }, 'us', 'About 2 mi'],
+  [{ distanceKm: 0.9, isApproximate: true }, 'us', 'About 1 mi'],
+  [{ distanceKm: 0.7, isApproximate: true }, 'us', 'Nearby'],
 ])('formats %j in %s units as %s', (place, unitSystem, expectedText) => {
   expect(formatDistance(place, unitSystem)).toBe(expectedText.replaceAll(' ', '\u00A0'));
 });

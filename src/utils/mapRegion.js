@@ -1,6 +1,6 @@
-// Leaves room for the pins at the edges.
+// Adds padding for the markers at the edges.
 const SPAN_FACTOR = 1.6;
-// A pin stands above its position, so the north edge needs the most room.
+// A marker is anchored at its bottom, so the north edge needs more padding.
 const NORTHWARD_SHIFT = 0.08;
 const MIN_SPAN_DEGREES = 0.02;
 const MAX_SPAN_DEGREES = 80;

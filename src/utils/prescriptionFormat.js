@@ -6,6 +6,3 @@ export const formatQuantity = ({ quantity, unit }) =>
 
 /** Returns "400 mg/5 mL · 100 mL". */
 export const formatPrescription = (option) => joinDetails(option.strength, formatQuantity(option));
-
-export const formatDollars = (amount) =>
-  amount.toLocaleString('en-US', { style: 'currency', currency: 'USD' });

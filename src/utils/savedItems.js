@@ -1,5 +1,8 @@
 import { formatDrugName } from './drugNames';
 
+// On Hermes, localeCompare builds a new collator for each comparison.
+const TITLE_COLLATOR = new Intl.Collator('en');
+
 /** Identifies an item by its target, because it has no `id` until the server confirms it. */
 export const getTargetKey = ({ type, refId }) => `${type}:${refId}`;
 
@@ -16,7 +19,7 @@ export const applySavedChange = (items, { item, isSaved }) => {
 export const listItemsOfType = (items, type) =>
   items
     .filter((item) => item.type === type)
-    .sort((first, second) => first.title.localeCompare(second.title));
+    .sort((first, second) => TITLE_COLLATOR.compare(first.title, second.title));
 
 export const formatSavedTitle = ({ type, title }) =>
   type === 'drug' ? formatDrugName(title) : title;

@@ -11,8 +11,8 @@ export const buildDeviceLocation = ({ lat, lng }) => ({
   locatedAt: Date.now(),
 });
 
-/** Returns true for a position of the phone that it may since have left. */
-export const isOutdated = (location) =>
+/** Returns true for a device position older than MAX_POSITION_AGE_MS. Typed ones never expire. */
+export const isPositionStale = (location) =>
   Boolean(location?.locatedAt) && Date.now() - location.locatedAt > MAX_POSITION_AGE_MS;
 
 /** Returns "you" or "Austin, TX", to follow a word such as "near". */

@@ -1,7 +1,5 @@
 import { LOW_STOCK_THRESHOLD, MAX_LINE_QUANTITY } from '../constants/store';
-import { formatDollars } from './prescriptionFormat';
-
-export const formatCents = (cents) => formatDollars(cents / 100);
+import { formatCents } from './money';
 
 /** Names a cart or order line: "Silicone bib (Mint)". */
 export const formatLineTitle = ({ name, variantLabel }) => `${name} (${variantLabel})`;
@@ -18,9 +16,9 @@ export const describeStock = (stock) => {
 
 export const describeQuantityLimit = (stock) => {
   if (stock === 0) return 'Sold out';
-  return stock > MAX_LINE_QUANTITY
+  return stock >= MAX_LINE_QUANTITY
     ? `Limit of ${MAX_LINE_QUANTITY} per order`
-    : `Only ${stock} left`;
+    : `We have only ${stock} in stock`;
 };
 
 const STATUS_MESSAGES = {

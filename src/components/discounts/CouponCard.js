@@ -3,15 +3,15 @@ import { useTheme } from 'react-native-paper';
 import Svg, { Line } from 'react-native-svg';
 
 import { RADIUS, SPACING } from '../../constants/layout';
-import { formatDollars } from '../../utils/prescriptionFormat';
+import { formatDollars } from '../../utils/money';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
 import MediaRow from '../MediaRow';
 import CouponCodes from './CouponCodes';
 
-/** An offer's chain, price and codes, with `children` under a perforation. */
-const CouponCard = ({ offer, subtitle, badgeLabel, hasLargeCodes = false, children }) => {
+/** An offer's chain, price and codes, with `children` under a dashed divider. */
+const CouponCard = ({ offer, subtitle, details, badgeLabel, hasLargeCodes = false, children }) => {
   const { colors } = useTheme();
   return (
     <Card style={styles.card}>
@@ -29,6 +29,7 @@ const CouponCard = ({ offer, subtitle, badgeLabel, hasLargeCodes = false, childr
           </AppText>
           <AppText color="onPrimary">{subtitle}</AppText>
         </MediaRow>
+        {details && <AppText color="onPrimary">{details}</AppText>}
       </View>
       <View style={styles.section}>
         <CouponCodes offer={offer} isLarge={hasLargeCodes} />

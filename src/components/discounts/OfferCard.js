@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { formatDistanceAway } from '../../utils/distance';
-import { formatDollars } from '../../utils/prescriptionFormat';
+import { formatDollars } from '../../utils/money';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
 import Card from '../Card';

@@ -34,7 +34,7 @@ const PrescriptionPicker = ({ options, selectedOption, onChange }) => {
         onChange={(quantity) => selectOption(selectedOption.strength, quantity)}
       />
       <AppText variant="secondary">
-        Match the prescription. Only those with offers are listed.
+        Pick what’s on the prescription. If it isn’t here, we have no coupon for it.
       </AppText>
     </Card>
   );

@@ -11,7 +11,6 @@ const SearchedDrugCard = ({ drug, details, actionLabel, onPress }) => {
     <Card aria-label={`${actionLabel}: ${name}, ${details}`} onPress={() => onPress()}>
       <ListRow
         leading={<DrugThumbnail drug={drug} />}
-
         title={name}
         subtitle={details}
         trailing={<AppIcon name="pencil" />}

@@ -11,8 +11,7 @@ import LocationAlert from './LocationAlert';
 const OPEN_SETTINGS = { label: 'Open settings', onPress: openAppSettings };
 const DEVICE_FAILURES = {
   denied: {
-    message:
-      'Tendling can’t use your location to find what’s near. Type a zip code or city instead.',
+    message: 'Location access is off for Tendling. Type a zip code or city instead.',
     action: OPEN_SETTINGS,
   },
   disabled: {
@@ -24,6 +23,7 @@ const DEVICE_FAILURES = {
 
 /** Takes the `fieldProps` of useSearchLocation. */
 const LocationField = ({
+  inputRef,
   text,
   error,
   deviceFailure,
@@ -46,6 +46,7 @@ const LocationField = ({
   return (
     <View style={styles.control}>
       <SearchField
+        ref={inputRef}
         selectTextOnFocus
         label="Zip code, city or state"
         autoCapitalize="words"

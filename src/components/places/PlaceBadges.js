@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginTop: 2,
+    marginTop: SPACING.xs,
     rowGap: SPACING.xs,
   },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { PLACE_KINDS } from '../../constants/places';
 import { formatDistance } from '../../utils/distance';
-import { formatCategory } from '../../utils/placeFormat';
+import { formatCategory, getStreet } from '../../utils/placeFormat';
 import { joinDetails } from '../../utils/text';
 import Card from '../Card';
 import ListRow from '../ListRow';
@@ -24,7 +24,8 @@ const PlaceCard = ({ place, unitSystem, isSelected, showsOpenStatus, onSelect, o
           tone={isSelected ? 'accent' : 'primary'}
           title={place.name}
           subtitle={joinDetails(
-            formatCategory(place),
+            // Only the street distinguishes the branches of a chain.
+            place.kind === 'doctor' ? formatCategory(place) : getStreet(place.address),
             place.rating && `★\u00A0${place.rating.toFixed(1)}`,
           )}
           trailing={null}
@@ -55,7 +56,7 @@ const PlaceCard = ({ place, unitSystem, isSelected, showsOpenStatus, onSelect, o
   </Card>
 );
 
-// The round buttons have their own padding, and at 320 dp Call and Directions need the room.
+// The round buttons have their own padding, and at 320 dp Call and Directions need the width.
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', flexDirection: 'row', marginRight: -SPACING.lg },
   actions: {

@@ -5,10 +5,10 @@ import AppButton from '../AppButton';
 import AppText from '../AppText';
 import SpecialtyFilter from './SpecialtyFilter';
 
-const PlaceListHeader = ({ kind, specialty, onChangeSpecialty, onOpenNearestEr }) => (
+const PlaceListHeader = ({ title, kind, specialty, onChangeSpecialty, onOpenNearestEr }) => (
   <View style={styles.header}>
     <AppText role="heading" variant="cardTitle">
-      Nearest first
+      {title}
     </AppText>
     {kind === 'doctor' && <SpecialtyFilter specialty={specialty} onChange={onChangeSpecialty} />}
     {kind === 'hospital' && (

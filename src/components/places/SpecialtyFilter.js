@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { SPECIALTY_LABELS } from '../../constants/specialties';
+import { SPECIALTIES } from '../../constants/specialties';
 import Chip from '../Chip';
 import OptionSheet from '../OptionSheet';
 
 const OPTIONS = [
-  { value: undefined, label: 'All specialties' },
-  ...Object.entries(SPECIALTY_LABELS).map(([value, label]) => ({ value, label })),
+  { value: undefined, label: 'All specialties', icon: 'doctor' },
+  ...Object.entries(SPECIALTIES).map(([value, option]) => ({ value, ...option })),
 ];
 
 /** `specialty` is undefined for all specialties. */

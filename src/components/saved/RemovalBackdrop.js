@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '../../constants/layout';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 
-/** What a swipe uncovers behind a row. */
+/** The hidden item of a SwipeListView row. */
 const RemovalBackdrop = ({ isVisible }) => {
   const { colors } = useTheme();
   if (!isVisible) return null;

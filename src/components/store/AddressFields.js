@@ -1,6 +1,7 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNextField } from '../../hooks/useNextField';
 import FormTextField from '../FormTextField';
 
@@ -11,6 +12,7 @@ const MAX_FIELD_LENGTH = 100;
  * Android, and iOS reads `textContentType`.
  */
 const AddressFields = ({ form }) => {
+  const isStacked = useHasLargeText();
   const [line1Ref, nameProps] = useNextField();
   const [line2Ref, line1Props] = useNextField();
   const [cityRef, line2Props] = useNextField();
@@ -60,7 +62,7 @@ const AddressFields = ({ form }) => {
         autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
       />
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         <FormTextField
           {...sharedProps}
           {...stateProps}
@@ -70,7 +72,7 @@ const AddressFields = ({ form }) => {
           autoCapitalize="characters"
           autoComplete={Platform.select({ android: 'postal-address-region' })}
           textContentType="addressState"
-          style={styles.state}
+          style={!isStacked && styles.state}
         />
         <FormTextField
           {...sharedProps}
@@ -81,7 +83,7 @@ const AddressFields = ({ form }) => {
           textContentType="postalCode"
           inputMode="numeric"
           enterKeyHint="done"
-          style={styles.zip}
+          style={!isStacked && styles.zip}
         />
       </View>
     </>
@@ -89,9 +91,10 @@ const AddressFields = ({ form }) => {
 };
 
 const styles = StyleSheet.create({
+  column: { gap: SPACING.md },
   row: { flexDirection: 'row', gap: SPACING.md },
-  state: { flex: 2 },
-  zip: { flex: 3 },
+  state: { flex: 3 },
+  zip: { flex: 4 },
 });
 
 export default AddressFields;

@@ -1,10 +1,11 @@
 import { getMaxQuantity } from '../../utils/cart';
-import { describeQuantityLimit, formatCents, formatLineTitle } from '../../utils/storeText';
+import { formatCents } from '../../utils/money';
+import { describeQuantityLimit, formatLineTitle } from '../../utils/storeText';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import ListRow from '../ListRow';
-import ProductPicture from './ProductPicture';
+import ProductImage from './ProductImage';
 import QuantityStepper from './QuantityStepper';
 import SplitRow from './SplitRow';
 
@@ -13,7 +14,7 @@ const CartLineCard = ({ line, stock, onOpen, onChangeQuantity, onRemove }) => (
     <ListRow
       title={line.name}
       subtitle={joinDetails(line.variantLabel, `${formatCents(line.priceCents)}\u00A0each`)}
-      leading={<ProductPicture url={line.imageUrl} width={72} />}
+      leading={<ProductImage url={line.imageUrl} width={72} />}
       onPress={onOpen}
     />
     <SplitRow>

@@ -4,7 +4,7 @@ const EmptyCartPanel = ({ onBrowse }) => (
   <StatePanel
     illustration="bag"
     title="Your cart is empty"
-    message="Anything you add waits here until you’re ready."
+    message="What you add waits for you here."
     action={{ label: 'Browse the store', onPress: onBrowse }}
   />
 );

@@ -3,14 +3,14 @@ import { memo } from 'react';
 import { ORDER_STATUSES } from '../../constants/store';
 import { countUnits } from '../../utils/cart';
 import { formatDate } from '../../utils/dateFormat';
-import { formatCents } from '../../utils/storeText';
+import { formatCents } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
 import ListRow from '../ListRow';
-import ProductPicture from './ProductPicture';
+import ProductImage from './ProductImage';
 import SplitRow from './SplitRow';
 
 const OrderCard = ({ order, onSelect }) => {
@@ -28,7 +28,7 @@ const OrderCard = ({ order, onSelect }) => {
           formatCount(countUnits(order.lines), 'item'),
           formatCents(order.totalCents),
         )}
-        leading={<ProductPicture url={firstLine.imageUrl} width={64} />}
+        leading={<ProductImage url={firstLine.imageUrl} width={64} />}
         trailing={<AppIcon name="chevron-right" color="secondaryText" />}
       />
     </Card>

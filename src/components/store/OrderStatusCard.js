@@ -1,6 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-
-import { SPACING } from '../../constants/layout';
 import { ORDER_STATUSES, PAID_STATUSES } from '../../constants/store';
 import { describeOrderStatus } from '../../utils/storeText';
 import AppText from '../AppText';
@@ -8,6 +5,7 @@ import Card from '../Card';
 import DividedRows from '../DividedRows';
 import IconTile from '../IconTile';
 import ListRow from '../ListRow';
+import MediaRow from '../MediaRow';
 import OrderTimeline from './OrderTimeline';
 
 const OrderStatusCard = ({ order }) => {
@@ -15,15 +13,14 @@ const OrderStatusCard = ({ order }) => {
   return (
     <Card>
       <DividedRows>
-        <View aria-live="polite" style={styles.status}>
-          <IconTile icon={icon} tone={tone} />
-          <View style={styles.text}>
-            <AppText role="heading" variant="heading">
-              {label}
-            </AppText>
-            <AppText variant="secondary">{describeOrderStatus(order)}</AppText>
-          </View>
-        </View>
+        <MediaRow leading={<IconTile icon={icon} tone={tone} />}>
+          <AppText role="heading" variant="heading">
+            {label}
+          </AppText>
+          <AppText aria-live="polite" variant="secondary">
+            {describeOrderStatus(order)}
+          </AppText>
+        </MediaRow>
         {PAID_STATUSES.includes(order.status) && <OrderTimeline order={order} />}
         {order.trackingNumber ? (
           <ListRow icon="barcode" tone="neutral" title="Tracking number">
@@ -36,10 +33,5 @@ const OrderStatusCard = ({ order }) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  status: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1 },
-});
 
 export default OrderStatusCard;

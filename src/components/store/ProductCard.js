@@ -2,30 +2,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { memoizeByValue } from '../../utils/memoizeByValue';
-import { formatCents } from '../../utils/storeText';
+import { formatCents } from '../../utils/money';
 import AppText from '../AppText';
-import Badge from '../Badge';
 import Card from '../Card';
-import ProductPicture from './ProductPicture';
+import ProductImage from './ProductImage';
 
 const ProductCard = ({ product, width, onSelect }) => {
-  const price = formatCents(product.priceCents);
   const isSoldOut = product.variants.every((variant) => variant.stock === 0);
+  const priceText = isSoldOut ? 'Sold out' : formatCents(product.priceCents);
   return (
     <Card
-      aria-label={`${product.name}, ${price}${isSoldOut ? ', sold out' : ''}`}
+      aria-label={`${product.name}, ${priceText}`}
       onPress={() => onSelect(product.id)}
       style={[styles.card, { width }]}
     >
-      <ProductPicture
-        url={product.images[0]}
-        aspectRatio={1.12}
-        style={isSoldOut && styles.faded}
-      />
-      {isSoldOut && <Badge label="Sold out" style={styles.badge} />}
+      <ProductImage url={product.images[0]} aspectRatio={1.12} isDimmed={isSoldOut} />
       <View style={styles.text}>
         <AppText variant="label">{product.name}</AppText>
-        <AppText variant="cardTitle">{price}</AppText>
+        <AppText variant="cardTitle" color={isSoldOut ? 'secondaryText' : 'text'}>
+          {priceText}
+        </AppText>
       </View>
     </Card>
   );
@@ -33,8 +29,6 @@ const ProductCard = ({ product, width, onSelect }) => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.sm },
-  faded: { opacity: 0.55 },
-  badge: { left: SPACING.md, position: 'absolute', top: SPACING.md },
   text: { flexGrow: 1, gap: 2, justifyContent: 'space-between', padding: SPACING.xs },
 });
 

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { describeStock, formatCents } from '../../utils/storeText';
+import { formatCents } from '../../utils/money';
+import { describeStock } from '../../utils/storeText';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Badge from '../Badge';

@@ -1,26 +1,26 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/layout';
-import ProductPicture from './ProductPicture';
+import ProductImage from './ProductImage';
 
 const ASPECT_RATIO = 1.15;
-// Leaves the edge of the next picture visible, which shows that the row scrolls.
-const PICTURE_WIDTH_RATIO = 0.72;
+// Leaves the edge of the next image visible, which shows that the row scrolls.
+const IMAGE_WIDTH_RATIO = 0.72;
 
 const ProductGallery = ({ urls }) => {
-  const pictureWidth = useWindowDimensions().width * PICTURE_WIDTH_RATIO;
-  if (urls.length < 2) return <ProductPicture url={urls[0]} aspectRatio={ASPECT_RATIO} />;
+  const imageWidth = useWindowDimensions().width * IMAGE_WIDTH_RATIO;
+  if (urls.length < 2) return <ProductImage url={urls[0]} aspectRatio={ASPECT_RATIO} />;
   return (
     <ScrollView
       horizontal
       decelerationRate="fast"
-      snapToInterval={pictureWidth + SPACING.sm}
+      snapToInterval={imageWidth + SPACING.sm}
       showsHorizontalScrollIndicator={false}
       style={styles.viewport}
       contentContainerStyle={styles.row}
     >
       {urls.map((url) => (
-        <ProductPicture key={url} url={url} width={pictureWidth} />
+        <ProductImage key={url} url={url} width={imageWidth} />
       ))}
     </ScrollView>
   );

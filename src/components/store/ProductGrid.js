@@ -2,15 +2,14 @@ import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import PagedList from '../PagedList';
 import ProductCard from './ProductCard';
 
-const SINGLE_COLUMN_FONT_SCALE = 1.4;
-
 /** Other props go to PagedList. */
 const ProductGrid = ({ onSelect, ...listProps }) => {
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+  const { width } = useWindowDimensions();
+  const columnCount = useHasLargeText() ? 1 : 2;
   const cardWidth = (width - 2 * SPACING.lg - (columnCount - 1) * SPACING.md) / columnCount;
 
   const renderProduct = useCallback(

@@ -1,5 +1,5 @@
 import { calculateTotalCents, countUnits } from '../../utils/cart';
-import { formatCents } from '../../utils/storeText';
+import { formatCents } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import SplitRow from './SplitRow';

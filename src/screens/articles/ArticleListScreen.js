@@ -13,6 +13,7 @@ import { ARTICLE_TAG_LABELS } from '../../constants/articleTags';
 import { useArticleListQuery } from '../../hooks/articles';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useScrollReset } from '../../hooks/useScrollReset';
+import SavedItemsLink from '../saved/SavedItemsLink';
 
 const TAG_OPTIONS = [
   { value: null, label: 'All' },
@@ -73,7 +74,11 @@ const ArticleListScreen = ({ navigation }) => {
         </>
       }
     >
-      <QueryView query={query} skeleton={<ArticleSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={<ArticleSkeleton />}
+        errorFooter={<SavedItemsLink type="article" />}
+      >
         {() => (
           <PagedList
             ref={scrollRef}

@@ -49,14 +49,14 @@ const CouponScreen = ({ navigation, route }) => {
         <CouponCard
           hasLargeCodes
           offer={coupon}
-          subtitle={`${coupon.drugName}\n${formatPrescription(coupon)}`}
+          subtitle={coupon.drugName}
+          details={formatPrescription(coupon)}
         >
           <AppText variant="bodyStrong">
             {`Valid through ${formatCalendarDate(coupon.validUntil)}`}
           </AppText>
           <AppText variant="secondary">
-            Show these codes to the pharmacist. This is not insurance. The coupon stays on this
-            phone, so it opens offline.
+            Show these codes to the pharmacist. This is not insurance. It opens offline, too.
           </AppText>
         </CouponCard>
         <Card>

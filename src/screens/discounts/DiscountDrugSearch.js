@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import NotInsuranceNote from '../../components/discounts/NotInsuranceNote';
 import Screen from '../../components/Screen';
@@ -10,10 +10,13 @@ import OpenedCouponsCard from './OpenedCouponsCard';
 
 const DiscountDrugSearch = ({ onSelect }) => {
   const [text, setText] = useState('');
+  const inputRef = useRef(null);
   return (
     <Screen
       title="Discounts"
-      pinned={<SearchField label="Medicine name" value={text} onChangeText={setText} />}
+      pinned={
+        <SearchField ref={inputRef} label="Medicine name" value={text} onChangeText={setText} />
+      }
     >
       <ScreenScrollView>
         <DrugSuggestions text={text} onSelect={onSelect} />
@@ -22,7 +25,12 @@ const DiscountDrugSearch = ({ onSelect }) => {
           <StatePanel
             illustration="tag"
             title="Pay less for a prescription"
-            message="Type the medicine’s name to compare prices at pharmacies near you."
+            message="Compare prices at pharmacies near you, and show the coupon at the counter."
+            action={{
+              label: 'Find a medicine',
+              icon: 'magnify',
+              onPress: () => inputRef.current.focus(),
+            }}
           />
         )}
         <NotInsuranceNote />

@@ -17,9 +17,9 @@ const isSameOption = (first, second) =>
 /** The search form for one drug, and then its results. */
 const DrugDiscounts = ({ drug, options, onChangeDrug }) => {
   const { location, hasDraft, submitDraft, fieldProps } = useSearchLocation();
-  const [pickedOption, setPickedOption] = useState(null);
+  const [selectedOption, setSelectedOption] = useState(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const option = options.find((candidate) => isSameOption(candidate, pickedOption)) ?? options[0];
+  const option = options.find((candidate) => isSameOption(candidate, selectedOption)) ?? options[0];
 
   const submitSearch = () => {
     setIsSubmitted(true);
@@ -44,14 +44,12 @@ const DrugDiscounts = ({ drug, options, onChangeDrug }) => {
   // The form stays until its typed location has been resolved.
   if (isSubmitted && location && !hasDraft) {
     return (
-      <Screen title="Discounts">
-        <OfferResults
-          drug={drug}
-          option={option}
-          location={location}
-          onEdit={() => setIsSubmitted(false)}
-        />
-      </Screen>
+      <OfferResults
+        drug={drug}
+        option={option}
+        location={location}
+        onEdit={() => setIsSubmitted(false)}
+      />
     );
   }
 
@@ -65,7 +63,11 @@ const DrugDiscounts = ({ drug, options, onChangeDrug }) => {
           onPress={onChangeDrug}
         />
         <LocationField {...fieldProps} />
-        <PrescriptionPicker options={options} selectedOption={option} onChange={setPickedOption} />
+        <PrescriptionPicker
+          options={options}
+          selectedOption={option}
+          onChange={setSelectedOption}
+        />
         <NotInsuranceNote />
       </ScreenScrollView>
     </Screen>

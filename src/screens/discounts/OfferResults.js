@@ -3,10 +3,11 @@ import { useCallback, useState } from 'react';
 
 import NotInsuranceNote from '../../components/discounts/NotInsuranceNote';
 import OfferCard from '../../components/discounts/OfferCard';
-import PagedList from '../../components/PagedList';
 import SearchedDrugCard from '../../components/discounts/SearchedDrugCard';
+import PagedList from '../../components/PagedList';
 import WidenSearchButton from '../../components/places/WidenSearchButton';
 import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
 import StatePanel from '../../components/StatePanel';
 import { DEFAULT_RADIUS_KM } from '../../constants/places';
 import { useDiscountsQuery } from '../../hooks/discounts';
@@ -40,43 +41,47 @@ const OfferResults = ({ drug, option, location, onEdit }) => {
   );
 
   return (
-    <QueryView query={query} errorFooter={<OpenedCouponsCard />}>
-      {({ pages }) => (
-        <PagedList
-          query={query}
-          renderItem={({ item, index }) => (
-            <OfferCard
-              offer={item}
-              unitSystem={unitSystem}
-              isCheapest={index === 0}
-              onOpen={openCoupon}
-            />
-          )}
-          ListHeaderComponent={
-            <SearchedDrugCard
-              drug={drug}
-              details={`${formatPrescription(option)}\nNear ${formatOrigin(location)}`}
-              actionLabel="Edit search"
-              onPress={onEdit}
-            />
-          }
-          ListEmptyComponent={
-            <StatePanel
-              illustration="search"
-              title="No offers nearby"
-              message={`No pharmacy within ${formatWholeDistance(radiusKm, unitSystem)} has a coupon for this prescription.`}
-            >
-              <WidenSearchButton
-                radiusKm={pages[0].widerRadiusKm}
-                unitSystem={unitSystem}
-                onWiden={setRadiusKm}
-              />
-            </StatePanel>
-          }
-          {...(!query.hasNextPage && { ListFooterComponent: NotInsuranceNote })}
+    <Screen
+      title="Discounts"
+      pinned={
+        <SearchedDrugCard
+          drug={drug}
+          details={`${formatPrescription(option)}\nNear ${formatOrigin(location)}`}
+          actionLabel="Edit search"
+          onPress={onEdit}
         />
-      )}
-    </QueryView>
+      }
+    >
+      <QueryView query={query} errorFooter={<OpenedCouponsCard />}>
+        {({ pages }) => (
+          <PagedList
+            query={query}
+            renderItem={({ item, index }) => (
+              <OfferCard
+                offer={item}
+                unitSystem={unitSystem}
+                isCheapest={index === 0}
+                onOpen={openCoupon}
+              />
+            )}
+            ListEmptyComponent={
+              <StatePanel
+                illustration="search"
+                title="No offers nearby"
+                message={`No pharmacy within ${formatWholeDistance(radiusKm, unitSystem)} has a coupon for this prescription.`}
+              >
+                <WidenSearchButton
+                  radiusKm={pages[0].widerRadiusKm}
+                  unitSystem={unitSystem}
+                  onWiden={setRadiusKm}
+                />
+              </StatePanel>
+            }
+            {...(!query.hasNextPage && { ListFooterComponent: NotInsuranceNote })}
+          />
+        )}
+      </QueryView>
+    </Screen>
   );
 };
 

@@ -6,7 +6,8 @@ import DividedRows from '../../components/DividedRows';
 import ListRow from '../../components/ListRow';
 import SectionHeader from '../../components/SectionHeader';
 import { useOpenedCoupons } from '../../hooks/useOpenedCoupons';
-import { formatDollars, formatPrescription } from '../../utils/prescriptionFormat';
+import { formatDollars } from '../../utils/money';
+import { formatPrescription } from '../../utils/prescriptionFormat';
 
 const OpenedCouponsCard = () => {
   const navigation = useNavigation();
@@ -23,10 +24,13 @@ const OpenedCouponsCard = () => {
             icon="ticket-percent"
             tone="success"
             title={coupon.drugName}
-            subtitle={`${formatPrescription(coupon)}\n${coupon.pharmacyChain}`}
-            trailing={<AppText variant="cardTitle">{formatDollars(coupon.price)}</AppText>}
+            subtitle={formatPrescription(coupon)}
             onPress={() => navigation.navigate('Coupon', { offerId: coupon.id })}
-          />
+          >
+            <AppText variant="label" color="success">
+              {`${formatDollars(coupon.price)} at ${coupon.pharmacyChain}`}
+            </AppText>
+          </ListRow>
         ))}
       </DividedRows>
     </Card>

@@ -7,6 +7,7 @@ import { useEmergencyRoomsQuery } from '../../hooks/places';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { formatOrigin } from '../../utils/searchLocation';
+import SavedItemsLink from '../saved/SavedItemsLink';
 
 const EmergencyRoomResults = ({ location }) => {
   const query = useEmergencyRoomsQuery(location);
@@ -14,7 +15,7 @@ const EmergencyRoomResults = ({ location }) => {
   const [unitSystem] = useUnitSystem();
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} errorFooter={<SavedItemsLink type="hospital" />}>
       {(hospitals) => (
         <ScreenScrollView onRefresh={query.refetch}>
           {hospitals.length === 0 ? (

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import AppButton from '../../components/AppButton';
-import ChoiceChips from '../../components/ChoiceChips';
 import LocationField from '../../components/places/LocationField';
 import RoundButton from '../../components/RoundButton';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
+import SegmentedChoice from '../../components/SegmentedChoice';
 import StatePanel from '../../components/StatePanel';
 import { PLACE_KINDS } from '../../constants/places';
 import { SPECIALTY_LABELS } from '../../constants/specialties';
@@ -18,7 +18,7 @@ const KIND_OPTIONS = Object.entries(PLACE_KINDS).map(([value, { pluralLabel }]) 
   value,
   label: pluralLabel,
 }));
-// On a shorter screen, or with larger text, the map would leave too little room for the list.
+// On a shorter screen, or with larger text, the map would leave too little height for the list.
 const MIN_HEIGHT_FOR_MAP = 600;
 
 /** Ignores a deep link's unknown values. A specialty implies the kind `doctor`. */
@@ -29,10 +29,18 @@ const readFilters = ({ kind, specialty } = {}) => {
 
 const FindCareScreen = ({ navigation, route }) => {
   const { kind, specialty } = readFilters(route.params);
-  const { location, isLocating, selectDevice, fieldProps } = useSearchLocation();
+  const { location, isLocating, selectDevice, focusField, fieldProps } = useSearchLocation();
   const { height, fontScale } = useWindowDimensions();
   const [showsMap, setShowsMap] = useState(height / fontScale >= MIN_HEIGHT_FOR_MAP);
   const canShowMap = useServices().map.MapCanvas !== null && location !== null;
+  const locationAction = fieldProps.deviceFailure
+    ? { label: 'Type a zip code or city', icon: 'keyboard-outline', onPress: focusField }
+    : {
+        label: 'Use my location',
+        icon: 'crosshairs-gps',
+        isLoading: isLocating,
+        onPress: selectDevice,
+      };
 
   return (
     <Screen
@@ -50,8 +58,8 @@ const FindCareScreen = ({ navigation, route }) => {
       pinned={
         <>
           <LocationField {...fieldProps} />
-          <ChoiceChips
-            isScrollable
+          <SegmentedChoice
+            background="surface"
             label="Kind of place"
             options={KIND_OPTIONS}
             value={kind}
@@ -70,14 +78,9 @@ const FindCareScreen = ({ navigation, route }) => {
             message={
               specialty
                 ? `Choose a location to see the nearest results for “${SPECIALTY_LABELS[specialty]}”.`
-                : 'Use your location, or type a zip code or city above.'
+                : `Choose a location to see the nearest ${PLACE_KINDS[kind].pluralLabel.toLowerCase()}.`
             }
-            action={{
-              label: 'Use my location',
-              icon: 'crosshairs-gps',
-              isLoading: isLocating,
-              onPress: selectDevice,
-            }}
+            action={locationAction}
           >
             <AppButton
               variant="dangerOutlined"

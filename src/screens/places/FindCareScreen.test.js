@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { buildLocation, buildPlace } from '../../../dev/api-server/fixtures/places';
-import { pressButton } from '../../../dev/testing/interactions';
+import { pressButton, pressControl } from '../../../dev/testing/interactions';
 import { searchLocation } from '../../../dev/testing/placeSearch';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
 
@@ -11,7 +11,7 @@ const getLastSearch = () => apiServer.listRequests('GET /places').at(-1).query;
 const openResults = async (options) => {
   await renderApp({ path: 'doctors', ...options });
   await pressButton('Use my location');
-  await screen.findByText('Nearest first');
+  await screen.findByRole('button', { name: /^Specialty/ });
 };
 
 beforeEach(() => {
@@ -51,6 +51,16 @@ describe('location', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
+  test('makes typing the main action when the permission is denied', async () => {
+    await renderApp({ path: 'doctors', permissions: { location: 'denied' } });
+
+    await pressButton('Use my location');
+
+    expect(
+      await screen.findByRole('button', { name: 'Type a zip code or city' }),
+    ).toBeOnTheScreen();
+  });
+
   test('refuses a 4-digit zip code without a request', async () => {
     await renderApp({ path: 'doctors' });
 
@@ -65,7 +75,7 @@ describe('location', () => {
 
     await searchLocation('Atlantis');
 
-    expect(await screen.findByText(/We couldn’t find that city/)).toBeOnTheScreen();
+    await screen.findByText(/We couldn’t find that city/);
     expect(screen.getByDisplayValue('Atlantis')).toBeOnTheScreen();
   });
 
@@ -78,12 +88,12 @@ describe('location', () => {
     await renderApp({ path: 'doctors' });
     await searchLocation('Portland');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Portland, ME' }));
+    await pressControl('radio', 'Portland, ME');
 
     await waitFor(() => expect(getLastSearch().lat).toBe('43.7'));
   });
 
-  test('remembers the typed location after a restart', async () => {
+  test('restores the typed location after a restart', async () => {
     await renderApp({ path: 'doctors' });
     await searchLocation('78701');
     await screen.findByText('Juniper Pediatrics');
@@ -107,7 +117,7 @@ describe('location', () => {
     await screen.findByText('Juniper Pediatrics');
 
     resolvePosition({ lat: 40, lng: -74 });
-    fireEvent.press(screen.getByRole('radio', { name: 'Hospitals' }));
+    await pressControl('radio', 'Hospitals');
 
     expect(await screen.findByText(/of Austin, TX 78701/)).toBeOnTheScreen();
   });
@@ -130,7 +140,7 @@ describe('filters', () => {
     await openResults();
     await pressButton('Specialty: All specialties');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Urgent care' }));
+    await pressControl('radio', /^Urgent care/);
 
     await waitFor(() => expect(getLastSearch().specialty).toBe('urgent_care'));
   });
@@ -138,7 +148,7 @@ describe('filters', () => {
   test('drops the specialty when the kind changes', async () => {
     await openResults({ path: 'doctors?specialty=pediatrician' });
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Pharmacies' }));
+    await pressControl('radio', 'Pharmacies');
 
     await waitFor(() => expect(getLastSearch().kind).toBe('pharmacy'));
     expect(getLastSearch().specialty).toBeUndefined();
@@ -146,7 +156,7 @@ describe('filters', () => {
 });
 
 describe('results', () => {
-  test('selects the pin of a tapped row', async () => {
+  test('selects the marker of a tapped row', async () => {
     await openResults();
 
     fireEvent.press(screen.getByText('Larkspur Clinic'));
@@ -154,10 +164,10 @@ describe('results', () => {
     expect(screen.getByRole('radio', { name: 'Map pin: Larkspur Clinic' })).toBeChecked();
   });
 
-  test('selects the row of a tapped pin', async () => {
+  test('selects the row of a tapped marker', async () => {
     await openResults();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Map pin: Larkspur Clinic' }));
+    await pressControl('radio', 'Map pin: Larkspur Clinic');
 
     expect(screen.getByRole('button', { name: 'Call Larkspur Clinic' })).toBeOnTheScreen();
   });
@@ -168,10 +178,26 @@ describe('results', () => {
     expect(screen.getByText('Larkspur Clinic')).toBeOnTheScreen();
   });
 
+  test('shows the street of a pharmacy', async () => {
+    apiServer.tables.places = [buildPlace({ kind: 'pharmacy', rating: null })];
+    await openResults();
+
+    await pressControl('radio', 'Pharmacies');
+
+    expect(await screen.findByText('100 Main St')).toBeOnTheScreen();
+  });
+
+  test('says that a search is empty', async () => {
+    apiServer.tables.places = [];
+
+    await openResults();
+
+    expect(screen.getByText('No places found; widen your search.')).toBeOnTheScreen();
+  });
+
   test('widens an empty search to the radius that the server names', async () => {
     apiServer.tables.minRadiusKm = 200;
     await openResults();
-    expect(screen.getByText('No places found; widen your search.')).toBeOnTheScreen();
 
     await pressButton('Search within 124 mi');
 

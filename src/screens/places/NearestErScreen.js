@@ -12,8 +12,10 @@ import { searchMaps } from '../../services/placeLinks';
 import EmergencyRoomResults from './EmergencyRoomResults';
 
 const NearestErScreen = () => {
-  // The remembered location can be far from where the emergency is.
-  const { location, isLocating, fieldProps } = useSearchLocation({ startsWithDevice: true });
+  // The stored location can be far from where the emergency is.
+  const { location, isLocating, focusField, fieldProps } = useSearchLocation({
+    startsWithDevice: true,
+  });
 
   return (
     <Screen
@@ -47,7 +49,12 @@ const NearestErScreen = () => {
             <StatePanel
               illustration="location"
               title="Where are you?"
-              message="Type a zip code or city above, or let Maps find an emergency room."
+              message="Tell us where to look, or let Maps find an emergency room."
+              action={{
+                label: 'Type a zip code or city',
+                icon: 'keyboard-outline',
+                onPress: focusField,
+              }}
             />
           )}
         </ScreenScrollView>

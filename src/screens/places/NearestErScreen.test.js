@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { buildLocation, buildPlace } from '../../../dev/api-server/fixtures/places';
-import { pressButton } from '../../../dev/testing/interactions';
+import { pressButton, pressControl } from '../../../dev/testing/interactions';
 import { searchLocation } from '../../../dev/testing/placeSearch';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
@@ -14,8 +14,8 @@ const expectEmergencyActions = () => {
 };
 
 const openFromDoctorsTab = async () => {
-  await screen.findByText('Nearest first');
-  fireEvent.press(screen.getByRole('radio', { name: 'Hospitals' }));
+  await screen.findByRole('button', { name: /^Specialty/ });
+  await pressControl('radio', 'Hospitals');
   await pressButton('Nearest ER');
 };
 
@@ -74,7 +74,7 @@ test.each([
   expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(expectedUrl));
 });
 
-test('searches from the phone’s position, not from the remembered city', async () => {
+test('searches from the phone’s position, not from the stored city', async () => {
   apiServer.tables.locations.set('Boston', { location: buildLocation({ lat: 42.3 }), choices: [] });
   await renderApp({ path: 'doctors' });
   await searchLocation('Boston');

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -23,12 +23,14 @@ import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { searchMaps } from '../../services/placeLinks';
 import { formatWholeDistance } from '../../utils/distance';
 import { formatOrigin } from '../../utils/searchLocation';
+import SavedItemsLink from '../saved/SavedItemsLink';
 
 const PlaceResults = ({ location, kind, specialty, showsMap }) => {
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
   const [unitSystem] = useUnitSystem();
   const { scrollToRow, listProps } = useScrollToRow();
+  useScrollToTop(listProps.ref);
 
   const search = { lat: location.lat, lng: location.lng, kind, specialty };
   const searchKey = JSON.stringify(search);
@@ -37,8 +39,9 @@ const PlaceResults = ({ location, kind, specialty, showsMap }) => {
   const showsOpenStatus = useIsOpenStatusCurrent(query);
   const places = useMemo(() => (query.data ? flattenPages(query.data) : []), [query.data]);
 
-  const [tappedPlace, selectPlace] = useKeyedState(searchKey, null);
-  const selectedPlace = places.find(({ placeId }) => placeId === tappedPlace?.placeId) ?? places[0];
+  const [pressedPlace, selectPlace] = useKeyedState(searchKey, null);
+  const selectedPlace =
+    places.find(({ placeId }) => placeId === pressedPlace?.placeId) ?? places[0];
 
   const selectMarker = (place) => {
     selectPlace(place);
@@ -70,7 +73,7 @@ const PlaceResults = ({ location, kind, specialty, showsMap }) => {
           style={styles.map}
         />
       )}
-      <QueryView query={query}>
+      <QueryView query={query} errorFooter={<SavedItemsLink type={kind} />}>
         {() => (
           <PagedList
             key={searchKey}
@@ -89,6 +92,7 @@ const PlaceResults = ({ location, kind, specialty, showsMap }) => {
             )}
             ListHeaderComponent={
               <PlaceListHeader
+                title={places.length > 0 ? 'Nearest first' : 'No results'}
                 kind={kind}
                 specialty={specialty}
                 onChangeSpecialty={(value) => navigation.setParams({ kind, specialty: value })}

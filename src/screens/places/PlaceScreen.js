@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import PageSkeleton from '../../components/PageSkeleton';
 import OpeningHoursCard from '../../components/places/OpeningHoursCard';
 import PlaceActions from '../../components/places/PlaceActions';
-import PlaceFactsCard from '../../components/places/PlaceFactsCard';
+import PlaceDetailsCard from '../../components/places/PlaceDetailsCard';
 import PlaceMap from '../../components/places/PlaceMap';
 import PlaceOverviewCard from '../../components/places/PlaceOverviewCard';
 import QueryView from '../../components/QueryView';
@@ -14,7 +14,9 @@ import { PLACE_KINDS } from '../../constants/places';
 import { usePlaceQuery } from '../../hooks/places';
 import { useIsOpenStatusCurrent } from '../../hooks/useIsOpenStatusCurrent';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
-import { formatDistance } from '../../utils/distance';
+import { formatDistanceAway } from '../../utils/distance';
+
+const getMainAction = (place) => (place.phone && !place.hasEmergencyRoom ? 'call' : 'directions');
 
 const PlaceScreen = ({ route }) => {
   // Only a search result has a distanceKm.
@@ -29,18 +31,20 @@ const PlaceScreen = ({ route }) => {
     <Screen
       title={place ? PLACE_KINDS[place.kind].label : 'Details'}
       actions={place && <SaveButton type={place.kind} refId={placeId} title={place.name} />}
-      footer={place && <PlaceActions place={place} mainAction="call" />}
+      footer={place && <PlaceActions place={place} mainAction={getMainAction(place)} />}
     >
       <QueryView query={query} skeleton={<PageSkeleton />}>
         {() => (
           <ScreenScrollView onRefresh={query.refetch}>
             <PlaceOverviewCard
               place={place}
-              distanceText={distanceKm >= 0 && formatDistance({ ...place, distanceKm }, unitSystem)}
+              distanceText={
+                distanceKm >= 0 && formatDistanceAway({ ...place, distanceKm }, unitSystem)
+              }
               showsOpenStatus={showsOpenStatus}
             />
             <PlaceMap places={mapPlaces} selectedPlace={place} />
-            <PlaceFactsCard place={place} />
+            <PlaceDetailsCard place={place} />
             <OpeningHoursCard hours={place.hours} timeZone={place.timeZone} />
           </ScreenScrollView>
         )}

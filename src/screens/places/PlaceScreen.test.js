@@ -14,10 +14,10 @@ const openPlace = async (overrides) => {
   await screen.findByText(place.name);
 };
 
-test('dials the phone number', async () => {
+test.each([/^Call/, '(512) 555-0100'])('the button %s dials the number', async (buttonName) => {
   await openPlace({ phone: '(512) 555-0100' });
 
-  await pressButton(/^Call/);
+  await pressButton(buttonName);
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:5125550100');
 });
@@ -37,10 +37,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('shows the days without an opening period as closed', async () => {
+test('shows the opening period of a day', async () => {
   await openPlace({ hours: [{ weekday: 0, opens: '08:00', closes: '17:30' }] });
 
   expect(screen.getByText('8:00 AM – 5:30 PM')).toBeOnTheScreen();
+});
+
+test('shows the days without an opening period as closed', async () => {
+  await openPlace({ hours: [{ weekday: 0, opens: '08:00', closes: '17:30' }] });
+
   expect(screen.getAllByText('Closed')).toHaveLength(6);
 });
 

@@ -10,7 +10,7 @@ import { getTargetKey, listItemsOfType } from '../../utils/savedItems';
 import NoSavedItemsPanel from './NoSavedItemsPanel';
 import SavedItemRow from './SavedItemRow';
 
-// The library's default of 2 dp turns an unsteady tap into a swipe.
+// The library's default of 2 dp treats a tap with slight movement as a swipe.
 const MIN_SWIPE_DISTANCE = 10;
 const REMOVAL_SWIPE_DISTANCE = 100;
 
@@ -57,7 +57,7 @@ const SavedItemList = ({ items, initialType, onRefresh }) => {
       ListFooterComponent={
         visibleItems.length > 0 ? (
           <AppText variant="secondary" align="center">
-            To remove one, swipe left or tap its bookmark.
+            Swipe left to remove one.
           </AppText>
         ) : null
       }

@@ -12,9 +12,10 @@ const SavedScreen = ({ route }) => {
   return (
     <Screen title="Saved">
       <SignInGate illustration="bookmark" title="Keep what helps" message={SAVE_SIGN_IN_REASON}>
-        <QueryView query={query} staleDetail="Your saved pages still open.">
+        <QueryView query={query} staleDetail="Saved pages still open.">
           {(items) => (
             <SavedItemList
+              key={requestedType}
               items={items}
               initialType={requestedType ?? items[0]?.type ?? 'condition'}
               onRefresh={query.refetch}

@@ -2,7 +2,7 @@ import AppButton from '../../components/AppButton';
 import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useCancelOrderMutation } from '../../hooks/orders';
 import { showErrorToast } from '../../services/toast';
-import { formatCents } from '../../utils/storeText';
+import { formatCents } from '../../utils/money';
 
 const CancelOrderButton = ({ order }) => {
   const requestConfirmation = useConfirmDialog();
@@ -23,7 +23,7 @@ const CancelOrderButton = ({ order }) => {
 
   return (
     <AppButton
-      variant="dangerOutlined"
+      variant="danger"
       label="Cancel order"
       isLoading={cancelMutation.isPending}
       onPress={confirmCancellation}

@@ -19,7 +19,8 @@ import { useCheckoutForm } from '../../hooks/useCheckoutForm';
 import { useDiscardChangesGuard } from '../../hooks/useDiscardChangesGuard';
 import { openTab } from '../../navigation/openTab';
 import { calculateTotalCents } from '../../utils/cart';
-import { formatShippingAddress, formatCents } from '../../utils/storeText';
+import { formatCents } from '../../utils/money';
+import { formatShippingAddress } from '../../utils/storeText';
 
 const CheckoutForm = () => {
   const navigation = useNavigation();
@@ -61,7 +62,8 @@ const CheckoutForm = () => {
       {/* The key scrolls back to the top, where the changes are listed. */}
       <ScreenScrollView key={String(hasChanges)}>
         {hasChanges && <CartChangesNotice changes={changes} />}
-        {lastAddress && form.values.shipTo.line1 === '' && (
+        {/* It stays during typing, because removing it would move the focused field. */}
+        {lastAddress && form.initialValues.shipTo.line1 === '' && (
           <Card>
             <ListRow
               icon="history"
@@ -78,7 +80,7 @@ const CheckoutForm = () => {
         <LineSummaryCard lines={lines} />
         <Notice
           icon="shield-check"
-          message="You’ll enter your card next. It goes straight to our payment processor, and Tendling never sees the number."
+          message="You’ll enter your card next. Tendling never sees the number."
         />
       </ScreenScrollView>
     </Screen>

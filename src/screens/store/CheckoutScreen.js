@@ -1,16 +1,18 @@
-import Screen from '../../components/Screen';
-import SignInGate from '../../components/SignInGate';
 import { CHECKOUT_SIGN_IN_REASON } from '../../constants/store';
 import { useSession } from '../../context/SessionContext';
+import GuestScreen from '../account/GuestScreen';
 import CheckoutForm from './CheckoutForm';
 
 const CheckoutScreen = () => {
   const { user } = useSession();
   if (user) return <CheckoutForm key={user.id} />;
   return (
-    <Screen title="Checkout">
-      <SignInGate title="Sign in to check out" message={CHECKOUT_SIGN_IN_REASON} />
-    </Screen>
+    <GuestScreen
+      screenTitle="Checkout"
+      illustration="bag"
+      title="Almost there"
+      message={CHECKOUT_SIGN_IN_REASON}
+    />
   );
 };
 

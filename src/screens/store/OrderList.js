@@ -26,7 +26,7 @@ const OrderList = () => {
             <StatePanel
               illustration="bag"
               title="No orders yet"
-              message="When you order something, you can follow it here."
+              message="Follow each order here, to your door."
               action={{ label: 'Browse the store', onPress: () => openTab(navigation, 'Store') }}
             />
           }

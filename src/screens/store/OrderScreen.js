@@ -6,25 +6,29 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import AddressCard from '../../components/store/AddressCard';
 import LineSummaryCard from '../../components/store/LineSummaryCard';
 import OrderStatusCard from '../../components/store/OrderStatusCard';
-import { useCartLines } from '../../hooks/cart';
+import { FINAL_STATUSES } from '../../constants/store';
+import { updateCart } from '../../hooks/cart';
 import { useOrderQuery } from '../../hooks/orders';
+import { addOrderLines } from '../../utils/cart';
 import { formatDate } from '../../utils/dateFormat';
 import CancelOrderButton from './CancelOrderButton';
 
 const OrderScreen = ({ navigation, route }) => {
   const query = useOrderQuery(route.params.orderId);
-  const cartLines = useCartLines();
   const order = query.data;
-  const canRetry = order?.status === 'failed' && cartLines.length > 0;
+  const canReorder = FINAL_STATUSES.includes(order?.status);
+
+  const reorderLines = () => {
+    updateCart((lines) => addOrderLines(lines, order.lines));
+    navigation.navigate('Cart');
+  };
 
   return (
     <Screen
       title={order ? `Order ${order.number}` : 'Order'}
       overline={order && `Placed ${formatDate(order.createdAt)}`}
       footer={
-        canRetry && (
-          <AppButton icon="cart" label="Go to cart" onPress={() => navigation.navigate('Cart')} />
-        )
+        canReorder && <AppButton icon="cart-plus" label="Order again" onPress={reorderLines} />
       }
     >
       <QueryView query={query} skeleton={<PageSkeleton />}>

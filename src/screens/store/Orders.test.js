@@ -40,3 +40,18 @@ test('a refused cancellation shows the server’s reason', async () => {
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
+
+test.each(['delivered', 'cancelled', 'failed'])(
+  'a %s order can be added to the cart again',
+  async (status) => {
+    const order = buildOrder({ status, canCancel: false });
+    apiServer.tables.orders.push(order);
+    await renderApp({ path: `orders/${order.id}`, isSignedIn: true });
+
+    await pressEnabledButton('Order again');
+
+    expect(
+      await screen.findByRole('button', { name: 'Remove Silicone bib (Lavender)' }),
+    ).toBeOnTheScreen();
+  },
+);

@@ -1,24 +1,22 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressEnabledButton } from '../../../dev/testing/interactions';
+import { pressControl, pressEnabledButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
 import { renderCartWithBib } from '../../../dev/testing/store';
-
-const selectOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 
 const getLastProductQuery = () => apiServer.listRequests('GET /products').at(-1).query;
 
 test('a category filters the products', async () => {
   await renderApp({ path: 'store' });
 
-  await selectOption('Feeding');
+  await pressControl('radio', 'Feeding');
 
   await waitFor(() => expect(getLastProductQuery().categoryId).toBe('feeding'));
 });
 
 test('a search covers every category', async () => {
   await renderApp({ path: 'store' });
-  await selectOption('Feeding');
+  await pressControl('radio', 'Feeding');
 
   fireEvent.changeText(screen.getByLabelText('Search the store'), ' duck ');
 
@@ -28,19 +26,29 @@ test('a search covers every category', async () => {
 test('a sold-out variant cannot be added', async () => {
   await renderApp({ path: 'products/silicone-bib' });
 
-  await selectOption('Peach · Sold out');
+  await pressControl('radio', 'Peach · Sold out');
 
   expect(await screen.findByRole('button', { name: 'Sold out' })).toBeDisabled();
 });
 
 test('units in the cart count against the stock', async () => {
   await renderApp({ path: 'products/silicone-bib' });
-  await selectOption('Mint');
+  await pressControl('radio', 'Mint');
 
   await pressEnabledButton('Add to cart');
 
   await screen.findByRole('button', { name: 'Cart, 1 item' });
   expect(screen.getByRole('button', { name: /^One more/ })).toBeDisabled();
+});
+
+test('a product whose whole stock is in the cart says so', async () => {
+  await renderApp({ path: 'products/silicone-bib' });
+  await pressControl('radio', 'Mint');
+  await pressEnabledButton(/^One more/);
+
+  await pressEnabledButton('Add to cart');
+
+  expect(await screen.findByText('We have only 2 in stock')).toBeOnTheScreen();
 });
 
 test('a guest’s cart survives a restart', async () => {
@@ -82,6 +90,6 @@ test('the cart stays visible while offline', async () => {
 
   await renderApp({ path: 'cart' });
 
-  expect(await screen.findByText('You’re offline. Prices may have changed.')).toBeOnTheScreen();
+  await screen.findByText('You’re offline. Prices may have changed.');
   expect(screen.getByText('Total · 1 item')).toBeOnTheScreen();
 });

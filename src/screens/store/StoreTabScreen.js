@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import ChoiceChips from '../../components/ChoiceChips';
@@ -23,6 +24,7 @@ const StoreTabScreen = ({ navigation }) => {
   // Retry and pull to refresh also reload the categories.
   const query = { ...useProductsQuery({ categoryId, searchText }), refetch: refetchProducts };
   const scrollRef = useScrollReset(`${categoryId}:${searchText}`);
+  useScrollToTop(scrollRef);
   const categoryOptions = categories.map(({ id, name }) => ({ value: id, label: name }));
 
   const openProduct = useCallback(

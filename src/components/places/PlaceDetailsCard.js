@@ -1,22 +1,20 @@
+import { callPlace, openDirections } from '../../services/placeLinks';
 import { formatAddress } from '../../utils/placeFormat';
 import Card from '../Card';
 import DividedRows from '../DividedRows';
 import ListRow from '../ListRow';
 
-const PlaceFactsCard = ({ place }) => (
+const PlaceDetailsCard = ({ place }) => (
   <Card>
     <DividedRows>
       <ListRow
         icon="map-marker"
         title={formatAddress(place.address)}
-        subtitle={
-          place.isApproximate
-            ? 'The distance and map pin are approximate. Directions go to this address.'
-            : undefined
-        }
+        subtitle={place.isApproximate && 'The map pin is approximate.'}
+        onPress={() => openDirections(place)}
       />
       {place.phone ? (
-        <ListRow icon="phone" title={place.phone} />
+        <ListRow icon="phone" title={place.phone} onPress={() => callPlace(place)} />
       ) : (
         <ListRow icon="phone-off" tone="neutral" title="Phone number unknown" />
       )}
@@ -29,4 +27,4 @@ const PlaceFactsCard = ({ place }) => (
   </Card>
 );
 
-export default PlaceFactsCard;
+export default PlaceDetailsCard;
