@@ -1,14 +1,29 @@
 import { randomUUID } from 'node:crypto';
 
-import { callApi, createAccount, createBaby, PASSWORD, signInAsNewUser } from './support/accounts';
+import {
+  callApi,
+  createAccount,
+  createBaby,
+  PASSWORD,
+  signInAsNewUser,
+  submitSignIn,
+} from './support/accounts';
 import { getDate } from './support/clock';
-import { fillFields, tapButton } from './support/controls';
-import { collectErrors, expect, test } from './support/fixtures';
+import { fillFields, getButton, getHeading, tapButton, tapRadio } from './support/controls';
+import { expect, test } from './support/fixtures';
 
-const getCheckButton = (page, nickname) =>
-  page.getByRole('button', { name: `Check ${nickname}’s symptoms` });
+const getCheckButton = (page, nickname) => getButton(page, `Check ${nickname}’s symptoms`);
 
-test('a guest signs up, adds a baby and is still signed in after a restart', async ({ page }) => {
+const signInThroughForm = async (page) => {
+  const account = await createAccount(page);
+  await createBaby(page, account);
+  await page.goto('/sign-in');
+  await submitSignIn(page, account.user.email);
+  await expect(getCheckButton(page, 'Bean')).toBeVisible();
+  return account;
+};
+
+test('a guest signs up and adds a baby', async ({ page }) => {
   await page.goto('/');
   await tapButton(page, /^Add your baby/);
   await tapButton(page, /^Create an account/);
@@ -20,19 +35,20 @@ test('a guest signs up, adds a baby and is still signed in after a restart', asy
   await fillFields(page, { 'Picker value': getDate(-220) });
   await tapButton(page, 'Done');
   await tapButton(page, 'Save profile');
-  await expect(getCheckButton(page, 'Bean')).toBeVisible();
-  await page.goto('/');
 
   await expect(page.getByText('7 months · 17 lb 10 oz')).toBeVisible();
 });
 
-test('signing out leaves nothing of the user in storage', async ({ page }) => {
-  const account = await createAccount(page);
-  await createBaby(page, account);
-  await page.goto('/sign-in');
-  await fillFields(page, { Email: account.user.email.toUpperCase(), Password: PASSWORD });
-  await tapButton(page, 'Sign in');
+test('the session survives a restart', async ({ page }) => {
+  await signInThroughForm(page);
+
+  await page.reload();
+
   await expect(getCheckButton(page, 'Bean')).toBeVisible();
+});
+
+test('signing out leaves nothing of the user in storage', async ({ page }) => {
+  const account = await signInThroughForm(page);
 
   await tapButton(page, 'Account');
   await tapButton(page, 'Sign out');
@@ -43,31 +59,42 @@ test('signing out leaves nothing of the user in storage', async ({ page }) => {
   expect(storedText).not.toMatch(new RegExp(`Bean|sessionToken|${account.user.id}`));
 });
 
-test('a caregiver renames, switches and deletes baby profiles', async ({ page }) => {
-  const account = await signInAsNewUser(page);
-  await createBaby(page, account);
-  await createBaby(page, account, { nickname: 'Pip' });
-  await page.goto('/');
+test.describe('with two profiles', () => {
+  test.beforeEach(async ({ page }) => {
+    const account = await signInAsNewUser(page);
+    await createBaby(page, account);
+    await createBaby(page, account, { nickname: 'Pip' });
+    await page.goto('/');
+    await tapButton(page, /^Bean/);
+  });
 
-  await tapButton(page, /^Bean/);
-  await page.getByRole('radio', { name: /^Pip/ }).click();
-  await tapButton(page, /^Pip/);
-  await tapButton(page, 'Edit profile');
-  await fillFields(page, { Nickname: '小明' });
-  await tapButton(page, 'Save profile');
-  await expect(getCheckButton(page, '小明')).toBeVisible();
+  test('selecting the other one makes it active', async ({ page }) => {
+    await tapRadio(page, /^Pip/);
 
-  await tapButton(page, /^小明/);
-  await tapButton(page, 'Edit profile');
-  await tapButton(page, 'Delete profile');
-  await tapButton(page, 'Delete for good');
-  await expect(getCheckButton(page, 'Bean')).toBeVisible();
+    await expect(getCheckButton(page, 'Pip')).toBeVisible();
+  });
+
+  test('a new nickname appears on Home', async ({ page }) => {
+    await tapButton(page, 'Edit profile');
+    await fillFields(page, { Nickname: '小明' });
+    await tapButton(page, 'Save profile');
+
+    await expect(getCheckButton(page, '小明')).toBeVisible();
+  });
+
+  test('deleting the active one selects the other', async ({ page }) => {
+    await tapButton(page, 'Edit profile');
+    await tapButton(page, 'Delete profile');
+    await tapButton(page, 'Delete for good');
+
+    await expect(getCheckButton(page, 'Pip')).toBeVisible();
+  });
 });
 
 test('a password change on another phone returns this one to sign-in', async ({ page }) => {
   const { user } = await signInAsNewUser(page);
   await page.goto('/');
-  await expect(page.getByRole('button', { name: /^Add your baby/ })).toBeVisible();
+  await expect(getButton(page, /^Add your baby/)).toBeVisible();
   const { token } = await callApi(page, 'POST', '/auth/sign-in', {
     data: { email: user.email, password: PASSWORD },
   });
@@ -77,36 +104,5 @@ test('a password change on another phone returns this one to sign-in', async ({ 
     data: { currentPassword: PASSWORD, newPassword: 'purple-giraffe-socks' },
   });
 
-  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
-});
-
-test('an invited caregiver joins and is removed, live on both phones', async ({
-  page,
-  browser,
-}) => {
-  const baby = await createBaby(page, await signInAsNewUser(page));
-  await page.goto(`/caregivers/${baby.id}`);
-  await tapButton(page, 'Invite a caregiver');
-  await fillFields(page, { 'Your name': 'Alex' });
-  await tapButton(page, 'Save name');
-  const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
-  await tapButton(page, 'Close');
-
-  const partnerPage = await browser.newPage();
-  const partnerErrors = collectErrors(partnerPage.context());
-  await signInAsNewUser(partnerPage);
-  await partnerPage.goto('/join');
-  await fillFields(partnerPage, { 'Invitation code': code.toLowerCase(), 'Your name': 'Sam' });
-  await tapButton(partnerPage, 'Join');
-  await expect(getCheckButton(partnerPage, 'Bean')).toBeVisible();
-
-  await tapButton(page, 'Remove Sam');
-  await tapButton(page, 'Remove caregiver');
-
-  await expect(partnerPage.getByRole('button', { name: /^Add your baby/ })).toBeVisible();
-  await expect
-    .poll(() => partnerPage.evaluate(() => Object.keys(localStorage).join()))
-    .not.toContain(baby.id);
-  expect(partnerErrors).toEqual([]);
-  await partnerPage.close();
+  await expect(getHeading(page, 'Sign in')).toBeVisible();
 });

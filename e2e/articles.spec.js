@@ -1,19 +1,20 @@
+import { getButton, getHeading, tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('a guest finds an article with a misspelled search', async ({ page }) => {
   await page.goto('/articles');
 
   await page.getByRole('searchbox').fill('sunscren');
-  await expect(page.getByRole('button', { name: /^Safe sleep/ })).toBeHidden();
-  await page.getByRole('button', { name: /^Sun and hot weather/ }).click();
+  await expect(getButton(page, /^Safe sleep/)).toBeHidden();
+  await tapButton(page, /^Sun and hot weather/);
 
-  await expect(page.getByRole('heading', { name: 'Under 6 months' })).toBeVisible();
+  await expect(getHeading(page, 'Under 6 months')).toBeVisible();
 });
 
 test('a condition links to the research about its treatment', async ({ page }) => {
   await page.goto('/conditions/ear-infection');
 
-  await page.getByRole('button', { name: /^Does an ear infection need antibiotics/ }).click();
+  await tapButton(page, /^Does an ear infection need antibiotics/);
 
-  await expect(page.getByRole('heading', { name: 'What the studies found' })).toBeVisible();
+  await expect(getHeading(page, 'What the studies found')).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { tapButton } from './support/controls';
 import { callApi, createBaby, signInAsNewUser, signInAsSampleParent } from './support/accounts';
+import { getButton, getRadio, tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { searchLocation } from './support/places';
 import { openResults, openSymptomStep, pickSymptoms } from './support/symptoms';
@@ -41,14 +41,12 @@ const LINKS_BY_START_PATH = {
 };
 
 /** A tab has no Back button. Only Home links to a tab here. */
-const leaveScreen = (page) =>
-  page
-    .getByRole('button', { name: 'Back', exact: true })
+const closeScreen = (page) =>
+  getButton(page, 'Back')
     .or(page.getByRole('tab', { name: 'Home' }))
     .click();
 
-const expectButton = (page, name) =>
-  expect(page.getByRole('button', { name }).first()).toBeVisible();
+const expectButton = (page, name) => expect(getButton(page, name).first()).toBeVisible();
 
 for (const [startPath, links] of Object.entries(LINKS_BY_START_PATH)) {
   test(`each link on ${startPath} opens its screen`, async ({ page }) => {
@@ -59,7 +57,7 @@ for (const [startPath, links] of Object.entries(LINKS_BY_START_PATH)) {
     for (const [buttonName, urlPattern] of links) {
       await tapButton(page, buttonName);
       await expect(page).toHaveURL(new RegExp(urlPattern));
-      await leaveScreen(page);
+      await closeScreen(page);
     }
   });
 }
@@ -74,20 +72,20 @@ test.describe('a drug opened from a condition', () => {
   test('opens its discounts', async ({ page }) => {
     await tapButton(page, 'Find discounts');
 
-    await expect(page.getByRole('radio', { name: '400 mg/5 mL' })).toBeVisible();
+    await expect(getRadio(page, '400 mg/5 mL')).toBeVisible();
   });
 
   test('fills in the medication form', async ({ page }) => {
     await tapButton(page, 'Add to reminders');
 
-    await expectButton(page, 'Change medicine');
+    await expectButton(page, /^Change medicine/);
     await expect(page).toHaveURL(/medication-form\?rxcui=723$/);
   });
 
-  test('joins the interaction check', async ({ page }) => {
+  test('is added to the interaction check', async ({ page }) => {
     await tapButton(page, 'Add to interaction check');
 
-    await expectButton(page, 'Remove Amoxicillin');
+    await expectButton(page, /^Remove Amoxicillin/);
   });
 });
 
@@ -116,7 +114,7 @@ test('an empty segment of Saved opens the search for its kind of place', async (
 
   await tapButton(page, 'Find care nearby');
 
-  await expect(page.getByRole('radio', { name: 'Pharmacies', exact: true })).toBeChecked();
+  await expect(getRadio(page, 'Pharmacies')).toBeChecked();
 });
 
 test.describe('the emergency banner', () => {
@@ -147,7 +145,7 @@ test.describe('a saved page opens from its segment of Saved', () => {
 
     await tapButton(page, `Save ${title}`);
     await tapButton(page, 'View');
-    await expect(page.getByRole('radio', { name: `${segment}, 1 saved` })).toBeChecked();
+    await expect(getRadio(page, `${segment}, 1 saved`)).toBeChecked();
     await page.getByRole('button', { name: title }).first().click();
 
     await expect(page).toHaveURL(path);

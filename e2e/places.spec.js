@@ -1,3 +1,4 @@
+import { getButton, getRadio, tapButton } from './support/controls';
 import { setPermissions } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getLocationField, searchLocation } from './support/places';
@@ -6,7 +7,7 @@ test('check 5: with location denied, the typed search shows the zip error', asyn
   await setPermissions(page, { location: 'denied' });
   await page.goto('/');
   await page.getByRole('tab', { name: 'Doctors' }).click();
-  await page.getByRole('button', { name: 'Use my location' }).click();
+  await tapButton(page, 'Use my location');
   await expect(page.getByText('Type a zip code or city instead.')).toBeVisible();
   await expect(getLocationField(page)).toBeVisible();
 
@@ -20,19 +21,19 @@ test('widening an empty search finds places', async ({ page }) => {
   await searchLocation(page, 'Marfa, Texas');
   await expect(page.getByText('No places found; widen your search.')).toBeVisible();
 
-  await page.getByRole('button', { name: /^Search within/ }).click();
+  await tapButton(page, /^Search within/);
 
-  await expect(page.getByRole('button', { name: /^Directions to/ })).toBeVisible();
+  await expect(getButton(page, /^Directions to/)).toBeVisible();
 });
 
-test('a map pin scrolls the list to its place', async ({ page }) => {
+test('a map marker scrolls the list to its place', async ({ page }) => {
   await page.goto('/doctors');
   await searchLocation(page, 'austin tx');
-  const pin = page.getByRole('radio', { name: /^Map pin/ }).nth(18);
-  const name = (await pin.getAttribute('aria-label')).replace('Map pin: ', '');
+  const marker = getRadio(page, /^Map pin/).nth(18);
+  const name = (await marker.getAttribute('aria-label')).replace('Map pin: ', '');
 
-  // Another pin can overlap this one.
-  await pin.dispatchEvent('click');
+  // Another marker can overlap this one.
+  await marker.dispatchEvent('click');
 
-  await expect(page.getByRole('button', { name: `Directions to ${name}` })).toBeInViewport();
+  await expect(getButton(page, `Directions to ${name}`)).toBeInViewport();
 });

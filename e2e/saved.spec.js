@@ -1,9 +1,8 @@
-import { createAccount, PASSWORD, signInAsNewUser } from './support/accounts';
+import { createAccount, signInAsNewUser, submitSignIn } from './support/accounts';
+import { getButton, getRadio, tapButton } from './support/controls';
 import { disconnectApi } from './support/device';
 import { expect, test } from './support/fixtures';
 import { dragLeft, listSavedRefIds, saveItem } from './support/savedItems';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 const getBackdrop = (page) => page.getByText('Remove', { exact: true });
 
@@ -11,7 +10,7 @@ const openSavedWithCroup = async (page) => {
   const account = await signInAsNewUser(page);
   await saveItem(page, account, 'condition', 'croup');
   await page.goto('/saved');
-  const row = page.getByRole('button', { name: /^Croup.*voice box/ });
+  const row = getButton(page, /^Croup.*voice box/);
   await expect(row).toBeVisible();
   return { account, row };
 };
@@ -20,15 +19,13 @@ test('check 7: a guest’s save completes after sign-in, under Conditions', asyn
   const { user } = await createAccount(page);
   await page.goto('/conditions/croup');
 
-  await getButton(page, 'Save Croup').click();
+  await tapButton(page, 'Save Croup');
   await expect(page.getByText(/^Sign in to save pages/)).toBeVisible();
-  await page.getByLabel('Email', { exact: true }).fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await getButton(page, 'Sign in').click();
-  await getButton(page, 'View').click();
+  await submitSignIn(page, user.email);
+  await tapButton(page, 'View');
 
-  await expect(page.getByRole('radio', { name: 'Conditions, 1 saved' })).toBeChecked();
-  await expect(page.getByRole('button', { name: /^Croup.*voice box/ })).toBeVisible();
+  await expect(getRadio(page, 'Conditions, 1 saved')).toBeChecked();
+  await expect(getButton(page, /^Croup.*voice box/)).toBeVisible();
 });
 
 test('check 8: a second tap on Save removes the item from the list', async ({ page }) => {
@@ -36,11 +33,20 @@ test('check 8: a second tap on Save removes the item from the list', async ({ pa
   await row.click();
   await expect(getButton(page, 'Find a doctor')).toBeVisible();
 
-  await getButton(page, 'Remove Croup from Saved').click();
+  await tapButton(page, 'Remove Croup from Saved');
   await expect(getButton(page, 'Save Croup')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await tapButton(page, 'Back');
 
   await expect(page.getByText('No saved conditions')).toBeVisible();
+  await expect.poll(() => listSavedRefIds(page, account)).toEqual([]);
+});
+
+test('a swipe removes the item', async ({ page }) => {
+  const { account, row } = await openSavedWithCroup(page);
+
+  await dragLeft(page, row, 180);
+  await page.mouse.up();
+
   await expect.poll(() => listSavedRefIds(page, account)).toEqual([]);
 });
 
@@ -50,7 +56,7 @@ test('Undo restores an item that a swipe removed', async ({ page }) => {
   await page.mouse.up();
   await expect.poll(() => listSavedRefIds(page, account)).toEqual([]);
 
-  await getButton(page, 'Undo').click();
+  await tapButton(page, 'Undo');
 
   await expect(row).toBeVisible();
   await expect(getBackdrop(page)).toBeHidden();
@@ -74,7 +80,7 @@ test('an article saved on another device opens offline after a restart', async (
   await page.goto('/saved?type=article');
   await expect(page.getByText('No saved articles')).toBeVisible();
   await saveItem(page, account, 'article', 'safe-sleep');
-  const row = page.getByRole('button', { name: /^Safe sleep.*min\sread/ });
+  const row = getButton(page, /^Safe sleep.*min\sread/);
   await expect(row).toBeVisible();
 
   await disconnectApi(page);

@@ -1,5 +1,6 @@
+import { captureRequestStates } from '../support/captureRequestStates';
 import { captureScreen } from '../support/captureScreen';
-import { disconnectApi, stallApi } from '../support/device';
+import { tapButton, tapRadio } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const scrollToText = (page, text) =>
@@ -7,57 +8,47 @@ const scrollToText = (page, text) =>
 
 test('Article list', async ({ page }) => {
   await page.goto('/articles');
-  await expect(page.getByText(/^Safe sleep/)).toBeVisible();
-  await captureScreen(page, 'articles/list');
+  await captureScreen(page, 'articles/list', { text: /^Safe sleep/ });
 
-  await page.getByRole('radio', { name: 'Research' }).click();
-  await expect(page.getByText(/^Safe sleep/)).toBeHidden();
-  await captureScreen(page, 'articles/tag', { height: 1200 });
-});
-
-test('Article search', async ({ page }) => {
-  await page.goto('/articles');
-  await expect(page.getByText(/^Safe sleep/)).toBeVisible();
   await page.getByRole('searchbox').fill('fever');
   await expect(page.getByText(/^Safe sleep/)).toBeHidden();
   await captureScreen(page, 'articles/search');
 
   await page.getByRole('searchbox').fill('xylophone');
-  await expect(page.getByText('No article found')).toBeVisible();
-  await captureScreen(page, 'articles/search-empty');
-});
+  await captureScreen(page, 'articles/search-empty', { text: 'No article found' });
 
-test('Article list without a response', async ({ page }) => {
-  await stallApi(page, '/articles');
-  await page.goto('/articles');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'articles/loading');
-
-  await disconnectApi(page);
-  await page.reload();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'articles/offline');
+  await tapButton(page, 'Show all articles');
+  await tapRadio(page, 'Research');
+  await captureScreen(page, 'articles/tag', { text: 'A landmark trial', height: 1200 });
 });
 
 test('Article page', async ({ page }) => {
   await page.goto('/articles/safe-sleep');
-  await expect(page.getByText(/Medically reviewed by/)).toBeVisible();
-  await captureScreen(page, 'articles/reviewed', { height: 1200 });
+  await captureScreen(page, 'articles/reviewed', { text: 'Medically reviewed by', height: 1200 });
 
   await page.goto('/articles/early-peanut-research');
-  await expect(page.getByText('Awaiting medical review')).toBeVisible();
-  await captureScreen(page, 'articles/awaiting-review');
+  await captureScreen(page, 'articles/awaiting-review', { text: 'Awaiting medical review' });
 
   await scrollToText(page, 'How to do it');
   await captureScreen(page, 'articles/links', { height: 1300 });
 
   await page.goto('/articles/deleted');
-  await expect(page.getByText('No longer available')).toBeVisible();
-  await captureScreen(page, 'articles/deleted');
+  await captureScreen(page, 'articles/deleted', { text: 'No longer available' });
 });
 
 test('Articles on a condition page', async ({ page }) => {
   await page.goto('/conditions/colic');
   await scrollToText(page, 'Articles and research');
   await captureScreen(page, 'articles/related');
+});
+
+test('Articles without a response', async ({ page }) => {
+  await captureRequestStates(page, 'articles/list', {
+    apiPath: '/articles',
+    openScreen: () => page.goto('/articles'),
+  });
+  await captureRequestStates(page, 'articles/page', {
+    apiPath: '/articles',
+    openScreen: () => page.goto('/articles/safe-sleep'),
+  });
 });

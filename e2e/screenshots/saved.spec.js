@@ -1,7 +1,9 @@
-import { callApi, signInAsNewUser } from '../support/accounts';
+import { createAccount, fetchRows, signInAsNewUser, submitSignIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { captureRequestStates } from '../support/captureRequestStates';
 import { captureScreen } from '../support/captureScreen';
-import { disconnectApi, stallApi } from '../support/device';
+import { getButton, tapButton, tapRadio } from '../support/controls';
+import { disconnectApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { dragLeft, saveItem } from '../support/savedItems';
 
@@ -11,11 +13,11 @@ const REF_IDS_BY_TYPE = {
   condition: ['croup', 'hand-foot-and-mouth-disease', 'teething'],
 };
 
-const openFullList = async (page) => {
+const openSavedWithEveryType = async (page) => {
   const account = await signInAsNewUser(page);
   for (const kind of ['doctor', 'hospital', 'pharmacy']) {
-    const { results } = await callApi(page, 'GET', `/places?q=78701&kind=${kind}`);
-    for (const place of results.slice(0, 2)) await saveItem(page, account, kind, place.placeId);
+    const places = await fetchRows(page, account, `/places?q=78701&kind=${kind}`);
+    for (const place of places.slice(0, 2)) await saveItem(page, account, kind, place.placeId);
   }
   for (const [type, refIds] of Object.entries(REF_IDS_BY_TYPE)) {
     for (const refId of refIds) await saveItem(page, account, type, refId);
@@ -25,44 +27,42 @@ const openFullList = async (page) => {
 };
 
 test('Saved without items', async ({ page }) => {
+  const { user } = await createAccount(page);
   await page.goto('/saved');
-  await expect(page.getByText('Keep what helps')).toBeVisible();
-  await captureScreen(page, 'saved/guest');
+  await captureScreen(page, 'saved/guest', { text: 'Keep what helps' });
 
-  await signInAsNewUser(page);
-  await page.goto('/saved');
-  await expect(page.getByText('No saved conditions')).toBeVisible();
-  await captureScreen(page, 'saved/empty');
+  await tapButton(page, 'Sign in');
+  await submitSignIn(page, user.email);
+  await captureScreen(page, 'saved/empty', { text: 'No saved conditions' });
 });
 
-test('Saved while loading', async ({ page }) => {
+test('Saved without a response', async ({ page }) => {
   await signInAsNewUser(page);
-  await stallApi(page, '/saved-items');
-  await page.goto('/saved');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'saved/loading');
+  await captureRequestStates(page, 'saved/list', {
+    apiPath: '/saved-items',
+    openScreen: () => page.goto('/saved'),
+  });
 });
 
 test('Saved by type', async ({ page }) => {
-  await openFullList(page);
-  await page.getByRole('radio', { name: /^Doctors/ }).click();
+  await openSavedWithEveryType(page);
+  await tapRadio(page, /^Doctors/);
+  await expect(page.getByText('Not downloaded yet')).toHaveCount(0);
   await captureScreen(page, 'saved/doctors');
 
   await disconnectApi(page);
   await page.goto('/saved?type=article');
-  await expect(page.getByText(/Your saved pages still open/)).toBeVisible();
-  await captureScreen(page, 'saved/offline');
+  await captureScreen(page, 'saved/cached', { text: 'Saved pages still open' });
 });
 
 test('Removal from Saved', async ({ page }) => {
-  await openFullList(page);
-  await dragLeft(page, page.getByRole('button', { name: /^Croup/ }), 150);
+  await openSavedWithEveryType(page);
+  await dragLeft(page, getButton(page, /^Croup/), 150);
   // captureScreen moves the pointer, which would continue the swipe.
   await page.screenshot({ path: 'screenshots/saved/swipe.png' });
 
   await page.mouse.up();
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
-  await captureScreen(page, 'saved/undo');
+  await captureScreen(page, 'saved/undo', { text: 'Undo' });
 });
 
 test('Saved with a deleted page', async ({ page }) => {
@@ -73,6 +73,6 @@ test('Saved with a deleted page', async ({ page }) => {
     json.results[0].isAvailable = false;
     await route.fulfill({ response, json });
   });
-  await openFullList(page);
+  await openSavedWithEveryType(page);
   await captureScreen(page, 'saved/deleted');
 });

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { API_URL } from './addresses';
+import { fillFields, tapButton } from './controls';
 
 export const PASSWORD = 'correct-horse-battery';
+export const LONGEST_NICKNAME = 'Maximiliana Wilhelmina Rosalie';
 
 /** Calls the API directly, and throws on a status other than 2xx. */
 export const callApi = async (page, method, path, { token, data } = {}) => {
@@ -34,6 +36,11 @@ export const storeSession = async (page, { token, user }) => {
     'dev:sessionToken': token,
     'v1:device:session': JSON.stringify({ user, isSignedIn: true }),
   });
+};
+
+export const submitSignIn = async (page, email) => {
+  await fillFields(page, { Email: email, Password: PASSWORD });
+  await tapButton(page, 'Sign in');
 };
 
 export const signInAsNewUser = async (page) => {

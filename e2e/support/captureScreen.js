@@ -8,6 +8,9 @@ const VARIANTS = [
   { colorScheme: 'dark', width: 390 },
 ];
 
+export const SMALL_PHONE_HEIGHT = 568;
+export const HEIGHT_ABOVE_KEYBOARD = 440;
+
 const LAYOUT_DELAY_MS = 300;
 // Expo shows its badge whenever a file changes, and a new screenshot is such a file.
 const HIDE_REFRESH_BADGE_CSS = '.__expo_fast_refresh { display: none !important }';
@@ -25,15 +28,17 @@ const listSeriousViolations = async (page) => {
 };
 
 // Shared by all captures, because each new page starts a browser process.
-let sheet;
+let compositionPage;
 
 const saveSideBySide = async (browser, images, path) => {
-  sheet ??= await browser.newPage({ viewport: { width: 1500, height: 400 } });
+  compositionPage ??= await browser.newPage({ viewport: { width: 1500, height: 400 } });
   const tags = images.map(
     (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
   );
-  await sheet.setContent(`<main style="display:inline-flex;gap:12px">${tags.join('')}</main>`);
-  await sheet.locator('main').screenshot({ path });
+  await compositionPage.setContent(
+    `<main style="display:inline-flex;gap:12px">${tags.join('')}</main>`,
+  );
+  await compositionPage.locator('main').screenshot({ path });
 };
 
 /**

@@ -8,11 +8,15 @@ export const setPermissions = (page, permissions) =>
     globalThis.devPermissions = value;
   }, permissions);
 
-/** Airplane mode for the API. The app itself still loads, as it does on a phone. */
+/** Aborts API requests. The app itself still loads, as it does on a phone. */
 export const disconnectApi = (page, pathPrefix = '/') =>
   page.route(matchApiPath(pathPrefix), (route) => route.abort('internetdisconnected'));
 
-/** Leaves requests unanswered, which holds a screen in its loading state. */
+/** Responds with 502, as a proxy does while the server is down. */
+export const failApi = (page, pathPrefix = '/') =>
+  page.route(matchApiPath(pathPrefix), (route) => route.fulfill({ status: 502 }));
+
+/** Never responds, which keeps a screen in its loading state until the request times out. */
 export const stallApi = (page, pathPrefix = '/') => page.route(matchApiPath(pathPrefix), () => {});
 
 export const reconnectApi = (page) => page.unrouteAll({ behavior: 'ignoreErrors' });

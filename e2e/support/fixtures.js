@@ -1,8 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-// Chromium itself logs these for a 4xx response and for a request made while offline.
+// Chromium itself logs these for a 4xx response, for failApi and for disconnectApi.
 const EXPECTED_NETWORK_LOG =
-  /^Failed to load resource: (net::|.* status of 4)|^WebSocket connection/;
+  /^Failed to load resource: (net::|.* status of (4|502))|^WebSocket connection/;
 
 /** Returns an array that receives each console error and uncaught exception in `context`. */
 export const collectErrors = (context) => {

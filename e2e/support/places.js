@@ -1,3 +1,5 @@
+import { tapButton, tapRadio } from './controls';
+
 export const getLocationField = (page) =>
   page.getByRole('searchbox', { name: 'Zip code, city or state' });
 
@@ -8,8 +10,8 @@ export const searchLocation = async (page, text) => {
 
 /** Fills in the Discounts form for amoxicillin 400 mg/5 mL, 100 mL. */
 export const searchAmoxicillinOffers = async (page, locationText) => {
-  await page.getByRole('radio', { name: '400 mg/5 mL' }).click();
-  await page.getByRole('radio', { name: '100 mL' }).click();
+  await tapRadio(page, '400 mg/5 mL');
+  await tapRadio(page, /^100\smL$/);
   await getLocationField(page).fill(locationText);
-  await page.getByRole('button', { name: 'See prices' }).click();
+  await tapButton(page, 'See prices');
 };

@@ -1,12 +1,10 @@
-import { callApi } from './accounts';
+import { callApi, fetchRows } from './accounts';
 
 export const saveItem = (page, { token }, type, refId) =>
   callApi(page, 'POST', '/saved-items', { token, data: { type, refId } });
 
-export const listSavedRefIds = async (page, { token }) => {
-  const { results } = await callApi(page, 'GET', '/saved-items', { token });
-  return results.map((item) => item.refId);
-};
+export const listSavedRefIds = async (page, account) =>
+  (await fetchRows(page, account, '/saved-items')).map((item) => item.refId);
 
 /** Drags `row` to the left by `distance` dp. The caller releases it with `page.mouse.up()`. */
 export const dragLeft = async (page, row, distance) => {

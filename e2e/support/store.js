@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { callApi } from './accounts';
 import { API_URL } from './addresses';
+import { fillFields, getButton, tapButton } from './controls';
 import { expect } from './fixtures';
 
 export const VALID_CARD = '4242 4242 4242 4242';
@@ -18,27 +19,28 @@ const ADDRESS = {
 
 export const addToCart = async (page, productId) => {
   await page.goto(`/products/${productId}`);
-  await page.getByRole('button', { name: 'Add to cart' }).click();
-  await expect(page.getByRole('button', { name: 'View cart' })).toBeVisible();
+  await tapButton(page, 'Add to cart');
+  await expect(getButton(page, /View cart/)).toBeVisible();
 };
 
 export const openCheckout = async (page) => {
-  await page.getByRole('button', { name: 'View cart' }).click();
-  await page.getByRole('button', { name: 'Check out' }).click();
+  await tapButton(page, /View cart/);
+  await tapButton(page, 'Check out');
 };
 
-export const fillAddress = async (page) => {
-  await page.getByLabel('Full name').fill(ADDRESS.name);
-  await page.getByLabel('Street address').fill(ADDRESS.line1);
-  await page.getByLabel('City').fill(ADDRESS.city);
-  await page.getByLabel('State').fill(ADDRESS.state);
-  await page.getByLabel('Zip code').fill(ADDRESS.zip);
-};
+export const fillAddress = (page) =>
+  fillFields(page, {
+    'Full name': ADDRESS.name,
+    'Street address': ADDRESS.line1,
+    City: ADDRESS.city,
+    State: ADDRESS.state,
+    'Zip code': ADDRESS.zip,
+  });
 
 export const payByCard = async (page, cardNumber) => {
-  await page.getByRole('button', { name: /^Pay .* by card$/ }).click();
-  await page.getByLabel('Card number').fill(cardNumber);
-  await page.getByRole('button', { name: /^Pay [$\d.]+$/ }).click();
+  await tapButton(page, /^Pay .* by card$/);
+  await fillFields(page, { 'Card number': cardNumber });
+  await tapButton(page, /^Pay [$\d.]+$/);
 };
 
 /** Orders one unit of each product through the API. Without `cardNumber` it stays unpaid. */
@@ -66,10 +68,10 @@ export const markOrderInAdmin = async (browser, orderId, statusLabel) => {
   await adminPage.goto(`${API_URL}/admin/store/order/${orderId}/change/`);
   await adminPage.getByLabel('Email').fill('fulfillment@tendling.example');
   await adminPage.getByLabel('Password').fill('tendling-sample');
-  await adminPage.getByRole('button', { name: 'Log in' }).click();
+  await tapButton(adminPage, 'Log in');
   await adminPage.getByLabel('Mark as').selectOption({ label: statusLabel });
   await adminPage.getByLabel('Tracking number').fill(TRACKING_NUMBER);
-  await adminPage.getByRole('button', { name: 'Save', exact: true }).click();
+  await tapButton(adminPage, 'Save');
   await expect(adminPage.getByText('was changed successfully')).toBeVisible();
   await adminPage.close();
 };
