@@ -48,8 +48,7 @@ class SpreadsheetResource(ModelResource):
         return SpreadsheetResult
 
     def import_data(self, grid: Dataset, **kwargs: Any) -> SpreadsheetResult:
-        """Import a grid from core.spreadsheets.columns import Row
-        from core.spreadsheets.formats. Failures are in result.error_messages."""
+        """Import a grid from core.spreadsheets.formats. Failures are in result.error_messages."""
         try:
             table = extract_table(list(grid), self.get_import_fields())
         except SpreadsheetError as error:
