@@ -90,6 +90,9 @@ export const deliverReminder = async (clockTime) => {
   return phone.notifications.listDisplayed().at(-1);
 };
 
+export const waitForRecords = (expectedRecords) =>
+  waitFor(() => expect(apiServer.tables.doseRecords).toMatchObject(expectedRecords));
+
 export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 beforeEach(() => {

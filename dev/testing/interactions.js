@@ -20,3 +20,10 @@ export const fillFields = async (textByLabel) => {
     fireEvent.changeText(await screen.findByLabelText(label), text);
   }
 };
+
+/** Opens a DateTimeField, and confirms `value` in the fake picker. */
+export const pickValue = async (fieldName, value) => {
+  await pressButton(fieldName);
+  await fillFields({ 'Picker value': value });
+  await pressButton('Done');
+};

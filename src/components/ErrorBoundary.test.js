@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { pressButton } from '../../dev/testing/interactions';
 import { renderApp } from '../../dev/testing/renderApp';
 import { getGreeting } from '../utils/greeting';
 
@@ -37,7 +38,7 @@ test('Retry renders the app again', async () => {
   await renderFailingApp();
   getGreeting.mockReturnValue('Good morning');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByRole('heading', { name: 'Good morning' })).toBeOnTheScreen();
 });

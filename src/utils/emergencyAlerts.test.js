@@ -37,7 +37,7 @@ test('lists a red flag once when the check repeats it', () => {
   expect(alerts).toEqual([buildRedFlag()]);
 });
 
-test('puts a more pressing combination before a red flag', () => {
+test('puts a more urgent combination before a red flag', () => {
   const check = buildEmergencyCheck({ firstAction: 'call_911', reason: 'Hives with vomiting.' });
 
   const alerts = listEmergencyAlerts({ symptoms: [buildFever()], ageBand: '0-3m', check });

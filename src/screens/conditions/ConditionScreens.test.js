@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCondition } from '../../../dev/api-server/fixtures/conditions';
-import { pressControl } from '../../../dev/testing/interactions';
+import { pressButton, pressControl } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
-const ECZEMA = buildCondition({ id: 'eczema', title: 'Eczema', summary: 'Dry, itchy skin.' });
+const ECZEMA = buildCondition({ id: 'eczema', title: 'Eczema' });
 
 const openList = async () => {
   apiServer.tables.conditions.push(buildCondition(), ECZEMA);
@@ -27,20 +27,22 @@ describe('list', () => {
     expect(screen.queryByText('Croup')).toBeNull();
   });
 
-  test('shows the summary of each search hit', async () => {
+  test('shows only the search hits', async () => {
     apiServer.tables.conditionHits.exema = [ECZEMA];
     await openList();
+    await screen.findByText('Croup');
 
     fireEvent.changeText(screen.getByLabelText('Search conditions'), 'exema');
 
-    expect(await screen.findByText(ECZEMA.summary)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Croup')).not.toBeOnTheScreen());
+    expect(screen.getByText('Eczema')).toBeOnTheScreen();
   });
 
   test('offers the symptom checker when nothing matches', async () => {
     await openList();
     fireEvent.changeText(screen.getByLabelText('Search conditions'), 'xylophone');
 
-    await pressControl('button', 'Check symptoms');
+    await pressButton('Check symptoms');
 
     expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
   });

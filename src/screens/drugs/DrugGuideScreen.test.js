@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDrug } from '../../../dev/api-server/fixtures/drugs';
+import { pressButton, pressControl } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const searchFor = async (text, results) => {
@@ -22,7 +23,7 @@ test('a row in Age warnings shows the limit', async () => {
   apiServer.tables.drugLists.set('unsafe', [buildDrug({ name: 'codeine', ageLimits })]);
   await renderApp({ path: 'drugs' });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Age warnings' }));
+  await pressControl('radio', 'Age warnings');
 
   expect(await screen.findByText('Under 12 years: do not give')).toBeOnTheScreen();
 });
@@ -45,7 +46,7 @@ test('a search without results leads to the full list', async () => {
   apiServer.tables.drugLists.set('all', [buildDrug()]);
   await searchFor('zzzz', []);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Browse A to Z' }));
+  await pressButton('Browse A to Z');
 
   expect(await screen.findByText('Acetaminophen')).toBeOnTheScreen();
 });
@@ -57,7 +58,7 @@ test('Retry loads the list after a lost connection', async () => {
   await screen.findByText('You’re offline');
 
   apiServer.clearFaults();
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Acetaminophen')).toBeOnTheScreen();
 });

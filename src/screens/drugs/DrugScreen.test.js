@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking';
 
 import { buildBaby } from '../../../dev/api-server/fixtures/babies';
 import { buildDrug } from '../../../dev/api-server/fixtures/drugs';
+import { pressButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const AGE_LIMITS = [{ underMonths: 6, level: 'do_not_give', message: 'It can harm the kidneys.' }];
@@ -15,10 +16,15 @@ const openDrug = async (overrides, { baby } = {}) => {
   await screen.findByText('On the label');
 };
 
-test('shows the strengths and their warning', async () => {
-  await openDrug({ strengthWarning: 'The drops are twice as strong.' });
+test('shows the strengths', async () => {
+  await openDrug();
 
   expect(screen.getByText('160 mg/5 mL')).toBeOnTheScreen();
+});
+
+test('shows the strength warning', async () => {
+  await openDrug({ strengthWarning: 'The drops are twice as strong.' });
+
   expect(screen.getByText('The drops are twice as strong.')).toBeOnTheScreen();
 });
 
@@ -63,7 +69,7 @@ test('the illustration replaces a pill image that fails to load', async () => {
 test('Add to interaction check opens the checker with the drug', async () => {
   await openDrug();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add to interaction check' }));
+  await pressButton('Add to interaction check');
 
   expect(await screen.findByLabelText('Remove Acetaminophen')).toBeOnTheScreen();
 });
@@ -71,7 +77,7 @@ test('Add to interaction check opens the checker with the drug', async () => {
 test('Add to reminders opens the medication form with the drug', async () => {
   await openDrug({}, { baby: buildBaby() });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add to reminders' }));
+  await pressButton('Add to reminders');
 
   expect(await screen.findByDisplayValue('Acetaminophen')).toBeOnTheScreen();
 });
@@ -79,7 +85,7 @@ test('Add to reminders opens the medication form with the drug', async () => {
 test('Find discounts opens Discounts for the drug', async () => {
   await openDrug();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Find discounts' }));
+  await pressButton('Find discounts');
 
   expect(await screen.findByRole('heading', { name: 'Discounts' })).toBeOnTheScreen();
   expect(await screen.findByText(/no coupon for acetaminophen/)).toBeOnTheScreen();
@@ -89,7 +95,7 @@ test('Show all reveals the remaining related conditions', async () => {
   const titles = ['Cold', 'Croup', 'Earache', 'Flu', 'Teething'];
   await openDrug({ relatedConditions: titles.map((title) => ({ id: title, title })) });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show all 5' }));
+  await pressButton('Show all 5');
 
   expect(screen.getByText('Teething')).toBeOnTheScreen();
 });
@@ -105,7 +111,7 @@ test('Poison Control can be called while offline', async () => {
   apiServer.dropRequests();
   await renderApp({ path: 'drugs/161' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Call Poison Control' }));
+  await pressButton('Call Poison Control');
 
   expect(openURL).toHaveBeenCalledWith('tel:18002221222');
 });

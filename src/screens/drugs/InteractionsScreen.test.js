@@ -3,10 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildBaby } from '../../../dev/api-server/fixtures/babies';
 import { buildDrug, buildInteraction } from '../../../dev/api-server/fixtures/drugs';
 import { buildMedication } from '../../../dev/api-server/fixtures/medications';
+import { pressButton } from '../../../dev/testing/interactions';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const IBUPROFEN = buildDrug({ rxcui: '5640', name: 'ibuprofen', matchedName: 'Advil' });
 const WARFARIN = buildDrug({ rxcui: '11289', name: 'warfarin', matchedName: 'Coumadin' });
+const INTERACTION = buildInteraction(WARFARIN, IBUPROFEN);
 const NO_INTERACTIONS = 'No known interactions in our data';
 
 const getCheckButton = () => screen.getByRole('button', { name: 'Check' });
@@ -38,16 +40,17 @@ describe('as a guest', () => {
     expect(getCheckButton()).toBeDisabled();
   });
 
-  test('a pair has its severity, its explanation and the names that were entered', async () => {
-    const interaction = buildInteraction(WARFARIN, IBUPROFEN);
-    apiServer.tables.interactions.push(interaction);
+  test.each([
+    ['its severity', 'Major'],
+    ['its explanation', INTERACTION.description],
+    ['the names that were entered', 'Coumadin with Advil'],
+    ['the ingredient of a brand', /Advil: ibuprofen/],
+  ])('a pair shows %s', async (_, expectedText) => {
+    apiServer.tables.interactions.push(INTERACTION);
 
     await checkDrugs(IBUPROFEN, WARFARIN);
 
-    expect(await screen.findByText('Major')).toBeOnTheScreen();
-    expect(screen.getByText('Coumadin with Advil')).toBeOnTheScreen();
-    expect(screen.getByText(/Advil: ibuprofen/)).toBeOnTheScreen();
-    expect(screen.getByText(interaction.description)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('a result without pairs still says that it is not a diagnosis', async () => {
@@ -119,17 +122,17 @@ describe('as a guest', () => {
     await screen.findByText('We can’t search right now');
 
     apiServer.clearFaults();
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Matches “Advil”')).toBeOnTheScreen();
   });
 
   test('Undo restores a cleared list', async () => {
     await addDrugs(IBUPROFEN);
-    fireEvent.press(screen.getByRole('button', { name: 'Clear the list' }));
+    await pressButton('Clear the list');
     await waitFor(() => expect(screen.queryByLabelText('Remove Advil')).not.toBeOnTheScreen());
 
-    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+    await pressButton('Undo');
 
     expect(await screen.findByLabelText('Remove Advil')).toBeOnTheScreen();
   });

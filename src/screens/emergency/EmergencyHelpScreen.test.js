@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
-import { pressControl } from '../../../dev/testing/interactions';
+import { pressButton, pressControl } from '../../../dev/testing/interactions';
 import { renderApp, setOffline } from '../../../dev/testing/renderApp';
 
 beforeEach(async () => {
   await setOffline(true);
   await renderApp();
-  await pressControl('button', 'Emergency help');
+  await pressButton('Emergency help');
 });
 
 test.each([
   ['Call 911', 'tel:911'],
   ['Call Poison Control', 'tel:18002221222'],
 ])('%s dials its number', async (buttonName, expectedUrl) => {
-  await pressControl('button', buttonName);
+  await pressButton(buttonName);
 
   expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
 });
@@ -39,7 +39,7 @@ test('keeps the age group when moving from choking to CPR', async () => {
   await pressControl('radio', 'Choking');
   await pressControl('radio', '1 year and up');
 
-  await pressControl('button', 'Show CPR steps');
+  await pressButton('Show CPR steps');
 
   expect(screen.getByText('Tap the shoulder and shout')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBaby } from '../../../dev/api-server/fixtures/babies';
-import { findHeading, pressButton } from '../../../dev/testing/interactions';
+import { findHeading, pressButton, pressControl } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
 
 const checkSymptomsAtAge = async (ageDays) => {
@@ -45,7 +45,7 @@ test('the chosen baby stays active after an offline restart', async () => {
   apiServer.tables.babies.push(buildBaby(), pip);
   const { services } = await renderApp({ isSignedIn: true });
   await pressButton(/^Bean/);
-  fireEvent.press(await screen.findByRole('radio', { name: /^Pip/ }));
+  await pressControl('radio', /^Pip/);
   await screen.findByText('Check Pip’s symptoms');
 
   terminateApp();

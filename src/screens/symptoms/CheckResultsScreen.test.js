@@ -7,7 +7,7 @@ import {
   buildRedFlag,
   buildSymptomCheck,
 } from '../../../dev/api-server/fixtures/conditions';
-import { pressControl } from '../../../dev/testing/interactions';
+import { pressButton } from '../../../dev/testing/interactions';
 import { apiServer } from '../../../dev/testing/renderApp';
 import { openSymptomStep, pickSymptoms } from '../../../dev/testing/symptomChecker';
 
@@ -17,7 +17,7 @@ const openResults = async ({ symptomName = 'Cough', ...checkFields } = {}) => {
   apiServer.tables.symptomCheck = buildSymptomCheck(checkFields);
   await openSymptomStep('0–3 months');
   await pickSymptoms(symptomName);
-  await pressControl('button', 'See results');
+  await pressButton('See results');
 };
 
 test('says how soon to see a doctor', async () => {
@@ -63,7 +63,7 @@ test('loads the result on Retry', async () => {
   await screen.findByRole('button', { name: 'Retry' });
   apiServer.clearFaults();
 
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Croup')).toBeOnTheScreen();
 });
@@ -86,7 +86,7 @@ test.each([
 test('checks again with a follow-up symptom', async () => {
   await openResults({ followUpSymptoms: [{ id: 'fever', name: 'Fever', redFlag: true }] });
 
-  await pressControl('button', 'Add Fever');
+  await pressButton('Add Fever');
 
   await waitFor(() =>
     expect(apiServer.listRequests(CHECK_REQUEST).at(-1).body).toEqual({
@@ -100,7 +100,7 @@ test('opens the page of a condition', async () => {
   apiServer.tables.conditions.push(buildCondition());
   await openResults();
 
-  await pressControl('button', /Croup/);
+  await pressButton(/Croup/);
 
   expect(await screen.findByText(buildCondition().summary)).toBeOnTheScreen();
 });
@@ -109,7 +109,7 @@ test('shares the result as text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   await openResults();
 
-  await pressControl('button', 'Share');
+  await pressButton('Share');
 
   expect(share).toHaveBeenCalledWith({
     message: expect.stringContaining('Croup (matches 1 of 1)'),
@@ -119,7 +119,7 @@ test('shares the result as text', async () => {
 test('starts a new check at the age step', async () => {
   await openResults();
 
-  await pressControl('button', 'Start a new check');
+  await pressButton('Start a new check');
 
   expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
 });

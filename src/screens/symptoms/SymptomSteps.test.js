@@ -8,7 +8,7 @@ import {
   buildSymptom,
   buildSymptomCheck,
 } from '../../../dev/api-server/fixtures/conditions';
-import { pressControl } from '../../../dev/testing/interactions';
+import { pressButton, pressControl } from '../../../dev/testing/interactions';
 import { apiServer, renderApp, setOffline, terminateApp } from '../../../dev/testing/renderApp';
 import { openSymptomStep, pickSymptoms } from '../../../dev/testing/symptomChecker';
 
@@ -89,7 +89,7 @@ describe('picking', () => {
     apiServer.tables.symptoms = [buildSymptom({ commonIn: [], description: 'Like a seal.' })];
     await openSymptomStep();
 
-    await pressControl('button', /Breathing/);
+    await pressButton(/Breathing/);
 
     expect(screen.getByText('Like a seal.')).toBeOnTheScreen();
   });
@@ -115,9 +115,9 @@ describe('picking', () => {
   test('restores cleared symptoms with Undo', async () => {
     await openSymptomStep();
     await pickSymptoms('Cough');
-    await pressControl('button', 'Clear');
+    await pressButton('Clear');
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(screen.getByRole('checkbox', { name: 'Cough' })).toBeChecked();
   });
@@ -173,7 +173,7 @@ describe('emergency banner', () => {
     await openSymptomStep('1–3 years');
     await pickSymptoms('Fever');
 
-    await pressControl('button', /Change age/);
+    await pressButton(/Change age/);
     await pressControl('radio', '0–3 months');
 
     expect(await screen.findByText(FEVER_ALERT)).toBeOnTheScreen();
@@ -192,7 +192,7 @@ describe('emergency banner', () => {
     await pickEightSymptoms();
     await pickSymptoms('Fever');
 
-    await pressControl('button', 'See results');
+    await pressButton('See results');
 
     await screen.findByText('Possible causes');
     expect(screen.getByRole('heading', { name: FEVER_ALERT })).toBeOnTheScreen();
@@ -216,8 +216,8 @@ describe('emergency banner', () => {
     await openSymptomStep();
     await pickSymptoms('Cough');
 
-    await pressControl('button', 'Get help');
-    await pressControl('button', buttonName);
+    await pressButton('Get help');
+    await pressButton(buttonName);
 
     await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl));
   });
@@ -228,7 +228,7 @@ test('offers Emergency help on a first launch without a connection', async () =>
   await openSymptomStep();
   await screen.findByText('You’re offline');
 
-  await pressControl('button', 'Emergency help');
+  await pressButton('Emergency help');
 
   expect(await screen.findByRole('button', { name: 'Call 911' })).toBeOnTheScreen();
 });

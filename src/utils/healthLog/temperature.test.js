@@ -36,7 +36,9 @@ test.each(['F', 'C'])('no conversion from °%s crosses a threshold', (unit) => {
     unit,
   }));
 
-  const converted = temperatures.map((each) => convertTemperature(each, getOtherUnit(unit)));
+  const converted = temperatures.map((temperature) =>
+    convertTemperature(temperature, getOtherUnit(unit)),
+  );
 
   expect(converted.map(classifyTemperature)).toEqual(temperatures.map(classifyTemperature));
 });

@@ -24,7 +24,7 @@ describe('listPassedDoses', () => {
 
 describe('convertAnswerToRecord', () => {
   const [dose] = listDosesAt('08:00');
-  const answerAt = (clockTime, answer) =>
+  const convertAnswerAt = (clockTime, answer) =>
     convertAnswerToRecord({
       dose,
       answer,
@@ -34,18 +34,21 @@ describe('convertAnswerToRecord', () => {
     });
 
   test('"yes" is taken at the entered time', () => {
-    expect(answerAt('11:00', 'yes')).toEqual({ status: 'taken', actedAt: getInstant('08:20') });
+    expect(convertAnswerAt('11:00', 'yes')).toEqual({
+      status: 'taken',
+      actedAt: getInstant('08:20'),
+    });
   });
 
   test('"no" skips a dose that would show as missed', () => {
-    expect(answerAt('09:00', 'no').status).toBe('skipped');
+    expect(convertAnswerAt('09:00', 'no').status).toBe('skipped');
   });
 
   test('"no" leaves a dose that is still due', () => {
-    expect(answerAt('08:59', 'no')).toBeNull();
+    expect(convertAnswerAt('08:59', 'no')).toBeNull();
   });
 
   test('"unsure" records nothing', () => {
-    expect(answerAt('11:00', 'unsure')).toBeNull();
+    expect(convertAnswerAt('11:00', 'unsure')).toBeNull();
   });
 });
