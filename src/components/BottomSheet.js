@@ -32,6 +32,7 @@ const BottomSheet = ({ title, onDismiss, children }) => {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.overlay, { backgroundColor: colors.backdrop, paddingTop: insets.top }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.backdrop} />

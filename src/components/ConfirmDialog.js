@@ -30,7 +30,7 @@ const ConfirmDialog = ({
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
-            <AppText color="secondaryText">{message}</AppText>
+            <AppText style={styles.message}>{message}</AppText>
             <AppButton
               variant={isDestructive ? 'danger' : 'filled'}
               label={confirmLabel}
@@ -47,6 +47,7 @@ const ConfirmDialog = ({
 const styles = StyleSheet.create({
   container: { borderRadius: RADIUS.card, margin: SPACING.xl, maxHeight: '90%' },
   content: { gap: SPACING.md, padding: SPACING.xl },
+  message: { marginBottom: SPACING.sm },
 });
 
 export default ConfirmDialog;

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, RADIUS } from '../constants/layout';
 import FieldFrame from './FieldFrame';
 
 /** The text field `name` of a useApiForm `form`. Other props go to Paper's TextInput. */
-const FormTextField = ({ form, name, label, hint, style, ...inputProps }) => {
+const FormTextField = ({ form, name, label, hint, style, inputStyle, ...inputProps }) => {
   const { colors } = useTheme();
   const error = form.getFieldError(name);
   return (
@@ -19,10 +19,12 @@ const FormTextField = ({ form, name, label, hint, style, ...inputProps }) => {
         error={Boolean(error)}
         // Paper's default is 1.5.
         maxFontSizeMultiplier={2}
+        // iOS moves a multiline field above the keyboard only if the field does not scroll itself.
+        scrollEnabled={!inputProps.multiline}
         placeholderTextColor={colors.secondaryText}
         contentStyle={styles.content}
         outlineStyle={styles.outline}
-        style={{ backgroundColor: colors.surface }}
+        style={[{ backgroundColor: colors.surface }, inputStyle]}
         {...inputProps}
       />
     </FieldFrame>

@@ -5,7 +5,8 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/layout';
 import { FONT_FAMILY, TEXT_VARIANTS } from '../constants/typography';
-import { openUrl } from '../services/links';
+import { callPhoneNumber, openUrl } from '../services/links';
+import { bindUnitsToNumbers } from '../utils/text';
 
 const parser = MarkdownIt({ html: false, typographer: true }).disable([
   'code',
@@ -21,7 +22,34 @@ const renderHeading = (node, children, parents, styles) => (
   </Text>
 );
 
+// The capturing group makes `split` keep each phone number.
+const PHONE_NUMBER_PATTERN = /(\b1-\d{3}-\d{3}-\d{4}\b)/;
+const WORD_JOINER = '\u2060';
+
+const renderText = (node, children, parents, styles, inheritedStyles) => {
+  const renderPart = (part, index) =>
+    PHONE_NUMBER_PATTERN.test(part) ? (
+      <Text
+        key={index}
+        role="link"
+        aria-label={part}
+        style={styles.link}
+        onPress={() => callPhoneNumber(part)}
+      >
+        {part.replaceAll('-', `-${WORD_JOINER}`)}
+      </Text>
+    ) : (
+      bindUnitsToNumbers(part)
+    );
+  return (
+    <Text key={node.key} style={inheritedStyles}>
+      {node.content.split(PHONE_NUMBER_PATTERN).map(renderPart)}
+    </Text>
+  );
+};
+
 const RENDER_RULES = {
+  text: renderText,
   heading1: renderHeading,
   heading2: renderHeading,
   heading3: renderHeading,
@@ -62,7 +90,7 @@ const createStyles = (colors) => ({
   hr: { backgroundColor: colors.divider },
 });
 
-/** Renders editors' Markdown without HTML or images. Only https and tel links open. */
+/** Renders editors' Markdown without HTML or images. Only https links and phone numbers open. */
 const MarkdownText = ({ children }) => {
   const { colors } = useTheme();
   const styles = useMemo(() => createStyles(colors), [colors]);

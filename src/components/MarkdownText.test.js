@@ -34,3 +34,11 @@ test('renders HTML as text', () => {
 
   expect(screen.getByText('<b>bold</b>')).toBeOnTheScreen();
 });
+
+test('dials a phone number in the text', () => {
+  renderMarkdown('Call the battery hotline at 1-800-498-8666.');
+
+  fireEvent.press(screen.getByRole('link', { name: '1-800-498-8666' }));
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:18004988666');
+});

@@ -13,6 +13,13 @@ const OptionSheet = ({ title, options, value, onSelect, onDismiss, children }) =
     onSelect(option.value);
   };
 
+  const renderIndicator = (isSelected) => (
+    <AppIcon
+      name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+      color={isSelected ? 'primary' : 'fieldOutline'}
+    />
+  );
+
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
       <View role="radiogroup" aria-label={title} style={styles.options}>
@@ -26,7 +33,7 @@ const OptionSheet = ({ title, options, value, onSelect, onDismiss, children }) =
               subtitle={option.subtitle}
               icon={option.icon}
               tone={option.tone}
-              trailing={option.value === value && <AppIcon name="check" color="primary" />}
+              trailing={renderIndicator(option.value === value)}
               onPress={() => selectOption(option)}
             />
           ))}

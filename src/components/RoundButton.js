@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE } from '../constants/layout';
@@ -10,6 +10,7 @@ const RoundButton = ({
   label,
   color = 'text',
   background = 'surface',
+  isLoading = false,
   isDisabled = false,
   onPress,
 }) => {
@@ -19,7 +20,8 @@ const RoundButton = ({
       borderless
       role="button"
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -27,7 +29,11 @@ const RoundButton = ({
         isDisabled && styles.disabled,
       ]}
     >
-      <AppIcon name={icon} color={color} />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <AppIcon name={icon} color={color} />
+      )}
     </TouchableRipple>
   );
 };

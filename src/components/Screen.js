@@ -18,17 +18,23 @@ const Screen = ({ pinned, footer, children, ...headerProps }) => {
   const { colors, cardShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const footerStyle = footer && { backgroundColor: colors.surface, boxShadow: cardShadow };
 
   return (
     <GradientBackground>
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which would otherwise stay blank above it.
+        keyboardVerticalOffset={-bottomInset}
+        style={[styles.fill, { paddingTop: insets.top }]}
+      >
         <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
           <ScreenHeader {...headerProps} />
           {pinned && <View style={styles.pinned}>{pinned}</View>}
         </MaxFontScaleContext>
         <View style={styles.fill}>{children}</View>
-        <View style={[{ paddingBottom: isAboveTabBar ? 0 : insets.bottom }, footerStyle]}>
+        <View style={[{ paddingBottom: bottomInset }, footerStyle]}>
           <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
             {footer && (
               <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { useScreenScrollProps } from '../hooks/useScreenScrollProps';
 
 const ScreenList = ({ onRefresh, ...flatListProps }) => (
-  <FlatList {...useScreenScrollProps(onRefresh)} {...flatListProps} />
+  <FlatList keyboardDismissMode="on-drag" {...useScreenScrollProps(onRefresh)} {...flatListProps} />
 );
 
 export default ScreenList;

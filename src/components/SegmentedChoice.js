@@ -26,7 +26,11 @@ const SegmentedChoice = ({ label, options, value, onChange, background = 'neutra
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
+            style={[
+              styles.segment,
+              options.length === 2 && styles.halfWidth,
+              isSelected && { backgroundColor: colors.primary },
+            ]}
           >
             <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} align="center">
               {option.label}
@@ -48,6 +52,8 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     padding: SPACING.xs,
   },
+  // More segments take the width of their labels, because equal ones would wrap at 320 dp.
+  halfWidth: { minWidth: '50%' },
 });
 
 export default SegmentedChoice;

@@ -6,7 +6,7 @@ import AppButton from './AppButton';
 import AppText from './AppText';
 
 const ToastMessage = ({ message, action, onHide }) => {
-  const { colors } = useTheme();
+  const { colors, cardShadow } = useTheme();
 
   const runAction = () => {
     onHide();
@@ -14,8 +14,11 @@ const ToastMessage = ({ message, action, onHide }) => {
   };
 
   return (
-    <View role="status" style={[styles.toast, { backgroundColor: colors.text }]}>
-      <AppText variant="label" color="surface" style={styles.message}>
+    <View
+      role="status"
+      style={[styles.toast, { backgroundColor: colors.toast, boxShadow: cardShadow }]}
+    >
+      <AppText variant="label" color="onToast" style={styles.message}>
         {message}
       </AppText>
       {action && <AppButton variant="tonal" label={action.label} onPress={runAction} />}

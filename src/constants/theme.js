@@ -25,6 +25,8 @@ const LIGHT_TOKENS = {
   successContainer: '#E8F5E9',
   neutral: '#56627C',
   neutralContainer: '#F0F3F9',
+  toast: '#2E3A59',
+  onToast: '#FFFFFF',
   backdrop: 'rgba(21, 24, 43, 0.5)',
   shadow: 'rgba(46, 58, 89, 0.08)',
 };
@@ -51,6 +53,8 @@ const DARK_TOKENS = {
   successContainer: '#1F3B2A',
   neutral: '#A9B3CC',
   neutralContainer: '#2D334D',
+  toast: '#495277',
+  onToast: '#EEF1FA',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.25)',
 };

@@ -4,6 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 /** Makes screen readers speak `message` when it appears or changes. */
 export const useAnnouncement = (message) => {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 };

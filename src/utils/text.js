@@ -1,3 +1,5 @@
+const QUANTITY_PATTERN = /(\d) (°[FC]|mcg|mg|mL|units|(?:minute|hour|day|week|month|year)s?)\b/g;
+
 /** Returns "1 dose" or "2 doses". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count} ${count === 1 ? singular : plural}`;
@@ -14,3 +16,10 @@ export const formatList = (items, conjunction = 'and') =>
     : `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
 
 export const capitalizeFirstLetter = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Puts a no-break space in "5 mL" or "3 months", so that no line ends between the two. */
+export const bindUnitsToNumbers = (text) => text.replace(QUANTITY_PATTERN, '$1\u00A0$2');
+
+/** Separates `names` with commas, or with semicolons if one of them contains a comma. */
+export const joinNames = (names) =>
+  names.join(names.some((name) => name.includes(',')) ? '; ' : ', ');

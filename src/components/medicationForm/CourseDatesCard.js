@@ -4,9 +4,9 @@ import { addCalendarDays } from '../../utils/doses/calendar';
 import { countCourseDays } from '../../utils/medicationForm/schedule';
 import Card from '../Card';
 import DateTimeField from '../DateTimeField';
+import FieldGrid from '../FieldGrid';
 import SectionHeader from '../SectionHeader';
 import SegmentedChoice from '../SegmentedChoice';
-import FieldGrid from './FieldGrid';
 
 const PRESET_DAY_COUNTS = [5, 7, 10];
 

@@ -10,8 +10,8 @@ import {
 import AppText from '../AppText';
 import DateTimeField from '../DateTimeField';
 import FieldFrame from '../FieldFrame';
+import FieldGrid from '../FieldGrid';
 import RoundButton from '../RoundButton';
-import FieldGrid from './FieldGrid';
 
 const DoseTimeFields = ({ times, hint, error, onChange }) => {
   const { colors } = useTheme();

@@ -12,7 +12,6 @@ const DrugSearchResults = ({ text, onSelect, onBrowseAll }) => {
       {(drugs) => (
         <ScreenList
           data={drugs}
-          keyboardDismissMode="on-drag"
           keyExtractor={(drug) => drug.rxcui}
           renderItem={({ item }) => <DrugCard drug={item} onSelect={onSelect} />}
           ListHeaderComponent={drugs[0]?.isSuggestion ? InexactMatchNotice : null}

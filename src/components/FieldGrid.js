@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '../../constants/layout';
+import { SPACING } from '../constants/layout';
 
 /** Fields side by side. They stack when a column would be under `minColumnWidth` at 100% text. */
 const FieldGrid = ({ minColumnWidth, children }) => {
