@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
     alignSelf: 'flex-start',
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.control,
     flexDirection: 'row',
     gap: SPACING.xs,
     maxWidth: '100%',

@@ -20,3 +20,9 @@ export const URGENCY_HEADLINES = {
   within_24_hours: 'See a doctor within 24 hours',
   within_days: 'See a doctor within a few days',
 };
+
+const CALL_DOCTOR_NOW = { label: 'Call doctor now', icon: 'phone-alert', tone: 'warning' };
+
+/** Returns `{ label, icon, tone }`. `urgency` is optional. */
+export const getCareAppearance = ({ careLevel, urgency }) =>
+  urgency === 'now' ? CALL_DOCTOR_NOW : CARE_LEVELS[careLevel];

@@ -2,7 +2,7 @@ export const DRUG_COLLECTIONS = [
   {
     value: 'common',
     label: 'Common',
-    description: 'Type what the bottle or box says, or pick a medicine that many families use.',
+    description: 'Medicines that many families use.',
   },
   {
     value: 'unsafe',

@@ -13,24 +13,29 @@ export const TEMPERATURE_ADVICE = {
     careLevel: 'emergency',
     title: 'A low temperature at this age needs emergency care now',
     message:
-      'Keep your baby warm and go to the ER now. Under 96.8\u00A0°F (36\u00A0°C) can be the only sign of a serious infection.',
+      'Keep your baby warm and go to the ER now. Under 96.8 °F (36 °C) can be the only sign of a serious infection.',
+  },
+  emergencyCheck: {
+    careLevel: 'emergency',
+    title: 'Get emergency care now',
+    message:
+      'A symptom check in the last 24 hours found an emergency. If your child hasn’t had help yet, get it now, whatever the temperature.',
   },
   urgentCheck: {
     careLevel: 'see_doctor',
-    title: 'Get care now',
+    title: 'Call the doctor now',
     message:
-      'A symptom check in the last 24 hours said to get care right away. Follow that advice, whatever the temperature.',
+      'A symptom check in the last 24 hours said to call right away. Follow that advice, whatever the temperature.',
   },
   repeatedVeryHigh: {
     careLevel: 'see_doctor',
     title: 'Call the doctor now',
-    message: 'This fever has gone above 104\u00A0°F (40\u00A0°C) more than once.',
+    message: 'This fever has gone above 104 °F (40 °C) more than once.',
   },
   highUnderSixMonths: {
     careLevel: 'see_doctor',
     title: 'Call the doctor now',
-    message:
-      'Under 6 months, a baby who reaches 102.2\u00A0°F (39\u00A0°C) needs to be seen in person.',
+    message: 'Under 6 months, a baby who reaches 102.2 °F (39 °C) needs to be seen in person.',
   },
   fiveDays: {
     careLevel: 'see_doctor',
@@ -41,14 +46,13 @@ export const TEMPERATURE_ADVICE = {
   veryHigh: {
     careLevel: 'see_doctor',
     title: 'Call the doctor today',
-    message:
-      'This fever has gone above 104\u00A0°F (40\u00A0°C). If it does again, call right away.',
+    message: 'This fever has gone above 104 °F (40 °C). If it does again, call right away.',
   },
   low: {
     careLevel: 'see_doctor',
     title: 'That’s low. Measure again now',
     message:
-      'If it is still under 96.8\u00A0°F (36\u00A0°C), or your child seems unwell, keep them warm and call the doctor right away.',
+      'If it is still under 96.8 °F (36 °C), or your child seems unwell, keep them warm and call the doctor right away.',
   },
   underSixMonths: {
     careLevel: 'see_doctor',

@@ -30,7 +30,6 @@ const addDrug = (drug) => {
   const entries = getStoredValue(INTERACTION_LIST);
   const entry = {
     rxcui: drug.rxcui,
-    name: drug.name,
     label: getEnteredName(drug),
     ageLimits: drug.ageLimits,
     hasInteractionData: drug.hasInteractionData,

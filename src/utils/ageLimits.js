@@ -42,3 +42,6 @@ export const formatAgeLimit = ({ underMonths, level }) => {
   if (underMonths === null) return instruction;
   return `Under ${formatMonths(underMonths)}: ${instruction.toLowerCase()}`;
 };
+
+export const describeApplicableLimit = ({ message }, { nickname }) =>
+  `This applies to ${nickname}. ${message}`;

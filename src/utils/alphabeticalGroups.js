@@ -1,7 +1,12 @@
+// On Hermes, localeCompare creates a native collator for each call.
+const collator = new Intl.Collator('en');
+
+const compareTitles = (first, second) => collator.compare(first.title, second.title);
+
 /** Returns `{ letter, rows }` for each first letter of the rows' titles, from A to Z. */
 export const groupByFirstLetter = (rows) => {
   const groups = new Map();
-  for (const row of [...rows].sort((first, second) => first.title.localeCompare(second.title))) {
+  for (const row of [...rows].sort(compareTitles)) {
     const letter = row.title.charAt(0).toUpperCase();
     if (!groups.has(letter)) groups.set(letter, { letter, rows: [] });
     groups.get(letter).rows.push(row);

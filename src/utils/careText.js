@@ -1,6 +1,6 @@
-import { CARE_LEVELS, URGENCY_HEADLINES } from '../constants/careLevels';
+import { CARE_LEVELS, getCareAppearance, URGENCY_HEADLINES } from '../constants/careLevels';
 import { AGE_BANDS } from '../constants/symptoms';
-import { formatList } from './text';
+import { formatList, joinNames } from './text';
 
 export const NOT_A_DIAGNOSIS =
   'This information is not a diagnosis. If you are worried, call your child’s doctor.';
@@ -8,9 +8,8 @@ export const NOT_A_DIAGNOSIS =
 export const getCareHeadline = ({ careLevel, urgency }) =>
   URGENCY_HEADLINES[urgency] ?? CARE_LEVELS[careLevel].headline;
 
-// Some names contain a comma.
-const joinNames = (symptoms) =>
-  symptoms.map(({ name }) => name.charAt(0).toLowerCase() + name.slice(1)).join('; ');
+const formatNames = (symptoms) =>
+  joinNames(symptoms.map(({ name }) => name.charAt(0).toLowerCase() + name.slice(1)));
 
 const formatMatchCount = (match, symptoms) =>
   `${match.matchedSymptomIds.length} of ${symptoms.length}`;
@@ -21,8 +20,8 @@ export const describeMatch = (match, symptoms) => {
   const unmatched = symptoms.filter((symptom) => !matched.includes(symptom));
   const count = `Matches ${formatMatchCount(match, symptoms)}`;
   return unmatched.length > 0 && unmatched.length < matched.length
-    ? `${count}. Doesn’t explain: ${joinNames(unmatched)}`
-    : `${count}: ${joinNames(matched)}`;
+    ? `${count}. Doesn’t explain: ${formatNames(unmatched)}`
+    : `${count}: ${formatNames(matched)}`;
 };
 
 /** Returns a result as plain text, for a message to a partner or a doctor. */
@@ -33,13 +32,14 @@ export const formatCheckSummary = ({ check, alerts, ageBand, symptoms }) => {
       heading,
       ...matches.map((match) => `• ${match.title} (matches ${formatMatchCount(match, symptoms)})`),
     ].join('\n');
+  const advice =
+    alerts.length > 0
+      ? alerts.map(({ title, instruction }) => `${title}. ${instruction}`)
+      : [`${getCareHeadline(check)}. ${check.reason}`, check.emergencySigns, check.feverNote];
 
   return [
-    `Tendling symptom check, age ${AGE_BANDS[ageBand].label}\nSymptoms: ${joinNames(symptoms)}`,
-    ...alerts.map(({ title, instruction }) => `${title}. ${instruction}`),
-    alerts.length === 0 && `${getCareHeadline(check)}. ${check.reason}`,
-    check.emergencySigns,
-    check.feverNote,
+    `Tendling symptom check, age ${AGE_BANDS[ageBand].label}\nSymptoms: ${formatNames(symptoms)}`,
+    ...advice,
     formatMatches('Possible causes:', check.results),
     formatMatches('Less likely, but serious:', check.omittedSeriousConditions),
     NOT_A_DIAGNOSIS,
@@ -48,12 +48,13 @@ export const formatCheckSummary = ({ check, alerts, ageBand, symptoms }) => {
     .join('\n\n');
 };
 
-/** Merges the age bands that share their advice, into `{ careLevel, headline, ages }`. */
+/** Merges the age bands that share their advice, into `{ icon, tone, headline, ages }`. */
 export const groupCareByAge = (careByAgeBand) =>
   [...new Set(careByAgeBand.map(getCareHeadline))].map((headline) => {
     const rows = careByAgeBand.filter((care) => getCareHeadline(care) === headline);
     const labels = rows.map(({ ageBand }) => AGE_BANDS[ageBand].label);
     const isEveryAge = rows.length === Object.keys(AGE_BANDS).length;
     const ages = isEveryAge ? 'From birth to 3 years' : `At ${formatList(labels)}`;
-    return { careLevel: rows[0].careLevel, headline, ages };
+    const { icon, tone } = getCareAppearance(rows[0]);
+    return { icon, tone, headline, ages };
   });

@@ -7,7 +7,7 @@ const SYMPTOMS = [
 ];
 
 test.each([
-  [['fever', 'cough', 'rash'], 'Matches 3 of 3: fever; cough; rash'],
+  [['fever', 'cough', 'rash'], 'Matches 3 of 3: fever, cough, rash'],
   [['fever', 'cough'], 'Matches 2 of 3. Doesn’t explain: rash'],
   [['fever'], 'Matches 1 of 3: fever'],
 ])('describes a match of %j', (matchedSymptomIds, expectedText) => {

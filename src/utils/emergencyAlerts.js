@@ -17,7 +17,7 @@ const isSameAlert = (first, second) =>
 
 /**
  * Returns `{ title, instruction, firstAction }` for the red flags among `symptoms` and for the
- * server's `check`, which is optional. The most pressing first action comes first.
+ * server's `check`, which is optional. The most urgent first action comes first.
  */
 export const listEmergencyAlerts = ({ symptoms, ageBand, check }) =>
   [...listCheckAlerts(check), ...symptoms.map((symptom) => findRedFlag(symptom, ageBand))]

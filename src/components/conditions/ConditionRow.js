@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { CARE_LEVELS } from '../../constants/careLevels';
 import { SPACING } from '../../constants/layout';
 import AppText from '../AppText';
+import Badge from '../Badge';
 import ListRow from '../ListRow';
-import CareLevelBadge from '../symptoms/CareLevelBadge';
 
 /** Only an emergency has a badge, because a lower care level can depend on the child's age. */
 const ConditionRow = ({ condition: { id, title, summary, careLevel }, onOpen }) => (
@@ -11,11 +12,7 @@ const ConditionRow = ({ condition: { id, title, summary, careLevel }, onOpen }) 
     <AppText variant="secondary" numberOfLines={2}>
       {summary}
     </AppText>
-    {careLevel === 'emergency' && (
-      <View style={styles.badge}>
-        <CareLevelBadge careLevel={careLevel} />
-      </View>
-    )}
+    {careLevel === 'emergency' && <Badge {...CARE_LEVELS.emergency} style={styles.badge} />}
   </ListRow>
 );
 

@@ -1,4 +1,4 @@
-import { capitalizeFirstLetter } from '../../utils/text';
+import { formatDrugName } from '../../utils/drugNames';
 import AppText from '../AppText';
 import Card from '../Card';
 import DividedRows from '../DividedRows';
@@ -15,7 +15,7 @@ const RelatedDrugsCard = ({ drugs, onOpen }) =>
           <ListRow
             key={rxcui}
             icon="pill"
-            title={capitalizeFirstLetter(name)}
+            title={formatDrugName(name)}
             subtitle={category}
             onPress={() => onOpen(rxcui)}
           />

@@ -1,5 +1,6 @@
 import {
   AGE_LIMIT_LEVELS,
+  describeApplicableLimit,
   formatAgeLimit,
   getApplicableAgeLimits,
   sortAgeLimits,
@@ -13,14 +14,15 @@ const AgeLimitNotices = ({ ageLimits, baby, today }) => {
 
   return [babyLimit, ...otherLimits].filter(Boolean).map((ageLimit) => {
     const { icon, tone } = AGE_LIMIT_LEVELS[ageLimit.level];
-    const title = formatAgeLimit(ageLimit);
     return (
       <Notice
         key={ageLimit.message}
         icon={icon}
         tone={tone}
-        title={ageLimit === babyLimit ? `${title}\nThis applies to ${baby.nickname}` : title}
-        message={ageLimit.message}
+        title={formatAgeLimit(ageLimit)}
+        message={
+          ageLimit === babyLimit ? describeApplicableLimit(ageLimit, baby) : ageLimit.message
+        }
       />
     );
   });

@@ -1,6 +1,4 @@
-import AppText from '../AppText';
 import Card from '../Card';
-import ListRow from '../ListRow';
 import MarkdownText from '../MarkdownText';
 import SectionHeader from '../SectionHeader';
 
@@ -17,17 +15,7 @@ const ICON_PROPS_BY_TITLE = {
 
 /** Shows each second-level section of the Markdown `note` in its own card. */
 const DrugNoteCards = ({ note }) => {
-  if (!note) {
-    return (
-      <Card>
-        <ListRow icon="doctor" tone="warning" title="Ask before you give this" />
-        <AppText>
-          We have no guidance on this medicine for babies and toddlers. Your child’s doctor or
-          pharmacist can tell you whether it is safe.
-        </AppText>
-      </Card>
-    );
-  }
+  if (!note) return null;
   return note.split(SECTION_START).map((section) => {
     const title = section.match(SECTION_HEADING)?.[1];
     return (

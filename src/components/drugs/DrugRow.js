@@ -16,9 +16,8 @@ const DrugRow = ({ drug, hasAgeBadge = true, ...rowProps }) => {
   return (
     <ListRow
       leading={<DrugThumbnail drug={drug} />}
-
       title={formatDrugName(drug.name)}
-      subtitle={joinDetails(drug.category, !alias && drug.brandNames[0])}
+      subtitle={!alias && joinDetails(drug.brandNames[0], drug.category)}
       {...rowProps}
     >
       {alias && (
@@ -38,7 +37,7 @@ const DrugRow = ({ drug, hasAgeBadge = true, ...rowProps }) => {
 };
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: SPACING.md, marginTop: SPACING.xs },
+  badge: { marginTop: SPACING.xs },
 });
 
 export default DrugRow;

@@ -2,17 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { formatDrugName } from '../../utils/drugNames';
-import AppButton from '../AppButton';
 import AppText from '../AppText';
-import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 import ReviewStatus from '../ReviewStatus';
 import DrugPicture from './DrugPicture';
 
-const PICTURE_SIZE = 88;
+const PICTURE_SIZE = 80;
 
-/** `children` are the warnings, which go directly under the name. */
-const DrugSummaryCard = ({ drug, children, onCheckInteractions, onFindDiscounts }) => (
+const DrugSummaryCard = ({ drug }) => (
   <Card>
     <View style={styles.heading}>
       <DrugPicture imageUrl={drug.pillImageUrl} form={drug.forms[0]} size={PICTURE_SIZE} />
@@ -23,17 +20,7 @@ const DrugSummaryCard = ({ drug, children, onCheckInteractions, onFindDiscounts 
         {drug.category ? <AppText color="secondaryText">{drug.category}</AppText> : null}
       </View>
     </View>
-    {children}
     <ReviewStatus reviewedBy={drug.reviewedBy} reviewedAt={drug.reviewedAt} />
-    <ButtonRow>
-      <AppButton
-        variant="tonal"
-        icon="swap-horizontal"
-        label="Add to interaction check"
-        onPress={onCheckInteractions}
-      />
-      <AppButton variant="tonal" icon="tag" label="Find discounts" onPress={onFindDiscounts} />
-    </ButtonRow>
   </Card>
 );
 

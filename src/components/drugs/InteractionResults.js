@@ -24,6 +24,14 @@ const InteractionResults = ({ entries, interactions }) => {
 
   return (
     <>
+      {ageWarnings.length > 0 && (
+        <Notice
+          tone="danger"
+          icon="cancel"
+          title="Check the age first"
+          message={ageWarnings.join('\n')}
+        />
+      )}
       {uncoveredLabels.length > 0 && (
         <Notice
           tone="warning"
@@ -50,21 +58,13 @@ const InteractionResults = ({ entries, interactions }) => {
           namesByRxcui={namesByRxcui}
         />
       ))}
-      {ageWarnings.length > 0 && (
-        <Notice
-          tone="danger"
-          icon="cancel"
-          title="Also check the age"
-          message={ageWarnings.join('\n')}
-        />
+      {interactions.some(({ severity }) => severity === 'major') && (
+        <PoisonControlCard title="Gave them together by mistake?" />
       )}
       <AppText variant="secondary">
         This information is not a diagnosis. Don’t stop a prescribed medicine without asking your
         child’s doctor.
       </AppText>
-      {interactions.some(({ severity }) => severity === 'major') && (
-        <PoisonControlCard title="Gave them together by mistake?" />
-      )}
     </>
   );
 };

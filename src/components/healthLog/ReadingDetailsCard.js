@@ -2,10 +2,11 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 
 import { METHOD_LABELS } from '../../constants/healthLog';
-import { formatTimeZone } from '../../utils/doses/calendar';
+import { getTimeZoneNote } from '../../utils/doses/timeZoneNote';
 import Card from '../Card';
 import DateTimeField from '../DateTimeField';
 import FieldFrame from '../FieldFrame';
+import FieldGrid from '../FieldGrid';
 import FormTextField from '../FormTextField';
 import SegmentedChoice from '../SegmentedChoice';
 
@@ -16,7 +17,7 @@ const TIME_OPTIONS = [
 ];
 
 /** The method, time and note of a useTemperatureForm `form`. */
-const ReadingDetailsCard = ({ form, timeZone, today }) => {
+const ReadingDetailsCard = ({ form, viewer }) => {
   const getChoiceProps = (name) => ({
     value: form.values[name],
     onChange: (value) => form.setFieldValue(name, value),
@@ -24,7 +25,7 @@ const ReadingDetailsCard = ({ form, timeZone, today }) => {
 
   return (
     <Card>
-      <FieldFrame label="How you measured">
+      <FieldFrame label="How you measured (optional)">
         <SegmentedChoice
           label="How you measured"
           options={METHOD_OPTIONS}
@@ -35,22 +36,22 @@ const ReadingDetailsCard = ({ form, timeZone, today }) => {
         <SegmentedChoice label="When" options={TIME_OPTIONS} {...getChoiceProps('isEarlier')} />
       </FieldFrame>
       {form.values.isEarlier && (
-        <>
+        <FieldGrid minColumnWidth={155}>
           <DateTimeField
             mode="date"
             label="Day"
-            maximumDate={endOfDay(parseISO(today))}
+            maximumDate={endOfDay(parseISO(viewer.today))}
             error={form.getFieldError('date')}
             {...getChoiceProps('date')}
           />
           <DateTimeField
             mode="time"
             label="Time"
-            hint={formatTimeZone(timeZone)}
+            hint={getTimeZoneNote(viewer)}
             error={form.getFieldError('clockTime')}
             {...getChoiceProps('clockTime')}
           />
-        </>
+        </FieldGrid>
       )}
       <FormTextField
         multiline

@@ -1,20 +1,15 @@
-import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
-
 import { CARE_LEVELS } from '../../constants/careLevels';
-import { SPACING } from '../../constants/layout';
 import { FEVER_WARNING_SIGNS } from '../../constants/temperatureAdvice';
+import AdviceCard from '../AdviceCard';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
-import Card from '../Card';
 import EmergencyBanner from '../symptoms/EmergencyBanner';
 
 /** `advice` is a value of TEMPERATURE_ADVICE. Without `onFindDoctor`, the card has no buttons. */
 const TemperatureAdvice = ({ advice, onOpenNearestEr, onFindDoctor, onOpenDangerSigns }) => {
-  const { colors } = useTheme();
   const { careLevel, title, message } = advice;
-  const { tone } = CARE_LEVELS[careLevel];
+  const { icon, tone } = CARE_LEVELS[careLevel];
 
   if (careLevel === 'emergency') {
     return (
@@ -27,10 +22,12 @@ const TemperatureAdvice = ({ advice, onOpenNearestEr, onFindDoctor, onOpenDanger
     );
   }
   return (
-    <Card aria-live="polite" style={[styles.card, { borderColor: colors[tone] }]}>
-      <AppText role="heading" variant="cardTitle" color={tone}>
-        {title}
-      </AppText>
+    <AdviceCard
+      aria-live="polite"
+      title={title}
+      icon={careLevel === 'see_doctor' ? 'doctor' : icon}
+      tone={tone}
+    >
       <AppText>{message}</AppText>
       <AppText variant="secondary">{FEVER_WARNING_SIGNS}</AppText>
       {onFindDoctor && (
@@ -39,12 +36,8 @@ const TemperatureAdvice = ({ advice, onOpenNearestEr, onFindDoctor, onOpenDanger
           <AppButton variant="outlined" label="Danger signs" onPress={onOpenDangerSigns} />
         </ButtonRow>
       )}
-    </Card>
+    </AdviceCard>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { borderWidth: 2, gap: SPACING.sm },
-});
 
 export default TemperatureAdvice;

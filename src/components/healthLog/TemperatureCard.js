@@ -37,6 +37,10 @@ const TemperatureCard = ({ timeline, feverHours, unit, viewer }) => {
     formatTemperature(convertTemperature(temperature, unit));
   const latestReading = readings.at(-1);
   const feverDuration = formatFeverDuration(feverHours);
+  const summary = joinDetails(
+    readings.length > 1 && `Highest ${formatReading(findHighestReading(readings))}`,
+    feverDuration && `Fever for ${feverDuration}`,
+  );
 
   return (
     <Card style={styles.card}>
@@ -49,15 +53,11 @@ const TemperatureCard = ({ timeline, feverHours, unit, viewer }) => {
             style={styles.badge}
           />
         </View>
-        <AppText variant="label">
-          {joinDetails(
-            `Highest ${formatReading(findHighestReading(readings))}`,
-            feverDuration && `Fever for ${feverDuration}`,
-          )}
-        </AppText>
+        {summary ? <AppText variant="label">{summary}</AppText> : null}
       </View>
       <TemperatureChart
         model={model}
+        markerRadius={timeline.dayCount > 7 ? 2 : 4}
         description={`Chart of ${formatCount(readings.length, 'temperature')} and ${formatCount(givenDoses.length, 'dose')}, which are listed below`}
       />
       <View style={styles.row}>

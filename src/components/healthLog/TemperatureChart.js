@@ -22,23 +22,23 @@ const listRows = ({ xDomain, ticks, segments, doseRows }) =>
     ...doseRows.flatMap(({ id, times, yValue }) => times.map((time) => ({ time, [id]: yValue }))),
   ].sort((first, second) => first.time - second.time);
 
-const listSeries = ({ segments, doseRows }, colors) => [
+const listSeries = ({ segments, doseRows }, colors, radius) => [
   ...segments.map((_, index) => ({
     yKey: getSegmentKey(index),
     color: colors.accent,
-    strokeWidth: 2,
-    dot: { radius: 3.5, fill: 'series', strokeWidth: 0 },
+    strokeWidth: radius / 2,
+    dot: { radius, fill: 'series', strokeWidth: 0 },
   })),
   ...doseRows.map(({ id, color, shape }) => ({
     yKey: id,
     color: colors[color],
     strokeOpacity: 0,
-    dot: { shape, radius: 4, fill: 'series', strokeWidth: 0 },
+    dot: { shape, radius, fill: 'series', strokeWidth: 0 },
   })),
 ];
 
 /** `model` is from buildChartModel. `description` replaces the picture for screen readers. */
-const TemperatureChart = ({ model, description }) => {
+const TemperatureChart = ({ model, markerRadius, description }) => {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const rows = listRows(model);
@@ -56,7 +56,7 @@ const TemperatureChart = ({ model, description }) => {
           connectNulls
           data={rows}
           xKey="time"
-          series={listSeries(model, colors)}
+          series={listSeries(model, colors, markerRadius)}
           width={width}
           height={CHART_HEIGHT}
           yDomain={model.yDomain}

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 
 import { formatCalendarDate } from '../../utils/dateFormat';
-import { getRelativeDayName } from '../../utils/doses/doseText';
-import { capitalizeFirstLetter } from '../../utils/text';
+import { formatDayTitle } from '../../utils/doses/doseText';
 import Card from '../Card';
 import DividedRows from '../DividedRows';
 import SectionHeader from '../SectionHeader';
@@ -12,9 +11,7 @@ import TimelineRow from './TimelineRow';
 const TimelineDayCard = ({ day: { date, items }, today, onSelectEntry, ...rowProps }) => (
   <Card>
     <SectionHeader
-      title={capitalizeFirstLetter(
-        getRelativeDayName(date, today) ?? formatCalendarDate(date, 'EEEE'),
-      )}
+      title={formatDayTitle(date, today, 'EEEE')}
       detail={formatCalendarDate(date, 'MMM d')}
     />
     <DividedRows>

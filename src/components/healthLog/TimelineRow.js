@@ -33,7 +33,6 @@ const describeCheck = (symptomCheck) => ({
   title: formatSymptomNames(symptomCheck),
   icon: 'stethoscope',
   tone: 'tertiary',
-  detail: 'symptom check',
   body: `Advice then: ${formatCheckAdvice(symptomCheck)}`,
 });
 

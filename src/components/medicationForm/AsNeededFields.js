@@ -7,8 +7,7 @@ const AsNeededFields = ({ form }) => {
   return (
     <>
       <AppText variant="secondary">
-        No reminders. We’ll warn you before a dose that breaks these limits, so make sure they match
-        the label.
+        No reminders. We’ll warn you before a dose breaks these limits, so match them to the label.
       </AppText>
       <FormTextField
         form={form}

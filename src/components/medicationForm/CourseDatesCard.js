@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { addCalendarDays } from '../../utils/doses/calendar';
-import { countCourseDays } from '../../utils/medicationForm/schedule';
+import { countCourseDays } from '../../utils/doses/course';
 import Card from '../Card';
 import DateTimeField from '../DateTimeField';
 import FieldGrid from '../FieldGrid';
@@ -31,7 +31,7 @@ const CourseDatesCard = ({ form }) => {
 
   return (
     <Card>
-      <SectionHeader title="How long" />
+      <SectionHeader title="How long" icon="calendar-range" tone="tertiary" />
       <SegmentedChoice
         label="How long"
         options={DURATION_OPTIONS}

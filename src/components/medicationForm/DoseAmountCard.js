@@ -1,7 +1,7 @@
 import { applyForm } from '../../utils/medicationForm/values';
 import Card from '../Card';
 import FieldFrame from '../FieldFrame';
-import FormTextField from '../FormTextField';
+import MeasurementField from '../MeasurementField';
 import SectionHeader from '../SectionHeader';
 import SegmentedChoice from '../SegmentedChoice';
 import DrugFormField from './DrugFormField';
@@ -16,21 +16,19 @@ const UNIT_OPTIONS = [
 
 const DoseAmountCard = ({ form, drug }) => (
   <Card>
-    <SectionHeader title="How much" />
+    <SectionHeader title="How much" icon="eyedropper" tone="accent" />
     <StrengthField form={form} drug={drug} />
     <DrugFormField
       value={form.values.form}
       usualForms={drug?.forms}
       onChange={(drugForm) => form.setValues(applyForm(form.values, drugForm))}
     />
-    <FormTextField
+    <MeasurementField
       form={form}
       name="doseAmount"
       label="Amount per dose"
       hint="As the label or the doctor says."
-      inputMode="decimal"
-      autoComplete="off"
-      enterKeyHint="done"
+      unit={UNIT_OPTIONS.find(({ value }) => value === form.values.doseUnit)?.label}
     />
     <FieldFrame label="Unit" error={form.getFieldError('doseUnit')}>
       <SegmentedChoice

@@ -2,11 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../constants/layout';
-import {
-  formatFrequency,
-  MAX_TIMES_PER_DAY,
-  proposeTimes,
-} from '../../utils/medicationForm/schedule';
+import { formatFrequency } from '../../utils/doses/courseText';
+import { MAX_TIMES_PER_DAY, proposeTimes } from '../../utils/doses/doseTimes';
 import AppText from '../AppText';
 import DateTimeField from '../DateTimeField';
 import FieldFrame from '../FieldFrame';

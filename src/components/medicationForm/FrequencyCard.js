@@ -1,6 +1,5 @@
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { getDeviceTimeZone } from '../../services/locale';
-import { formatTimeZone, hasSameOffset } from '../../utils/doses/calendar';
+import { getTimeZoneNote } from '../../utils/doses/timeZoneNote';
 import Card from '../Card';
 import SectionHeader from '../SectionHeader';
 import SegmentedChoice from '../SegmentedChoice';
@@ -14,10 +13,10 @@ const MODE_OPTIONS = [
 
 /** `timeZone` is the baby's, in which the times apply. */
 const FrequencyCard = ({ form, timeZone }) => {
-  const isPhoneTime = hasSameOffset(timeZone, getDeviceTimeZone(), useCurrentTime());
+  const now = useCurrentTime();
   return (
     <Card>
-      <SectionHeader title="How often" />
+      <SectionHeader title="How often" icon="clock-outline" />
       <SegmentedChoice
         label="How often"
         options={MODE_OPTIONS}
@@ -29,7 +28,7 @@ const FrequencyCard = ({ form, timeZone }) => {
       ) : (
         <DoseTimeFields
           times={form.values.times}
-          hint={isPhoneTime ? undefined : `These are in ${formatTimeZone(timeZone)}.`}
+          hint={getTimeZoneNote({ timeZone, now })}
           error={form.getFieldError('times')}
           onChange={(times) => form.setFieldValue('times', times)}
         />

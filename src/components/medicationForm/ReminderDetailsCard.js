@@ -5,7 +5,7 @@ import PhotoField from './PhotoField';
 
 const ReminderDetailsCard = ({ form }) => (
   <Card>
-    <SectionHeader title="With each dose" />
+    <SectionHeader title="With each dose" icon="bell" tone="success" />
     {form.values.rxcui && (
       <FormTextField
         form={form}

@@ -5,16 +5,15 @@ import { getDrugForm } from '../../constants/drugForms';
 import { SPACING } from '../../constants/layout';
 import { formatDose } from '../../utils/doseFormat';
 import { formatDrugName } from '../../utils/drugNames';
-import { describeCourse, describeFrequency } from '../../utils/medicationForm/schedule';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
-import ListRow from '../ListRow';
 import MediaRow from '../MediaRow';
 import MedicationPicture from '../medications/MedicationPicture';
+import PrescriptionRows from '../medications/PrescriptionRows';
 
 const ReviewSummaryCard = ({ medication, photo, drug, baby }) => {
-  const { displayName, strength, form, doseAmount, doseUnit, instructions } = medication;
+  const { displayName, strength, form, doseAmount, doseUnit } = medication;
   const drugName = drug && formatDrugName(drug.name);
   return (
     <Card>
@@ -38,11 +37,7 @@ const ReviewSummaryCard = ({ medication, photo, drug, baby }) => {
         </AppText>
       </View>
       <Divider />
-      <ListRow icon="clock-outline" {...describeFrequency(medication)} />
-      <ListRow icon="calendar-range" tone="tertiary" {...describeCourse(medication)} />
-      {instructions ? (
-        <ListRow icon="text" tone="accent" title="Instructions" subtitle={instructions} />
-      ) : null}
+      <PrescriptionRows medication={medication} />
     </Card>
   );
 };

@@ -40,6 +40,11 @@ const AsNeededRow = ({ medication, usage, viewer, onOpen, onRecord, onRecordEarl
         onPress={() => onOpen(medication)}
       >
         <AppText variant="secondary">{formatDoseCount(usage)}</AppText>
+        {medication.instructions ? (
+          <AppText variant="secondary" color="text">
+            {medication.instructions}
+          </AppText>
+        ) : null}
       </MedicationListRow>
       {remainingMs > 0 && (
         <View style={styles.countdown}>

@@ -1,6 +1,5 @@
-import { formatCalendarDate } from '../../utils/dateFormat';
-import { getRelativeDayName } from '../../utils/doses/doseText';
-import { capitalizeFirstLetter, formatCount } from '../../utils/text';
+import { formatDayTitle } from '../../utils/doses/doseText';
+import { formatCount } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import DividedRows from '../DividedRows';
@@ -14,23 +13,19 @@ const formatProgress = (doses, isFutureDay) => {
 };
 
 /** The scheduled doses of one day. Other props go to ScheduledDoseRow. */
-const DayDosesCard = ({ date, doses, emptyMessage, viewer, ...rowProps }) => {
-  const dayName = getRelativeDayName(date, viewer.today) ?? formatCalendarDate(date, 'EEEE, MMM d');
-
-  return (
-    <Card>
-      <SectionHeader
-        title={capitalizeFirstLetter(dayName)}
-        detail={formatProgress(doses, date > viewer.today)}
-      />
-      {doses.length === 0 && <AppText color="secondaryText">{emptyMessage}</AppText>}
-      <DividedRows>
-        {doses.map((dose) => (
-          <ScheduledDoseRow key={dose.key} dose={dose} date={date} viewer={viewer} {...rowProps} />
-        ))}
-      </DividedRows>
-    </Card>
-  );
-};
+const DayDosesCard = ({ date, doses, emptyMessage, viewer, ...rowProps }) => (
+  <Card>
+    <SectionHeader
+      title={formatDayTitle(date, viewer.today, 'EEEE, MMM d')}
+      detail={formatProgress(doses, date > viewer.today)}
+    />
+    {doses.length === 0 && <AppText color="secondaryText">{emptyMessage}</AppText>}
+    <DividedRows>
+      {doses.map((dose) => (
+        <ScheduledDoseRow key={dose.key} dose={dose} date={date} viewer={viewer} {...rowProps} />
+      ))}
+    </DividedRows>
+  </Card>
+);
 
 export default DayDosesCard;

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 
@@ -7,6 +7,8 @@ import { formatCalendarDate } from '../../utils/dateFormat';
 import { addCalendarDays } from '../../utils/doses/calendar';
 import AppText from '../AppText';
 import Card from '../Card';
+
+const CARD_PADDING = SPACING.sm;
 
 /** Fits an odd number of whole days, at least 3, so that none is cut off while today is centered. */
 const getDayWidth = (visibleWidth, minDayWidth) => {
@@ -17,18 +19,16 @@ const getDayWidth = (visibleWidth, minDayWidth) => {
 /** Scrolls through `dayRadius` days on each side of `today`, which starts in the middle. */
 const DayStrip = ({ today, dayRadius, selectedDate, onSelect }) => {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
-  const [visibleWidth, setVisibleWidth] = useState(0);
+  const visibleWidth = width - 2 * (SPACING.lg + CARD_PADDING);
   const dayWidth = getDayWidth(visibleWidth, MIN_TOUCH_SIZE * Math.max(fontScale, 1));
   const dates = Array.from({ length: 2 * dayRadius + 1 }, (_, index) =>
     addCalendarDays(today, index - dayRadius),
   );
   const centeredOffset = (dates.length * dayWidth - visibleWidth) / 2;
 
-  useEffect(() => {
-    scrollViewRef.current.scrollTo({ x: centeredOffset, animated: false });
-  }, [centeredOffset]);
+  const centerToday = () => scrollViewRef.current?.scrollTo({ x: centeredOffset, animated: false });
 
   const renderDay = (date) => {
     const isSelected = date === selectedDate;
@@ -62,7 +62,8 @@ const DayStrip = ({ today, dayRadius, selectedDate, onSelect }) => {
         ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
+        snapToInterval={dayWidth}
+        onContentSizeChange={centerToday}
       >
         {dates.map(renderDay)}
       </ScrollView>
@@ -71,7 +72,7 @@ const DayStrip = ({ today, dayRadius, selectedDate, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.sm },
+  card: { padding: CARD_PADDING },
   day: { alignItems: 'center', borderRadius: RADIUS.control, paddingVertical: SPACING.sm },
 });
 

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { formatCalendarDate, formatTime, getCalendarDate } from '../../utils/dateFormat';
+import { formatTime, getCalendarDate } from '../../utils/dateFormat';
 import { formatDose } from '../../utils/doseFormat';
-import { formatRecordSummary, getRelativeDayName } from '../../utils/doses/doseText';
+import { formatDayTitle, formatRecordSummary } from '../../utils/doses/doseText';
 import { memoizeByValue } from '../../utils/memoizeByValue';
-import { capitalizeFirstLetter, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import ListRow from '../ListRow';
@@ -13,12 +13,12 @@ import DoseStatusBadge from './DoseStatusBadge';
 
 const DoseHistoryRow = ({ dose, viewer, onSelect }) => {
   const date = getCalendarDate(dose.timestamp, viewer.timeZone);
-  const dayName = getRelativeDayName(date, viewer.today) ?? formatCalendarDate(date, 'MMM d');
+  const dayTitle = formatDayTitle(date, viewer.today, 'MMM d');
   const takenCount = dose.records.filter(({ status }) => status === 'taken').length;
   return (
     <Card style={styles.card} onPress={() => onSelect(dose)}>
       <ListRow
-        title={`${capitalizeFirstLetter(dayName)}, ${formatTime(dose.timestamp, viewer.timeZone)}`}
+        title={`${dayTitle}, ${formatTime(dose.timestamp, viewer.timeZone)}`}
         subtitle={joinDetails(
           formatDose(dose.doseAmount, dose.doseUnit),
           dose.record && formatRecordSummary(dose, viewer),

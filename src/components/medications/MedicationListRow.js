@@ -27,7 +27,7 @@ const MedicationListRow = ({ medication, accessory, children, ...rowProps }) => 
 };
 
 const styles = StyleSheet.create({
-  stackedAccessory: { marginTop: SPACING.xs },
+  stackedAccessory: { marginTop: SPACING.sm },
 });
 
 export default MedicationListRow;

@@ -1,69 +1,48 @@
+import { Divider } from 'react-native-paper';
+
 import { getDrugForm } from '../../constants/drugForms';
-import { formatCalendarDate } from '../../utils/dateFormat';
 import { formatDose } from '../../utils/doseFormat';
-import { formatTimes } from '../../utils/doses/doseText';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
-import DividedRows from '../DividedRows';
 import ListRow from '../ListRow';
 import MediaRow from '../MediaRow';
 import Notice from '../Notice';
 import CourseProgress from './CourseProgress';
 import MedicationPicture from './MedicationPicture';
+import PrescriptionRows from './PrescriptionRows';
 
-const PICTURE_SIZE = 72;
-
-const formatDates = ({ startDate, endDate }) =>
-  endDate
-    ? `${formatCalendarDate(startDate)} to ${formatCalendarDate(endDate)}`
-    : `From ${formatCalendarDate(startDate)}, with no end date`;
-
-const formatLimits = ({ minIntervalHours, maxDosesPerDay }) =>
-  [
-    minIntervalHours && `At least ${formatCount(minIntervalHours, 'hour')} apart`,
-    maxDosesPerDay && `At most ${formatCount(maxDosesPerDay, 'dose')} in 24 hours`,
-  ]
-    .filter(Boolean)
-    .join('\n');
+const ILLUSTRATION_SIZE = 72;
+const PHOTO_SIZE = 112;
 
 const MedicationSummaryCard = ({ medication, today, onOpenDrug }) => {
-  const { doseAmount, doseUnit, form, instructions, rxcui, strength } = medication;
-  const limits = formatLimits(medication);
+  const { doseAmount, doseUnit, form, pillPhotoUri, rxcui, strength } = medication;
   return (
     <Card>
       <MediaRow
-        leading={<MedicationPicture medication={medication} size={PICTURE_SIZE} />}
-        isLeadingEssential
+        leading={
+          <MedicationPicture
+            medication={medication}
+            size={pillPhotoUri ? PHOTO_SIZE : ILLUSTRATION_SIZE}
+          />
+        }
+        isLeadingEssential={Boolean(pillPhotoUri)}
       >
         <AppText variant="title">{formatDose(doseAmount, doseUnit)}</AppText>
         <AppText variant="secondary">{joinDetails(getDrugForm(form).label, strength)}</AppText>
       </MediaRow>
       <CourseProgress medication={medication} today={today} />
-      <DividedRows>
-        <ListRow icon="alarm" title={formatTimes(medication)} subtitle={formatDates(medication)} />
-        {limits ? (
-          <ListRow icon="timer-sand" tone="warning" title="Limits" subtitle={limits} />
-        ) : null}
-        {instructions ? (
-          <ListRow
-            icon="text-box-outline"
-            tone="success"
-            title="Instructions"
-            subtitle={instructions}
-          />
-        ) : null}
-        {rxcui ? (
-          <ListRow
-            icon="book-open-variant"
-            tone="tertiary"
-            title="About this medicine"
-            subtitle="Side effects and when to call"
-            onPress={onOpenDrug}
-          />
-        ) : null}
-      </DividedRows>
-      {!rxcui && (
+      <PrescriptionRows medication={medication} />
+      <Divider />
+      {rxcui ? (
+        <ListRow
+          icon="book-open-variant"
+          tone="success"
+          title="About this medicine"
+          subtitle="Side effects, when to call"
+          onPress={onOpenDrug}
+        />
+      ) : (
         <Notice
           tone="warning"
           title="Not checked"

@@ -1,15 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getCareAppearance } from '../../constants/careLevels';
+import { SPACING } from '../../constants/layout';
 import { describeMatch } from '../../utils/careText';
 import AppText from '../AppText';
+import Badge from '../Badge';
 import Card from '../Card';
-import ConditionHeading from '../conditions/ConditionHeading';
 import ProgressBar from '../ProgressBar';
 
 const ConditionMatchCard = ({ match, symptoms, onPress }) => (
-  <Card onPress={onPress}>
-    <ConditionHeading title={match.title} careLevel={match.careLevel} urgency={match.urgency} />
+  <Card onPress={onPress} style={styles.card}>
+    <View style={styles.heading}>
+      <AppText variant="cardTitle" style={styles.title}>
+        {match.title}
+      </AppText>
+      <Badge {...getCareAppearance(match)} />
+    </View>
     <ProgressBar fraction={match.score} />
     <AppText variant="secondary">{describeMatch(match, symptoms)}</AppText>
   </Card>
 );
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  // The badge moves under a title that leaves no room for it.
+  heading: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+});
 
 export default ConditionMatchCard;

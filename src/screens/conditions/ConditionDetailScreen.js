@@ -7,7 +7,6 @@ import ConditionOverviewCard from '../../components/conditions/ConditionOverview
 import RelatedDrugsCard from '../../components/conditions/RelatedDrugsCard';
 import RelatedSymptomsCard from '../../components/conditions/RelatedSymptomsCard';
 import MarkdownText from '../../components/MarkdownText';
-import Notice from '../../components/Notice';
 import PageSkeleton from '../../components/PageSkeleton';
 import QueryView from '../../components/QueryView';
 import SaveButton from '../../components/saved/SaveButton';
@@ -19,6 +18,7 @@ import { useConditionQuery } from '../../hooks/conditions';
 import { openTab } from '../../navigation/openTab';
 import { NOT_A_DIAGNOSIS } from '../../utils/careText';
 import RelatedArticlesCard from '../articles/RelatedArticlesCard';
+import EmergencySignsNotice from '../emergency/EmergencySignsNotice';
 import EmergencyHelpButton from '../symptoms/EmergencyHelpButton';
 
 const TEXT_SECTIONS = [
@@ -41,11 +41,15 @@ const ConditionDetailScreen = ({ navigation, route }) => {
         specialty && (
           <ButtonRow>
             {isEmergency && (
-              <AppButton label="Nearest ER" onPress={() => navigation.navigate('NearestEr')} />
+              <AppButton
+                icon="hospital-building"
+                label="Nearest ER"
+                onPress={() => navigation.navigate('NearestEr')}
+              />
             )}
             <AppButton
               variant={isEmergency ? 'tonal' : 'filled'}
-              icon="map-marker"
+              icon={isEmergency ? undefined : 'map-marker'}
               label="Find a doctor"
               onPress={() => openTab(navigation, 'Doctors', { specialty })}
             />
@@ -57,18 +61,7 @@ const ConditionDetailScreen = ({ navigation, route }) => {
         {(condition) => (
           <ScreenScrollView key={conditionId} onRefresh={query.refetch}>
             <ConditionOverviewCard condition={condition} />
-            {condition.emergencySigns ? (
-              <Notice
-                tone="danger"
-                icon="alert"
-                title="When it’s an emergency"
-                message={condition.emergencySigns}
-                action={{
-                  label: 'Emergency help',
-                  onPress: () => navigation.navigate('EmergencyHelp'),
-                }}
-              />
-            ) : null}
+            <EmergencySignsNotice signs={condition.emergencySigns} />
             {TEXT_SECTIONS.map(({ field, ...headerProps }) => (
               <Card key={field}>
                 <SectionHeader {...headerProps} />

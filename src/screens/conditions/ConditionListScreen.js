@@ -12,6 +12,7 @@ import { useConditionListQuery } from '../../hooks/conditions';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { openTab } from '../../navigation/openTab';
+import EmergencyHelpButton from '../symptoms/EmergencyHelpButton';
 
 const ConditionListScreen = ({ navigation }) => {
   const [searchText, setSearchText] = useState('');
@@ -26,7 +27,7 @@ const ConditionListScreen = ({ navigation }) => {
     <StatePanel
       illustration="search"
       title="No condition found"
-      message="Try another name, or start from what you see."
+      message="Try another name, or tell us what you see."
       action={{
         label: 'Check symptoms',
         icon: 'stethoscope',
@@ -47,7 +48,7 @@ const ConditionListScreen = ({ navigation }) => {
         />
       }
     >
-      <QueryView query={query} skeleton={<PageSkeleton />}>
+      <QueryView query={query} skeleton={<PageSkeleton />} errorFooter={<EmergencyHelpButton />}>
         {({ text, conditions }) =>
           text ? (
             <ScreenList

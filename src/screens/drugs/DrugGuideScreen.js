@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
-import ChoiceChips from '../../components/ChoiceChips';
 import RoundButton from '../../components/RoundButton';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
+import SegmentedChoice from '../../components/SegmentedChoice';
 import { DRUG_COLLECTIONS } from '../../constants/drugCollections';
 import DrugCollectionList from './DrugCollectionList';
 import DrugSearchResults from './DrugSearchResults';
@@ -39,8 +39,8 @@ const DrugGuideScreen = ({ navigation }) => {
             onChangeText={setSearchText}
           />
           {!isSearching && (
-            <ChoiceChips
-              isScrollable
+            <SegmentedChoice
+              background="surface"
               label="List"
               options={DRUG_COLLECTIONS}
               value={collection}

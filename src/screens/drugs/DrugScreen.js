@@ -1,11 +1,14 @@
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
+import Card from '../../components/Card';
 import RelatedConditionsCard from '../../components/conditions/RelatedConditionsCard';
+import DividedRows from '../../components/DividedRows';
 import AgeLimitNotices from '../../components/drugs/AgeLimitNotices';
 import DrugLabelCard from '../../components/drugs/DrugLabelCard';
 import DrugNoteCards from '../../components/drugs/DrugNoteCards';
 import DrugSummaryCard from '../../components/drugs/DrugSummaryCard';
 import PoisonControlCard from '../../components/drugs/PoisonControlCard';
+import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import PageSkeleton from '../../components/PageSkeleton';
 import QueryView from '../../components/QueryView';
@@ -17,9 +20,6 @@ import { useDrugQuery } from '../../hooks/drugs';
 import { useActiveBaby } from '../../hooks/useActiveBaby';
 import { getCalendarDate } from '../../utils/dateFormat';
 import { formatDrugName } from '../../utils/drugNames';
-
-/** Puts a no-break space in "5 mL", so that an amount never ends a line without its unit. */
-const bindUnitsToAmounts = (text) => text.replace(/(\d) (mg|mcg|mL|units)\b/g, '$1\u00A0$2');
 
 const DrugScreen = ({ navigation, route }) => {
   const { rxcui } = route.params;
@@ -48,26 +48,44 @@ const DrugScreen = ({ navigation, route }) => {
       <QueryView query={query} skeleton={<PageSkeleton />} errorFooter={<PoisonControlCard />}>
         {(drug) => (
           <ScreenScrollView onRefresh={query.refetch}>
-            <DrugSummaryCard
-              drug={drug}
-              onCheckInteractions={() => navigation.navigate('Interactions', { rxcui })}
-              onFindDiscounts={() => navigation.navigate('Discounts', { rxcui })}
-            >
-              <AgeLimitNotices
-                ageLimits={drug.ageLimits}
-                baby={activeBaby}
-                today={getCalendarDate(new Date(), activeBaby?.timeZone)}
+            <DrugSummaryCard drug={drug} />
+            <AgeLimitNotices
+              ageLimits={drug.ageLimits}
+              baby={activeBaby}
+              today={getCalendarDate(new Date(), activeBaby?.timeZone)}
+            />
+            {!drug.note && (
+              <Notice
+                tone="warning"
+                icon="doctor"
+                title="Ask before you give this"
+                message="We have no guidance on this medicine for babies and toddlers. Your child’s doctor or pharmacist can tell you whether it is safe."
               />
-              {drug.strengthWarning ? (
-                <Notice
-                  tone="tertiary"
-                  icon="scale-unbalanced"
-                  title="Check the strength"
-                  message={bindUnitsToAmounts(drug.strengthWarning)}
+            )}
+            {drug.strengthWarning ? (
+              <Notice
+                tone="tertiary"
+                icon="scale-unbalanced"
+                title="Check the strength"
+                message={drug.strengthWarning}
+              />
+            ) : null}
+            <Card>
+              <DividedRows>
+                <ListRow
+                  icon="swap-horizontal"
+                  title="Add to interaction check"
+                  onPress={() => navigation.navigate('Interactions', { rxcui })}
                 />
-              ) : null}
-            </DrugSummaryCard>
-            <DrugNoteCards note={bindUnitsToAmounts(drug.note)} />
+                <ListRow
+                  icon="tag"
+                  tone="tertiary"
+                  title="Find discounts"
+                  onPress={() => navigation.navigate('Discounts', { rxcui })}
+                />
+              </DividedRows>
+            </Card>
+            <DrugNoteCards note={drug.note} />
             <PoisonControlCard />
             <DrugLabelCard drug={drug} />
             <RelatedConditionsCard

@@ -1,5 +1,6 @@
 import DrugCard from '../../components/drugs/DrugCard';
 import InexactMatchNotice from '../../components/drugs/InexactMatchNotice';
+import PoisonControlCard from '../../components/drugs/PoisonControlCard';
 import QueryView from '../../components/QueryView';
 import ScreenList from '../../components/ScreenList';
 import StatePanel from '../../components/StatePanel';
@@ -8,7 +9,7 @@ import { useDrugSearchQuery } from '../../hooks/drugs';
 const DrugSearchResults = ({ text, onSelect, onBrowseAll }) => {
   const query = useDrugSearchQuery(text);
   return (
-    <QueryView query={query}>
+    <QueryView query={query} errorFooter={<PoisonControlCard />}>
       {(drugs) => (
         <ScreenList
           data={drugs}

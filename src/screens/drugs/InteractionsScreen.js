@@ -10,6 +10,7 @@ import StatePanel from '../../components/StatePanel';
 import { MIN_INTERACTION_DRUG_COUNT } from '../../constants/interactions';
 import { useActiveBaby } from '../../hooks/useActiveBaby';
 import { useInteractionList } from '../../hooks/useInteractionList';
+import { formatCount, joinDetails } from '../../utils/text';
 import BabyMedicinesCard from './BabyMedicinesCard';
 import CommonDrugsCard from './CommonDrugsCard';
 import DrugSuggestions from './DrugSuggestions';
@@ -27,6 +28,7 @@ const InteractionsScreen = ({ navigation, route }) => {
   const [checkedEntries, setCheckedEntries] = useState(null);
   const scrollViewRef = useRef(null);
   const isSearching = searchText.trim() !== '';
+  const isChecked = checkedEntries === entries;
   const listedRxcuis = entries.map((entry) => entry.rxcui);
 
   useEffect(() => {
@@ -60,10 +62,14 @@ const InteractionsScreen = ({ navigation, route }) => {
         <SearchField label="Add a medicine" value={searchText} onChangeText={setSearchText} />
       }
       footer={
-        !isSearching && (
+        !isSearching &&
+        !isChecked && (
           <AppButton
-            label="Check"
-            variant={checkedEntries === entries ? 'tonal' : 'filled'}
+            label={joinDetails(
+              'Check',
+              entries.length > 0 && formatCount(entries.length, 'medicine'),
+            )}
+            accessibilityLabel="Check"
             isDisabled={entries.length < MIN_INTERACTION_DRUG_COUNT}
             onPress={checkList}
           />
@@ -71,7 +77,7 @@ const InteractionsScreen = ({ navigation, route }) => {
       }
     >
       {isSearching ? (
-        <ScreenScrollView key="suggestions">
+        <ScreenScrollView key="suggestions" keyboardDismissMode="on-drag">
           <DrugSuggestions text={searchText} onSelect={selectSuggestion} />
         </ScreenScrollView>
       ) : (
@@ -85,7 +91,7 @@ const InteractionsScreen = ({ navigation, route }) => {
               message="Add two or more medicines. Include vitamins and anything bought without a prescription."
             />
           )}
-          {checkedEntries === entries ? (
+          {isChecked ? (
             <InteractionCheck entries={entries} onLayout={scrollToResults} />
           ) : (
             <>

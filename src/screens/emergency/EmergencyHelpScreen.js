@@ -21,10 +21,13 @@ const TOPICS = [
   { value: 'poison', label: 'Poison' },
 ];
 
-const EmergencyHelpScreen = ({ navigation }) => {
+/** The params `topic` and `ageBand` are optional. */
+const EmergencyHelpScreen = ({ navigation, route: { params } }) => {
   const babyAgeBand = useActiveBabyAgeBand();
-  const [topic, setTopic] = useState('dangerSigns');
-  const [ageGroup, setAgeGroup] = useState(babyAgeBand === '1-3y' ? 'child' : 'infant');
+  const ageBand = params?.ageBand ?? babyAgeBand;
+  const initialTopic = TOPICS.find(({ value }) => value === params?.topic) ?? TOPICS[0];
+  const [topic, setTopic] = useState(initialTopic.value);
+  const [ageGroup, setAgeGroup] = useState(ageBand === '1-3y' ? 'child' : 'infant');
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import PageSkeleton from '../../components/PageSkeleton';
+import HealthLogSkeleton from '../../components/healthLog/HealthLogSkeleton';
 import QueryView from '../../components/QueryView';
 import { useHealthLogQuery } from '../../hooks/healthLog';
 import HealthTimeline from './HealthTimeline';
@@ -8,7 +8,7 @@ const BabyHealthLog = ({ baby }) => {
   return (
     <QueryView
       query={query}
-      skeleton={<PageSkeleton />}
+      skeleton={<HealthLogSkeleton />}
       staleDetail={
         query.data?.isComplete
           ? 'What you add will sync later.'

@@ -17,7 +17,7 @@ const EntrySheet = ({ entry, timeZone, onDismiss, ...rowProps }) => {
       onPress: () => restoreEntry(services, entry).catch(showErrorToast),
     });
 
-  const handleDelete = () => {
+  const deleteAndOfferUndo = () => {
     onDismiss();
     deleteEntry(services, entry).then(offerUndo, showErrorToast);
   };
@@ -29,7 +29,7 @@ const EntrySheet = ({ entry, timeZone, onDismiss, ...rowProps }) => {
         variant="danger"
         icon="trash-can-outline"
         label="Delete entry"
-        onPress={handleDelete}
+        onPress={deleteAndOfferUndo}
       />
     </BottomSheet>
   );

@@ -1,22 +1,16 @@
 import AppButton from '../../components/AppButton';
-import BabySwitcher from '../../components/babies/BabySwitcher';
-import Screen from '../../components/Screen';
 import { useActiveBaby } from '../../hooks/useActiveBaby';
+import ActiveBabyScreen from '../babies/ActiveBabyScreen';
 import BabyGate from '../babies/BabyGate';
 import BabyHealthLog from './BabyHealthLog';
 
 const HealthLogScreen = ({ navigation }) => {
-  const { activeBaby, babies, setActiveBabyId } = useActiveBaby();
+  const { activeBaby } = useActiveBaby();
   const openForm = () => navigation.navigate('TemperatureForm', { babyId: activeBaby.id });
 
   return (
-    <Screen
+    <ActiveBabyScreen
       title="Health log"
-      pinned={
-        activeBaby && (
-          <BabySwitcher babies={babies} activeBabyId={activeBaby.id} onSelect={setActiveBabyId} />
-        )
-      }
       footer={activeBaby && <AppButton icon="plus" label="Add temperature" onPress={openForm} />}
     >
       <BabyGate
@@ -26,7 +20,7 @@ const HealthLogScreen = ({ navigation }) => {
       >
         {(baby) => <BabyHealthLog key={baby.id} baby={baby} />}
       </BabyGate>
-    </Screen>
+    </ActiveBabyScreen>
   );
 };
 

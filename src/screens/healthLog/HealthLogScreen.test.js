@@ -148,7 +148,7 @@ test('the summary holds nothing about a twin, not even an unsent entry', async (
   await findHeading(/No temperatures/);
   await addTemperature('103.7', 'Twin');
   await pressControl('radio', 'Bean');
-  await screen.findByText(/Highest 101\.2/);
+  await screen.findByText('101.2 °F');
 
   const summary = await shareSummary(services);
 

@@ -15,8 +15,7 @@ import { SPACING } from '../../constants/layout';
 import { useDoseViewer } from '../../hooks/useDoseViewer';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { openTab } from '../../navigation/openTab';
-import { getDeviceTimeZone } from '../../services/locale';
-import { formatTimeZone, hasSameOffset } from '../../utils/doses/calendar';
+import { getTimeZoneNote } from '../../utils/doses/timeZoneNote';
 import { getTemperatureAdvice } from '../../utils/healthLog/advice';
 import { countFeverHours, findFeverEpisode } from '../../utils/healthLog/feverEpisode';
 import { getTemperatureUnit } from '../../utils/healthLog/temperature';
@@ -42,6 +41,7 @@ const HealthTimeline = ({ healthLog, query }) => {
   );
   const days = useMemo(() => groupItemsByDate(timeline.items, timeZone), [timeline, timeZone]);
   const advice = getTemperatureAdvice({ baby, entries, now });
+  const timeZoneNote = getTimeZoneNote(viewer);
   const selectedEntry = entries.find((entry) => entry.id === selectedEntryId);
 
   const header = (
@@ -72,7 +72,7 @@ const HealthTimeline = ({ healthLog, query }) => {
         <StatePanel
           illustration="thermometer"
           title="No temperatures to show"
-          message={`${baby.nickname} has none in the last ${dayCount} days. Add one to start the chart.`}
+          message={`None in the last ${dayCount} days. Add one to see what it means at this age.`}
         />
       )}
       <AppButton
@@ -81,9 +81,7 @@ const HealthTimeline = ({ healthLog, query }) => {
         label="Share with the doctor"
         onPress={() => setIsSummaryOpen(true)}
       />
-      {!hasSameOffset(timeZone, getDeviceTimeZone(), now) && (
-        <AppText variant="secondary">{`Times are in ${formatTimeZone(timeZone)}.`}</AppText>
-      )}
+      {timeZoneNote && <AppText variant="secondary">{timeZoneNote}</AppText>}
     </View>
   );
 

@@ -57,7 +57,7 @@ const SummarySheet = ({ query, initialDayCount, unit, now, onDismiss }) => {
           tone="warning"
           icon="cloud-off-outline"
           message={healthLog.isComplete ? STALE_MESSAGE : INCOMPLETE_MESSAGE}
-          action={{ label: 'Try again', onPress: query.refetch }}
+          action={{ label: 'Retry', onPress: query.refetch }}
         />
       )}
       {shareMutation.isError && (

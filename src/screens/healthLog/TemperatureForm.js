@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
-import FormTextField from '../../components/FormTextField';
 import ReadingDetailsCard from '../../components/healthLog/ReadingDetailsCard';
 import TemperatureAdvice from '../../components/healthLog/TemperatureAdvice';
+import MeasurementField from '../../components/MeasurementField';
 import SegmentedChoice from '../../components/SegmentedChoice';
 import { useEntriesQuery } from '../../hooks/healthLog';
 import { useDiscardChangesGuard } from '../../hooks/useDiscardChangesGuard';
@@ -23,7 +23,7 @@ const UNIT_OPTIONS = [
 
 const TemperatureForm = ({ baby }) => {
   const navigation = useNavigation();
-  const { now, today } = useDoseViewer(baby);
+  const viewer = useDoseViewer(baby);
   const { data: entries = [] } = useEntriesQuery(baby.id);
   const form = useTemperatureForm({
     baby,
@@ -36,7 +36,7 @@ const TemperatureForm = ({ baby }) => {
   useDiscardChangesGuard(form);
 
   const input = parseTemperatureInput(form.values.degrees, form.values.unit);
-  const reading = convertFormToReading(form.values, { baby, now });
+  const reading = convertFormToReading(form.values, { baby, now: viewer.now });
   // While the screen closes, `entries` already holds the saved reading.
   const otherEntries = entries.filter(({ id }) => id !== form.values.id);
   // Evaluated at the time of the reading, so that one from an earlier day also gets its advice.
@@ -51,15 +51,13 @@ const TemperatureForm = ({ baby }) => {
   return (
     <FormScreen form={form} title="Add temperature" submitLabel="Save">
       <Card>
-        <FormTextField
+        <MeasurementField
           autoFocus
           form={form}
           name="degrees"
           label={`${baby.nickname}’s temperature`}
           hint={input.isOtherUnit && input.error}
-          inputMode="decimal"
-          enterKeyHint="done"
-          autoComplete="off"
+          unit={`°${form.values.unit}`}
         />
         <SegmentedChoice
           label="Unit"
@@ -74,7 +72,7 @@ const TemperatureForm = ({ baby }) => {
           onOpenNearestEr={() => navigation.navigate('NearestEr')}
         />
       )}
-      <ReadingDetailsCard form={form} timeZone={baby.timeZone} today={today} />
+      <ReadingDetailsCard form={form} viewer={viewer} />
     </FormScreen>
   );
 };

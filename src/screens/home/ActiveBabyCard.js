@@ -3,15 +3,14 @@ import { useState } from 'react';
 
 import AppButton from '../../components/AppButton';
 import BabyCardHeader from '../../components/babies/BabyCardHeader';
-import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
-import OptionSheet from '../../components/OptionSheet';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { openTab } from '../../navigation/openTab';
 import { getAgeBand } from '../../utils/babyAge';
 import { formatBabySummary } from '../../utils/babySummary';
 import { getCalendarDate } from '../../utils/dateFormat';
+import BabyProfilesSheet from './BabyProfilesSheet';
 
 // A longer nickname would wrap the button's label on a small phone.
 const MAX_NICKNAME_LENGTH_IN_BUTTON = 10;
@@ -21,75 +20,34 @@ const getCheckLabel = ({ nickname }) =>
     ? `Check ${nickname}’s symptoms`
     : 'Check symptoms';
 
-const ActiveBabyCard = ({ activeBaby, babies, onSelectBaby }) => {
+const ActiveBabyCard = ({ baby }) => {
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const [unitSystem] = useUnitSystem();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const babyId = activeBaby.id;
+
+  const formatSummary = (profile) => formatBabySummary(profile, { currentTime, unitSystem });
 
   const openSymptomChecker = () => {
-    const today = getCalendarDate(currentTime, activeBaby.timeZone);
+    const today = getCalendarDate(currentTime, baby.timeZone);
     openTab(navigation, 'Symptoms', {
-      babyId,
-      ageBand: getAgeBand(activeBaby.birthDate, today) ?? undefined,
+      babyId: baby.id,
+      ageBand: getAgeBand(baby.birthDate, today) ?? undefined,
     });
-  };
-
-  const navigateFromSheet = (routeName, params) => {
-    setIsSheetOpen(false);
-    navigation.navigate(routeName, params);
   };
 
   return (
     <Card>
       <BabyCardHeader
-        title={activeBaby.nickname}
-        subtitle={formatBabySummary(activeBaby, { currentTime, unitSystem })}
+        title={baby.nickname}
+        subtitle={formatSummary(baby)}
         trailingIcon="chevron-down"
         accessibilityHint="Switches or edits baby profiles"
         onPress={() => setIsSheetOpen(true)}
       />
-      <AppButton
-        icon="stethoscope"
-        label={getCheckLabel(activeBaby)}
-        onPress={openSymptomChecker}
-      />
+      <AppButton icon="stethoscope" label={getCheckLabel(baby)} onPress={openSymptomChecker} />
       {isSheetOpen && (
-        <OptionSheet
-          title="Baby profiles"
-          options={babies.map((baby) => ({
-            value: baby.id,
-            label: baby.nickname,
-            subtitle: formatBabySummary(baby, { currentTime, unitSystem }),
-            icon: 'baby-face-outline',
-            tone: 'accent',
-          }))}
-          value={babyId}
-          onSelect={onSelectBaby}
-          onDismiss={() => setIsSheetOpen(false)}
-        >
-          <ButtonRow>
-            <AppButton
-              variant="tonal"
-              icon="pencil"
-              label="Edit profile"
-              onPress={() => navigateFromSheet('BabyForm', { babyId })}
-            />
-            <AppButton
-              variant="tonal"
-              icon="account-multiple"
-              label="Caregivers"
-              onPress={() => navigateFromSheet('Caregivers', { babyId })}
-            />
-          </ButtonRow>
-          <AppButton
-            variant="outlined"
-            icon="plus"
-            label="Add another baby"
-            onPress={() => navigateFromSheet('BabyForm')}
-          />
-        </OptionSheet>
+        <BabyProfilesSheet formatSummary={formatSummary} onDismiss={() => setIsSheetOpen(false)} />
       )}
     </Card>
   );

@@ -5,14 +5,19 @@ import RoundButton from '../../components/RoundButton';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import { HOME_FEATURES } from '../../constants/homeFeatures';
+import { useActiveBaby } from '../../hooks/useActiveBaby';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { queryClient } from '../../services/queryClient';
 import { getGreeting } from '../../utils/greeting';
+import ExpiredSessionNotice from '../account/ExpiredSessionNotice';
 import EmergencyHelpButton from '../symptoms/EmergencyHelpButton';
-import ActiveBabySection from './ActiveBabySection';
-import NextDosesSection from './NextDosesSection';
+import ActiveBabyCard from './ActiveBabyCard';
+import BabyNextDoses from './BabyNextDoses';
+import DiscardedRecordNotices from './DiscardedRecordNotices';
+import NoBabyCard from './NoBabyCard';
 
 const HomeTabScreen = ({ navigation }) => {
+  const { activeBaby } = useActiveBaby();
   const currentTime = useCurrentTime();
   return (
     <Screen
@@ -28,9 +33,11 @@ const HomeTabScreen = ({ navigation }) => {
       }
     >
       <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
-        <ActiveBabySection />
+        <ExpiredSessionNotice />
+        <DiscardedRecordNotices />
+        {activeBaby ? <ActiveBabyCard baby={activeBaby} /> : <NoBabyCard />}
         <EmergencyHelpButton />
-        <NextDosesSection />
+        {activeBaby && <BabyNextDoses key={activeBaby.id} baby={activeBaby} />}
         <FeatureGrid
           features={HOME_FEATURES}
           onSelect={(feature) => navigation.navigate(feature.routeName)}

@@ -33,7 +33,7 @@ const NoBabyCard = () => {
       ) : (
         <BabyCardHeader
           title="Add your baby"
-          subtitle="Reminders and advice by age"
+          subtitle="For doses and fevers"
           trailingIcon="plus"
           onPress={user ? openBabyForm : signInToAddBaby}
         />

@@ -17,7 +17,7 @@ const FIELDS_BY_SECTION = {
   name: ['displayName'],
   amount: ['strength', 'doseAmount', 'doseUnit'],
   frequency: ['times', 'minIntervalHours', 'maxDosesPerDay'],
-  dates: ['endDate'],
+  dates: ['startDate', 'endDate'],
   details: ['instructions'],
 };
 
@@ -27,21 +27,31 @@ const DetailsStep = ({ title, form, drug, baby, canChangeBaby, canChangeDrug }) 
   const sectionOffsetsRef = useRef({});
   useDiscardChangesGuard(form);
 
+  const findInvalidSection = (getError) => {
+    const section = Object.keys(FIELDS_BY_SECTION).find((name) =>
+      FIELDS_BY_SECTION[name].some(getError),
+    );
+    // The name of a drug from the reference is edited in the last section.
+    return section === 'name' && form.values.rxcui ? 'details' : section;
+  };
+
+  const scrollToSection = (section) =>
+    scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current[section] });
+
   const saveOffset = (section, offset) => {
+    const isFirstLayout = !(section in sectionOffsetsRef.current);
     sectionOffsetsRef.current[section] = offset;
+    // This step mounts with an error when the server has refused a field.
+    if (isFirstLayout && section === findInvalidSection(form.getFieldError)) {
+      scrollToSection(section);
+    }
   };
 
   const submitAndShowFirstError = async () => {
     await form.submitForm();
     const errors = await form.validateForm();
-    const invalidSection = Object.keys(FIELDS_BY_SECTION).find((section) =>
-      FIELDS_BY_SECTION[section].some((field) => errors[field]),
-    );
-    if (invalidSection) {
-      // The name of a drug from the reference is edited in the last section.
-      const section = invalidSection === 'name' && form.values.rxcui ? 'details' : invalidSection;
-      scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current[section] });
-    }
+    const section = findInvalidSection((field) => errors[field]);
+    if (section) scrollToSection(section);
   };
 
   return (

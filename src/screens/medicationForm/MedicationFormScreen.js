@@ -12,15 +12,12 @@ import BabyGate from '../babies/BabyGate';
 import MedicationSteps from './MedicationSteps';
 
 const GATE_PROPS = {
+  illustration: 'medicine',
   title: 'Get a reminder for every dose',
   message: 'Sign in to keep your baby’s medicines, times and doses in one place.',
 };
 
-const renderPendingQuery = (query) => (
-  <QueryView query={query} skeleton={<PageSkeleton />}>
-    {() => null}
-  </QueryView>
-);
+const renderPendingQuery = (query) => <QueryView query={query} skeleton={<PageSkeleton />} />;
 
 const NewMedicationLoader = ({ rxcui }) => {
   const { activeBaby: baby } = useActiveBaby();

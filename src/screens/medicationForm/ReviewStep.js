@@ -4,7 +4,8 @@ import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import InteractionCard from '../../components/drugs/InteractionCard';
 import ListSkeleton from '../../components/ListSkeleton';
-import FindingsCard from '../../components/medicationForm/FindingsCard';
+import ClearFindingsCard from '../../components/medicationForm/ClearFindingsCard';
+import FindingNotices from '../../components/medicationForm/FindingNotices';
 import ReviewFooter from '../../components/medicationForm/ReviewFooter';
 import ReviewSummaryCard from '../../components/medicationForm/ReviewSummaryCard';
 import Notice from '../../components/Notice';
@@ -42,7 +43,7 @@ const ReviewStep = ({ form, drug, baby, savedMedication, onBack }) => {
       }
     >
       <ScreenScrollView>
-        <FindingsCard findings={filterFindings('serious')} />
+        <FindingNotices findings={filterFindings('serious')} />
         {review.interactions.map((interaction) => (
           <InteractionCard
             key={`${interaction.rxcuiA}-${interaction.rxcuiB}`}
@@ -52,16 +53,15 @@ const ReviewStep = ({ form, drug, baby, savedMedication, onBack }) => {
         {review.isLoading ? (
           <ListSkeleton rowCount={1} />
         ) : (
-          <FindingsCard findings={filterFindings('caution', 'unchecked')}>
-            {review.hasFailed && (
-              <AppButton
-                variant="tonal"
-                icon="refresh"
-                label="Check again"
-                onPress={review.retryChecks}
-              />
-            )}
-          </FindingsCard>
+          <FindingNotices findings={filterFindings('caution', 'unchecked')} />
+        )}
+        {review.hasFailed && (
+          <AppButton
+            variant="outlined"
+            icon="refresh"
+            label="Check again"
+            onPress={review.retryChecks}
+          />
         )}
         <ReviewSummaryCard
           medication={medication}
@@ -75,7 +75,8 @@ const ReviewStep = ({ form, drug, baby, savedMedication, onBack }) => {
             message="Reminders stay off until you resume this medication."
           />
         )}
-        <FindingsCard findings={filterFindings('note', 'clear')} />
+        <FindingNotices findings={filterFindings('note')} />
+        <ClearFindingsCard findings={filterFindings('clear')} />
         <AppText variant="secondary">
           These checks are not a diagnosis, and can’t tell you that a dose is right. Follow the
           label and your child’s doctor.

@@ -38,6 +38,14 @@ test.each([
   await expectText(expectedText);
 });
 
+test('the card shows the instructions', async () => {
+  setMedications([buildAsNeededMedication({ instructions: 'Only above 102.' })]);
+
+  await launchApp();
+
+  await expectText('Only above 102.');
+});
+
 test('the card counts a scheduled product with the same ingredient', async () => {
   const combination = buildMedication({
     displayName: 'Hycet',

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import AppButton from '../../components/AppButton';
 import Card from '../../components/Card';
 import DividedRows from '../../components/DividedRows';
 import AsNeededRow from '../../components/medications/AsNeededRow';
@@ -13,6 +12,7 @@ import SectionHeader from '../../components/SectionHeader';
 import StatePanel from '../../components/StatePanel';
 import { SCHEDULE_DAY_RADIUS } from '../../hooks/doses';
 import { useDoseActions } from '../../hooks/useDoseActions';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { useSelectedDose } from '../../hooks/useSelectedDose';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { getCalendarDate } from '../../utils/dateFormat';
@@ -20,6 +20,7 @@ import { addCalendarDays } from '../../utils/doses/calendar';
 import { listAsNeededMedications } from '../../utils/doses/course';
 import { getUsageSummary } from '../../utils/doses/doseLimits';
 import { listDoses, selectDayDoses } from '../../utils/doses/doseList';
+import { listDoubleDoses } from '../../utils/doses/doubleDoses';
 import DoseAlerts from './DoseAlerts';
 import TimeZoneQuestion from './TimeZoneQuestion';
 
@@ -33,12 +34,9 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
   const markSkipped = useStableCallback(actions.markSkipped);
   const doses = listDoses(doseLog, now);
   const [selectedDose, selectDose] = useSelectedDose(doses);
+  // The alert is at the top, and the button that recorded the dose can be far below it.
+  const scrollRef = useScrollReset(listDoubleDoses(records, now).at(-1)?.record.id);
 
-  const addAction = {
-    label: 'Add medication',
-    icon: 'plus',
-    onPress: () => navigation.navigate('MedicationForm'),
-  };
   const openMedication = useStableCallback(({ id }) =>
     navigation.navigate('Medication', { medicationId: id }),
   );
@@ -50,7 +48,6 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
           illustration="medicine"
           title="No medications yet"
           message={`Add a medicine or vitamin, and we’ll remind you when ${baby.nickname} needs it.`}
-          action={addAction}
         />
       </ScreenScrollView>
     );
@@ -65,7 +62,7 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
 
   return (
     <>
-      <ScreenScrollView onRefresh={query.refetch}>
+      <ScreenScrollView ref={scrollRef} onRefresh={query.refetch}>
         <DoseAlerts doseLog={doseLog} query={query} viewer={viewer} />
         <TimeZoneQuestion baby={baby} now={now} />
         <DayStrip
@@ -105,8 +102,6 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
             </DividedRows>
           </Card>
         )}
-        {/* A floating button would cover the buttons that record a dose. */}
-        <AppButton {...addAction} />
         <MedicationListCard medications={medications} today={today} onOpen={openMedication} />
       </ScreenScrollView>
       {selectedDose && (

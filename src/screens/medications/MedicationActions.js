@@ -8,8 +8,10 @@ import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useDeleteMedicationMutation, useUpdateMedicationMutation } from '../../hooks/medications';
 import { showErrorToast, showToast } from '../../services/toast';
 import { getMedicationState } from '../../utils/doses/course';
+import { createUnscheduledDose } from '../../utils/doses/doseList';
 
-const MedicationActions = ({ medication, today, onRecordDose }) => {
+/** Offers no extra dose while `dueDose` exists, because that record would leave it due. */
+const MedicationActions = ({ medication, dueDose, today, onSelectDose }) => {
   const { id, active, displayName, endDate, isAsNeeded, startDate } = medication;
   const navigation = useNavigation();
   const requestConfirmation = useConfirmDialog();
@@ -42,7 +44,7 @@ const MedicationActions = ({ medication, today, onRecordDose }) => {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${displayName}?`,
       message:
-        'This removes its reminders and its whole history for every caregiver, and doses already given stop counting toward the 24-hour limits. To keep the history, end it instead.',
+        'Every caregiver loses its reminders and history, and its doses stop counting toward the 24-hour limits.\n\nTo keep the history, end it instead.',
       confirmLabel: 'Delete medication',
       isDestructive: true,
     });
@@ -67,12 +69,20 @@ const MedicationActions = ({ medication, today, onRecordDose }) => {
   const canEnd = startDate <= today && getMedicationState(medication, today) !== 'ended';
   return (
     <Card>
-      <AppButton
-        variant="tonal"
-        icon="plus"
-        label={isAsNeeded ? 'Record a dose' : 'Record an extra dose'}
-        onPress={onRecordDose}
-      />
+      {dueDose ? (
+        <AppButton
+          icon="bell"
+          label="Record the dose due now"
+          onPress={() => onSelectDose(dueDose)}
+        />
+      ) : (
+        <AppButton
+          variant="tonal"
+          icon="plus"
+          label={isAsNeeded ? 'Record a dose' : 'Record an extra dose'}
+          onPress={() => onSelectDose(createUnscheduledDose(medication))}
+        />
+      )}
       <ButtonRow>
         {!isPastEndDate &&
           (active ? (

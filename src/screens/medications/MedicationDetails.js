@@ -19,7 +19,7 @@ import { useDoseActions } from '../../hooks/useDoseActions';
 import { useDoseLogQuery } from '../../hooks/useDoseLogQuery';
 import { useDoseViewer } from '../../hooks/useDoseViewer';
 import { useSelectedDose } from '../../hooks/useSelectedDose';
-import { createUnscheduledDose, listDoses } from '../../utils/doses/doseList';
+import { listDoses } from '../../utils/doses/doseList';
 import { describeLastSync } from '../../utils/doses/warningText';
 import MedicationActions from './MedicationActions';
 
@@ -51,7 +51,8 @@ const MedicationDetails = ({ baby, medication }) => {
       <MedicationActions
         medication={medication}
         today={viewer.today}
-        onRecordDose={() => selectDose(createUnscheduledDose(medication))}
+        dueDose={doses.find(({ status }) => status === 'due')}
+        onSelectDose={selectDose}
       />
       <SectionHeader title="History" />
     </View>

@@ -10,6 +10,7 @@ import {
   setClock,
   setMedications,
   waitForFirstTrigger,
+  waitForRecords,
 } from '../../../dev/testing/doseScenario';
 import { pressButton } from '../../../dev/testing/interactions';
 import { apiServer, setOffline } from '../../../dev/testing/renderApp';
@@ -50,6 +51,16 @@ test('a record is undone from the history', async () => {
   await pressButton(/^Undo/);
 
   await waitFor(() => expect(apiServer.tables.doseRecords).toEqual([]));
+});
+
+test('a dose that is recorded while one is due is the scheduled dose', async () => {
+  setClock('08:05');
+  await openMedication();
+
+  await pressButton(/^Record/);
+  await pressButton('Given just now');
+
+  await waitForRecords([{ scheduledAt: getIsoTime('08:00') }]);
 });
 
 test('pausing cancels the reminders', async () => {

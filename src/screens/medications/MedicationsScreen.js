@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 
-import BabySwitcher from '../../components/babies/BabySwitcher';
 import RoundButton from '../../components/RoundButton';
-import Screen from '../../components/Screen';
 import { useActiveBaby } from '../../hooks/useActiveBaby';
+import ActiveBabyScreen from '../babies/ActiveBabyScreen';
 import BabyGate from '../babies/BabyGate';
+import AddMedicationButton from './AddMedicationButton';
 import BabySchedule from './BabySchedule';
 import DoseLogView from './DoseLogView';
 
 const MedicationsScreen = ({ navigation, route: { params } }) => {
-  const { activeBaby, babies, setActiveBabyId } = useActiveBaby();
+  const { activeBaby, setActiveBabyId } = useActiveBaby();
   const [selection, setSelection] = useState({ params, date: null });
 
   // Each press on a notification brings new params, and opens that baby's doses for today.
@@ -19,7 +19,7 @@ const MedicationsScreen = ({ navigation, route: { params } }) => {
   }, [params, setActiveBabyId]);
 
   return (
-    <Screen
+    <ActiveBabyScreen
       title="Medications"
       actions={
         activeBaby && (
@@ -30,11 +30,7 @@ const MedicationsScreen = ({ navigation, route: { params } }) => {
           />
         )
       }
-      pinned={
-        activeBaby && (
-          <BabySwitcher babies={babies} activeBabyId={activeBaby.id} onSelect={setActiveBabyId} />
-        )
-      }
+      footer={activeBaby && <AddMedicationButton babyId={activeBaby.id} />}
     >
       <BabyGate
         illustration="medicine"
@@ -53,7 +49,7 @@ const MedicationsScreen = ({ navigation, route: { params } }) => {
           </DoseLogView>
         )}
       </BabyGate>
-    </Screen>
+    </ActiveBabyScreen>
   );
 };
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
-import Notice from '../../components/Notice';
 import SectionHeader from '../../components/SectionHeader';
 import StatePanel from '../../components/StatePanel';
 import ConditionMatchCard from '../../components/symptoms/ConditionMatchCard';
@@ -11,9 +10,9 @@ import SeriousConditionsCard from '../../components/symptoms/SeriousConditionsCa
 import { useSymptomSelection } from '../../context/SymptomSelectionContext';
 import { useSymptomListQuery } from '../../hooks/symptoms';
 import { NOT_A_DIAGNOSIS } from '../../utils/careText';
-import KeepInLogButton from '../healthLog/KeepInLogButton';
+import KeepCheckButton from '../healthLog/KeepCheckButton';
 
-// The serious conditions and the follow-up question come after these, where they are still seen.
+// The serious conditions and the follow-up question follow this many results.
 const LEADING_RESULT_COUNT = 3;
 
 /** Everything on the Results screen that follows the overall care level. */
@@ -21,7 +20,7 @@ const CheckDetails = ({ check }) => {
   const navigation = useNavigation();
   const { ageBand, checkedSymptoms, isSelected, setSelected, startCheck } = useSymptomSelection();
   const { data: allSymptoms = [] } = useSymptomListQuery();
-  const { results, omittedSeriousConditions, emergencySigns, feverNote } = check;
+  const { results, omittedSeriousConditions } = check;
   const followUpSymptoms = check.followUpSymptoms
     .map(({ id }) => allSymptoms.find((symptom) => symptom.id === id))
     .filter((symptom) => symptom && !isSelected(symptom));
@@ -39,15 +38,6 @@ const CheckDetails = ({ check }) => {
 
   return (
     <>
-      {emergencySigns ? (
-        <Notice
-          tone="danger"
-          icon="alert"
-          title="When it’s an emergency"
-          message={emergencySigns}
-        />
-      ) : null}
-      {feverNote && <Notice tone="warning" icon="thermometer" message={feverNote} />}
       <SectionHeader title="Possible causes" />
       <AppText variant="secondary">{NOT_A_DIAGNOSIS}</AppText>
       {results.length === 0 && (
@@ -73,9 +63,9 @@ const CheckDetails = ({ check }) => {
           onAdd={(symptom) => setSelected(symptom, true)}
         />
       )}
+      <KeepCheckButton check={check} ageBand={ageBand} symptoms={checkedSymptoms} />
       {results.length > LEADING_RESULT_COUNT && <SectionHeader title="Other possible causes" />}
       {results.slice(LEADING_RESULT_COUNT).map(renderMatch)}
-      <KeepInLogButton ageBand={ageBand} symptomIds={checkedSymptoms.map(({ id }) => id)} />
       <AppButton variant="outlined" icon="restart" label="Start a new check" onPress={startCheck} />
     </>
   );

@@ -9,6 +9,7 @@ import { openTab } from '../../navigation/openTab';
 import { shareText } from '../../services/links';
 import { formatCheckSummary } from '../../utils/careText';
 import { listEmergencyAlerts } from '../../utils/emergencyAlerts';
+import EmergencySignsNotice from '../emergency/EmergencySignsNotice';
 import AlertScrollView from './AlertScrollView';
 import CheckDetails from './CheckDetails';
 import EmergencyHelpButton from './EmergencyHelpButton';
@@ -27,8 +28,8 @@ const CheckResultsScreen = ({ navigation }) => {
       title="Results"
       actions={check && <RoundButton icon="share-variant" label="Share" onPress={shareCheck} />}
     >
-      {/* The key scrolls back to the care level after a follow-up symptom is added. */}
-      <AlertScrollView key={symptoms.length} alerts={alerts}>
+      {/* The key starts a changed check at its care level, and as a new health log entry. */}
+      <AlertScrollView key={`${ageBand}:${symptoms.length}`} alerts={alerts}>
         {!check && !error && <PageSkeleton />}
         {!check && error && (
           <>
@@ -37,10 +38,13 @@ const CheckResultsScreen = ({ navigation }) => {
           </>
         )}
         {check && alerts.length === 0 && (
-          <CareAdviceCard
-            check={check}
-            onFindDoctor={() => openTab(navigation, 'Doctors', { specialty: 'pediatrician' })}
-          />
+          <>
+            <CareAdviceCard
+              check={check}
+              onFindDoctor={() => openTab(navigation, 'Doctors', { specialty: 'pediatrician' })}
+            />
+            <EmergencySignsNotice signs={check.emergencySigns} />
+          </>
         )}
         {check && <CheckDetails check={check} />}
       </AlertScrollView>

@@ -83,6 +83,13 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('omits the milder fever advice under the emergency banner', async () => {
+  await openResults({ symptomName: 'Fever', feverNote: 'Call if premature.' });
+
+  await screen.findByText('Possible causes');
+  expect(screen.queryByText('Call if premature.')).toBeNull();
+});
+
 test('checks again with a follow-up symptom', async () => {
   await openResults({ followUpSymptoms: [{ id: 'fever', name: 'Fever', redFlag: true }] });
 

@@ -4,12 +4,15 @@ import { Keyboard } from 'react-native';
 
 import AppButton from '../../components/AppButton';
 import BottomSheet from '../../components/BottomSheet';
+import ButtonRow from '../../components/ButtonRow';
 import CompactEmergencyBanner from '../../components/symptoms/CompactEmergencyBanner';
 import EmergencyAlerts from '../../components/symptoms/EmergencyAlerts';
+import { useSymptomSelection } from '../../context/SymptomSelectionContext';
 
-/** The title of the most pressing of `alerts`, which opens all their instructions. */
+/** The title of the most urgent of `alerts`, which opens all their instructions. */
 const PinnedEmergencyBanner = ({ alerts }) => {
   const navigation = useNavigation();
+  const { ageBand } = useSymptomSelection();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const openSheet = () => {
@@ -17,9 +20,9 @@ const PinnedEmergencyBanner = ({ alerts }) => {
     setIsSheetOpen(true);
   };
 
-  const openScreen = (routeName) => {
+  const openScreen = (routeName, params) => {
     setIsSheetOpen(false);
-    navigation.navigate(routeName);
+    navigation.navigate(routeName, params);
   };
 
   return (
@@ -31,12 +34,18 @@ const PinnedEmergencyBanner = ({ alerts }) => {
       {isSheetOpen && (
         <BottomSheet title="What to do now" onDismiss={() => setIsSheetOpen(false)}>
           <EmergencyAlerts alerts={alerts} onOpenNearestEr={() => openScreen('NearestEr')} />
-          <AppButton
-            variant="tonal"
-            icon="heart-pulse"
-            label="Choking and CPR steps"
-            onPress={() => openScreen('EmergencyHelp')}
-          />
+          <ButtonRow>
+            <AppButton
+              variant="tonal"
+              label="Choking steps"
+              onPress={() => openScreen('EmergencyHelp', { topic: 'choking', ageBand })}
+            />
+            <AppButton
+              variant="tonal"
+              label="CPR steps"
+              onPress={() => openScreen('EmergencyHelp', { topic: 'cpr', ageBand })}
+            />
+          </ButtonRow>
         </BottomSheet>
       )}
     </>

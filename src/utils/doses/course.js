@@ -10,12 +10,16 @@ export const getMedicationState = ({ active, startDate, endDate }, today) => {
   return startDate > today ? 'upcoming' : 'active';
 };
 
+/** Counts both the first and the last date. Returns null without `endDate`. */
+export const countCourseDays = ({ startDate, endDate }) =>
+  endDate ? countDaysBetween(startDate, endDate) + 1 : null;
+
 /** Returns `{ dayNumber, dayCount }`, or null if the course has no end or `date` is outside it. */
 export const getCourseProgress = ({ startDate, endDate }, date) => {
   if (!endDate || date < startDate || date > endDate) return null;
   return {
     dayNumber: countDaysBetween(startDate, date) + 1,
-    dayCount: countDaysBetween(startDate, endDate) + 1,
+    dayCount: countCourseDays({ startDate, endDate }),
   };
 };
 

@@ -2,6 +2,8 @@
 // daylight saving changes therefore have no effect on them.
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import { getShortestIntervalHours } from './doseTimes';
+
 const AS_NEEDED_DEFAULT_INTERVAL_HOURS = 0.25;
 const MAX_DEFAULT_INTERVAL_HOURS = 4;
 
@@ -11,17 +13,10 @@ const truncateToMinute = (instant) =>
 
 const getRecordTime = (record) => truncateToMinute(record.actedAt);
 
-const convertToHours = (clockTime) => {
-  const [hours, minutes] = clockTime.split(':').map(Number);
-  return hours + minutes / 60;
-};
-
 /** Detects a repeated dose when no interval is known: half of the shortest gap between times. */
 const getDefaultIntervalHours = ({ times }) => {
   if (times.length === 0) return AS_NEEDED_DEFAULT_INTERVAL_HOURS;
-  const hours = times.map(convertToHours);
-  const gaps = hours.map((hour, index) => (hours[index + 1] ?? hours[0] + 24) - hour);
-  return Math.min(Math.min(...gaps) / 2, MAX_DEFAULT_INTERVAL_HOURS);
+  return Math.min(getShortestIntervalHours(times) / 2, MAX_DEFAULT_INTERVAL_HOURS);
 };
 
 /** A medication that is not in the drug reference counts as one ingredient with its own name. */

@@ -21,7 +21,7 @@ const applyOperations = (records, operations) => {
 };
 
 /**
- * Lays the queue's `operations` over the cached `schedule`. `olderDoses` supplies the events and
+ * Applies the queue's `operations` to the cached `schedule`. `olderDoses` supplies the events and
  * records from before the schedule's first day. Records are in ascending order of `actedAt`.
  */
 export const buildDoseLog = ({

@@ -3,15 +3,18 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { formatCalendarDate, formatClockTime, formatTime, getCalendarDate } from '../dateFormat';
 import { formatDose } from '../doseFormat';
-import { formatList, joinDetails } from '../text';
+import { capitalizeFirstLetter, formatList, joinDetails } from '../text';
 import { countDaysBetween } from './calendar';
 import { getCourseProgress } from './course';
 
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** Returns "yesterday", "today", "tomorrow", or undefined for any other date. */
-export const getRelativeDayName = (date, today) =>
-  RELATIVE_DAY_NAMES[countDaysBetween(today, date)];
+const getRelativeDayName = (date, today) => RELATIVE_DAY_NAMES[countDaysBetween(today, date)];
+
+/** Returns "Yesterday", "Today" or "Tomorrow", or any other `date` in `pattern`. */
+export const formatDayTitle = (date, today, pattern) =>
+  capitalizeFirstLetter(getRelativeDayName(date, today) ?? formatCalendarDate(date, pattern));
 
 /** Returns "8:00 AM" for today, and otherwise "8:00 AM yesterday" or "8:00 AM on Jan 5". */
 export const formatTimeAndDay = (instant, { timeZone, now }) => {
@@ -29,7 +32,7 @@ export const formatDuration = (durationMs) => {
   const minutes = totalMinutes % 60;
   return [hours > 0 && `${hours}\u00A0hr`, minutes > 0 && `${minutes}\u00A0min`]
     .filter(Boolean)
-    .join(' ');
+    .join('\u00A0');
 };
 
 /** Returns "Amoxicillin · 4.5 mL" for a dose or a record. */

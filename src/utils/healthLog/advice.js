@@ -13,8 +13,9 @@ const isVeryHigh = (entry) => getLevel(entry) === 'veryHigh';
 
 const isAtLeastHigh = (entry) => getLevel(entry) === 'high' || isVeryHigh(entry);
 
-const isUrgentCheck = ({ symptomCheck }) =>
-  symptomCheck?.careLevel === 'emergency' || symptomCheck?.urgency === 'now';
+const isEmergencyCheck = ({ symptomCheck }) => symptomCheck?.careLevel === 'emergency';
+
+const isUrgentCheck = ({ symptomCheck }) => symptomCheck?.urgency === 'now';
 
 const isDoctorCheck = ({ symptomCheck }) => symptomCheck?.careLevel === 'see_doctor';
 
@@ -32,6 +33,7 @@ export const getTemperatureAdvice = ({ baby: { birthDate, timeZone }, entries, n
   );
   if (youngInfantEntries.some(hasFever)) return TEMPERATURE_ADVICE.youngInfantFever;
   if (youngInfantEntries.some(isLow)) return TEMPERATURE_ADVICE.youngInfantLow;
+  if (recentEntries.some(isEmergencyCheck)) return TEMPERATURE_ADVICE.emergencyCheck;
   if (recentEntries.some(isUrgentCheck)) return TEMPERATURE_ADVICE.urgentCheck;
 
   const episode = findFeverEpisode(entries, now);

@@ -54,7 +54,7 @@ test('a fever reported in a symptom check counts toward the duration', () => {
 });
 
 test.each([
-  ['emergency', null, 'urgentCheck'],
+  ['emergency', null, 'emergencyCheck'],
   ['see_doctor', 'now', 'urgentCheck'],
   ['see_doctor', 'within_24_hours', 'doctorCheck'],
 ])('a mild fever does not downgrade a kept check of %s, %s', (careLevel, urgency, expectedName) => {

@@ -1,8 +1,7 @@
 import { getCareHeadline } from '../careText';
-import { formatCount } from '../text';
+import { formatCount, joinNames } from '../text';
 
-// Some names contain a comma.
-export const formatSymptomNames = ({ symptomNames }) => symptomNames.join('; ');
+export const formatSymptomNames = ({ symptomNames }) => joinNames(symptomNames);
 
 export const formatCheckAdvice = (symptomCheck) => getCareHeadline(symptomCheck) ?? 'See a doctor';
 

@@ -1,8 +1,8 @@
 // Compares a medication with its entry in the drug reference. Each check returns a finding or null.
-import { formatAgeLimit, getApplicableAgeLimits } from '../ageLimits';
+import { describeApplicableLimit, formatAgeLimit, getApplicableAgeLimits } from '../ageLimits';
 import { getAgeBand } from '../babyAge';
+import { getShortestIntervalHours } from '../doses/doseTimes';
 import { formatCount, formatList } from '../text';
-import { getShortestIntervalHours } from './schedule';
 import { isMeasuredInMl } from './strength';
 
 export const checkDrugAvailability = ({ medication, drug }) => {
@@ -29,7 +29,7 @@ export const checkAgeLimit = ({ drug, baby, today }) => {
     return {
       level: ageLimit.level === 'do_not_give' || isYoungInfant ? 'serious' : 'caution',
       title: formatAgeLimit(ageLimit),
-      message: `This applies to ${baby.nickname}. ${ageLimit.message}`,
+      message: describeApplicableLimit(ageLimit, baby),
     };
   }
   // A drug without a note was imported from RxNorm, which has no age limits.

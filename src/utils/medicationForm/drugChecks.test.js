@@ -4,8 +4,8 @@ import {
   buildAsNeededMedication,
   buildMedication,
 } from '../../../dev/api-server/fixtures/medications';
+import { proposeTimes } from '../doses/doseTimes';
 import { checkAgeLimit, checkDropsUnit, checkFrequency } from './drugChecks';
-import { proposeTimes } from './schedule';
 
 describe('checkAgeLimit', () => {
   const ageLimits = [

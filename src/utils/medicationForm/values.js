@@ -2,8 +2,8 @@
 // photo, or `{ uri, file }` for one that has yet to be uploaded.
 import { getCalendarDate } from '../dateFormat';
 import { parseDecimalInput } from '../decimalInput';
+import { proposeTimes } from '../doses/doseTimes';
 import { formatDrugName } from '../drugNames';
-import { proposeTimes } from './schedule';
 import { findFormOfStrength, isMeasuredInMl } from './strength';
 
 // The form `drops` is absent, because some such products are measured in drops and others in mL.

@@ -31,8 +31,15 @@ const buildOption = (baby) => ({
   tone: 'accent',
 });
 
-/** Adds `symptomCheck` to the log of a baby in `ageBand`, then links to that log. */
-const KeepCheckAction = ({ ageBand, symptomCheck }) => {
+const buildSymptomCheck = ({ careLevel, urgency, feverNote }, symptoms) => ({
+  symptomNames: symptoms.map(({ name }) => name),
+  hasFever: feverNote !== null,
+  careLevel,
+  urgency,
+});
+
+/** Adds `check` to the log of a baby in `ageBand`, once for each mount, then links to that log. */
+const KeepCheckButton = ({ check, ageBand, symptoms }) => {
   const navigation = useNavigation();
   const services = useServices();
   const { requireSignIn } = useSession();
@@ -46,6 +53,7 @@ const KeepCheckAction = ({ ageBand, symptomCheck }) => {
 
   const keepCheck = async (baby) => {
     const observedAt = new Date().toISOString();
+    const symptomCheck = buildSymptomCheck(check, symptoms);
     await addEntry(services, { id: entryId, babyId: baby.id, observedAt, symptomCheck });
     setKeptBabyId(baby.id);
     showToast(`Kept in ${baby.nickname}’s health log.`);
@@ -111,4 +119,4 @@ const KeepCheckAction = ({ ageBand, symptomCheck }) => {
   );
 };
 
-export default KeepCheckAction;
+export default KeepCheckButton;

@@ -1,4 +1,4 @@
-import { describeCourse, getShortestIntervalHours, proposeTimes } from './schedule';
+import { getShortestIntervalHours, proposeTimes } from './doseTimes';
 
 describe('proposeTimes', () => {
   test.each([
@@ -22,20 +22,4 @@ describe('proposeTimes', () => {
 
 test('the shortest interval can span midnight', () => {
   expect(getShortestIntervalHours(['23:00', '12:00', '01:30'])).toBe(2.5);
-});
-
-describe('describeCourse', () => {
-  const course = { times: ['08:00', '20:00'], startDate: '2027-03-10', endDate: '2027-03-19' };
-
-  test('counts the first and last day, across a daylight saving change', () => {
-    expect(describeCourse(course).title).toBe('20 doses over 10 days');
-  });
-
-  test('has no total without an end date', () => {
-    expect(describeCourse({ ...course, endDate: null }).title).toBe('No end date');
-  });
-
-  test('has no total for an as-needed medication', () => {
-    expect(describeCourse({ ...course, isAsNeeded: true, times: [] }).title).toBe('For 10 days');
-  });
 });
