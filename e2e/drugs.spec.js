@@ -1,10 +1,11 @@
+import { getButton, tapButton } from './support/controls';
 import { addToInteractionList } from './support/drugs';
 import { expect, test } from './support/fixtures';
 
 test('check 4: Check needs two drugs, and a major pair gets a major badge', async ({ page }) => {
   await page.goto('/');
-  await page.getByRole('button', { name: 'Interactions' }).click();
-  const checkButton = page.getByRole('button', { name: 'Check', exact: true });
+  await tapButton(page, 'Interactions');
+  const checkButton = getButton(page, 'Check');
 
   await addToInteractionList(page, 'ibuprofen');
   await expect(page.getByText('1 of 10')).toBeVisible();
@@ -30,12 +31,11 @@ test('a drug found by its label links to a condition, which links back', async (
   await page.getByRole('searchbox').fill('AMOX/CLAV 600-42.9');
   await page.getByRole('button', { name: 'Matches “amox/clav”' }).click();
 
-  await page
-    .getByRole('button', { name: /ear infection/i })
+  await getButton(page, /ear infection/i)
     .first()
     .click();
   await expect(page).toHaveURL(/conditions\//);
-  await page.getByRole('button', { name: /clavulanate/ }).click();
+  await tapButton(page, /clavulanate/);
 
   await expect(page).toHaveURL(/drugs\/19711$/);
 });

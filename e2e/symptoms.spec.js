@@ -1,3 +1,4 @@
+import { getButton, getHeading, tapRadio } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openResults, openSymptomStep, pickSymptoms, searchSymptoms } from './support/symptoms';
 
@@ -6,13 +7,13 @@ test('check 1: fever at 0–3 months lists conditions under the emergency banner
 }) => {
   await page.goto('/');
   await page.getByRole('tab', { name: 'Symptoms' }).click();
-  await page.getByRole('radio', { name: '0–3 months' }).click();
+  await tapRadio(page, '0–3 months');
   await pickSymptoms(page, 'Fever');
   await expect(page.getByRole('alert')).toContainText('emergency care');
 
   await openResults(page);
 
-  await expect(page.getByRole('button', { name: /Matches 1 of 1/ }).first()).toBeVisible();
+  await expect(getButton(page, /Matches 1 of 1/).first()).toBeVisible();
   await expect(
     page.getByRole('alert').getByRole('button', { name: 'Nearest ER' }),
   ).toBeInViewport();
@@ -26,12 +27,11 @@ test('a guest types "throwing up", reads a condition and learns what to do', asy
   await page.getByRole('checkbox').first().click();
 
   await openResults(page);
-  await expect(page.getByRole('heading', { name: 'Care at home for now' })).toBeVisible();
-  await page
-    .getByRole('button', { name: /Matches 1 of 1/ })
+  await expect(getHeading(page, 'Care at home for now')).toBeVisible();
+  await getButton(page, /Matches 1 of 1/)
     .first()
     .click();
 
-  await expect(page.getByRole('heading', { name: 'When to call the doctor' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Find a doctor' })).toBeVisible();
+  await expect(getHeading(page, 'When to call the doctor')).toBeVisible();
+  await expect(getButton(page, 'Find a doctor')).toBeVisible();
 });

@@ -1,19 +1,27 @@
 import { captureScreen } from '../support/captureScreen';
+import { getButton, getRadio } from '../support/controls';
 import { disconnectApi, stallApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
 test('Condition list', async ({ page }) => {
   await page.goto('/conditions');
-  await expect(page.getByRole('radio', { name: 'A to Z' })).toBeVisible();
+  await expect(getRadio(page, 'A to Z')).toBeVisible();
   await captureScreen(page, 'conditions/list');
 
   await page.getByRole('searchbox').fill('ear infection');
-  await expect(page.getByRole('radio', { name: 'A to Z' })).toBeHidden();
+  await expect(getRadio(page, 'A to Z')).toBeHidden();
   await captureScreen(page, 'conditions/search');
 
   await page.getByRole('searchbox').fill('xylophone');
   await expect(page.getByText('No condition found')).toBeVisible();
   await captureScreen(page, 'conditions/search-empty');
+});
+
+test('Condition list while loading and offline', async ({ page }) => {
+  await stallApi(page, '/conditions');
+  await page.goto('/conditions');
+  await captureScreen(page, 'conditions/list-loading', { text: 'Conditions' });
+  await captureScreen(page, 'conditions/list-offline', { text: 'You’re offline' });
 });
 
 test('Condition detail', async ({ page }) => {
@@ -39,6 +47,6 @@ test('Condition detail while loading', async ({ page }) => {
 test('Condition detail without a connection', async ({ page }) => {
   await disconnectApi(page);
   await page.goto('/conditions/croup');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'conditions/offline');
 });

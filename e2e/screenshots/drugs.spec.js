@@ -3,54 +3,57 @@ import { DRUG_FORMS } from '../../src/constants/drugForms';
 import { createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
+import { getHeading, tapButton, tapRadio } from '../support/controls';
 import { disconnectApi, stallApi } from '../support/device';
 import { addToInteractionList } from '../support/drugs';
 import { expect, test } from '../support/fixtures';
 
-const captureWithText = async (page, text, name, options) => {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScreen(page, `drugs/${name}`, options);
-};
-
 const checkDrugs = async (page, names) => {
   for (const name of names) await addToInteractionList(page, name);
-  await page.getByRole('button', { name: 'Check', exact: true }).click();
+  await tapButton(page, 'Check');
 };
 
 test('Drug guide', async ({ page }) => {
   await page.goto('/drugs');
-  await captureWithText(page, 'Acetaminophen', 'guide');
-  await page.getByRole('radio', { name: 'Age warnings' }).click();
-  await captureWithText(page, 'keep them locked away', 'guide-age-warnings');
+  await captureScreen(page, 'drugs/guide', { text: 'Acetaminophen' });
+  await tapRadio(page, 'Age warnings');
+  await captureScreen(page, 'drugs/guide-age-warnings', { text: 'keep them locked away' });
+});
+
+test('Drug guide while loading and offline', async ({ page }) => {
+  await stallApi(page, '/drugs');
+  await page.goto('/drugs');
+  await captureScreen(page, 'drugs/guide-loading', { text: 'Drug guide' });
+  await captureScreen(page, 'drugs/guide-offline', { text: 'You’re offline' });
 });
 
 test('Drug search', async ({ page }) => {
   await page.goto('/drugs');
   await page.getByRole('searchbox').fill('Infants’ Tylenol');
-  await captureWithText(page, 'Matches', 'search');
+  await captureScreen(page, 'drugs/search', { text: 'Matches' });
   await page.getByRole('searchbox').fill('amoxacilin');
-  await captureWithText(page, 'Did you mean', 'search-suggestions');
+  await captureScreen(page, 'drugs/search-suggestions', { text: 'Did you mean' });
   await page.getByRole('searchbox').fill('qqqq');
-  await captureWithText(page, 'No medicine found', 'search-empty');
+  await captureScreen(page, 'drugs/search-empty', { text: 'No medicine found' });
 });
 
 test('Drug page', async ({ page }) => {
   await page.goto('/drugs/161');
-  await captureWithText(page, 'Medically reviewed by', 'page', { height: 2900 });
+  await captureScreen(page, 'drugs/page', { text: 'Medically reviewed by', height: 2900 });
 });
 
 test('Drug page with an age limit for the active baby', async ({ page }) => {
   const account = await signInAsNewUser(page);
   await createBaby(page, account, { ageDays: 130, nickname: 'Maximiliana Wolfeschlegelstein' });
   await page.goto('/drugs/5640');
-  await captureWithText(page, 'This applies to', 'page-age-limit');
+  await captureScreen(page, 'drugs/page-age-limit', { text: 'This applies to' });
 });
 
 test('Drug page of a combination', async ({ page }) => {
   await page.goto('/drugs');
   await page.getByRole('searchbox').fill('Bromfed');
   await page.getByRole('button', { name: 'Bromfed' }).click();
-  await captureWithText(page, 'Active ingredients', 'page-combination');
+  await captureScreen(page, 'drugs/page-combination', { text: 'Active ingredients' });
 });
 
 test('Illustrations of the forms', async ({ page }) => {
@@ -65,11 +68,11 @@ test('Illustrations of the forms', async ({ page }) => {
 test('Drug page while loading and offline', async ({ page }) => {
   await stallApi(page, '/drugs');
   await page.goto('/drugs/161');
-  await expect(page.getByRole('heading', { name: 'Medicine' })).toBeVisible();
+  await expect(getHeading(page, 'Medicine')).toBeVisible();
   await captureScreen(page, 'drugs/page-loading');
   await disconnectApi(page);
   await page.reload();
-  await captureWithText(page, 'You’re offline', 'page-offline');
+  await captureScreen(page, 'drugs/page-offline', { text: 'You’re offline' });
 });
 
 test('A drug imported from RxNorm', async ({ page }) => {
@@ -86,35 +89,42 @@ test('A drug imported from RxNorm', async ({ page }) => {
     await route.fulfill({ response, json: { ...(await response.json()), ...importedFields } });
   });
   await page.goto('/drugs/11289');
-  await captureWithText(page, 'Ask before you give this', 'page-imported');
-  await page.getByRole('button', { name: 'Add to interaction check' }).click();
+  await captureScreen(page, 'drugs/page-imported', { text: 'Ask before you give this' });
+  await tapButton(page, 'Add to interaction check');
   await checkDrugs(page, ['gas drops']);
-  await captureWithText(page, 'This check is incomplete', 'interactions-incomplete');
+  await captureScreen(page, 'drugs/interactions-incomplete', { text: 'This check is incomplete' });
 });
 
 test('Interaction list', async ({ page }) => {
   await page.goto('/interactions');
-  await captureWithText(page, 'Common medicines', 'interactions-empty');
+  await captureScreen(page, 'drugs/interactions-empty', { text: 'Common medicines' });
   await page.getByRole('searchbox').fill('tylenol');
-  await captureWithText(page, 'Matches', 'interactions-search');
+  await captureScreen(page, 'drugs/interactions-search', { text: 'Matches' });
   await addToInteractionList(page, 'tylenol');
   await addToInteractionList(page, 'paracetamol');
-  await captureWithText(page, 'are the same medicine', 'interactions-duplicate');
+  await captureScreen(page, 'drugs/interactions-duplicate', { text: 'are the same medicine' });
 });
 
 test('Interaction list with the baby’s medicines', async ({ page }) => {
   await signInAsSampleParent(page);
   await page.goto('/interactions?rxcui=20610');
-  await captureWithText(page, '’s medicines', 'interactions-baby');
+  await captureScreen(page, 'drugs/interactions-baby', { text: '’s medicines' });
 });
 
 test('Interaction results', async ({ page }) => {
   await page.goto('/interactions');
   await checkDrugs(page, ['Infants’ Tylenol', 'cefdinir']);
-  await captureWithText(page, 'No known interactions', 'interactions-none');
+  await captureScreen(page, 'drugs/interactions-none', { text: 'No known interactions' });
   await checkDrugs(page, ['NyQuil', 'iron drops', 'famotidine']);
-  await captureWithText(page, 'interactions found', 'interactions-found', { height: 1400 });
-  await disconnectApi(page, '/interactions');
+  await captureScreen(page, 'drugs/interactions-found', {
+    text: 'interactions found',
+    height: 1400,
+  });
+  await stallApi(page, '/interactions');
   await checkDrugs(page, ['Zyrtec']);
-  await captureWithText(page, 'You’re offline', 'interactions-offline');
+  await captureScreen(page, 'drugs/interactions-loading');
+  await captureScreen(page, 'drugs/interactions-offline', { text: 'You’re offline' });
+  await disconnectApi(page);
+  await page.getByRole('searchbox').fill('Motrin');
+  await captureScreen(page, 'drugs/interactions-search-offline', { text: 'We can’t search' });
 });

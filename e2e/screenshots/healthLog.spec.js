@@ -1,8 +1,10 @@
 import { createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, tapButton, tapRadio } from '../support/controls';
 import { disconnectApi, stallApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { saveTemperature, shareSummary, typeTemperature } from '../support/healthLog';
+import { refuseRequest } from '../support/refusals';
 import { openResults, pickSymptoms } from '../support/symptoms';
 
 const LONG_NICKNAME = 'Maximiliana Wolfeschlegelstein';
@@ -15,14 +17,14 @@ test('health log three days into a fever', async ({ page }) => {
   ).toBeVisible();
   await captureScreen(page, 'health-log/fever', { height: 1500 });
 
-  await page.getByRole('button', { name: 'Share with the doctor' }).click();
+  await tapButton(page, 'Share with the doctor');
   await captureScreen(page, 'health-log/share');
   const summaryPage = await shareSummary(page);
   await summaryPage.pdf({ path: 'screenshots/health-log/summary.pdf', format: 'Letter' });
   await summaryPage.close();
 
   for (const dayCount of [7, 30]) {
-    await page.getByRole('radio', { name: `${dayCount} days` }).click();
+    await tapRadio(page, `${dayCount} days`);
     await captureScreen(page, `health-log/${dayCount}-days`, { height: 1100 });
   }
 });
@@ -35,30 +37,48 @@ test('health log of a newborn', async ({ page }) => {
 
   await disconnectApi(page);
   await typeTemperature(page, '38.2');
-  await page.getByRole('radio', { name: 'Earlier' }).click();
+  await tapRadio(page, 'Earlier');
   await saveTemperature(page);
   await captureScreen(page, 'health-log/form-error', { height: 1000 });
 
-  await page.getByRole('radio', { name: '°C' }).click();
+  await tapRadio(page, '°C');
   await captureScreen(page, 'health-log/form-emergency');
 
   await saveTemperature(page);
-  const row = page.getByRole('button', { name: /not synced yet/ });
+  const row = getButton(page, /not synced yet/);
   await expect(row).toBeVisible();
   await captureScreen(page, 'health-log/emergency-offline', { height: 1300 });
 
   await row.click();
   await captureScreen(page, 'health-log/entry');
+
+  await tapButton(page, 'Delete entry');
+  await captureScreen(page, 'health-log/deleted', { text: 'Entry deleted.' });
+});
+
+test('health log with a mild fever that the server refuses', async ({ page }) => {
+  await createBaby(page, await signInAsNewUser(page));
+  await page.goto('/health-log');
+  await typeTemperature(page, '101.2');
+  await captureScreen(page, 'health-log/form');
+
+  await refuseRequest(page, '/health-log-entries', { message: 'This health log is full.' });
+  await saveTemperature(page);
+  await captureScreen(page, 'health-log/refused', { text: 'is full', height: 1200 });
+
+  await disconnectApi(page);
+  await page.reload();
+  await captureScreen(page, 'health-log/offline', { text: 'You’re offline.' });
 });
 
 test('health log that has not loaded', async ({ page }) => {
   await createBaby(page, await signInAsNewUser(page));
   await stallApi(page, '/health-log-entries');
   await page.goto('/health-log');
-  await expect(page.getByRole('button', { name: 'Add temperature' })).toBeVisible();
+  await expect(getButton(page, 'Add temperature')).toBeVisible();
   await captureScreen(page, 'health-log/loading');
 
-  await expect(page.getByRole('button', { name: /Retry|Try again/ })).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'health-log/timeout');
 });
 
@@ -75,11 +95,11 @@ test('keeping a symptom check for a twin', async ({ page }) => {
   await page.goto('/symptoms?ageBand=3-12m');
   await pickSymptoms(page, 'Fever', 'Cough');
   await openResults(page);
-  await page.getByRole('button', { name: 'Keep in the health log' }).click();
+  await tapButton(page, 'Keep in the health log');
   await captureScreen(page, 'health-log/keep-check');
 
-  await page.getByRole('radio', { name: LONG_NICKNAME }).click();
-  await page.getByRole('button', { name: /^Kept/ }).click();
+  await tapRadio(page, LONG_NICKNAME);
+  await tapButton(page, /^Kept/);
   await expect(page.getByText(/Advice then/)).toBeVisible();
   await captureScreen(page, 'health-log/kept-check', { height: 1300 });
 });

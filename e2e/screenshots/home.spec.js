@@ -1,9 +1,12 @@
+import { createBaby, signInAsNewUser } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/controls';
+import { stallApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
 test('Home as a guest', async ({ page }) => {
   await page.goto('/');
-  await expect(page.getByRole('button', { name: 'Emergency help' })).toBeVisible();
+  await expect(getButton(page, 'Emergency help')).toBeVisible();
   await captureScreen(page, 'home/guest');
 });
 
@@ -13,4 +16,12 @@ test('Home after a visit to every other tab', async ({ page }) => {
     await page.getByRole('tab', { name }).click();
   }
   await captureScreen(page, 'home/small-phone', { height: 568 });
+});
+
+test('Home before the doses have loaded', async ({ page }) => {
+  await createBaby(page, await signInAsNewUser(page));
+  await stallApi(page, '/dose-');
+  await page.goto('/');
+  await captureScreen(page, 'home/doses-loading', { text: 'Check Bean’s symptoms' });
+  await captureScreen(page, 'home/doses-offline', { text: 'We couldn’t load the next doses' });
 });

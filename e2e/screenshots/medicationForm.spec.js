@@ -1,6 +1,7 @@
 import { createBaby, signInAsNewUser } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { restoreClock, setClock } from '../support/clock';
+import { getButton, getHeading, getRadio, tapButton, tapRadio } from '../support/controls';
 import { disconnectApi, setPermissions, stallApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
@@ -11,8 +12,7 @@ import {
   setTimesPerDay,
 } from '../support/medicationForm';
 import { createMedication } from '../support/medications';
-
-const FULL_FORM = { height: 1900 };
+import { refuseRequest } from '../support/refusals';
 
 test.afterEach(({ page }) => restoreClock(page));
 
@@ -35,23 +35,23 @@ test('Medication form for a course', async ({ page }) => {
   await captureScreen(page, 'medication-form/empty');
 
   await page.getByLabel('Medicine name').fill('amox');
-  await expect(page.getByRole('button', { name: /^Amoxicillin/ }).first()).toBeVisible();
+  await expect(getButton(page, /^Amoxicillin/).first()).toBeVisible();
   await captureScreen(page, 'medication-form/suggestions');
 
   await pickDrug(page, 'Amoxicillin');
-  await page.getByRole('button', { name: /^Strength/ }).click();
+  await tapButton(page, /^Strength/);
   await captureScreen(page, 'medication-form/strengths');
 
-  await page.getByRole('radio', { name: '400 mg/5 mL' }).click();
+  await tapRadio(page, '400 mg/5 mL');
   await setTimesPerDay(page, 2);
-  await page.getByRole('radio', { name: '10 days' }).click();
+  await tapRadio(page, '10 days');
   await page.getByLabel('Instructions').fill('Shake well. Keep it in the fridge.');
-  await page.getByRole('button', { name: 'Library' }).click();
+  await tapButton(page, 'Library');
   await page.getByLabel('Amount per dose').fill('4.5');
-  await captureScreen(page, 'medication-form/filled', FULL_FORM);
+  await captureScreen(page, 'medication-form/filled', { height: 1900 });
 
   await reviewAmount(page, '4.5');
-  await expect(page.getByRole('button', { name: 'Save medication' })).toBeVisible();
+  await expect(getButton(page, 'Save medication')).toBeVisible();
   await captureScreen(page, 'medication-form/review');
 
   await page.route('**/photo', (route) => route.abort('internetdisconnected'));
@@ -59,9 +59,9 @@ test('Medication form for a course', async ({ page }) => {
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'medication-form/photo-failed');
 
-  await page.getByRole('button', { name: 'Skip for now' }).click();
-  await page.getByRole('radio', { name: 'Yes' }).first().click();
-  await page.getByRole('radio', { name: 'No', exact: true }).last().click();
+  await tapButton(page, 'Skip for now');
+  await getRadio(page, 'Yes').first().click();
+  await getRadio(page, 'No').last().click();
   await captureScreen(page, 'medication-form/passed-doses');
 });
 
@@ -78,10 +78,10 @@ test('Medication form with errors and warnings', async ({ page }) => {
   await setPermissions(page, { camera: 'denied' });
   await page.goto('/medication-form?rxcui=5640');
 
-  await page.getByRole('radio', { name: baby.nickname }).click();
-  await pickStrength(page, '50 mg/1.25 mL');
-  await page.getByRole('radio', { name: 'As needed' }).click();
-  await page.getByRole('button', { name: 'Camera' }).click();
+  await tapRadio(page, baby.nickname);
+  await pickStrength(page, '50 mg/1.25 mL infant drops');
+  await tapRadio(page, 'As needed');
+  await tapButton(page, 'Camera');
   await reviewAmount(page, '1/2');
   await expect(page.getByText(/not a fraction/)).toBeInViewport();
   await captureScreen(page, 'medication-form/as-needed-errors', { height: 2200 });
@@ -91,13 +91,33 @@ test('Medication form with errors and warnings', async ({ page }) => {
   await captureScreen(page, 'medication-form/review-warnings', { height: 1500 });
 });
 
+test('Medication form that the server refuses', async ({ page }) => {
+  const message = 'Choose a date from 2000 to 2100.';
+  await createBaby(page, await signInAsNewUser(page));
+  await refuseRequest(page, '/medications', { message, fieldErrors: { startDate: [message] } });
+  await page.goto('/medication-form?rxcui=723');
+  await reviewAmount(page, '4.5');
+  await saveMedication(page);
+  await expect(page.getByText(message)).toBeInViewport();
+  await captureScreen(page, 'medication-form/refused');
+
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'medication-form/discard', { text: 'Discard your changes?' });
+
+  await tapButton(page, 'Keep editing');
+  await reviewAmount(page, '4.5');
+  await stallApi(page, '/medications');
+  await saveMedication(page);
+  await captureScreen(page, 'medication-form/saving');
+});
+
 test('Medication form without a connection', async ({ page }) => {
   const account = await signInAsNewUser(page);
   const baby = await createBaby(page, account);
   const medication = await createMedication(page, account, baby);
   await stallApi(page, '/drugs');
   await page.goto('/medication-form?rxcui=161');
-  await expect(page.getByRole('heading', { name: 'Add medication' })).toBeVisible();
+  await expect(getHeading(page, 'Add medication')).toBeVisible();
   await captureScreen(page, 'medication-form/loading');
 
   await disconnectApi(page, '/drugs');
@@ -110,6 +130,6 @@ test('Medication form without a connection', async ({ page }) => {
 
   await page.goto('/medication-form');
   await page.getByLabel('Medicine name').fill('Pharmacy mix');
-  await page.getByRole('button', { name: 'Use the name as typed' }).click();
+  await tapButton(page, 'Use the name as typed');
   await captureScreen(page, 'medication-form/free-text');
 });

@@ -1,6 +1,7 @@
 import { callApi, createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { getDate, getInstant, restoreClock, setClock } from '../support/clock';
+import { getButton, getHeading, tapButton } from '../support/controls';
 import { disconnectApi, reconnectApi, setPermissions, stallApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
@@ -10,10 +11,6 @@ import {
   createMedication,
   listScheduledNotifications,
 } from '../support/medications';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
-const waitForHeading = (page, name) => expect(page.getByRole('heading', { name })).toBeVisible();
 
 /** At 20:05 Bean has a taken, a missed and a due dose, and had acetaminophen at 17:10. */
 const createEvening = async (page) => {
@@ -54,46 +51,48 @@ test.afterEach(({ page }) => restoreClock(page));
 test('the sample family', async ({ page }) => {
   await signInAsSampleParent(page);
   await page.goto('/');
-  await waitForHeading(page, 'Next doses');
+  await expect(getHeading(page, 'Next doses')).toBeVisible();
   await captureScreen(page, 'home/signed-in', { height: 1250 });
-  await pressButton(page, 'See all doses');
-  await pressButton(page, /^Amoxicillin 4/);
-  await waitForHeading(page, 'History');
+  await tapButton(page, 'See all doses');
+  await tapButton(page, /^Amoxicillin 4/);
+  await expect(getHeading(page, 'History')).toBeVisible();
   await captureScreen(page, 'medications/detail', { height: 1100 });
-  await pressButton(page, 'Delete');
+  await tapButton(page, 'Delete');
   await captureScreen(page, 'medications/delete');
 });
 
 test('the schedule and its sheets', async ({ page }) => {
   await createEvening(page);
   await page.goto('/');
-  await waitForHeading(page, 'Next doses');
+  await expect(getHeading(page, 'Next doses')).toBeVisible();
   await captureScreen(page, 'home/dose-due', { height: 1000 });
-  await pressButton(page, 'See all doses');
-  await waitForHeading(page, 'Today');
-  await captureScreen(page, 'medications/schedule', { height: 1350 });
-  await pressButton(page, /^Vitamin D · .*Missed/);
+  await tapButton(page, 'See all doses');
+  await expect(getHeading(page, 'Today')).toBeVisible();
+  await captureScreen(page, 'medications/schedule', { height: 1400 });
+  await tapButton(page, /^Vitamin D · .*Missed/);
   await captureScreen(page, 'medications/missed-dose');
-  await pressButton(page, /^Given earlier$/);
+  await tapButton(page, 'Given earlier');
   await captureScreen(page, 'medications/dose-time');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Record dose');
-  await waitForHeading(page, 'Too soon');
+  await tapButton(page, 'Close');
+  await tapButton(page, /^Record dose/);
+  await expect(getHeading(page, /^Too soon/)).toBeVisible();
   await captureScreen(page, 'medications/too-soon');
   await disconnectApi(page);
   await page.reload();
   await expect(page.getByText('You’re offline.')).toBeVisible();
   await captureScreen(page, 'medications/offline');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'home/offline', { text: 'Next doses' });
 });
 
 test('a possible double dose', async ({ page }) => {
   const { recordDoubleDose } = await createEvening(page);
   await recordDoubleDose();
   await page.goto('/medications');
-  await pressButton(page, 'Clear');
+  await tapButton(page, 'Clear');
   await captureScreen(page, 'medications/double-dose');
-  await pressButton(page, 'Fix a record');
-  await pressButton(page, 'Recorded 2 times');
+  await tapButton(page, 'Fix a record');
+  await tapButton(page, /Recorded 2 times/);
   await captureScreen(page, 'medications/undo');
 });
 
@@ -102,15 +101,15 @@ test('a dose of a medication that was deleted on another phone', async ({ page }
   const account = await signInAsNewUser(page);
   const medication = await createMedication(page, account, await createBaby(page, account));
   await page.goto('/');
-  await waitForHeading(page, 'Next doses');
+  await expect(getHeading(page, 'Next doses')).toBeVisible();
   await disconnectApi(page);
-  await pressButton(page, 'Mark taken');
+  await tapButton(page, /^Mark taken/);
   await expect(page.getByText('marked as taken')).toBeVisible();
   await callApi(page, 'DELETE', `/medications/${medication.id}`, account);
   await reconnectApi(page);
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Got it' })).toBeVisible();
-  await pressButton(page, 'Clear');
+  await expect(getButton(page, 'Got it')).toBeVisible();
+  await tapButton(page, 'Clear');
   await captureScreen(page, 'home/record-not-saved');
 });
 
@@ -128,8 +127,10 @@ test('a long nickname, another time zone and denied notifications', async ({ pag
   await createMedication(page, account, baby, { active: false });
   await setPermissions(page, { notifications: 'denied' });
   await page.goto('/medications');
-  await waitForHeading(page, 'Today');
-  await captureScreen(page, 'medications/banners', { height: 1450 });
+  await expect(getHeading(page, 'Today')).toBeVisible();
+  await captureScreen(page, 'medications/banners', { height: 1550 });
+  await tapButton(page, /Not checked against/);
+  await captureScreen(page, 'medications/detail-free-text', { text: 'History' });
 });
 
 test('reminder settings and a delivered reminder', async ({ page }) => {
@@ -146,17 +147,19 @@ test('reminder settings and a delivered reminder', async ({ page }) => {
 
 test('states without a schedule', async ({ page }) => {
   await page.goto('/medications');
-  await waitForHeading(page, 'Keep track of every dose');
+  await expect(getHeading(page, 'Keep track of every dose')).toBeVisible();
   await captureScreen(page, 'medications/guest', { height: 600 });
   await createBaby(page, await signInAsNewUser(page));
   await stallApi(page, '/dose-');
   await page.goto('/medications');
-  await expect(page.getByRole('radio', { name: 'Bean' })).toBeVisible();
+  await expect(page.getByText('For Bean')).toBeVisible();
   await captureScreen(page, 'medications/loading', { height: 600 });
-  await waitForHeading(page, 'You’re offline');
+  await expect(getHeading(page, 'You’re offline')).toBeVisible();
   await captureScreen(page, 'medications/error', { height: 600 });
   await reconnectApi(page);
   await page.reload();
-  await waitForHeading(page, 'No medications yet');
+  await expect(getHeading(page, 'No medications yet')).toBeVisible();
   await captureScreen(page, 'medications/empty', { height: 600 });
+  await page.goto('/medications/removed');
+  await captureScreen(page, 'medications/removed', { text: 'has been removed', height: 600 });
 });

@@ -1,5 +1,6 @@
 import { createBaby, signInAsNewUser } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, getHeading, tapButton, tapRadio } from '../support/controls';
 import { disconnectApi, stallApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { openResults, openSymptomStep, pickSymptoms, searchSymptoms } from '../support/symptoms';
@@ -8,7 +9,7 @@ const showResults = async (page, ageLabel, ...symptomNames) => {
   await openSymptomStep(page, ageLabel);
   await pickSymptoms(page, ...symptomNames);
   await openResults(page);
-  await expect(page.getByRole('heading', { name: 'Possible causes', exact: true })).toBeVisible();
+  await expect(getHeading(page, 'Possible causes')).toBeVisible();
 };
 
 test('Symptom steps as a guest', async ({ page }) => {
@@ -16,18 +17,18 @@ test('Symptom steps as a guest', async ({ page }) => {
   await expect(page.getByText('Step 1 of 2')).toBeVisible();
   await captureScreen(page, 'symptoms/age');
 
-  await page.getByRole('radio', { name: '0–3 months' }).click();
+  await tapRadio(page, '0–3 months');
   await expect(page.getByText('Common at this age')).toBeVisible();
   await captureScreen(page, 'symptoms/nothing-picked');
 
   await pickSymptoms(page, 'Fever', 'Poor feeding or eating less');
   await captureScreen(page, 'symptoms/red-flag');
 
-  await page.getByRole('button', { name: 'Get help' }).click();
+  await tapButton(page, 'Get help');
   await captureScreen(page, 'symptoms/get-help');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await tapButton(page, 'Close');
 
-  await page.getByRole('button', { name: /^Breathing/ }).click();
+  await tapButton(page, /^Breathing/);
   await page.getByRole('checkbox', { name: /^Choking/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'symptoms/body-area');
 });
@@ -39,13 +40,13 @@ test('Symptom steps with baby profiles', async ({ page }) => {
   await createBaby(page, account, { nickname: 'Otto', ageDays: 1500 });
   await page.goto('/symptoms');
 
-  await page.getByRole('radio', { name: 'Otto' }).click();
+  await tapRadio(page, 'Otto');
   await captureScreen(page, 'symptoms/age-over-four');
 
-  await page.getByRole('radio', { name: nickname }).click();
+  await tapRadio(page, nickname);
   await captureScreen(page, 'symptoms/age-preselected');
 
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await tapButton(page, 'Continue');
   for (let index = 0; index < 8; index += 1) await page.getByRole('checkbox').nth(index).click();
   await pickSymptoms(page, 'Seizure');
   await captureScreen(page, 'symptoms/ninth-pick');
@@ -64,7 +65,7 @@ test('Results of an emergency', async ({ page }) => {
   await showResults(page, '0–3 months', 'Fever', 'Poor feeding or eating less');
   await captureScreen(page, 'symptoms/results-emergency');
 
-  await page.getByRole('button', { name: 'Start a new check' }).scrollIntoViewIfNeeded();
+  await getButton(page, 'Start a new check').scrollIntoViewIfNeeded();
   await captureScreen(page, 'symptoms/results-scrolled');
 
   await showResults(page, '1–3 years', 'Swallowed a battery', 'Swallowed a household product');
@@ -94,22 +95,19 @@ test('Symptom checker without a connection', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Fever', exact: true }).click();
   await captureScreen(page, 'symptoms/offline');
 
+  await page.getByRole('searchbox').fill('rash');
+  await captureScreen(page, 'symptoms/search-offline', { text: 'Search needs exact spelling' });
+  await tapButton(page, 'Clear search');
+
   await openResults(page);
-  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await expect(getHeading(page, 'You’re offline')).toBeVisible();
   await captureScreen(page, 'symptoms/results-offline');
 });
 
 test('Symptom checker on a first launch without a connection', async ({ page }) => {
-  await disconnectApi(page);
+  await stallApi(page);
   await openSymptomStep(page, '0–3 months');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'symptoms/loading');
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'symptoms/offline-first-launch');
-});
-
-test('Emergency help', async ({ page }) => {
-  await page.goto('/emergency');
-  for (const topic of ['Danger signs', 'Choking', 'CPR', 'Poison']) {
-    await page.getByRole('radio', { name: topic }).click();
-    await captureScreen(page, `emergency/${topic.toLowerCase().replace(' ', '-')}`);
-  }
 });

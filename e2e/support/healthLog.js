@@ -1,15 +1,16 @@
+import { tapButton } from './controls';
+
 export const typeTemperature = async (page, text) => {
-  await page.getByRole('button', { name: 'Add temperature' }).click();
+  await tapButton(page, 'Add temperature');
   await page.getByRole('textbox', { name: 'temperature' }).fill(text);
 };
 
-export const saveTemperature = (page) =>
-  page.getByRole('button', { name: 'Save', exact: true }).click();
+export const saveTemperature = (page) => tapButton(page, 'Save');
 
 /** Returns the tab in which the fake PDF service opens the summary. */
 export const shareSummary = async (page) => {
   const popup = page.waitForEvent('popup');
-  await page.getByRole('button', { name: 'Share PDF' }).click();
+  await tapButton(page, 'Share PDF');
   const summaryPage = await popup;
   await summaryPage.waitForLoadState();
   return summaryPage;

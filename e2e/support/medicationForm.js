@@ -1,4 +1,4 @@
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton, tapButton, tapRadio } from './controls';
 
 /** Types `name`, and picks the first suggestion that starts with it. */
 export const pickDrug = async (page, name) => {
@@ -9,20 +9,20 @@ export const pickDrug = async (page, name) => {
 };
 
 export const pickStrength = async (page, strength) => {
-  await getButton(page, /^Strength/).click();
-  await page.getByRole('radio', { name: strength }).click();
+  await tapButton(page, /^Strength/);
+  await tapRadio(page, strength);
 };
 
 /** Raises the frequency from its default of once a day. Two times are 08:00 and 20:00. */
 export const setTimesPerDay = async (page, timeCount) => {
   for (let count = 1; count < timeCount; count += 1) {
-    await getButton(page, 'More times a day').click();
+    await tapButton(page, 'More times a day');
   }
 };
 
 export const reviewAmount = async (page, amount) => {
   await page.getByLabel('Amount per dose').fill(amount);
-  await getButton(page, 'Review').click();
+  await tapButton(page, 'Review');
 };
 
-export const saveMedication = (page) => getButton(page, 'Save medication').click();
+export const saveMedication = (page) => tapButton(page, 'Save medication');

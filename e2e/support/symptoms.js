@@ -1,14 +1,16 @@
+import { tapButton, tapRadio } from './controls';
+
 export const openSymptomStep = async (page, ageLabel) => {
   await page.goto('/symptoms');
-  await page.getByRole('radio', { name: ageLabel }).click();
+  await tapRadio(page, ageLabel);
 };
 
 export const searchSymptoms = async (page, text) => {
-  const response = page.waitForResponse(
-    (each) => new URL(each.url()).searchParams.get('q') === text,
+  const searchResponse = page.waitForResponse(
+    (response) => new URL(response.url()).searchParams.get('q') === text,
   );
   await page.getByRole('searchbox', { name: 'Search symptoms' }).fill(text);
-  await response;
+  await searchResponse;
 };
 
 /** Searches for each of `names` and picks the symptom of exactly that name. */
@@ -19,4 +21,4 @@ export const pickSymptoms = async (page, ...names) => {
   }
 };
 
-export const openResults = (page) => page.getByRole('button', { name: 'See results' }).click();
+export const openResults = (page) => tapButton(page, 'See results');
