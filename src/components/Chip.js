@@ -11,10 +11,12 @@ const Chip = ({
   accessibilityLabel = label,
   role = 'button',
   icon,
+  iconColor,
   trailingIcon,
   isSelected = false,
   maxWidth,
   onPress,
+  style,
 }) => {
   const { colors } = useTheme();
   const contentColor = isSelected ? 'onPrimary' : 'text';
@@ -28,10 +30,10 @@ const Chip = ({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, colorStyle, maxWidth && { maxWidth }]}
+      style={[styles.chip, colorStyle, maxWidth && { maxWidth }, style]}
     >
       <>
-        {icon && <AppIcon name={icon} color={contentColor} size={18} />}
+        {icon && <AppIcon name={icon} color={iconColor ?? contentColor} size={18} />}
         <AppText
           variant="label"
           color={contentColor}

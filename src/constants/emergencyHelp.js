@@ -3,7 +3,7 @@ import { BATTERY_HOTLINE_NUMBER, POISON_CONTROL_NUMBER } from './phoneNumbers';
 
 export const DANGER_SIGN_GROUPS = [
   {
-    title: 'Call 911',
+    title: 'Call 911 for any of these',
     icon: 'phone-alert',
     tone: 'danger',
     signs: [
@@ -17,7 +17,7 @@ export const DANGER_SIGN_GROUPS = [
     ],
   },
   {
-    title: 'Go to the ER now',
+    title: 'Go to the ER now for any of these',
     icon: 'hospital-building',
     tone: 'warning',
     signs: [
@@ -35,6 +35,7 @@ export const DANGER_SIGN_GROUPS = [
 export const HOTLINES = [
   {
     title: 'Medicine, chemical or plant',
+    icon: 'bottle-tonic-skull',
     name: 'Poison Control',
     phoneNumber: POISON_CONTROL_NUMBER,
     instruction:
@@ -42,6 +43,7 @@ export const HOTLINES = [
   },
   {
     title: 'Battery or unknown object',
+    icon: 'battery-alert',
     name: 'the battery hotline',
     phoneNumber: BATTERY_HOTLINE_NUMBER,
     instruction:
@@ -65,6 +67,8 @@ const SWITCH_TO_CPR = {
   title: 'Start CPR if they stop responding',
   detail: 'Begin with chest pushes. Look in the mouth for the object before you give breaths.',
 };
+
+const COMPRESSION_RATE = '100 to 120 a minute';
 
 const CALL_FOR_CPR = {
   title: 'Call 911 on speaker',
@@ -120,7 +124,8 @@ export const FIRST_AID_STEPS = {
       {
         title: 'Push on the chest 30 times',
         detail:
-          'Lay your baby face up on a firm surface. Push on the breastbone, just below the nipple line, with the heel of one hand or with both thumbs and your hands around the chest. Go 1½ inches (4 cm) deep, 100 to 120 times a minute, and let the chest come back up each time.',
+          'Lay your baby face up on a firm surface. Push on the breastbone, just below the nipple line, with the heel of one hand or with both thumbs and your hands around the chest. Let the chest come back up each time.',
+        figures: ['1½ inches (4 cm) deep', COMPRESSION_RATE],
       },
       {
         title: 'Give 2 gentle breaths',
@@ -138,7 +143,8 @@ export const FIRST_AID_STEPS = {
       {
         title: 'Push on the chest 30 times',
         detail:
-          'Lay your child face up on a firm surface. Use the heel of one hand, or two hands, on the center of the chest. Push 2 inches (5 cm) deep, 100 to 120 times a minute, and let the chest come back up each time.',
+          'Lay your child face up on a firm surface. Push on the center of the chest with the heel of one hand, or with two hands. Let the chest come back up each time.',
+        figures: ['2 inches (5 cm) deep', COMPRESSION_RATE],
       },
       {
         title: 'Give 2 breaths',

@@ -1,19 +1,17 @@
 import { DANGER_SIGN_GROUPS } from '../../constants/emergencyHelp';
+import AdviceCard from '../AdviceCard';
 import AppText from '../AppText';
-import Card from '../Card';
 import DividedRows from '../DividedRows';
-import ListRow from '../ListRow';
 
 const DangerSigns = () =>
   DANGER_SIGN_GROUPS.map(({ title, icon, tone, signs }) => (
-    <Card key={title}>
-      <ListRow icon={icon} tone={tone} title={title} subtitle="For any one of these" />
+    <AdviceCard key={title} title={title} icon={icon} tone={tone}>
       <DividedRows>
         {signs.map((sign) => (
           <AppText key={sign}>{sign}</AppText>
         ))}
       </DividedRows>
-    </Card>
+    </AdviceCard>
   ));
 
 export default DangerSigns;

@@ -25,7 +25,7 @@ const FirstAidCard = ({ topic, ageGroup, onChangeAgeGroup, children }) => {
         onChange={onChangeAgeGroup}
       />
       <DividedRows>
-        {FIRST_AID_STEPS[topic][ageGroup].map(({ title, detail }, index) => (
+        {FIRST_AID_STEPS[topic][ageGroup].map(({ title, figures = [], detail }, index) => (
           <View key={title} accessible style={styles.step}>
             <View style={[styles.number, { backgroundColor: colors.dangerContainer }]}>
               <AppText variant="cardTitle" color="danger" align="center">
@@ -34,6 +34,11 @@ const FirstAidCard = ({ topic, ageGroup, onChangeAgeGroup, children }) => {
             </View>
             <View style={styles.text}>
               <AppText variant="cardTitle">{title}</AppText>
+              {figures.map((figure) => (
+                <AppText key={figure} variant="bodyStrong" color="danger">
+                  {figure}
+                </AppText>
+              ))}
               <AppText>{detail}</AppText>
             </View>
           </View>

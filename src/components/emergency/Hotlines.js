@@ -6,9 +6,9 @@ import Card from '../Card';
 import SectionHeader from '../SectionHeader';
 
 const Hotlines = () =>
-  HOTLINES.map(({ title, name, phoneNumber, instruction }) => (
+  HOTLINES.map(({ title, icon, name, phoneNumber, instruction }) => (
     <Card key={title}>
-      <SectionHeader title={title} />
+      <SectionHeader title={title} icon={icon} tone="danger" />
       <AppText>{instruction}</AppText>
       <AppButton
         icon="phone"

@@ -4,6 +4,9 @@ import Chip from '../Chip';
 import ChipGroup from '../ChipGroup';
 import SectionHeader from '../SectionHeader';
 
+const RED_FLAG_ICON = { icon: 'alert', iconColor: 'danger' };
+const ADD_ICON = { icon: 'plus', iconColor: 'primary' };
+
 const FollowUpCard = ({ symptoms, ageBand, onAdd }) => (
   <Card>
     <SectionHeader title="Do you also see…" />
@@ -13,7 +16,7 @@ const FollowUpCard = ({ symptoms, ageBand, onAdd }) => (
           key={symptom.id}
           label={symptom.name}
           accessibilityLabel={`Add ${symptom.name}`}
-          icon={findRedFlag(symptom, ageBand) ? 'alert' : 'plus'}
+          {...(findRedFlag(symptom, ageBand) ? RED_FLAG_ICON : ADD_ICON)}
           onPress={() => onAdd(symptom)}
         />
       ))}

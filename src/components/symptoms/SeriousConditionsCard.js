@@ -8,9 +8,7 @@ import SectionHeader from '../SectionHeader';
 const SeriousConditionsCard = ({ matches, symptoms, onOpen }) => (
   <Card>
     <SectionHeader title="Less likely, but serious" />
-    <AppText variant="secondary">
-      Something you picked can also be a sign of these. Open one to see what to watch for.
-    </AppText>
+    <AppText variant="secondary">Open each one to see what to watch for.</AppText>
     <DividedRows>
       {matches.map((match) => (
         <ListRow

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Chip from '../Chip';
 
@@ -8,7 +9,12 @@ const SymptomChip = ({ symptom, isSelected, onChange }) => (
     label={symptom.name}
     isSelected={isSelected}
     onPress={() => onChange(symptom, !isSelected)}
+    style={styles.chip}
   />
 );
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+});
 
 export default memo(SymptomChip);

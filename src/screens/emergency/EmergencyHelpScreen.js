@@ -32,29 +32,27 @@ const EmergencyHelpScreen = ({ navigation, route: { params } }) => {
   return (
     <Screen
       title="Emergency help"
-      pinned={
+      footer={
         <CompactEmergencyBanner
           title="Can’t breathe, turning blue or won’t wake?"
           action={{ label: 'Call 911', onPress: () => callPhoneNumber(EMERGENCY_NUMBER) }}
         />
       }
-      footer={
+    >
+      <ScreenScrollView key={topic}>
         <ButtonRow>
           <AppButton
-            variant="tonal"
+            variant="dangerOutlined"
             label="Poison Control"
             accessibilityLabel="Call Poison Control"
             onPress={() => callPhoneNumber(POISON_CONTROL_NUMBER)}
           />
           <AppButton
-            variant="tonal"
+            variant="dangerOutlined"
             label="Nearest ER"
             onPress={() => navigation.navigate('NearestEr')}
           />
         </ButtonRow>
-      }
-    >
-      <ScreenScrollView key={topic}>
         <SegmentedChoice
           background="surface"
           label="Topic"

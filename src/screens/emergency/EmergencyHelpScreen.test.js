@@ -49,7 +49,8 @@ describe('opened from Home without a connection', () => {
 });
 
 test('the emergency banner opens the CPR steps for the age of the check', async () => {
-  apiServer.tables.symptoms = [buildSymptom({ redFlags: [buildRedFlag({ ageBand: '1-3y' })] })];
+  const redFlags = [buildRedFlag({ ageBand: '1-3y', firstAction: 'call_911' })];
+  apiServer.tables.symptoms = [buildSymptom({ redFlags })];
   await openSymptomStep('1–3 years');
   await pickSymptoms('Cough');
   await pressButton('Get help');

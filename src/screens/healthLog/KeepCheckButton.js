@@ -89,6 +89,7 @@ const KeepCheckButton = ({ check, ageBand, symptoms }) => {
   return (
     <>
       <AppButton
+        variant="outlined"
         icon="notebook-plus-outline"
         label={`Keep in ${candidates.length === 1 ? `${candidates[0].nickname}’s` : 'the'} health log`}
         onPress={() =>

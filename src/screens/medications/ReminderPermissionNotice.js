@@ -19,7 +19,7 @@ const ReminderPermissionNotice = () => {
         tone="warning"
         icon="bell-off"
         title="Reminders are off"
-        message="Tendling can’t remind you about doses until you allow its notifications."
+        message="Allow notifications to be reminded of each dose. Until then, check the schedule."
         action={
           permissions.permission === 'denied'
             ? { label: 'Open settings', onPress: openAppSettings }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import ScreenScrollView from '../../components/ScreenScrollView';
-import EmergencyAlerts from '../../components/symptoms/EmergencyAlerts';
 import { SPACING } from '../../constants/layout';
+import EmergencyInstructions from './EmergencyInstructions';
 import PinnedEmergencyBanner from './PinnedEmergencyBanner';
 
 // About where the title and the instruction of the full banner have left the screen.
@@ -13,6 +14,7 @@ const PINNING_OFFSET = 120;
 /** Shows `alerts` above `children`, and keeps a compact banner on top once they scroll away. */
 const AlertScrollView = ({ alerts, children }) => {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasAlerts = alerts.length > 0;
 
@@ -22,16 +24,11 @@ const AlertScrollView = ({ alerts, children }) => {
         scrollEventThrottle={32}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > PINNING_OFFSET)}
       >
-        {hasAlerts && (
-          <EmergencyAlerts
-            alerts={alerts}
-            onOpenNearestEr={() => navigation.navigate('NearestEr')}
-          />
-        )}
+        {hasAlerts && <EmergencyInstructions alerts={alerts} onNavigate={navigation.navigate} />}
         {children}
       </ScreenScrollView>
       {hasAlerts && isScrolled && (
-        <View style={styles.overlay}>
+        <View style={[styles.overlay, { backgroundColor: colors.emergency }]}>
           <PinnedEmergencyBanner alerts={alerts} />
         </View>
       )}
@@ -40,7 +37,7 @@ const AlertScrollView = ({ alerts, children }) => {
 };
 
 const styles = StyleSheet.create({
-  overlay: { left: SPACING.lg, position: 'absolute', right: SPACING.lg, top: 0 },
+  overlay: { left: 0, paddingHorizontal: SPACING.xs, position: 'absolute', right: 0, top: 0 },
 });
 
 export default AlertScrollView;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
@@ -7,6 +8,7 @@ import StatePanel from '../../components/StatePanel';
 import ConditionMatchCard from '../../components/symptoms/ConditionMatchCard';
 import FollowUpCard from '../../components/symptoms/FollowUpCard';
 import SeriousConditionsCard from '../../components/symptoms/SeriousConditionsCard';
+import { SPACING } from '../../constants/layout';
 import { useSymptomSelection } from '../../context/SymptomSelectionContext';
 import { useSymptomListQuery } from '../../hooks/symptoms';
 import { NOT_A_DIAGNOSIS } from '../../utils/careText';
@@ -16,7 +18,7 @@ import KeepCheckButton from '../healthLog/KeepCheckButton';
 const LEADING_RESULT_COUNT = 3;
 
 /** Everything on the Results screen that follows the overall care level. */
-const CheckDetails = ({ check }) => {
+const CheckDetails = ({ check, onOpenCondition }) => {
   const navigation = useNavigation();
   const { ageBand, checkedSymptoms, isSelected, setSelected, startCheck } = useSymptomSelection();
   const { data: allSymptoms = [] } = useSymptomListQuery();
@@ -25,26 +27,26 @@ const CheckDetails = ({ check }) => {
     .map(({ id }) => allSymptoms.find((symptom) => symptom.id === id))
     .filter((symptom) => symptom && !isSelected(symptom));
 
-  const openCondition = ({ conditionId }) => navigation.navigate('Condition', { conditionId });
-
   const renderMatch = (match) => (
     <ConditionMatchCard
       key={match.conditionId}
       match={match}
       symptoms={checkedSymptoms}
-      onPress={() => openCondition(match)}
+      onPress={() => onOpenCondition(match)}
     />
   );
 
   return (
     <>
-      <SectionHeader title="Possible causes" />
-      <AppText variant="secondary">{NOT_A_DIAGNOSIS}</AppText>
+      <View style={styles.heading}>
+        <SectionHeader title="Possible causes" />
+        <AppText variant="secondary">{NOT_A_DIAGNOSIS}</AppText>
+      </View>
       {results.length === 0 && (
         <StatePanel
           illustration="search"
           title="No close match"
-          message="That doesn’t mean nothing is wrong. You can also check again with only the symptoms that worry you most."
+          message="That doesn’t mean nothing is wrong. Try only the symptoms that worry you most."
           action={{ label: 'Change symptoms', variant: 'tonal', onPress: navigation.goBack }}
         />
       )}
@@ -53,7 +55,7 @@ const CheckDetails = ({ check }) => {
         <SeriousConditionsCard
           matches={omittedSeriousConditions}
           symptoms={checkedSymptoms}
-          onOpen={openCondition}
+          onOpen={onOpenCondition}
         />
       )}
       {followUpSymptoms.length > 0 && (
@@ -70,5 +72,9 @@ const CheckDetails = ({ check }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs, marginTop: SPACING.sm },
+});
 
 export default CheckDetails;

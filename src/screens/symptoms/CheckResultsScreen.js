@@ -3,6 +3,7 @@ import PageSkeleton from '../../components/PageSkeleton';
 import RoundButton from '../../components/RoundButton';
 import Screen from '../../components/Screen';
 import CareAdviceCard from '../../components/symptoms/CareAdviceCard';
+import { AGE_BANDS } from '../../constants/symptoms';
 import { useSymptomSelection } from '../../context/SymptomSelectionContext';
 import { useSymptomCheckQuery } from '../../hooks/symptoms';
 import { openTab } from '../../navigation/openTab';
@@ -20,11 +21,14 @@ const CheckResultsScreen = ({ navigation }) => {
   const { data: check, error, refetch } = useSymptomCheckQuery({ ageBand, symptomIds });
   const alerts = listEmergencyAlerts({ symptoms, ageBand, check });
 
+  const openCondition = ({ conditionId }) => navigation.navigate('Condition', { conditionId });
+
   const shareCheck = () =>
     shareText(formatCheckSummary({ check, alerts, ageBand, symptoms: checkedSymptoms }));
 
   return (
     <Screen
+      overline={ageBand && `Age ${AGE_BANDS[ageBand].label}`}
       title="Results"
       actions={check && <RoundButton icon="share-variant" label="Share" onPress={shareCheck} />}
     >
@@ -42,11 +46,12 @@ const CheckResultsScreen = ({ navigation }) => {
             <CareAdviceCard
               check={check}
               onFindDoctor={() => openTab(navigation, 'Doctors', { specialty: 'pediatrician' })}
+              onOpenCondition={openCondition}
             />
             <EmergencySignsNotice signs={check.emergencySigns} />
           </>
         )}
-        {check && <CheckDetails check={check} />}
+        {check && <CheckDetails check={check} onOpenCondition={openCondition} />}
       </AlertScrollView>
     </Screen>
   );

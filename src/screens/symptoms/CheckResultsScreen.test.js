@@ -112,6 +112,15 @@ test('opens the page of a condition', async () => {
   expect(await screen.findByText(buildCondition().summary)).toBeOnTheScreen();
 });
 
+test('self-care advice opens the care of the best match', async () => {
+  apiServer.tables.conditions.push(buildCondition());
+  await openResults({ careLevel: 'self_care', urgency: null });
+
+  await pressButton('How to help at home');
+
+  expect(await screen.findByText(buildCondition().treatments)).toBeOnTheScreen();
+});
+
 test('shares the result as text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   await openResults();

@@ -2,17 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import AppButton from '../../components/AppButton';
 import BottomSheet from '../../components/BottomSheet';
-import ButtonRow from '../../components/ButtonRow';
 import CompactEmergencyBanner from '../../components/symptoms/CompactEmergencyBanner';
-import EmergencyAlerts from '../../components/symptoms/EmergencyAlerts';
-import { useSymptomSelection } from '../../context/SymptomSelectionContext';
+import EmergencyInstructions from './EmergencyInstructions';
 
 /** The title of the most urgent of `alerts`, which opens all their instructions. */
 const PinnedEmergencyBanner = ({ alerts }) => {
   const navigation = useNavigation();
-  const { ageBand } = useSymptomSelection();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const openSheet = () => {
@@ -33,19 +29,7 @@ const PinnedEmergencyBanner = ({ alerts }) => {
       />
       {isSheetOpen && (
         <BottomSheet title="What to do now" onDismiss={() => setIsSheetOpen(false)}>
-          <EmergencyAlerts alerts={alerts} onOpenNearestEr={() => openScreen('NearestEr')} />
-          <ButtonRow>
-            <AppButton
-              variant="tonal"
-              label="Choking steps"
-              onPress={() => openScreen('EmergencyHelp', { topic: 'choking', ageBand })}
-            />
-            <AppButton
-              variant="tonal"
-              label="CPR steps"
-              onPress={() => openScreen('EmergencyHelp', { topic: 'cpr', ageBand })}
-            />
-          </ButtonRow>
+          <EmergencyInstructions alerts={alerts} onNavigate={openScreen} />
         </BottomSheet>
       )}
     </>

@@ -49,6 +49,7 @@ const SymptomBrowser = ({ bandSymptoms, header }) => {
         </Card>
       )}
       <Card>
+        <SectionHeader title="By body area" />
         <DividedRows>
           {sections.map(({ area, symptoms }) => (
             <BodyAreaSection

@@ -34,6 +34,7 @@ const SymptomStepScreen = ({ navigation }) => {
 
   const alerts = listEmergencyAlerts({ symptoms, ageBand });
   const isSearching = searchText.trim() !== '';
+  const isStale = listQuery.isError || !isOnline;
   const symptomCount = checkedSymptoms.length;
 
   return (
@@ -89,7 +90,7 @@ const SymptomStepScreen = ({ navigation }) => {
           {() => (
             <SymptomBrowser
               bandSymptoms={bandSymptoms}
-              header={(listQuery.isError || !isOnline) && <EmergencyHelpButton />}
+              header={isStale && alerts.length === 0 && <EmergencyHelpButton />}
             />
           )}
         </QueryView>
