@@ -7,6 +7,7 @@ from itertools import chain
 
 from conditions.search.clauses import ClauseSplitter
 from conditions.search.mentions import MentionIndex
+from conditions.search.patterns import find_pattern_ids
 from conditions.search.postings import build_phrase, build_postings
 from conditions.search.query import QueryTerm, parse_clauses
 from conditions.search.reassurance import BODY_PART_TERMS
@@ -60,16 +61,18 @@ def find_best_id(scores: dict[str, float]) -> str:
 class SearchIndex:
     def __init__(self, documents: Sequence[Document], *, other_valid_words: Iterable[str]) -> None:
         self.common_ids = {document.id for document in documents if document.is_common}
-        self.ids_by_exact_text: dict[str, list[str]] = defaultdict(list)
+        self.ids_by_exact_text: dict[str, tuple[str, ...]] = defaultdict(tuple)
         word_counts = Counter(list_lexicon_words())
         phrases = []
         for document in documents:
+            # Its texts share this tuple, which takes less memory than a list for each.
+            own_ids = (document.id,)
             for text, weight in document.list_weighted_texts():
                 words = split_words(text)
                 word_counts.update(words)
                 phrases.append(build_phrase(document_id=document.id, words=words, weight=weight))
                 if words and weight > CONTEXT_WEIGHT:
-                    self.ids_by_exact_text[" ".join(words)].append(document.id)
+                    self.ids_by_exact_text[" ".join(words)] += own_ids
         self.vocabulary = Vocabulary(
             words=word_counts.elements(), other_valid_words=other_valid_words
         )
@@ -103,12 +106,12 @@ class SearchIndex:
     ) -> list[str]:
         """Return those of `allowed_ids` whose document matches `text`, best first.
 
-        One of `urgent_ids`, a subset of `allowed_ids`, is first if `text` contains its phrase.
+        `urgent_ids` is a subset of `allowed_ids`. Those with a phrase or pattern in `text` lead.
         """
         clauses = self.clause_splitter.split_text(text)
         queries = parse_clauses(clauses, self.vocabulary)
         relevances = self.score_clauses(queries, urgent_ids)
-        exact_ids = self.ids_by_exact_text.get(" ".join(chain(*clauses)), [])
+        exact_ids = self.ids_by_exact_text.get(" ".join(chain(*clauses)), ())
         scores = {
             document_id: relevances.get(document_id, 0)
             + COMMON_BONUS * (document_id in self.common_ids)
@@ -117,9 +120,14 @@ class SearchIndex:
         }
         min_score = max(MIN_SCORE, MIN_FRACTION_OF_BEST_SCORE * max(scores.values(), default=0))
         hit_ids = sort_ids({each: score for each, score in scores.items() if score >= min_score})
-        best_id = hit_ids[0] if hit_ids else ""
-        if exact_ids or best_id in urgent_ids:
+        if exact_ids or not urgent_ids:
+            return hit_ids
+        corrected_clauses = [list(map(self.vocabulary.correct_spelling, each)) for each in clauses]
+        pattern_ids = find_pattern_ids(corrected_clauses).intersection(urgent_ids)
+        best_pattern_id = find_best_id({each: scores.get(each, 0) for each in pattern_ids})
+        best_id = best_pattern_id or next(iter(hit_ids), "")
+        if not pattern_ids and best_id in urgent_ids:
             return hit_ids
         mentioned_ids = self.mention_index.find_urgent_ids(queries, urgent_ids, best_id=best_id)
-        first_ids = sort_ids({each: scores.get(each, 0) for each in mentioned_ids})
+        first_ids = sort_ids({each: scores.get(each, 0) for each in pattern_ids | mentioned_ids})
         return list(dict.fromkeys([*first_ids, *hit_ids]))

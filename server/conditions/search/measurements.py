@@ -59,13 +59,17 @@ OXYGEN_PATTERN = re.compile(
     r" (?P<percent>[5-9]\d|100)\b"
 )
 FAST_RATE_PATTERN = re.compile(r"\b(?:[5-9]\d|1\d\d) (?:times|(breaths)) (?:a|per) min\w*")
+DOSE_UNIT_PATTERN = re.compile(r"(?<=\d)(?=(?:mls?|mg|mcg|cc|tsp|tbsp)\b)")
+DOSE_MULTIPLE_PATTERN = re.compile(
+    rf"\b{NUMBER} ?(?:times|x) (?=as much|(?:the|his|her) (?:\w+ )?(?:dos|amount))"
+)
 COUNT_PATTERN = re.compile(rf"\b{NUMBER} ?(?:times|x)\b(?: (?:a|an|per) (?:day|hour|night))?")
 DURATION_PATTERN = re.compile(rf"\b{NUMBER}[ +-]*(?:of |or more |whole |full )?{UNIT}\b")
 DAY_NUMBER_PATTERN = re.compile(r"\b(?P<unit>day) (?P<number>\d{1,2})\b(?![.,]\d)")
 TEMPERATURE_PATTERN = re.compile(
     r"(?:\b(?:(?P<above>over|above|(?:more|higher) than)|(?P<below>under|below|less than)) )?"
     r"(?<![\d.])(?P<number>(?:3[3-9]|4[0-3]|9\d|10\d)(?:[.,]\d+)?)(?!\d)"
-    r"(?! ?(?:min|sec|breath|beat|lb|pound|oz|ounce|ml|%))"
+    r"(?! ?(?:min|sec|breath|beat|lb|pound|oz|ounce|ml|mg|%))"
     r"(?: ?(?:°|º|deg(?:rees?)?))?(?: ?(?:f|c|fahrenheit|celsius)\b)?"
 )
 
@@ -108,6 +112,8 @@ def replace_measurements(text: str) -> str:
         text = age_pattern.sub("", text)
     text = OXYGEN_PATTERN.sub(replace_oxygen_reading, text)
     text = FAST_RATE_PATTERN.sub(r"fast \1", text)
+    text = DOSE_UNIT_PATTERN.sub(" ", text)
+    text = DOSE_MULTIPLE_PATTERN.sub("double ", text)
     text = COUNT_PATTERN.sub(replace_count, text)
     text = DURATION_PATTERN.sub(replace_duration, text)
     text = DAY_NUMBER_PATTERN.sub(replace_duration, text)

@@ -23,12 +23,12 @@ class Mention:
 
 class MentionIndex:
     def __init__(self, phrases: Iterable[Phrase]) -> None:
-        self.phrases_by_term_set: dict[Terms, list[Phrase]] = defaultdict(list)
+        self.phrases_by_term_set: dict[Terms, tuple[Phrase, ...]] = defaultdict(tuple)
         # A document is listed once for each of its phrases that has the term.
         self.document_ids_by_term: dict[str, list[str]] = defaultdict(list)
         for phrase in phrases:
             if not MODIFIER_TERMS.issuperset(phrase.terms):
-                self.phrases_by_term_set[phrase.terms].append(phrase)
+                self.phrases_by_term_set[phrase.terms] += (phrase,)
             for term in phrase.terms:
                 self.document_ids_by_term[term].append(phrase.document_id)
 

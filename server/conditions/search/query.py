@@ -3,7 +3,11 @@
 from dataclasses import dataclass
 
 from conditions.search.negation import NEGATION, NEGATION_WORDS, find_denied_terms
-from conditions.search.reassurance import extract_reported_terms, is_reassurance
+from conditions.search.reassurance import (
+    extract_reported_terms,
+    is_reassurance,
+    remove_routine_dose,
+)
 from conditions.search.terms import MODIFIER_TERMS, RELATED_TERMS, extract_terms
 from conditions.search.vocabulary import Vocabulary
 
@@ -97,10 +101,10 @@ def parse_clauses(clauses: list[list[str]], vocabulary: Vocabulary) -> list[list
         return []
     *complete_clauses, last_clause = clauses
     queries = [
-        parse_complete_clause(words, vocabulary)
+        parse_complete_clause(remove_routine_dose(words), vocabulary)
         for words in complete_clauses
         if not is_reassurance(words)
     ]
     if not is_reassurance(last_clause):
-        queries.append(parse_last_clause(last_clause, vocabulary))
+        queries.append(parse_last_clause(remove_routine_dose(last_clause), vocabulary))
     return [query for query in queries if query]

@@ -5,6 +5,7 @@ Only the words that the lexicon lists are discarded, so an unlisted danger sign 
 
 import re
 
+from conditions.search.measurements import DURATION_WORDS
 from conditions.search.negation import NEGATION
 from conditions.search.terms import LEXICON, extract_terms, stem_words
 
@@ -17,6 +18,11 @@ NEGATION_SCOPE_LENGTH = 3
 BODY_PART_TERMS = stem_words(LEXICON["body_parts"])
 NEUTRAL_TERMS = frozenset(
     [*BODY_PART_TERMS, *stem_words(LEXICON["body_functions"]), *extract_terms(sorted(NORMAL_WORDS))]
+)
+DOSING_WORDS = frozenset(LEXICON["dosing_words"].split())
+ROUTINE_MEDICINE_TERMS = frozenset(stem_words(LEXICON["routine_medicines"]))
+ROUTINE_DOSE_TERMS = ROUTINE_MEDICINE_TERMS.union(
+    stem_words(LEXICON["routine_dose_words"]), DURATION_WORDS
 )
 
 BODY_PART = "|".join(BODY_PART_TERMS)
@@ -42,10 +48,25 @@ def extract_reported_terms(words: list[str]) -> list[str]:
     return DENIED_FINDING_PATTERN.sub("", " ".join(terms)).split()
 
 
+def is_routine_dose(words: list[str], terms: list[str]) -> bool:
+    return (
+        not DOSING_WORDS.isdisjoint(words)
+        and not ROUTINE_MEDICINE_TERMS.isdisjoint(terms)
+        and ROUTINE_DOSE_TERMS.issuperset(terms)
+    )
+
+
+def remove_routine_dose(words: list[str]) -> list[str]:
+    """Turn "gave Tylenol for teething" into "for teething"."""
+    dose_words = words[: words.index("for")] if "for" in words else []
+    is_routine = is_routine_dose(dose_words, extract_terms(dose_words))
+    return words[len(dose_words) :] if is_routine else words
+
+
 def is_reassurance(words: list[str]) -> bool:
-    """Return whether `words` only deny findings or say that something is normal."""
+    """Return whether `words` only deny findings or report something normal."""
     reported_terms = extract_reported_terms(words)
-    if frozenset(reported_terms) in NORMAL_PHRASES:
+    if frozenset(reported_terms) in NORMAL_PHRASES or is_routine_dose(words, reported_terms):
         return True
     if not NEUTRAL_TERMS.issuperset(reported_terms):
         return False

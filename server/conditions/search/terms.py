@@ -5,25 +5,35 @@ from collections import defaultdict
 from collections.abc import Iterable
 from functools import lru_cache
 from pathlib import Path
+from typing import Any
 
 import snowballstemmer
 import yaml
 
 from conditions.search.measurements import DURATION_WORDS, RELATED_RANGES, replace_measurements
+from conditions.search.phrase_table import PhraseTable
 from core.text_search import normalize_search_text
 
 Terms = tuple[str, ...]
 
+
+def load_yaml_files(directory: Path) -> list[dict[str, Any]]:
+    return [yaml.load(path.read_bytes(), yaml.CSafeLoader) for path in directory.glob("*.yaml")]
+
+
+LEXICON_DIRECTORY = Path(__file__).with_name("lexicon")
 # Every word of the lexicon is stemmed, so regular inflections need no entry.
 LEXICON = {
-    name: section
-    for path in Path(__file__).with_name("lexicon").glob("*.yaml")
-    for name, section in yaml.load(path.read_bytes(), yaml.CSafeLoader).items()
+    name: section for each in load_yaml_files(LEXICON_DIRECTORY) for name, section in each.items()
 }
 SHORTHAND_PATTERN = re.compile(
     rf"(?<![a-z])(?:{'|'.join(map(re.escape, LEXICON['shorthand']))})(?![a-z])"
 )
-MAX_VARIANT_WORD_COUNT = 5
+# The negation in "never been floppy like this" or "never had a seizure before" denies nothing.
+EMPHATIC_NEGATION_PATTERN = re.compile(
+    r"\b(?:never|ha(?:s|ve)(?:n['’]?t| not))(?! stop)(?=(?: \w+){1,5} like th(?:is|at)\b)"
+    r"|\bnever(?= (?:been|had|seen)(?: \w+){1,4} (?:before|this (?:bad|much|way)|(?:un)?til))"
+)
 WEAK_TERM_FACTOR = 0.4
 STRONG_TERM_FACTOR = 1.5
 
@@ -32,7 +42,7 @@ def standardize_text(text: str) -> str:
     """Return `text` in lowercase, with its shorthand expanded and its measurements replaced."""
     text = " ".join(text.lower().split())
     text = SHORTHAND_PATTERN.sub(lambda match: f" {LEXICON['shorthand'][match[0]]} ", text)
-    return replace_measurements(text)
+    return replace_measurements(EMPHATIC_NEGATION_PATTERN.sub("", text))
 
 
 def split_words(text: str) -> list[str]:
@@ -89,22 +99,18 @@ def replace_words(stems: Iterable[str]) -> Terms:
     return tuple(term for stem in stems for term in WORD_REPLACEMENTS.get(stem, (stem,)))
 
 
-EXPRESSION_REPLACEMENTS = {
-    replace_words(variant): key for variant, key in REPLACEMENTS.items() if len(variant) > 1
-}
+EXPRESSION_TABLE = PhraseTable(
+    {replace_words(variant): key for variant, key in REPLACEMENTS.items() if len(variant) > 1}
+)
 
 
-def replace_expressions(stems: Terms) -> list[str]:
-    """Replace the variants of several words from left to right, preferring the longest."""
-    terms: list[str] = []
-    while stems:
-        prefixes = (stems[:size] for size in range(MAX_VARIANT_WORD_COUNT, 1, -1))
-        variant = next((each for each in prefixes if each in EXPRESSION_REPLACEMENTS), stems[:1])
-        terms += EXPRESSION_REPLACEMENTS.get(variant, variant)
-        stems = stems[len(variant) :]
-    return terms
+def replace_equivalents(words: Iterable[str]) -> list[str]:
+    """Return the stems of `words`, with each variant replaced by its key."""
+    stems: list[str] = []
+    for stem, key in EXPRESSION_TABLE.split_stems(replace_words(map(stem_word, words))):
+        stems += [stem] if key is None else key
+    return stems
 
 
 def extract_terms(words: Iterable[str]) -> list[str]:
-    terms = replace_expressions(replace_words(map(stem_word, words)))
-    return [term for term in terms if len(term) > 1 and term not in STOP_TERMS]
+    return [term for term in replace_equivalents(words) if len(term) > 1 and term not in STOP_TERMS]

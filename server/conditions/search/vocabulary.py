@@ -8,6 +8,7 @@ from rapidfuzz.distance import OSA
 
 from conditions.search.keyboard import SPACE_BAR_NEIGHBORS, list_keystroke_variants
 from conditions.search.negation import NEGATION_WORDS
+from conditions.search.patterns import PATTERN_STEMS
 from conditions.search.terms import EVERYDAY_WORDS, stem_word
 from core.spelling import PhoneticEncoder, list_words_with_prefix
 
@@ -88,7 +89,10 @@ class Vocabulary:
         self.other_valid_words = EVERYDAY_WORDS.union(other_valid_words)
 
     def is_valid(self, word: str) -> bool:
-        return word in self.other_valid_words or stem_word(word) in self.stems
+        if word in self.other_valid_words:
+            return True
+        stem = stem_word(word)
+        return stem in self.stems or stem in PATTERN_STEMS
 
     def list_completions(self, prefix: str) -> list[str]:
         return list_words_with_prefix(self.words, prefix)

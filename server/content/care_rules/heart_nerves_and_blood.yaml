@@ -253,7 +253,7 @@
   symptom_groups:
     - [excessive-thirst, frequent-urination]
     - [fast-breathing]
-    - [vomiting, repeated-vomiting, tummy-pain, tiredness, weight-loss]
+    - [vomiting, repeated-vomiting, tummy-pain, tiredness, sleepier-than-usual, weight-loss]
   care_level: emergency
   first_action: go_to_er
   reason: >-

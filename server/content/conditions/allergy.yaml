@@ -6,7 +6,7 @@
   prevalence: uncommon
   care_level: emergency
   specialty: pediatric_allergy
-  characteristic_symptoms: [swollen-tongue]
+  characteristic_symptoms: [swollen-tongue, severe-allergic-reaction]
   general_symptoms:
     [hives, swollen-lips, reaction-after-food, bee-sting, rash-on-medicine, rash, itchy-skin,
      puffy-eyelids, vomiting, repeated-vomiting, forceful-vomiting, diarrhea, cough, wheezing,

@@ -7,7 +7,7 @@
   care_level: see_doctor
   urgency: now
   specialty: urgent_care
-  characteristic_symptoms: [animal-bite]
+  characteristic_symptoms: [animal-bite, serious-bite]
   general_symptoms:
     [minor-cut, deep-cut, heavy-bleeding, bruise, spreading-redness, swollen-glands, fever,
      local-swelling]

@@ -235,7 +235,8 @@
      shortness of breath, using neck muscles to breathe, accessory muscle use, can’t get air,
      fighting to breathe, too breathless to talk, straining to breathe, heaving to breathe,
      gulping for air, can only say one word at a time, severe wheezing, can’t finish a sentence,
-     sucking for air, silent chest, poor air entry]
+     sucking for air, silent chest, poor air entry, panting and can’t talk, breathing is very bad,
+     bad asthma attack]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -360,7 +361,7 @@
     [choking right now, something stuck in throat, can’t cough or cry, airway blocked,
      choking on food, choking on a toy, can’t make a sound, silent and can’t breathe,
      choking on a grape, food stuck in windpipe, clutching throat, needs Heimlich, gagging on a toy,
-     toy stuck in throat, gagging and can’t breathe]
+     toy stuck in throat, gagging and can’t breathe, needed back blows]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

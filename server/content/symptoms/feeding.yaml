@@ -12,7 +12,8 @@
      slow to feed, not drinking much, anorexia, poor oral intake, eating or drinking less,
      reduced feeding, feeding poorly, won’t touch food, appetite is down, off his milk,
      pushes food away, less interested in the bottle, picking at food, eats only a little,
-     not nursing well, won’t finish feeds, doesn’t want to eat, feeding badly, weak appetite]
+     not nursing well, won’t finish feeds, doesn’t want to eat, feeding badly, weak appetite,
+     drank fewer mL than usual]
 
 - id: refusing-feeds
   name: Refusing to feed or drink

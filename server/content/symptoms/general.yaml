@@ -281,7 +281,7 @@
     [heatstroke, heat stroke, left in a hot car, locked in the car, sunstroke, hot and not sweating,
      hot dry skin, collapsed in the heat, confused after heat, limp after being in the sun,
      stopped sweating, hyperthermia, shut in the car, trapped in a car, forgotten in the car,
-     hot car]
+     hot car, in a boiling car]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

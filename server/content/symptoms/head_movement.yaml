@@ -13,7 +13,7 @@
      tonic clonic seizure, postictal, status epilepticus, focal seizure, stiffened and twitched,
      jerking on one side, eyes fixed, jerking, stiff and shaking, twitching and staring,
      body jerking, eyes rolling, jerking that won’t stop, rhythmic twitching, went rigid and shook,
-     shook all over]
+     shook all over, grand mal]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

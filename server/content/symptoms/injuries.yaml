@@ -31,7 +31,8 @@
      bruising behind ear after fall, one pupil bigger, clear fluid from nose after hitting head,
      knocked unconscious, black eyes after a fall, hit head and won’t wake, hit head and passed out,
      dazed after a fall, acting strange after hitting head, uneven pupils,
-     soft dent where he hit his head, anisocoria]
+     soft dent where he hit his head, anisocoria, hit head and won’t stop crying,
+     fell on head and won’t stop crying]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -108,7 +109,8 @@
      run over, dresser fell on her, kicked by a horse, crushed under something heavy,
      hit hard with a bat, fell off a ladder, fell from a moving car, fell off the roof, fell 6 feet,
      fell several feet, TV landed on his head, gunshot wound, fell off the monkey bars,
-     fell off a climbing frame]
+     fell off a climbing frame, car was rear ended, backed over in the driveway,
+     fell on a stick held in the mouth, stabbed in the throat]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: go_to_er
@@ -359,7 +361,7 @@
   synonyms:
     [sunburned, sunburnt, red after sun, too much sun, burned at the beach, pink shoulders from sun,
      red skin after being outside, sun blisters, sun rash, peeling after sun, caught the sun,
-     sun poisoning, red after the pool, red after the beach, pink from the sun]
+     sun poisoning, red after the pool, red after the beach, pink from the sun, sun burned face]
 
 - id: cold-injury
   name: White or numb skin after cold
@@ -412,7 +414,7 @@
     [smoke inhalation, carbon monoxide, CO alarm went off, house fire, breathed fumes, gas leak,
      car exhaust in garage, soot around nose, generator fumes, faulty heater, inhaled chlorine gas,
      whole family has headaches, everyone in the house feels dizzy, furnace problem,
-     headaches in the whole household]
+     headaches in the whole household, smell of gas in the house, mixed bleach and ammonia]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911
@@ -455,6 +457,19 @@
     [dog bite, cat bite, bitten by a dog, cat scratch, bitten by another child, human bite,
      bat in the room, raccoon bite, hamster bite, bite broke the skin, puppy nipped, rat bite,
      teeth marks, animal bite, dog bit her, puncture marks from a bite]
+
+- id: serious-bite
+  name: Deep animal bite, or on the head or neck
+  body_area: injuries
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms: [mauled, mauled by an animal, animal attack, deep animal bite, animal bite on the face]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: go_to_er
+      title: This bite needs emergency care now
+      instruction: >-
+        Press on the wound with a clean cloth and go to the ER now. Call 911 if the bleeding won’t
+        stop or your child has trouble breathing.
 
 - id: venomous-bite
   name: Snake, scorpion or widow spider bite
@@ -644,7 +659,8 @@
   age_bands: [0-3m, 3-12m, 1-3y]
   synonyms:
     [strangulation, cord wrapped around neck, caught in the blind cord, suffocation,
-     plastic bag over head, wedged against the mattress, found with face buried in a pillow]
+     plastic bag over head, wedged against the mattress, found with face buried in a pillow,
+     adult rolled on top of the baby, found with a blanket over the face]
   red_flags:
     - age_bands: [0-3m, 3-12m, 1-3y]
       first_action: call_911

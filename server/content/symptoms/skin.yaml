@@ -23,7 +23,8 @@
     [nappy rash, red bottom, sore bottom, red bum, rash on butt, redness in diaper area, raw bottom,
      chafed bottom, diaper dermatitis, irritated diaper area, rash on buttocks, red butt cheeks,
      red skin under the diaper, redness on buttocks, raw where the diaper sits, diaper burn,
-     pink bottom, red diaper area, sore diaper area, cries when wiped, bottom hurts when cleaned]
+     pink bottom, red diaper area, sore diaper area, cries when wiped, bottom hurts when cleaned,
+     diaper burn]
 
 - id: bright-red-diaper-rash
   name: Bright red diaper rash with dots
@@ -624,6 +625,20 @@
     [ingrown toenail, infected nail, paronychia, pus beside nail, red around fingernail,
      swollen cuticle, infected hangnail, sore toe by nail, red big toe corner, ingrown nail,
      puffy skin around nail, nail infection]
+
+- id: severe-allergic-reaction
+  name: Hives or swelling with other signs
+  description: Along with wheezing, a sudden cough, vomiting or limpness.
+  body_area: skin
+  age_bands: [0-3m, 3-12m, 1-3y]
+  synonyms: [hives and vomiting, hives and wheezing, whole body allergic reaction]
+  red_flags:
+    - age_bands: [0-3m, 3-12m, 1-3y]
+      first_action: call_911
+      title: This can be a severe allergic reaction
+      instruction: >-
+        Use your child’s epinephrine now if they have it, and call 911. Don’t wait to see whether an
+        antihistamine works.
 
 - id: hives-after-food
   name: Hives soon after a food

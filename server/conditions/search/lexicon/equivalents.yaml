@@ -1,20 +1,3 @@
-# Replaced in the lowercase text, before it is split into words.
-shorthand:
-  can not: cannot
-  can t: cannot
-  will not: wont
-  won t: wont
-  no breathing difficulty: no trouble breathing
-  no breathing issues: no trouble breathing
-  no breathing problems: no trouble breathing
-  w/o: without
-  n/v: vomiting
-  🤮: vomiting
-  🤢: nausea
-  🤒: fever
-  🤧: sneezing
-  💩: poop
-
 # Each variant is replaced by its key. A variant of several words is matched after its own words
 # have been replaced, so "not stop" covers "won’t stop" and "can’t stop".
 equivalents:
@@ -51,7 +34,7 @@ equivalents:
   temperature: [temp]
   sweat: [sweaty, perspiring, diaphoresis, diaphoretic]
   tired: [fatigue, exhausted, worn out, tiredness, wiped out, zonked, pooped out, tuckered out,
-    run down]
+    run down, knackered]
   sleepy: [drowsy, groggy, sleepier, somnolence, drowsiness, sleepiness]
   sleep: [asleep, slept, nap, fall asleep]
   wake: [woke, woken, waken, awaken, rouse]
@@ -65,21 +48,22 @@ equivalents:
   seizure: [convulsion, convulse, seizing, seize]
   vomit: [puke, barf, emesis, spew, throwing up, threw up, thrown up, throwup, upchuck, being sick,
     been sick, sick up, throw up, throwin up, chuck up, hurl, through up, chunder, ralph, yak,
-    yakked, yack]
+    yakked, yack, toss his cookies, toss her cookies]
   spitup: [spit up, spat up, posset, regurgitate]
   poop: [poo, poopy, stool, feces, faeces, bm, bms, bowel movement, bowel motion, poos, poopoo,
     dirty diaper, defecate, number two, doodoo, caca, turd]
   diarrhea: [diarrhoea, the runs, the squirts, squirty, loose motion, dire rear, die area, poonami,
     poosplosion]
   pee: [urine, urinate, wee, peed, pees, peepee, tinkle, wees, urinary, voiding]
-  gas: [gassy, fart, flatulence, windy, toot]
+  gas: [gassy, fart, farty, flatulence, windy, toot]
   tummy: [belly, stomach, abdomen, abdominal, tum, abdo, gut, abd]
   tummy pain: [tummyache, bellyache, stomachache]
   navel: [tummy button, bellybutton, umbilicus, umbilical, periumbilical]
-  bottom: [bum, butt, buttock, backside, tush, booty, bumbum, tushy, heinie, rear end]
+  bottom: [bum, butt, buttock, backside, tush, booty, bumbum, tushy, heinie, his rear end,
+    her rear end]
   anus: [anal, butthole, bumhole, perianal]
   testicle: [testis, testes, testicular]
-  penis: [willy, weenie]
+  penis: [willy, weenie, his pee pee]
   vagina: [vaginal]
   diaper: [nappy]
   pain: [painful, hurt, ache, achy, ouch, owie, discomfort, pane]
@@ -102,6 +86,8 @@ equivalents:
   eyelid: [eye lid, lid]
   eyelash: [eye lash, lash]
   pink eye: [pinkeye]
+  eye sclera: [white of eye, white of the eye, white of his eye, white of her eye,
+    white part of eye, white part of the eye, white part of his eye, white part of her eye]
   discharge: [goop, goopy, gunk, gunky, goo, gooey, icky, crud, drainage, drain, gooky, gook, gunge,
     gungy, gloopy, glop, mattery, secretions, exudate, mucopurulent]
   fontanelle: [fontanel, soft spot]
@@ -136,7 +122,7 @@ equivalents:
   eat: [eaten]
   drink: [drunk]
   fall: [fell, fallen, tumble]
-  bite: [bitten, bit by, got bit, bit his, bit her, bit him, bit my, nip, nibble, maul]
+  bite: [bitten, bit by, got bit, bit his, bit her, bit him, bit my, nip, nibble]
   sting: [stung]
   burn: [burnt]
   broken: [broke, fracture]
@@ -252,4 +238,4 @@ equivalents:
   stridor: [stridulous]
   down stairs: [down the steps]
   stroller: [pram, pushchair]
-  epipen: [epi pen, epi]
+  epipen: [epi pen, epi, auvi, neffy]

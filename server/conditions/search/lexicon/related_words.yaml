@@ -68,7 +68,7 @@ categories:
     banana, avocado, oat, oatmeal, rice, cereal, grape, popcorn, carrot, apple, cashew, dinner,
     lunch, almond, walnut, pistachio, tahini, hummus, salmon, crab, kiwi, mango, tomato, hotdog,
     candy, cracker, cookie, bread, pasta, chicken, meat, snack, breakfast]
-  feed: [formula, milk, breast]
+  feed: [formula, milk, breast, enfamil, similac, kendamil, aptamil]
   medicine: [antibiotic, amoxicillin, penicillin, augmentin, cefdinir, tylenol, acetaminophen,
     paracetamol, ibuprofen, motrin, advil, aspirin, benadryl, melatonin, vitamin, pill, tablet,
     capsule, cephalexin, keflex, azithromycin, bactrim, zyrtec, claritin, opioid, oxycodone,
