@@ -1,4 +1,5 @@
 // Prepares the database, then runs Django and Expo until either exits or Ctrl-C is pressed.
+// Arguments are passed to `expo start`.
 import { spawnSync } from 'node:child_process';
 
 import { concurrently } from 'concurrently';
@@ -26,6 +27,11 @@ const serverCommand = [
   '--reload --lifespan off --log-level warning',
 ].join(' ');
 
+const appCommand = [
+  `expo start dev --port ${APP_PORT} --host ${DEV_LAN_HOST ? 'lan' : 'localhost'}`,
+  ...process.argv.slice(2),
+].join(' ');
+
 const { result } = concurrently(
   [
     {
@@ -36,11 +42,7 @@ const { result } = concurrently(
         ...(DEV_LAN_HOST && { ALLOWED_HOSTS: DEV_LAN_HOST }),
       },
     },
-    {
-      name: 'app',
-      command: `expo start dev --port ${APP_PORT} --host ${DEV_LAN_HOST ? 'lan' : 'localhost'}`,
-      env: { EXPO_PUBLIC_API_URL: apiUrl },
-    },
+    { name: 'app', command: appCommand, env: { EXPO_PUBLIC_API_URL: apiUrl } },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['magenta', 'cyan'] },
 );
