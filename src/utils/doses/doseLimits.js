@@ -28,6 +28,11 @@ const containsIngredient = (medication, ingredient) =>
     ({ name }) => name.toLowerCase() === ingredient.name.toLowerCase(),
   );
 
+export const haveSharedIngredient = (firstMedication, secondMedication) =>
+  listIngredients(firstMedication).some((ingredient) =>
+    containsIngredient(secondMedication, ingredient),
+  );
+
 /** Returns each ingredient's taken records, and the stricter of its own and the entered limits. */
 const listIngredientUsages = (medication, records) =>
   listIngredients(medication).map((ingredient) => ({

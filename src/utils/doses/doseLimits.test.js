@@ -141,6 +141,12 @@ describe('possible double doses', () => {
     expect(listTypes(records)).toEqual(['tooSoon']);
   });
 
+  test('two medications with no shared ingredient are not reported', () => {
+    const records = [...oneDose, ...buildRecords(amoxicillin, [getIsoTime('08:01')])];
+
+    expect(listTypes(records)).toEqual([]);
+  });
+
   test('doses within the limits are not reported', () => {
     expect(listTypes(fiveDoses)).toEqual([]);
   });
