@@ -57,8 +57,8 @@ export const createFakeNotificationService = ({
     schedule: async (newTriggers) => {
       for (const trigger of newTriggers) {
         // Both platforms drop the excess without an error.
-        const hasRoom = triggers.has(trigger.id) || triggers.size < TRIGGER_LIMIT;
-        if (hasRoom) triggers.set(trigger.id, trigger);
+        const isWithinLimit = triggers.has(trigger.id) || triggers.size < TRIGGER_LIMIT;
+        if (isWithinLimit) triggers.set(trigger.id, trigger);
       }
     },
     display,

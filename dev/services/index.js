@@ -1,7 +1,7 @@
 import { createFakeBackgroundTaskService } from './fakeBackgroundTask';
 import FakeDateTimePicker from './FakeDateTimePicker';
 import { createFakeLocationService } from './fakeLocation';
-import { createFakeMapService } from './fakeMap';
+import FakeMapCanvas from './FakeMapCanvas';
 import { createFakeNotificationService } from './fakeNotifications';
 import { createFakePaymentService } from './fakePayment';
 import { createFakePdfService } from './fakePdf';
@@ -16,7 +16,7 @@ export const createFakeServices = (permissions = {}) => ({
   DateTimePicker: FakeDateTimePicker,
   haptics: { playSuccess: async () => {} },
   location: createFakeLocationService(permissions),
-  map: createFakeMapService(),
+  map: { MapCanvas: FakeMapCanvas },
   notifications: createFakeNotificationService(permissions),
   payment: createFakePaymentService(),
   pdf: createFakePdfService(),

@@ -1,6 +1,8 @@
 import { apiClient } from './client';
 import { fetchAllPages } from './pagination';
 
+export const getBabyPath = (babyId) => `/babies/${encodeURIComponent(babyId)}`;
+
 /** @returns {Promise<import('./schema').components['schemas']['BabyProfile'][]>} */
 export const fetchBabies = () => fetchAllPages('/babies');
 
@@ -12,10 +14,10 @@ export const createBaby = async (baby) => {
 
 /** @returns {Promise<import('./schema').components['schemas']['BabyProfile']>} */
 export const updateBaby = async ({ id, ...fields }) => {
-  const response = await apiClient.patch(`/babies/${id}`, fields);
+  const response = await apiClient.patch(getBabyPath(id), fields);
   return response.data;
 };
 
 export const deleteBaby = async (babyId) => {
-  await apiClient.delete(`/babies/${babyId}`);
+  await apiClient.delete(getBabyPath(babyId));
 };

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { fetchDoseEvents, fetchDoseRecords } from '../api/doses';
 import { fetchMedicationHistory } from '../api/medications';
 import { flattenPages, PAGINATION_OPTIONS } from '../api/pagination';
-import { doseQueue, readDoseQueue } from '../services/doses/doseQueue';
+import { doseQueue } from '../services/doses/doseQueue';
 import { PERSIST_FOR_USER } from '../services/queryPersistence';
 import { getCalendarDate } from '../utils/dateFormat';
 import { addCalendarDays, convertToInstant } from '../utils/doses/calendar';
@@ -32,7 +32,7 @@ const getDateRange = (baby, pastDayCount) => {
 };
 
 const fetchSchedule = async (baby) => {
-  const sentOperations = (await readDoseQueue()).filter((operation) => operation.isSent);
+  const sentOperations = (await doseQueue.readOperations()).filter((operation) => operation.isSent);
   const dateRange = getDateRange(baby, SCHEDULE_DAY_RADIUS);
   const [events, records] = await Promise.all([
     fetchDoseEvents(dateRange),

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { doseQueue } from '../services/doses/doseQueue';
-import { synchronizeDoses } from '../services/doses/recordDose';
 import { sendDoseQueue } from '../services/doses/sendDoseQueue';
+import { synchronizeDoses } from '../services/doses/synchronizeDoses';
 import { synchronizePhotos } from '../services/doses/synchronizePhotos';
-import { subscribeToNotificationPresses } from '../services/reminders/notificationPresses';
 import { reconcileReminders } from '../services/reminders/reconcileReminders';
 import { useBabiesQuery } from './babies';
 import { getScheduleQueryOptions } from './doses';
@@ -23,7 +21,8 @@ const getRefetchInterval = (query) => (query.state.error ? RETRY_INTERVAL_MS : R
 const selectData = (queries) => queries.map((query) => query.data);
 
 /** Keeps every baby's schedule loaded, and updates the reminders and photos when one changes. */
-const useScheduleReconciliation = (services) => {
+const useScheduleReconciliation = () => {
+  const services = useServices();
   const { isSignedIn } = useSession();
   const { data: babies } = useBabiesQuery();
   const scheduleData = useQueries({
@@ -39,24 +38,9 @@ const useScheduleReconciliation = (services) => {
   }, [services, babies, scheduleData]);
 };
 
-const useNotificationNavigation = ({ notifications, crashReporter }) => {
-  const navigation = useNavigation();
-
-  useEffect(() => {
-    const openSchedule = (notification) => {
-      const babyId = notification?.data?.babyId;
-      if (babyId) navigation.navigate('Medications', { babyId });
-    };
-    notifications.getLaunchNotification().then(openSchedule).catch(crashReporter.reportError);
-    return subscribeToNotificationPresses(openSchedule);
-  }, [navigation, notifications, crashReporter]);
-};
-
 export const useDoseSync = () => {
-  const services = useServices();
-  useScheduleReconciliation(services);
+  useScheduleReconciliation();
   useLifecycleSync(synchronizeDoses);
   useLifecycleSync(synchronizePhotos);
   useQueueRetry(doseQueue, sendDoseQueue);
-  useNotificationNavigation(services);
 };

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { queryClient } from '../services/queryClient';
-import { pinQueries } from '../services/queryPersistence';
+import { pinQueries } from '../services/queryPins';
 import { getSavedPageQueryOptions, useConfirmedSavedItemsQuery } from './savedItems';
 import { useIsOnline } from './useIsOnline';
 

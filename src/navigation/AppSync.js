@@ -1,6 +1,7 @@
 import { useDoseSync } from '../hooks/useDoseSync';
 import { useHealthLogSync } from '../hooks/useHealthLogSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useNotificationNavigation } from '../hooks/useNotificationNavigation';
 import { usePendingOrderSync } from '../hooks/usePendingOrderSync';
 import { useRemovedBabyCleanup } from '../hooks/useRemovedBabyCleanup';
 import { useSavedItemSync } from '../hooks/useSavedItemSync';
@@ -11,6 +12,7 @@ const AppSync = () => {
   useDoseSync();
   useHealthLogSync();
   useLiveUpdates();
+  useNotificationNavigation();
   usePendingOrderSync();
   useRemovedBabyCleanup();
   useSavedItemSync();

@@ -1,7 +1,5 @@
 // React Query's own persister expires its snapshot and drops a query after one failed refetch.
 // This one stores each query that opts in under its own key, for as long as it has data.
-import { hashKey, QueryObserver } from '@tanstack/react-query';
-
 import { queryClient } from './queryClient';
 import { getDeviceKey, getUserKey, listKeys, readValue, removeValue, writeValue } from './storage';
 
@@ -12,7 +10,7 @@ export const PERSIST_FOR_DEVICE = { gcTime: Infinity, meta: { persistence: 'devi
 export const PERSIST_FOR_USER = { gcTime: Infinity, meta: { persistence: 'user' } };
 
 const KEY_PREFIX = 'query:';
-const PINNED_KEY_PREFIX = 'pinned-query:';
+export const PINNED_KEY_PREFIX = 'pinned-query:';
 
 let unsubscribe = () => {};
 
@@ -29,7 +27,7 @@ export const setPersistedQueryData = (options, updater, updatedAt) => {
   queryClient.setQueryData(options.queryKey, updater, { updatedAt });
 };
 
-const storeQuery = async (storageKey, queryKey) => {
+export const storeQuery = async (storageKey, queryKey) => {
   const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
   if (data !== undefined) await writeValue(storageKey, { queryKey, data, dataUpdatedAt });
 };
@@ -38,7 +36,6 @@ const restoreQuery = async (storageKey, options) => {
   const { queryKey, data, dataUpdatedAt } = await readValue(storageKey);
   if (queryClient.getQueryData(queryKey) !== undefined) return;
   setPersistedQueryData({ queryKey, ...options }, data, dataUpdatedAt);
-  queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
 };
 
 export const restoreQueries = async ({ userId, onError }) => {
@@ -50,6 +47,8 @@ export const restoreQueries = async ({ userId, onError }) => {
     ...userKeys.map((key) => restoreQuery(key, PERSIST_FOR_USER).catch(onError)),
     ...pinnedKeys.map((key) => restoreQuery(key, { gcTime: Infinity }).catch(onError)),
   ]);
+  // One call for all queries, because each call scans the whole cache.
+  queryClient.invalidateQueries({ refetchType: 'none' });
 };
 
 export const stopPersistingQueries = () => unsubscribe();
@@ -65,46 +64,6 @@ export const startPersistingQueries = ({ getUserId, onError }) => {
       storeQuery(storageKey, query.queryKey).catch(onError);
     }
   });
-};
-
-/** The observer never fetches. It prevents garbage collection until it is unsubscribed. */
-const subscribeToData = (queryKey, listener) =>
-  new QueryObserver(queryClient, {
-    queryKey,
-    enabled: false,
-    notifyOnChangeProps: ['data', 'dataUpdatedAt'],
-  }).subscribe(listener);
-
-/**
- * Persists the queries of `queryKeys` for the user, and deletes all other pinned queries from
- * storage. Returns a function that stops storing updates.
- *
- * A pin cannot be part of `meta`, which each useQuery of the same key replaces with its own.
- */
-export const pinQueries = ({ userId, queryKeys, onError }) => {
-  const prefix = getUserKey(userId, PINNED_KEY_PREFIX);
-  const pins = new Map(queryKeys.map((queryKey) => [prefix + hashKey(queryKey), queryKey]));
-  const subscriptions = [...pins].map(([storageKey, queryKey]) =>
-    subscribeToData(queryKey, () => storeQuery(storageKey, queryKey).catch(onError)),
-  );
-  let isStopped = false;
-
-  const reconcileStorage = async () => {
-    const storedKeys = await listKeys(prefix);
-    if (isStopped) return;
-    const obsoleteKeys = storedKeys.filter((key) => !pins.has(key));
-    const missingKeys = [...pins.keys()].filter((key) => !storedKeys.includes(key));
-    await Promise.all([
-      ...obsoleteKeys.map((key) => removeValue(key)),
-      ...missingKeys.map((key) => storeQuery(key, pins.get(key))),
-    ]);
-  };
-  reconcileStorage().catch(onError);
-
-  return () => {
-    isStopped = true;
-    subscriptions.forEach((endSubscription) => endSubscription());
-  };
 };
 
 export const removeUserQueries = () =>

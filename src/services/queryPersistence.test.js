@@ -4,12 +4,12 @@ import { queryClient } from './queryClient';
 import {
   PERSIST_FOR_DEVICE,
   PERSIST_FOR_USER,
-  pinQueries,
   restoreQueries,
   setPersistedQueryData,
   startPersistingQueries,
   stopPersistingQueries,
 } from './queryPersistence';
+import { pinQueries } from './queryPins';
 
 const queryKey = ['example'];
 const onError = jest.fn();
@@ -38,6 +38,16 @@ test('restores data of any age', async () => {
   setPersistedQueryData({ queryKey, ...PERSIST_FOR_USER }, 'cached', Date.UTC(2020, 0, 1));
 
   expect(await readAfterRestart()).toBe('cached');
+});
+
+test('restored data is refetched although it is recent', async () => {
+  const options = { queryKey, ...PERSIST_FOR_USER };
+  setPersistedQueryData(options, 'cached');
+  await readAfterRestart();
+
+  const data = await queryClient.fetchQuery({ ...options, queryFn: () => 'refetched' });
+
+  expect(data).toBe('refetched');
 });
 
 test('keeps data after a failed refetch', async () => {

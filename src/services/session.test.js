@@ -97,10 +97,15 @@ test('a token that survived a reinstall is not sent', async () => {
   expect(apiServer.listRequests()[0].headers.authorization).toBeUndefined();
 });
 
-test('a 401 expires the session and keeps the user’s data', async () => {
+test('a 401 expires the session', async () => {
   await expireToken();
 
   expect(getSession()).toEqual({ user, isSignedIn: false });
+});
+
+test('an expired session keeps the user’s data', async () => {
+  await expireToken();
+
   expect(await describeKeptData()).toEqual(ALL_KEPT);
 });
 
@@ -141,12 +146,19 @@ test('signing in as someone else removes the previous user’s data', async () =
   expect(await describeKeptData()).toEqual(NONE_KEPT);
 });
 
-test('signing out offline removes the token and the user’s data', async () => {
+test('signing out offline removes the token', async () => {
   apiServer.dropRequests();
 
   await signOut(services);
 
   expect(await services.tokenStorage.readToken()).toBeNull();
+});
+
+test('signing out offline removes the user’s data', async () => {
+  apiServer.dropRequests();
+
+  await signOut(services);
+
   expect(await describeKeptData()).toEqual(NONE_KEPT);
 });
 

@@ -19,7 +19,7 @@ import { fillFields, findHeading, pressButton } from '../../../dev/testing/inter
 import { apiServer, setOffline } from '../../../dev/testing/renderApp';
 import { apiClient } from '../../api/client';
 import { queryClient } from '../queryClient';
-import { readDoseQueue } from './doseQueue';
+import { doseQueue } from './doseQueue';
 import { sendDoseQueue } from './sendDoseQueue';
 
 const markTaken = async () => {
@@ -28,7 +28,8 @@ const markTaken = async () => {
   await sendDoseQueue();
 };
 
-const waitForEmptyQueue = () => waitFor(async () => expect(await readDoseQueue()).toEqual([]));
+const waitForEmptyQueue = () =>
+  waitFor(async () => expect(await doseQueue.readOperations()).toEqual([]));
 
 const restart26HoursLater = async () => {
   await closeApp();
@@ -151,7 +152,7 @@ test('a record of a deleted medication leaves the queue', async () => {
 
   await markTaken();
 
-  expect(await readDoseQueue()).toEqual([]);
+  expect(await doseQueue.readOperations()).toEqual([]);
 });
 
 describe('when the medication is deleted before an offline dose is sent', () => {

@@ -1,16 +1,9 @@
 // Screens and notification actions change a dose only through this module.
 import { randomUUID } from 'expo-crypto';
 
-import { reconcileReminders } from '../reminders/reconcileReminders';
 import { getSession } from '../session';
 import { doseQueue } from './doseQueue';
-import { sendDoseQueue } from './sendDoseQueue';
-
-/** Updates the reminders and sends the queue. A failure is reported and never thrown. */
-export const synchronizeDoses = async (services) => {
-  await reconcileReminders(services);
-  await sendDoseQueue().catch(services.crashReporter.reportError);
-};
+import { synchronizeDoses } from './synchronizeDoses';
 
 const enqueueOperation = async (services, operation) => {
   await doseQueue.appendOperation(operation);

@@ -1,3 +1,0 @@
-import FakeMapCanvas from './FakeMapCanvas';
-
-export const createFakeMapService = () => ({ MapCanvas: FakeMapCanvas });
