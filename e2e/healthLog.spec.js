@@ -12,6 +12,7 @@ const openSharedLog = async (page) => {
   const baby = await createBaby(page, owner, { ageDays: 40 });
   const sam = await addSecondCaregiver(page, owner, baby);
   await openWithLiveUpdates(page, '/health-log');
+  await expect(page.getByText('No temperatures to show')).toBeVisible();
   return {
     sam,
     fetchEntriesAsSam: () => fetchRows(page, sam, `/health-log-entries?babyId=${baby.id}`),

@@ -1,6 +1,6 @@
+import { captureRequestStates } from '../support/captureRequestStates';
 import { captureScreen } from '../support/captureScreen';
-import { getButton, getRadio } from '../support/controls';
-import { disconnectApi, stallApi } from '../support/device';
+import { getRadio } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('Condition list', async ({ page }) => {
@@ -17,12 +17,11 @@ test('Condition list', async ({ page }) => {
   await captureScreen(page, 'conditions/search-empty');
 });
 
-test('Condition list while loading and offline', async ({ page }) => {
-  await stallApi(page, '/conditions');
-  await page.goto('/conditions');
-  await captureScreen(page, 'conditions/list-loading', { text: 'Conditions' });
-  await captureScreen(page, 'conditions/list-offline', { text: 'You’re offline' });
-});
+test('Condition list before it has loaded', ({ page }) =>
+  captureRequestStates(page, 'conditions/list', {
+    apiPath: '/conditions',
+    openScreen: () => page.goto('/conditions'),
+  }));
 
 test('Condition detail', async ({ page }) => {
   await page.goto('/conditions/croup');
@@ -37,16 +36,8 @@ test('Condition detail', async ({ page }) => {
   await captureScreen(page, 'conditions/awaiting-review');
 });
 
-test('Condition detail while loading', async ({ page }) => {
-  await stallApi(page, '/conditions');
-  await page.goto('/conditions/croup');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'conditions/loading');
-});
-
-test('Condition detail without a connection', async ({ page }) => {
-  await disconnectApi(page);
-  await page.goto('/conditions/croup');
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'conditions/offline');
-});
+test('Condition detail before it has loaded', ({ page }) =>
+  captureRequestStates(page, 'conditions/detail', {
+    apiPath: '/conditions',
+    openScreen: () => page.goto('/conditions/croup'),
+  }));

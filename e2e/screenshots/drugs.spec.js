@@ -1,9 +1,15 @@
 import { DRUG_FORM_ILLUSTRATIONS } from '../../assets/illustrations/drugForms';
 import { DRUG_FORMS } from '../../src/constants/drugForms';
-import { createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
+import {
+  createBaby,
+  LONGEST_NICKNAME,
+  signInAsNewUser,
+  signInAsSampleParent,
+} from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { captureRequestStates } from '../support/captureRequestStates';
 import { captureScreen } from '../support/captureScreen';
-import { getHeading, tapButton, tapRadio } from '../support/controls';
+import { tapButton, tapRadio } from '../support/controls';
 import { disconnectApi, stallApi } from '../support/device';
 import { addToInteractionList } from '../support/drugs';
 import { expect, test } from '../support/fixtures';
@@ -20,12 +26,11 @@ test('Drug guide', async ({ page }) => {
   await captureScreen(page, 'drugs/guide-age-warnings', { text: 'keep them locked away' });
 });
 
-test('Drug guide while loading and offline', async ({ page }) => {
-  await stallApi(page, '/drugs');
-  await page.goto('/drugs');
-  await captureScreen(page, 'drugs/guide-loading', { text: 'Drug guide' });
-  await captureScreen(page, 'drugs/guide-offline', { text: 'You’re offline' });
-});
+test('Drug guide before it has loaded', ({ page }) =>
+  captureRequestStates(page, 'drugs/guide', {
+    apiPath: '/drugs',
+    openScreen: () => page.goto('/drugs'),
+  }));
 
 test('Drug search', async ({ page }) => {
   await page.goto('/drugs');
@@ -44,7 +49,7 @@ test('Drug page', async ({ page }) => {
 
 test('Drug page with an age limit for the active baby', async ({ page }) => {
   const account = await signInAsNewUser(page);
-  await createBaby(page, account, { ageDays: 130, nickname: 'Maximiliana Wolfeschlegelstein' });
+  await createBaby(page, account, { ageDays: 130, nickname: LONGEST_NICKNAME });
   await page.goto('/drugs/5640');
   await captureScreen(page, 'drugs/page-age-limit', { text: 'This applies to' });
 });
@@ -65,15 +70,11 @@ test('Illustrations of the forms', async ({ page }) => {
   await page.locator('main').screenshot({ path: 'screenshots/drugs/form-illustrations.png' });
 });
 
-test('Drug page while loading and offline', async ({ page }) => {
-  await stallApi(page, '/drugs');
-  await page.goto('/drugs/161');
-  await expect(getHeading(page, 'Medicine')).toBeVisible();
-  await captureScreen(page, 'drugs/page-loading');
-  await disconnectApi(page);
-  await page.reload();
-  await captureScreen(page, 'drugs/page-offline', { text: 'You’re offline' });
-});
+test('Drug page before it has loaded', ({ page }) =>
+  captureRequestStates(page, 'drugs/page', {
+    apiPath: '/drugs',
+    openScreen: () => page.goto('/drugs/161'),
+  }));
 
 test('A drug imported from RxNorm', async ({ page }) => {
   // The sample data has no imported drugs, so this removes the editorial fields of a written one.

@@ -1,13 +1,16 @@
-import { createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import {
+  createBaby,
+  LONGEST_NICKNAME,
+  signInAsNewUser,
+  signInAsSampleParent,
+} from '../support/accounts';
+import { captureScreen, HEIGHT_ABOVE_KEYBOARD } from '../support/captureScreen';
 import { getButton, tapButton, tapRadio } from '../support/controls';
 import { disconnectApi, stallApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { saveTemperature, shareSummary, typeTemperature } from '../support/healthLog';
 import { refuseRequest } from '../support/refusals';
 import { openResults, pickSymptoms } from '../support/symptoms';
-
-const LONG_NICKNAME = 'Maximiliana Wolfeschlegelstein';
 
 test('health log three days into a fever', async ({ page }) => {
   await signInAsSampleParent(page);
@@ -30,7 +33,7 @@ test('health log three days into a fever', async ({ page }) => {
 });
 
 test('health log of a newborn', async ({ page }) => {
-  await createBaby(page, await signInAsNewUser(page), { ageDays: 40, nickname: LONG_NICKNAME });
+  await createBaby(page, await signInAsNewUser(page), { ageDays: 40, nickname: LONGEST_NICKNAME });
   await page.goto('/health-log');
   await expect(page.getByText('No temperatures to show')).toBeVisible();
   await captureScreen(page, 'health-log/empty');
@@ -43,6 +46,8 @@ test('health log of a newborn', async ({ page }) => {
 
   await tapRadio(page, '°C');
   await captureScreen(page, 'health-log/form-emergency');
+  await page.getByRole('textbox', { name: 'temperature' }).click();
+  await captureScreen(page, 'health-log/form-keyboard', { height: HEIGHT_ABOVE_KEYBOARD });
 
   await saveTemperature(page);
   const row = getButton(page, /not synced yet/);
@@ -91,14 +96,14 @@ test('health log of a guest', async ({ page }) => {
 test('keeping a symptom check for a twin', async ({ page }) => {
   const account = await signInAsNewUser(page);
   await createBaby(page, account);
-  await createBaby(page, account, { nickname: LONG_NICKNAME });
+  await createBaby(page, account, { nickname: LONGEST_NICKNAME });
   await page.goto('/symptoms?ageBand=3-12m');
   await pickSymptoms(page, 'Fever', 'Cough');
   await openResults(page);
   await tapButton(page, 'Keep in the health log');
   await captureScreen(page, 'health-log/keep-check');
 
-  await tapRadio(page, LONG_NICKNAME);
+  await tapRadio(page, LONGEST_NICKNAME);
   await tapButton(page, /^Kept/);
   await expect(page.getByText(/Advice then/)).toBeVisible();
   await captureScreen(page, 'health-log/kept-check', { height: 1300 });

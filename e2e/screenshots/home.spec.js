@@ -1,5 +1,5 @@
 import { createBaby, signInAsNewUser } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, SMALL_PHONE_HEIGHT } from '../support/captureScreen';
 import { getButton } from '../support/controls';
 import { stallApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -15,7 +15,7 @@ test('Home after a visit to every other tab', async ({ page }) => {
   for (const name of ['Symptoms', 'Doctors', 'Store', 'Home']) {
     await page.getByRole('tab', { name }).click();
   }
-  await captureScreen(page, 'home/small-phone', { height: 568 });
+  await captureScreen(page, 'home/small-phone', { height: SMALL_PHONE_HEIGHT });
 });
 
 test('Home before the doses have loaded', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { createBaby, signInAsNewUser } from '../support/accounts';
+import { createBaby, LONGEST_NICKNAME, signInAsNewUser } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { restoreClock, setClock } from '../support/clock';
 import { getButton, getHeading, getRadio, tapButton, tapRadio } from '../support/controls';
@@ -68,7 +68,7 @@ test('Medication form for a course', async ({ page }) => {
 test('Medication form with errors and warnings', async ({ page }) => {
   const account = await signInAsNewUser(page);
   const baby = await createBaby(page, account, {
-    nickname: 'Maximiliana Wilhelmina Rosalie',
+    nickname: LONGEST_NICKNAME,
     ageDays: 130,
     weightKg: 6,
   });

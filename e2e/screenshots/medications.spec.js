@@ -1,5 +1,11 @@
-import { callApi, createBaby, signInAsNewUser, signInAsSampleParent } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import {
+  callApi,
+  createBaby,
+  LONGEST_NICKNAME,
+  signInAsNewUser,
+  signInAsSampleParent,
+} from '../support/accounts';
+import { captureScreen, SMALL_PHONE_HEIGHT } from '../support/captureScreen';
 import { getDate, getInstant, restoreClock, setClock } from '../support/clock';
 import { getButton, getHeading, tapButton } from '../support/controls';
 import { disconnectApi, reconnectApi, setPermissions, stallApi } from '../support/device';
@@ -116,7 +122,7 @@ test('a dose of a medication that was deleted on another phone', async ({ page }
 test('a long nickname, another time zone and denied notifications', async ({ page }) => {
   const account = await signInAsNewUser(page);
   const baby = await createBaby(page, account, {
-    nickname: 'Maximiliana Wilhelmina Rosalie',
+    nickname: LONGEST_NICKNAME,
     timeZone: 'America/Los_Angeles',
   });
   await createMedication(page, account, baby, {
@@ -148,18 +154,21 @@ test('reminder settings and a delivered reminder', async ({ page }) => {
 test('states without a schedule', async ({ page }) => {
   await page.goto('/medications');
   await expect(getHeading(page, 'Keep track of every dose')).toBeVisible();
-  await captureScreen(page, 'medications/guest', { height: 600 });
+  await captureScreen(page, 'medications/guest', { height: SMALL_PHONE_HEIGHT });
   await createBaby(page, await signInAsNewUser(page));
   await stallApi(page, '/dose-');
   await page.goto('/medications');
   await expect(page.getByText('For Bean')).toBeVisible();
-  await captureScreen(page, 'medications/loading', { height: 600 });
+  await captureScreen(page, 'medications/loading', { height: SMALL_PHONE_HEIGHT });
   await expect(getHeading(page, 'You’re offline')).toBeVisible();
-  await captureScreen(page, 'medications/error', { height: 600 });
+  await captureScreen(page, 'medications/error', { height: SMALL_PHONE_HEIGHT });
   await reconnectApi(page);
   await page.reload();
   await expect(getHeading(page, 'No medications yet')).toBeVisible();
-  await captureScreen(page, 'medications/empty', { height: 600 });
+  await captureScreen(page, 'medications/empty', { height: SMALL_PHONE_HEIGHT });
   await page.goto('/medications/removed');
-  await captureScreen(page, 'medications/removed', { text: 'has been removed', height: 600 });
+  await captureScreen(page, 'medications/removed', {
+    text: 'has been removed',
+    height: SMALL_PHONE_HEIGHT,
+  });
 });

@@ -1,4 +1,4 @@
-import { createBaby, signInAsNewUser } from '../support/accounts';
+import { createBaby, LONGEST_NICKNAME, signInAsNewUser } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { getButton, getHeading, tapButton, tapRadio } from '../support/controls';
 import { disconnectApi, stallApi } from '../support/device';
@@ -35,21 +35,23 @@ test('Symptom steps as a guest', async ({ page }) => {
 
 test('Symptom steps with baby profiles', async ({ page }) => {
   const account = await signInAsNewUser(page);
-  const nickname = 'Wilhelmina Josephine Alexandra';
-  await createBaby(page, account, { nickname });
+  await createBaby(page, account, { nickname: LONGEST_NICKNAME });
   await createBaby(page, account, { nickname: 'Otto', ageDays: 1500 });
   await page.goto('/symptoms');
 
   await tapRadio(page, 'Otto');
   await captureScreen(page, 'symptoms/age-over-four');
 
-  await tapRadio(page, nickname);
+  await tapRadio(page, LONGEST_NICKNAME);
   await captureScreen(page, 'symptoms/age-preselected');
 
   await tapButton(page, 'Continue');
   for (let index = 0; index < 8; index += 1) await page.getByRole('checkbox').nth(index).click();
   await pickSymptoms(page, 'Seizure');
   await captureScreen(page, 'symptoms/ninth-pick');
+
+  await openResults(page);
+  await captureScreen(page, 'symptoms/results-call-911', { text: 'Possible causes' });
 });
 
 test('Symptom search', async ({ page }) => {

@@ -8,7 +8,7 @@ export const AGE_LIMIT_LEVELS = {
 };
 
 /** `birthDate` and `today` are yyyy-MM-dd strings. */
-export const isUnderAgeLimit = ({ underMonths }, birthDate, today) => {
+const isUnderAgeLimit = ({ underMonths }, birthDate, today) => {
   if (underMonths === null) return true;
   // A 3-month limit ends on the same day as the young-infant fever rule.
   if (underMonths === 3) return getAgeBand(birthDate, today) === '0-3m';

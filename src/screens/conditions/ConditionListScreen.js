@@ -12,6 +12,7 @@ import { useConditionListQuery } from '../../hooks/conditions';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { openTab } from '../../navigation/openTab';
+import SavedItemsLink from '../saved/SavedItemsLink';
 import EmergencyHelpButton from '../symptoms/EmergencyHelpButton';
 
 const ConditionListScreen = ({ navigation }) => {
@@ -48,7 +49,16 @@ const ConditionListScreen = ({ navigation }) => {
         />
       }
     >
-      <QueryView query={query} skeleton={<PageSkeleton />} errorFooter={<EmergencyHelpButton />}>
+      <QueryView
+        query={query}
+        skeleton={<PageSkeleton />}
+        errorFooter={
+          <>
+            <SavedItemsLink type="condition" />
+            <EmergencyHelpButton />
+          </>
+        }
+      >
         {({ text, conditions }) =>
           text ? (
             <ScreenList

@@ -6,12 +6,21 @@ import QueryView from '../../components/QueryView';
 import StatePanel from '../../components/StatePanel';
 import { DRUG_COLLECTIONS } from '../../constants/drugCollections';
 import { useDrugCollectionQuery } from '../../hooks/drugs';
+import SavedItemsLink from '../saved/SavedItemsLink';
 
 const DrugCollectionList = ({ collection, onSelect }) => {
   const query = useDrugCollectionQuery(collection);
   const { description } = DRUG_COLLECTIONS.find(({ value }) => value === collection);
   return (
-    <QueryView query={query} errorFooter={<PoisonControlCard />}>
+    <QueryView
+      query={query}
+      errorFooter={
+        <>
+          <SavedItemsLink type="drug" />
+          <PoisonControlCard />
+        </>
+      }
+    >
       {() => (
         <PagedList
           query={query}
