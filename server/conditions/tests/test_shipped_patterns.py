@@ -135,3 +135,27 @@ def test_normal_white_of_the_eye_finds_no_symptom(catalog, text):
 @pytest.mark.parametrize("text", ["d and v for three days", "D&V"])
 def test_gastroenteritis_shorthand_is_expanded(catalog, text):
     assert find_first_id(catalog, text) in {"diarrhea", "vomiting"}
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "had peanut butter and now her lips are swelling up",
+        "face started to swell right after scrambled egg",
+        "tried shrimp, swollen lips",
+    ],
+)
+def test_facial_swelling_with_a_food_finds_a_severe_reaction(catalog, text):
+    assert find_first_id(catalog, text) == "severe-allergic-reaction"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "one ball is swollen and purple and he screams when i touch it",
+        "his scrotum has gone blue",
+        "his sack looks purple and swollen",
+    ],
+)
+def test_a_discolored_testicle_is_not_taken_for_blue_lips(catalog, text):
+    assert find_first_id(catalog, text) == "painful-testicle"

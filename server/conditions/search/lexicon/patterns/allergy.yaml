@@ -17,5 +17,9 @@ patterns:
     - swollen face ... second_sign
     - second_sign ... face swollen
     - second_sign ... swollen face
+    - food ... face swollen
+    - food ... swollen face
+    - face swollen ... food
+    - swollen face ... food
     - food|bee ... hives|swollen ... cough
     - hives|swollen ... food|bee ... cough
