@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildBaby } from '../../dev/api-server/fixtures/babies';
 import { buildUser } from '../../dev/api-server/fixtures/users';
