@@ -79,9 +79,8 @@ def update_baby(*, baby_id: UUID, fields: dict[str, Any]) -> None:
     publish_baby_change(baby_id=baby.pk, resource="babies")
 
 
-@transaction.atomic
-def delete_baby(*, baby_id: UUID) -> None:
-    baby = lock_baby(baby_id=baby_id)
+def delete_baby(*, baby: BabyProfile) -> None:
+    """The caller has locked the row of `baby`."""
     publish_change(user_ids=list_member_user_ids(baby_id=baby.pk), resource="babies")
     # Without these locks, a concurrent request could add a dose or a photo to a deleted row.
     medications = baby.medications.select_for_update().order_by("id")

@@ -2,11 +2,14 @@ import uuid
 import zoneinfo
 from decimal import Decimal
 from functools import cache
+from typing import Any
 
 from rest_framework import serializers
 
 from accounts.fields import CodeField, NameField
-from babies.models import MAX_WEIGHT_KG, MIN_WEIGHT_KG, BabyMember, BabyProfile
+from accounts.models import User
+from babies.models import MAX_WEIGHT_KG, MIN_WEIGHT_KG, BabyMember
+from core.api import serialize_instance
 
 WEIGHT_RANGE_MESSAGE = f"Enter a weight between {MIN_WEIGHT_KG} and {MAX_WEIGHT_KG} kg."
 
@@ -32,11 +35,8 @@ class BabyProfileSerializer(serializers.Serializer):
         error_messages={"min_value": WEIGHT_RANGE_MESSAGE, "max_value": WEIGHT_RANGE_MESSAGE},
     )
     time_zone = serializers.CharField(max_length=64, help_text="An IANA time zone name.")
-    is_owner = serializers.SerializerMethodField()
+    is_owner = serializers.BooleanField(read_only=True)
     is_shared = serializers.BooleanField(read_only=True)
-
-    def get_is_owner(self, baby: BabyProfile) -> bool:
-        return baby.user_id == self.context["request"].user.pk
 
     def validate_weight_kg(self, weight_kg: Decimal | None) -> Decimal | None:
         return None if weight_kg is None else round(weight_kg, 3)
@@ -47,6 +47,11 @@ class BabyProfileSerializer(serializers.Serializer):
                 "We don’t know that time zone. Check your phone’s date and time settings."
             )
         return time_zone
+
+
+def serialize_baby(row: dict[str, Any], *, user: User) -> dict[str, Any]:
+    """`row` has the fields of a BabyProfile, and is_shared."""
+    return serialize_instance({**row, "is_owner": row["user_id"] == user.pk}, BabyProfileSerializer)
 
 
 class NewBabyProfileSerializer(BabyProfileSerializer):

@@ -1,11 +1,11 @@
 from uuid import UUID
 
+from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -15,7 +15,8 @@ from accounts.authentication import get_request_user
 from accounts.throttling import throttle_attempt
 from babies import profiles, serializers, sharing
 from babies.models import BabyProfile
-from core.api import serialize_instances, validate_body
+from babies.serializers import serialize_baby
+from core.api import serialize_instances, validate_body, validate_partial_body
 
 PROFILES = BabyProfile.objects.annotate_is_shared().order_by("created_at", "pk")
 
@@ -35,17 +36,25 @@ def get_owned_baby(request: Request, baby_id: UUID) -> BabyProfile:
 def respond_with_baby(
     request: Request, baby_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
-    baby = get_object_or_404(PROFILES.filter_by_member(get_request_user(request)), pk=baby_id)
-    body = serializers.BabyProfileSerializer(baby, context={"request": request}).data
-    return Response(body, status=status_code)
+    user = get_request_user(request)
+    baby = get_object_or_404(PROFILES.filter_by_member(user), pk=baby_id)
+    return Response(serialize_baby(vars(baby), user=user), status=status_code)
 
 
-class BabyProfileViewSet(ListModelMixin, RetrieveModelMixin, GenericViewSet):
+class BabyProfileViewSet(GenericViewSet):
     serializer_class = serializers.BabyProfileSerializer
     lookup_value_converter = "uuid"
 
     def get_queryset(self) -> QuerySet[BabyProfile]:
         return PROFILES.filter_by_member(get_request_user(self.request))
+
+    def list(self, request: Request) -> Response:
+        user = get_request_user(request)
+        page = self.paginate_queryset(self.get_queryset()) or []
+        return self.get_paginated_response([serialize_baby(vars(baby), user=user) for baby in page])
+
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        return respond_with_baby(request, pk)
 
     @extend_schema(request=serializers.NewBabyProfileSerializer)
     def create(self, request: Request) -> Response:
@@ -55,13 +64,17 @@ class BabyProfileViewSet(ListModelMixin, RetrieveModelMixin, GenericViewSet):
         return respond_with_baby(request, baby_id, status.HTTP_201_CREATED)
 
     def partial_update(self, request: Request, pk: UUID) -> Response:
-        serializer = self.get_serializer(self.get_object(), data=request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
-        profiles.update_baby(baby_id=pk, fields=serializer.validated_data)
+        baby = get_visible_baby(request, pk)
+        fields = validate_partial_body(request, serializers.BabyProfileSerializer)
+        profiles.update_baby(baby_id=baby.pk, fields=fields)
         return respond_with_baby(request, pk)
 
+    @transaction.atomic
     def destroy(self, request: Request, pk: UUID) -> Response:
-        profiles.delete_baby(baby_id=get_owned_baby(request, pk).pk)
+        user = get_request_user(request)
+        baby = get_object_or_404(BabyProfile.objects.filter_by_member(user).lock_rows(), pk=pk)
+        profiles.require_owner(baby=baby, user=user)
+        profiles.delete_baby(baby=baby)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -113,4 +126,4 @@ class InvitationAcceptanceView(APIView):
         user = get_request_user(request)
         throttle_attempt(request, scope="invitation_code", identifier=user.email)
         baby = sharing.accept_invitation(user=user, code=body["code"])
-        return respond_with_baby(request, baby.pk)
+        return Response(serialize_baby({**vars(baby), "is_shared": True}, user=user))

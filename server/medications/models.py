@@ -110,6 +110,10 @@ class Medication(DoseQuantity):
     def __str__(self) -> str:
         return str(self.id)
 
+    @property
+    def time_zone(self) -> str:
+        return self.baby.time_zone
+
 
 class DoseEvent(DoseQuantity):
     """A scheduled dose. `status` and `acted_at` summarize the records for its time."""

@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -13,31 +15,54 @@ from medications.daily_schedule import (
     convert_to_instant,
     select_pending_slots,
 )
-from medications.models import MISSED_AFTER, DoseEvent, DoseStatus, Medication
+from medications.models import MISSED_AFTER, DoseStatus, Medication
 
 GENERATION_HORIZON = timedelta(days=7)
 
 
+class GenerationState(NamedTuple):
+    """The fields of a Medication that show whether it lacks events."""
+
+    id: UUID
+    active: bool
+    is_as_needed: bool
+    end_date: date | None
+    generated_through: date | None
+    generated_time_zone: str
+    time_zone: str
+
+
+class StoredEvent(NamedTuple):
+    """The fields of a DoseEvent that a plan depends on."""
+
+    id: UUID
+    medication_id: UUID
+    scheduled_at: datetime
+    status: str
+    dose_amount: Decimal
+    dose_unit: str
+
+
 def get_daily_schedule(medication: Medication) -> DailySchedule:
-    return DailySchedule(times=medication.times, zone=ZoneInfo(medication.baby.time_zone))
+    return DailySchedule(times=medication.times, zone=ZoneInfo(medication.time_zone))
 
 
-def get_today(medication: Medication) -> date:
-    return get_daily_schedule(medication).get_date(timezone.now())
+def get_today(medication: Medication | GenerationState) -> date:
+    return timezone.localdate(timezone=ZoneInfo(medication.time_zone))
 
 
-def get_last_date(*, medication: Medication, today: date) -> date:
+def get_last_date(*, medication: Medication | GenerationState, today: date) -> date:
     return min(today + GENERATION_HORIZON, medication.end_date or date.max)
 
 
-def is_generation_behind(medication: Medication) -> bool:
+def is_generation_behind(medication: Medication | GenerationState) -> bool:
     if medication.is_as_needed or not medication.active:
         return False
     today = get_today(medication)
     return (
         medication.generated_through is None
         or medication.generated_through < get_last_date(medication=medication, today=today)
-        or medication.generated_time_zone != medication.baby.time_zone
+        or medication.generated_time_zone != medication.time_zone
     )
 
 
@@ -58,7 +83,7 @@ class EventPlan:
 
 
 def plan_events(
-    *, medication: Medication, recent_events: list[DoseEvent], include_passed_times: bool
+    *, medication: Medication, recent_events: list[StoredEvent], include_passed_times: bool
 ) -> EventPlan:
     """`include_passed_times` also adds the events of earlier today."""
     now = timezone.now()
@@ -87,7 +112,7 @@ def plan_events(
         for event in recent_events
         if event.status == DoseStatus.PENDING
         and event.scheduled_at > now - MISSED_AFTER
-        and event.get_quantity() != medication.get_quantity()
+        and (event.dose_amount, event.dose_unit) != (medication.dose_amount, medication.dose_unit)
     ]
     return EventPlan(
         medication=medication,

@@ -15,6 +15,7 @@ from accounts.models import User
 from babies.models import BabyProfile
 from medications.daily_schedule import ONE_DAY, convert_to_instant
 from medications.models import MISSED_AFTER, DoseEvent, DoseRecord, DoseStatus, Medication
+from medications.planning import GenerationState
 from medications.scheduling import extend_outdated_schedules
 
 DOSE_FIELDS = (
@@ -39,15 +40,14 @@ HISTORY_EVENT_ROWS = DoseEvent.objects.filter(status=DoseStatus.PENDING).values(
     recorder_name=Value(None, CharField()),
     dose_time=F("scheduled_at"),
 )
-# The fields that is_generation_behind reads.
-SCHEDULES = Medication.objects.select_related("baby").only(
+GENERATION_STATE_ROWS = Medication.objects.values_list(
+    "id",
     "active",
-    "baby__time_zone",
+    "is_as_needed",
     "end_date",
     "generated_through",
     "generated_time_zone",
-    "is_as_needed",
-    "times",
+    "baby__time_zone",
 )
 
 
@@ -56,10 +56,10 @@ def get_baby(*, user: User, baby_id: UUID) -> BabyProfile:
 
 
 def get_time_range(
-    *, baby: BabyProfile, first_date: date, last_date: date
+    *, time_zone: str, first_date: date, last_date: date
 ) -> tuple[datetime, datetime]:
-    """Return the inclusive start and the exclusive end of the dates in the baby's time zone."""
-    zone = ZoneInfo(baby.time_zone)
+    """Return the inclusive start and the exclusive end of the dates in `time_zone`."""
+    zone = ZoneInfo(time_zone)
     return (
         convert_to_instant(day=first_date, zone=zone),
         convert_to_instant(day=last_date + ONE_DAY, zone=zone),
@@ -69,12 +69,13 @@ def get_time_range(
 def list_events(
     *, user: User, baby_id: UUID, first_date: date, last_date: date
 ) -> QuerySet[DoseEvent, Any]:
-    medications = list(SCHEDULES.filter_by_member(user).filter(baby_id=baby_id))
-    baby = medications[0].baby if medications else get_baby(user=user, baby_id=baby_id)
-    extend_outdated_schedules(medications=medications)
-    start, end = get_time_range(baby=baby, first_date=first_date, last_date=last_date)
+    rows = GENERATION_STATE_ROWS.filter(baby_id=baby_id, baby__members__user=user)
+    states = [GenerationState(*row) for row in rows]
+    time_zone = states[0].time_zone if states else get_baby(user=user, baby_id=baby_id).time_zone
+    extend_outdated_schedules(medications=states)
+    start, end = get_time_range(time_zone=time_zone, first_date=first_date, last_date=last_date)
     return EVENT_ROWS.filter(
-        medication__in=medications, scheduled_at__gte=start, scheduled_at__lt=end
+        medication__in=[state.id for state in states], scheduled_at__gte=start, scheduled_at__lt=end
     )
 
 
@@ -83,7 +84,9 @@ def list_records(
 ) -> QuerySet[DoseRecord, Any]:
     """Return the records that were scheduled for the dates, or acted on during them."""
     baby = get_baby(user=user, baby_id=baby_id)
-    start, end = get_time_range(baby=baby, first_date=first_date, last_date=last_date)
+    start, end = get_time_range(
+        time_zone=baby.time_zone, first_date=first_date, last_date=last_date
+    )
     records = RECORD_ROWS.filter(
         Q(acted_at__gte=start, acted_at__lt=end) | Q(scheduled_at__gte=start, scheduled_at__lt=end),
         medication__baby=baby,

@@ -9,19 +9,26 @@ from django.db import transaction
 from django.utils import timezone
 
 from medications.models import DoseEvent, Medication
-from medications.planning import EventPlan, is_generation_behind, is_today_missing, plan_events
+from medications.planning import (
+    EventPlan,
+    GenerationState,
+    StoredEvent,
+    is_generation_behind,
+    is_today_missing,
+    plan_events,
+)
 
 # An event older than this cannot cover a slot of yesterday or later.
 COVERING_EVENT_MAX_AGE = timedelta(days=3)
 
 
-def load_recent_events(medications: Sequence[Medication]) -> dict[UUID, list[DoseEvent]]:
+def load_recent_events(medications: Sequence[Medication]) -> dict[UUID, list[StoredEvent]]:
     """Return the events that can cover a slot, by medication id."""
     events = DoseEvent.objects.filter(
         medication__in=medications, scheduled_at__gte=timezone.now() - COVERING_EVENT_MAX_AGE
     )
     events_by_medication_id = defaultdict(list)
-    for event in events:
+    for event in map(StoredEvent._make, events.values_list(*StoredEvent._fields)):
         events_by_medication_id[event.medication_id].append(event)
     return events_by_medication_id
 
@@ -31,7 +38,7 @@ def save_generation_state(plans: Sequence[EventPlan]) -> None:
     ids_by_state = defaultdict(list)
     for plan in plans:
         medication = plan.medication
-        state = (plan.generated_through, medication.baby.time_zone)
+        state = (plan.generated_through, medication.time_zone)
         if state != (medication.generated_through, medication.generated_time_zone):
             medication.generated_through, medication.generated_time_zone = state
             ids_by_state[state].append(medication.id)
@@ -41,17 +48,18 @@ def save_generation_state(plans: Sequence[EventPlan]) -> None:
 
 
 def apply_plans(plans: Sequence[EventPlan]) -> None:
+    new_events = []
     for plan in plans:
-        events = plan.medication.events
+        quantity = plan.medication.get_quantity()
         if plan.removed_times:
-            events.filter(scheduled_at__in=plan.removed_times).delete()
+            plan.medication.events.filter(scheduled_at__in=plan.removed_times).delete()
         if plan.outdated_event_ids:
-            events.filter(id__in=plan.outdated_event_ids).update(**plan.medication.get_quantity())
-    DoseEvent.objects.bulk_create(
-        DoseEvent(medication=plan.medication, scheduled_at=time, **plan.medication.get_quantity())
-        for plan in plans
-        for time in plan.added_times
-    )
+            DoseEvent.objects.filter(id__in=plan.outdated_event_ids).update(**quantity)
+        new_events += [
+            DoseEvent(medication_id=plan.medication.id, scheduled_at=time, **quantity)
+            for time in plan.added_times
+        ]
+    DoseEvent.objects.bulk_create(new_events)
     save_generation_state(plans)
 
 
@@ -77,7 +85,7 @@ def extend_events(*, medications: Iterable[Medication]) -> None:
     if not outdated_medications:
         return
     for medication in outdated_medications:
-        if medication.generated_time_zone != medication.baby.time_zone:
+        if medication.generated_time_zone != medication.time_zone:
             # After waiting for a lock, PostgreSQL rereads the medication but not the joined baby.
             medication.baby.refresh_from_db(fields=["time_zone"])
     recent_events = load_recent_events(outdated_medications)
@@ -92,7 +100,7 @@ def extend_events(*, medications: Iterable[Medication]) -> None:
     apply_plans(plans)
 
 
-def extend_outdated_schedules(*, medications: Iterable[Medication]) -> None:
+def extend_outdated_schedules(*, medications: Iterable[Medication | GenerationState]) -> None:
     outdated_ids = [medication.id for medication in medications if is_generation_behind(medication)]
     if not outdated_ids:
         return

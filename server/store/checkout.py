@@ -1,6 +1,6 @@
 """Creates an order, reserves its stock and starts its payment."""
 
-from typing import TypedDict
+from typing import NamedTuple, TypedDict
 from uuid import UUID
 
 from django.db import transaction
@@ -21,6 +21,12 @@ from store.stock import lock_variants, reserve_stock
 class CartLine(TypedDict):
     variant_id: UUID
     qty: int
+
+
+class Checkout(NamedTuple):
+    order: Order
+    lines: list[OrderLine]
+    is_created: bool
 
 
 class CartChangedError(ApiError):
@@ -89,8 +95,8 @@ def place_order(
     lines: list[CartLine],
     ship_to: dict[str, str],
     expected_total_cents: int,
-) -> tuple[Order, bool]:
-    """Return (order, is_created). A repeated `order_id` returns the first request's order."""
+) -> Checkout:
+    """A repeated `order_id` returns the first request's order."""
     lock_user(user=user)
     # A wrong total is refused below. Until then, it must fit the column.
     stored_total_cents = min(expected_total_cents, MAX_TOTAL_CENTS)
@@ -100,7 +106,7 @@ def place_order(
     if order.user_id != user.pk:
         raise Http404
     if not is_created:
-        return order, False
+        return Checkout(order, list(order.lines.all()), is_created=False)
     check_order_limits(user=user)
     order_lines = build_lines(order=order, cart_lines=lines)
     total_cents = sum(line.total_cents for line in order_lines)
@@ -108,7 +114,7 @@ def place_order(
         raise CartChangedError(f"Your total is now {format_cents(total_cents)}.")
     OrderLine.objects.bulk_create(order_lines)
     reserve_stock(lines=order_lines)
-    return order, True
+    return Checkout(order, order_lines, is_created=True)
 
 
 def start_payment(*, gateway: PaymentGateway, order: Order) -> str | None:

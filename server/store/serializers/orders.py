@@ -1,10 +1,10 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from typing import Any
 
 from rest_framework import serializers
 from rest_framework.request import Request
 
-from core.api import serialize_instances
+from core.api import serialize_instance
 from store.checkout import CartLine
 from store.limits import MAX_LINE_COUNT, MAX_LINE_QUANTITY
 from store.models import Order, OrderLine, OrderStatus, RefundStatus
@@ -86,15 +86,19 @@ def build_line_row(line: OrderLine, request: Request) -> dict[str, Any]:
     return {**vars(line), "image_url": image_url}
 
 
+def serialize_order(order: Order, lines: Iterable[OrderLine], request: Request) -> dict[str, Any]:
+    row = {
+        **vars(order),
+        "number": order.number,
+        "can_cancel": can_transition(order=order, status=OrderStatus.CANCELLED),
+        "lines": [build_line_row(line, request) for line in lines],
+    }
+    return serialize_instance(row, OrderSerializer)
+
+
 def serialize_orders(orders: Sequence[Order], request: Request) -> list[dict[str, Any]]:
     lines = list(OrderLine.objects.filter(order__in=orders))
-    rows = (
-        {
-            **vars(order),
-            "number": order.number,
-            "can_cancel": can_transition(order=order, status=OrderStatus.CANCELLED),
-            "lines": [build_line_row(line, request) for line in lines if line.order_id == order.id],
-        }
+    return [
+        serialize_order(order, [line for line in lines if line.order_id == order.id], request)
         for order in orders
-    )
-    return serialize_instances(rows, OrderSerializer)
+    ]

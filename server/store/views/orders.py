@@ -19,6 +19,7 @@ from store.serializers.orders import (
     CheckoutSerializer,
     OrderSerializer,
     PlacedOrderSerializer,
+    serialize_order,
     serialize_orders,
 )
 from store.settlement import settle_order
@@ -50,12 +51,12 @@ class OrderViewSet(GenericViewSet):
         fields = validate_body(request, CheckoutSerializer)
         # An unconfigured gateway raises here, before any stock is reserved.
         gateway = get_gateway()
-        order, is_created = place_order(user=get_request_user(request), **fields)
+        order, lines, is_created = place_order(user=get_request_user(request), **fields)
         client_secret = start_payment(gateway=gateway, order=order)
         if client_secret is None:
             # Another request can have closed the order during the gateway call.
             order = get_object_or_404(self.get_queryset(), pk=order.pk)
-        body = serialize_orders([order], request)[0] | {"client_secret": client_secret}
+        body = serialize_order(order, lines, request) | {"client_secret": client_secret}
         return Response(body, status.HTTP_201_CREATED if is_created else status.HTTP_200_OK)
 
     @extend_schema(request=None)
