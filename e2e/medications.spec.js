@@ -7,6 +7,7 @@ import { openWithLiveUpdates } from './support/liveUpdates';
 import { pickDrug, reviewAmount, saveMedication, setTimesPerDay } from './support/medicationForm';
 import {
   addSecondCaregiver,
+  AS_NEEDED_FIELDS,
   createDoseRecord,
   createMedication,
   listScheduledNotifications,
@@ -132,6 +133,19 @@ test('a dose taken offline replaces the server’s missed status 26 hours later'
   await expect
     .poll(fetchMorningEvent)
     .toMatchObject({ status: 'taken', actedAt: expect.stringContaining(expectedMinute) });
+});
+
+test('recording a dose too soon brings the call to Poison Control into view', async ({ page }) => {
+  const { account, baby } = await createFamily(page);
+  const acetaminophen = await createMedication(page, account, baby, AS_NEEDED_FIELDS);
+  await createDoseRecord(page, account, acetaminophen, { actedAt: getInstant('06:00') });
+  await page.goto('/medications');
+  await getHeading(page, 'As needed').evaluate((heading) => heading.scrollIntoView());
+
+  await tapButton(page, /^Record dose/);
+  await tapButton(page, 'I gave it. Record it');
+
+  await expect(getButton(page, 'Call 1-800-222-1222')).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('when another caregiver records the morning dose', () => {

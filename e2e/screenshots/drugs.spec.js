@@ -127,5 +127,7 @@ test('Interaction results', async ({ page }) => {
   await captureScreen(page, 'drugs/interactions-offline', { text: 'You’re offline' });
   await disconnectApi(page);
   await page.getByRole('searchbox').fill('Motrin');
-  await captureScreen(page, 'drugs/interactions-search-offline', { text: 'We can’t search' });
+  await captureScreen(page, 'drugs/interactions-search-offline', {
+    text: 'Search isn’t available',
+  });
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/layout';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import AppButton from './AppButton';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
@@ -19,6 +20,7 @@ const Notice = ({
   ...viewProps
 }) => {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const colorStyle = {
     backgroundColor: colors[`${tone}Container`],
     borderColor: colors[tone] + BORDER_ALPHA,
@@ -26,7 +28,7 @@ const Notice = ({
   return (
     <View style={[styles.notice, colorStyle]} {...viewProps}>
       <View style={styles.row}>
-        <AppIcon name={icon} color={tone} size={20} />
+        {!hasLargeText && <AppIcon name={icon} color={tone} size={20} />}
         <View style={styles.text}>
           {title ? (
             <AppText variant="bodyStrong" color={tone}>

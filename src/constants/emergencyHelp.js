@@ -3,9 +3,8 @@ import { BATTERY_HOTLINE_NUMBER, POISON_CONTROL_NUMBER } from './phoneNumbers';
 
 export const DANGER_SIGN_GROUPS = [
   {
-    title: 'Call 911 for any of these',
+    title: 'Call 911 for these',
     icon: 'phone-alert',
-    tone: 'danger',
     signs: [
       'Struggling to breathe, grunting with each breath, or not breathing',
       'Blue or gray lips, tongue or face',
@@ -17,9 +16,8 @@ export const DANGER_SIGN_GROUPS = [
     ],
   },
   {
-    title: 'Go to the ER now for any of these',
+    title: 'Go to the ER now for these',
     icon: 'hospital-building',
-    tone: 'warning',
     signs: [
       'Under 3 months: a fever of 100.4 °F (38 °C) or higher. Don’t give fever medicine first.',
       'Under 3 months: a temperature below 96.8 °F (36 °C), or refusing to feed',

@@ -15,7 +15,7 @@ export const FONT_FILES = {
 export const FIXED_AREA_MAX_FONT_SCALE = 1.3;
 
 // As in the phone's own type scale, text that is already large grows less than body text.
-export const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.5, heading: 1.75 };
+export const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.5, heading: 1.6 };
 
 const createVariant = (fontFamily, fontSize, lineHeight) => ({
   fontFamily,

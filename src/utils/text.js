@@ -1,4 +1,4 @@
-const QUANTITY_PATTERN = /(\d) (°[FC]|mcg|mg|mL|units|(?:minute|hour|day|week|month|year)s?)\b/g;
+const QUANTITY_PATTERN = /(\d) (°[FC]|cm|mcg|mg|mL|units|(?:minute|hour|day|week|month|year)s?)\b/g;
 
 /** Returns "1 dose" or "2 doses". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>

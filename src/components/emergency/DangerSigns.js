@@ -4,8 +4,8 @@ import AppText from '../AppText';
 import DividedRows from '../DividedRows';
 
 const DangerSigns = () =>
-  DANGER_SIGN_GROUPS.map(({ title, icon, tone, signs }) => (
-    <AdviceCard key={title} title={title} icon={icon} tone={tone}>
+  DANGER_SIGN_GROUPS.map(({ title, icon, signs }) => (
+    <AdviceCard key={title} title={title} icon={icon} tone="danger">
       <DividedRows>
         {signs.map((sign) => (
           <AppText key={sign}>{sign}</AppText>

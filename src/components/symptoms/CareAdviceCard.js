@@ -14,7 +14,11 @@ const CareAdviceCard = ({ check, onFindDoctor, onOpenCondition }) => {
   return (
     <AdviceCard title={headline} icon={icon} tone={tone}>
       <AppText>{check.reason}</AppText>
-      {check.feverNote && <AppText variant="secondary">{check.feverNote}</AppText>}
+      {check.feverNote && (
+        <AppText variant="secondary" color="text">
+          {check.feverNote}
+        </AppText>
+      )}
       {check.careLevel === 'see_doctor' && (
         <AppButton icon="map-marker" label="Find a doctor" onPress={onFindDoctor} />
       )}

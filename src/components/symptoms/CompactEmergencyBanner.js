@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from '../../constants/layout';
 import { FIXED_AREA_MAX_FONT_SCALE } from '../../constants/typography';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import AppButton from '../AppButton';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
@@ -12,10 +13,11 @@ import AppText from '../AppText';
 /** `action` takes the props of AppButton. */
 const CompactEmergencyBanner = ({ title, action }) => {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   useAnnouncement(title);
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors.emergency }]}>
-      <AppIcon name="alert" color="onEmergency" />
+      {!hasLargeText && <AppIcon name="alert" color="onEmergency" />}
       <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
         <AppText variant="label" color="onEmergency" style={styles.title}>
           {title}

@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { BUTTONS_BY_FIRST_ACTION } from '../../constants/firstActions';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { callPhoneNumber } from '../../services/links';
 import AppButton from '../AppButton';
 import AppIcon from '../AppIcon';
@@ -12,11 +13,12 @@ import ButtonRow from '../ButtonRow';
 
 const EmergencyBanner = ({ title, instruction, firstAction, onOpenNearestEr }) => {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   useAnnouncement(`${title}. ${instruction}`);
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors.emergency }]}>
       <View style={styles.header}>
-        <AppIcon name="alert" color="onEmergency" />
+        {!hasLargeText && <AppIcon name="alert" color="onEmergency" />}
         <AppText role="heading" variant="heading" color="onEmergency" style={styles.title}>
           {title}
         </AppText>

@@ -26,7 +26,7 @@ const SuggestionList = ({ text, onSelect }) => {
       <Notice
         tone="warning"
         icon="cloud-off-outline"
-        title="We can’t search right now"
+        title="Search isn’t available"
         message={getErrorMessage(error)}
         action={{ label: 'Retry', icon: 'refresh', onPress: refetch }}
       />

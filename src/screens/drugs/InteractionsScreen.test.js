@@ -119,7 +119,7 @@ describe('as a guest', () => {
     apiServer.tables.drugLists.set('advil', [IBUPROFEN]);
     apiServer.dropRequests();
     fireEvent.changeText(screen.getByLabelText('Add a medicine'), 'advil');
-    await screen.findByText('We can’t search right now');
+    await screen.findByText('Search isn’t available');
 
     apiServer.clearFaults();
     await pressButton('Retry');
