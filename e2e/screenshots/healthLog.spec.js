@@ -103,7 +103,7 @@ test('keeping a symptom check for a twin', async ({ page }) => {
   await tapButton(page, 'Keep in the health log');
   await captureScreen(page, 'health-log/keep-check');
 
-  await tapRadio(page, LONGEST_NICKNAME);
+  await tapRadio(page, new RegExp(LONGEST_NICKNAME));
   await tapButton(page, /^Kept/);
   await expect(page.getByText(/Advice then/)).toBeVisible();
   await captureScreen(page, 'health-log/kept-check', { height: 1300 });

@@ -23,5 +23,5 @@ test('Home before the doses have loaded', async ({ page }) => {
   await stallApi(page, '/dose-');
   await page.goto('/');
   await captureScreen(page, 'home/doses-loading', { text: 'Check Bean’s symptoms' });
-  await captureScreen(page, 'home/doses-offline', { text: 'We couldn’t load the next doses' });
+  await captureScreen(page, 'home/doses-offline', { text: 'Next doses didn’t load' });
 });

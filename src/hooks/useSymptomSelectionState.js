@@ -13,6 +13,13 @@ const createState = ({ ageBand, babyId } = {}) => {
   return { chosenAgeBand, isAgeConfirmed: Boolean(chosenAgeBand ?? babyId), symptoms: [] };
 };
 
+/** Returns the symptoms that do not fit in one check. Red flags have priority over the others. */
+const listExcessSymptoms = (symptoms, ageBand) => {
+  const redFlagSymptoms = symptoms.filter((symptom) => findRedFlag(symptom, ageBand));
+  const otherSymptoms = symptoms.filter((symptom) => !redFlagSymptoms.includes(symptom));
+  return [...redFlagSymptoms, ...otherSymptoms].slice(MAX_SYMPTOM_COUNT);
+};
+
 /** The age band and the symptoms of one check. `initialParams` is `{ ageBand, babyId }`. */
 export const useSymptomSelectionState = (initialParams) => {
   const babyAgeBand = useActiveBabyAgeBand();
@@ -21,16 +28,16 @@ export const useSymptomSelectionState = (initialParams) => {
 
   const ageBand = state.chosenAgeBand ?? babyAgeBand;
   const symptoms = state.symptoms.filter((symptom) => symptom.ageBands.includes(ageBand));
+  const excessSymptoms = listExcessSymptoms(symptoms, ageBand);
 
   const isSelected = (symptom) => symptoms.some(({ id }) => id === symptom.id);
 
   const isFull = symptoms.length >= MAX_SYMPTOM_COUNT;
 
   const setSelected = useStableCallback((symptom, shouldSelect) => {
-    if (shouldSelect && isFull) {
+    if (shouldSelect && isFull && !findRedFlag(symptom, ageBand)) {
       showToast(LIMIT_MESSAGE);
-      // A red flag past the limit is not checked, but it is kept so that it raises the banner.
-      if (!findRedFlag(symptom, ageBand)) return;
+      return;
     }
     setState((previous) => {
       const others = previous.symptoms.filter(
@@ -50,8 +57,8 @@ export const useSymptomSelectionState = (initialParams) => {
     babyAgeBand,
     isAgeConfirmed: state.isAgeConfirmed && ageBand !== null,
     symptoms,
-    checkedSymptoms: symptoms.slice(0, MAX_SYMPTOM_COUNT),
-    excessRedFlagSymptoms: symptoms.slice(MAX_SYMPTOM_COUNT),
+    checkedSymptoms: symptoms.filter((symptom) => !excessSymptoms.includes(symptom)),
+    excessSymptoms,
     isSelected,
     setSelected,
     clearSymptoms,

@@ -5,6 +5,12 @@ import { formatList, joinNames } from './text';
 export const NOT_A_DIAGNOSIS =
   'This information is not a diagnosis. If you are worried, call your child’s doctor.';
 
+/** In an emergency, a call to the doctor is not enough. */
+export const getDisclaimer = (alerts) =>
+  alerts.length > 0
+    ? 'Whatever the cause, get help now. This information is not a diagnosis.'
+    : NOT_A_DIAGNOSIS;
+
 export const getCareHeadline = ({ careLevel, urgency }) =>
   URGENCY_HEADLINES[urgency] ?? CARE_LEVELS[careLevel].headline;
 
@@ -42,7 +48,7 @@ export const formatCheckSummary = ({ check, alerts, ageBand, symptoms }) => {
     ...advice,
     formatMatches('Possible causes:', check.results),
     formatMatches('Less likely, but serious:', check.omittedSeriousConditions),
-    NOT_A_DIAGNOSIS,
+    getDisclaimer(alerts),
   ]
     .filter(Boolean)
     .join('\n\n');

@@ -19,6 +19,9 @@ const MedicationSummaryCard = ({ medication, today, onOpenDrug }) => {
   const { doseAmount, doseUnit, form, pillPhotoUri, rxcui, strength } = medication;
   return (
     <Card>
+      <AppText role="heading" variant="heading">
+        {medication.displayName}
+      </AppText>
       <MediaRow
         leading={
           <MedicationPicture
@@ -28,7 +31,9 @@ const MedicationSummaryCard = ({ medication, today, onOpenDrug }) => {
         }
         isLeadingEssential={Boolean(pillPhotoUri)}
       >
-        <AppText variant="title">{formatDose(doseAmount, doseUnit)}</AppText>
+        <AppText variant="title" color="primary">
+          {formatDose(doseAmount, doseUnit)}
+        </AppText>
         <AppText variant="secondary">{joinDetails(getDrugForm(form).label, strength)}</AppText>
       </MediaRow>
       <CourseProgress medication={medication} today={today} />

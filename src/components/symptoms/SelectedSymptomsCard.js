@@ -8,7 +8,7 @@ import Chip from '../Chip';
 import ChipGroup from '../ChipGroup';
 import SectionHeader from '../SectionHeader';
 
-/** `excessSymptoms` are red flags that were picked after the limit was reached. */
+/** `excessSymptoms` are selected, but left out of the check in favor of a red flag. */
 const SelectedSymptomsCard = ({ symptoms, excessSymptoms, onRemove, onClear }) => {
   const hasSymptoms = symptoms.length > 0;
 
@@ -39,8 +39,8 @@ const SelectedSymptomsCard = ({ symptoms, excessSymptoms, onRemove, onClear }) =
       )}
       {excessSymptoms.length > 0 && (
         <>
-          <AppText variant="label" color="danger">
-            Past the limit, but still an emergency:
+          <AppText variant="label" color="secondaryText">
+            Left out to fit a danger sign:
           </AppText>
           <ChipGroup>{excessSymptoms.map(renderChip)}</ChipGroup>
         </>

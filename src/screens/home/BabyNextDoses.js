@@ -33,9 +33,14 @@ const BabyNextDoses = ({ baby }) => {
       <Notice
         tone="warning"
         icon="cloud-off-outline"
-        title="We couldn’t load the next doses"
+        title="Next doses didn’t load"
         message={getErrorMessage(error)}
-        action={{ label: 'Load doses', onPress: query.refetch }}
+        action={{
+          label: 'Retry',
+          icon: 'refresh',
+          accessibilityLabel: 'Retry loading doses',
+          onPress: query.refetch,
+        }}
       />
     );
   }

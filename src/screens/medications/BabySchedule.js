@@ -47,7 +47,7 @@ const BabySchedule = ({ doseLog, query, viewer, selectedDate, onSelectDate }) =>
         <StatePanel
           illustration="medicine"
           title="No medications yet"
-          message={`Add a medicine or vitamin, and we’ll remind you when ${baby.nickname} needs it.`}
+          message="Add a medicine or vitamin to get a reminder for each dose."
         />
       </ScreenScrollView>
     );

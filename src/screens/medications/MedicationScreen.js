@@ -24,7 +24,7 @@ const MedicationScreen = ({ navigation, route }) => {
   return (
     <Screen
       overline={`For ${baby.nickname}`}
-      title={medication.displayName}
+      title="Medication"
       actions={
         <RoundButton
           icon="pencil"

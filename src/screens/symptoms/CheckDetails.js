@@ -11,14 +11,14 @@ import SeriousConditionsCard from '../../components/symptoms/SeriousConditionsCa
 import { SPACING } from '../../constants/layout';
 import { useSymptomSelection } from '../../context/SymptomSelectionContext';
 import { useSymptomListQuery } from '../../hooks/symptoms';
-import { NOT_A_DIAGNOSIS } from '../../utils/careText';
+import { getDisclaimer } from '../../utils/careText';
 import KeepCheckButton from '../healthLog/KeepCheckButton';
 
 // The serious conditions and the follow-up question follow this many results.
 const LEADING_RESULT_COUNT = 3;
 
 /** Everything on the Results screen that follows the overall care level. */
-const CheckDetails = ({ check, onOpenCondition }) => {
+const CheckDetails = ({ check, alerts, onOpenCondition }) => {
   const navigation = useNavigation();
   const { ageBand, checkedSymptoms, isSelected, setSelected, startCheck } = useSymptomSelection();
   const { data: allSymptoms = [] } = useSymptomListQuery();
@@ -40,7 +40,7 @@ const CheckDetails = ({ check, onOpenCondition }) => {
     <>
       <View style={styles.heading}>
         <SectionHeader title="Possible causes" />
-        <AppText variant="secondary">{NOT_A_DIAGNOSIS}</AppText>
+        <AppText variant="secondary">{getDisclaimer(alerts)}</AppText>
       </View>
       {results.length === 0 && (
         <StatePanel

@@ -51,7 +51,7 @@ const CheckResultsScreen = ({ navigation }) => {
             <EmergencySignsNotice signs={check.emergencySigns} />
           </>
         )}
-        {check && <CheckDetails check={check} onOpenCondition={openCondition} />}
+        {check && <CheckDetails check={check} alerts={alerts} onOpenCondition={openCondition} />}
       </AlertScrollView>
     </Screen>
   );

@@ -83,12 +83,15 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('omits the milder fever advice under the emergency banner', async () => {
-  await openResults({ symptomName: 'Fever', feverNote: 'Call if premature.' });
+test.each([/Call if premature/, /call your child’s doctor/])(
+  'omits the milder advice %s under the emergency banner',
+  async (advice) => {
+    await openResults({ symptomName: 'Fever', feverNote: 'Call if premature.' });
 
-  await screen.findByText('Possible causes');
-  expect(screen.queryByText('Call if premature.')).toBeNull();
-});
+    await screen.findByText('Possible causes');
+    expect(screen.queryByText(advice)).toBeNull();
+  },
+);
 
 test('checks again with a follow-up symptom', async () => {
   await openResults({ followUpSymptoms: [{ id: 'fever', name: 'Fever', redFlag: true }] });

@@ -29,7 +29,7 @@ const SymptomBrowser = ({ bandSymptoms, header }) => {
       {header}
       <SelectedSymptomsCard
         symptoms={selection.checkedSymptoms}
-        excessSymptoms={selection.excessRedFlagSymptoms}
+        excessSymptoms={selection.excessSymptoms}
         onRemove={(symptom) => setSelected(symptom, false)}
         onClear={selection.clearSymptoms}
       />

@@ -112,6 +112,17 @@ describe('picking', () => {
     expect(screen.getByRole('checkbox', { name: 'Cough' })).not.toBeChecked();
   });
 
+  test('checks a ninth pick that is a red flag instead of the eighth', async () => {
+    await pickEightSymptoms();
+    await pickSymptoms('Fever');
+
+    await pressButton('See results');
+
+    await screen.findByText('Possible causes');
+    const [{ body }] = apiServer.listRequests('POST /symptom-checks');
+    expect(body.symptomIds).toEqual([...EIGHT_NAMES.slice(0, 7), 'fever']);
+  });
+
   test('restores cleared symptoms with Undo', async () => {
     await openSymptomStep();
     await pickSymptoms('Cough');
