@@ -65,16 +65,24 @@ const readPickerResult = async ({ canceled, assets }) => {
   return { status: 'picked', photo: { uri, file: { uri, name: 'photo.jpg', type: 'image/jpeg' } } };
 };
 
+const takePhoto = async () => {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return { status: 'denied' };
+  try {
+    return await readPickerResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+  } catch (error) {
+    // Up to Android 9, the camera also asks for the storage permission.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return { status: 'denied' };
+    throw error;
+  }
+};
+
 /**
  * takePhoto and choosePhoto resolve to `{ status, photo }`. `status` is `picked`, `cancelled` or
  * `denied`. `photo.uri` can be displayed, and `photo.file` can be appended to a FormData.
  */
 export const createPhotoService = () => ({
-  takePhoto: async () => {
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    if (!granted) return { status: 'denied' };
-    return readPickerResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
-  },
+  takePhoto,
   // The system's photo picker needs no permission.
   choosePhoto: async () =>
     readPickerResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),

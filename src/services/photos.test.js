@@ -83,6 +83,13 @@ test('reports a denied camera permission', async () => {
   expect(await photos.takePhoto()).toEqual({ status: 'denied' });
 });
 
+test('reports a denied storage permission of the camera', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  expect(await photos.takePhoto()).toEqual({ status: 'denied' });
+});
+
 test('clearCache deletes converted photos', async () => {
   mockLibraryPhoto();
   const { photo } = await photos.choosePhoto();
