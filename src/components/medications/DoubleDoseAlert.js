@@ -21,7 +21,7 @@ const DoubleDoseAlert = ({ description, onReview, onDismiss }) => (
       onPress={() => callPhoneNumber(POISON_CONTROL_NUMBER)}
     />
     <ButtonRow>
-      <AppButton variant="outlined" label="Fix a record" onPress={onReview} />
+      {onReview && <AppButton variant="outlined" label="Fix a record" onPress={onReview} />}
       <AppButton variant="outlined" label="Dismiss" onPress={onDismiss} />
     </ButtonRow>
   </AdviceCard>

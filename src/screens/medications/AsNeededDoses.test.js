@@ -87,3 +87,13 @@ test('a dose that was too soon can still be recorded', async () => {
 
   await waitForRecords([{ recordedBy: OTHER_CAREGIVER }, { scheduledAt: null, doseAmount: 2.5 }]);
 });
+
+test('the medication’s page offers to call Poison Control after a dose that was too soon', async () => {
+  const medication = buildAsNeededMedication();
+  addRecordBySam();
+  apiServer.tables.doseRecords.push(buildDoseRecord(medication, { actedAt: getIsoTime('06:30') }));
+
+  await launchApp({ path: `medications/${medication.id}` });
+
+  await expectText('Call 1-800-222-1222');
+});

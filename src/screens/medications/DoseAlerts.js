@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import DoubleDoseAlert from '../../components/medications/DoubleDoseAlert';
 import Notice from '../../components/Notice';
-import { useStoredValue } from '../../hooks/useStoredValue';
-import { dismissDoubleDose, DISMISSED_RECORD_IDS } from '../../services/reminders/doubleDoseAlerts';
-import { listDoubleDoses } from '../../utils/doses/doubleDoses';
+import { useDoubleDoses } from '../../hooks/useDoubleDoses';
+import { dismissDoubleDose } from '../../services/reminders/doubleDoseAlerts';
 import { describeDoubleDose, describeLastSync } from '../../utils/doses/warningText';
 import ReminderPermissionNotice from './ReminderPermissionNotice';
 
@@ -14,10 +13,7 @@ const MAX_TRUSTED_AGE_MS = 6 * 60_000;
 /** What a caregiver must know before relying on the doses that are shown under it. */
 const DoseAlerts = ({ doseLog: { baby, events, records }, query, viewer }) => {
   const navigation = useNavigation();
-  const [dismissedIds] = useStoredValue(DISMISSED_RECORD_IDS);
-  const doubleDose = listDoubleDoses(records, viewer.now).findLast(
-    ({ record }) => !dismissedIds.includes(record.id),
-  );
+  const doubleDose = useDoubleDoses(records, viewer.now).at(-1);
   const refusedRecord = records.find((record) => record.refusalMessage);
   const isCheckingOthers =
     baby.isShared &&

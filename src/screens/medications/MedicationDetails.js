@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import DoseHistoryRow from '../../components/medications/DoseHistoryRow';
 import DoseSheet from '../../components/medications/DoseSheet';
+import DoubleDoseAlert from '../../components/medications/DoubleDoseAlert';
 import MedicationSummaryCard from '../../components/medications/MedicationSummaryCard';
 import Notice from '../../components/Notice';
 import PageSkeleton from '../../components/PageSkeleton';
@@ -18,9 +19,11 @@ import { useMedicationHistoryQuery } from '../../hooks/doses';
 import { useDoseActions } from '../../hooks/useDoseActions';
 import { useDoseLogQuery } from '../../hooks/useDoseLogQuery';
 import { useDoseViewer } from '../../hooks/useDoseViewer';
+import { useDoubleDoses } from '../../hooks/useDoubleDoses';
 import { useSelectedDose } from '../../hooks/useSelectedDose';
+import { dismissDoubleDose } from '../../services/reminders/doubleDoseAlerts';
 import { listDoses } from '../../utils/doses/doseList';
-import { describeLastSync } from '../../utils/doses/warningText';
+import { describeDoubleDose, describeLastSync } from '../../utils/doses/warningText';
 import MedicationActions from './MedicationActions';
 
 const listHistory = (doseLog, medicationId, now) =>
@@ -40,9 +43,18 @@ const MedicationDetails = ({ baby, medication }) => {
     [query.data, medication.id, viewer.now],
   );
   const [selectedDose, selectDose] = useSelectedDose(doses);
+  const doubleDose = useDoubleDoses(query.data?.records ?? [], viewer.now).findLast(
+    ({ record }) => record.medicationId === medication.id,
+  );
 
   const header = (
     <View style={styles.header}>
+      {doubleDose && (
+        <DoubleDoseAlert
+          description={describeDoubleDose(doubleDose, viewer)}
+          onDismiss={() => dismissDoubleDose(doubleDose.record.id)}
+        />
+      )}
       <MedicationSummaryCard
         medication={medication}
         today={viewer.today}
