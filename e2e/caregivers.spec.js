@@ -7,12 +7,13 @@ import {
 } from './support/accounts';
 import { fillFields, getButton, getHeading, tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { openWithLiveUpdates } from './support/liveUpdates';
 import { addSecondCaregiver } from './support/medications';
 
 test('the owner sees a caregiver join without reloading', async ({ page }) => {
   const owner = await signInAsNewUser(page);
   const baby = await createBaby(page, owner);
-  await page.goto(`/caregivers/${baby.id}`);
+  await openWithLiveUpdates(page, `/caregivers/${baby.id}`);
   await expect(getHeading(page, 'Who has access')).toBeVisible();
 
   await addSecondCaregiver(page, owner, baby);
@@ -42,7 +43,7 @@ test('a removed caregiver’s phone deletes the baby from storage', async ({ pag
   const owner = await createAccount(page);
   const baby = await createBaby(page, owner);
   await storeSession(page, await addSecondCaregiver(page, owner, baby));
-  await page.goto('/');
+  await openWithLiveUpdates(page, '/');
   const readStorageKeys = () => page.evaluate(() => Object.keys(localStorage).join());
   await expect.poll(readStorageKeys).toContain(baby.id);
   const members = await callApi(page, 'GET', `/babies/${baby.id}/members`, owner);

@@ -2,6 +2,7 @@ import { createAccount, fetchRows, signInAsNewUser, submitSignIn } from './suppo
 import { getButton, getHeading, getRadio, tapButton } from './support/controls';
 import { disconnectApi, reconnectApi } from './support/device';
 import { expect, test } from './support/fixtures';
+import { openWithLiveUpdates } from './support/liveUpdates';
 import {
   addToCart,
   createOrder,
@@ -56,7 +57,7 @@ test('a guest signs in during checkout and pays', async ({ page }) => {
 
 test('an open order shows its tracking number without reloading', async ({ page, browser }) => {
   const orderId = await createOrder(page, await signInAsNewUser(page), ['pacifier'], VALID_CARD);
-  await page.goto(`/orders/${orderId}`);
+  await openWithLiveUpdates(page, `/orders/${orderId}`);
   await expect(getHeading(page, 'Paid')).toBeVisible();
 
   await markOrderInAdmin(browser, orderId, 'Shipped');

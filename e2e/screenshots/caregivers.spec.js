@@ -76,6 +76,10 @@ test('Caregivers as the owner', async ({ page }) => {
   await tapButton(page, 'Close');
   await captureScreen(page, 'babies/caregivers-owner', { text: 'Unused code' });
 
+  await tapButton(page, 'Cancel invitation');
+  await captureScreen(page, 'babies/invitation-dialog', { height: SMALL_PHONE_HEIGHT });
+
+  await tapButton(page, 'Keep it');
   await tapButton(page, `Remove ${MEMBER_NAME}`);
   await captureScreen(page, 'babies/removal-dialog', {
     text: 'Remove caregiver',

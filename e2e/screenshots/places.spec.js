@@ -79,7 +79,7 @@ test('Nearest ER', async ({ page }) => {
   await page.route(`${API_URL}/emergency-rooms?*`, (route) => route.fulfill({ json: [] }));
   await searchLocation(page, '78704');
   await captureScreen(page, 'places/er-empty', {
-    text: 'No emergency room',
+    text: 'No ER in our list',
     height: SMALL_PHONE_HEIGHT,
   });
 });

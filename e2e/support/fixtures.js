@@ -5,7 +5,7 @@ const EXPECTED_NETWORK_LOG =
   /^Failed to load resource: (net::|.* status of (4|502))|^WebSocket connection/;
 
 /** Returns an array that receives each console error and uncaught exception in `context`. */
-export const collectErrors = (context) => {
+const collectErrors = (context) => {
   const errors = [];
   context.on('weberror', (webError) => errors.push(webError.error().stack));
   context.on('console', (message) => {

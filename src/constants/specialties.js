@@ -25,7 +25,7 @@ export const SPECIALTIES = {
   pediatric_development: {
     label: 'Pediatric development',
     subtitle: 'Milestones and behavior',
-    icon: 'puzzle',
+    icon: 'shape',
   },
   pediatric_endocrinology: {
     label: 'Pediatric endocrinology',

@@ -4,7 +4,7 @@ import { formatWeight } from './weight';
 
 export const getWeightDialog = (weightKg) => ({
   title: 'Is that the right weight?',
-  message: `${formatWeight(weightKg, 'metric')} is ${formatWeight(weightKg, 'us')}, which is more than most babies weigh at this age. Check the number and the unit.`,
+  message: `${formatWeight(weightKg, 'us')} (${formatWeight(weightKg, 'metric')}) is more than most babies weigh at this age. Check the number and the unit.`,
   confirmLabel: 'Yes, it’s right',
   cancelLabel: 'Change it',
 });
@@ -26,6 +26,14 @@ export const getMemberRemovalDialog = (memberName) => ({
   message:
     'They lose access now, and unused codes stop working. What they recorded stays.\n\nLet them know: their reminders keep ringing until their phone is online.',
   confirmLabel: 'Remove caregiver',
+  isDestructive: true,
+});
+
+export const getInvitationCancellationDialog = () => ({
+  title: 'Cancel this invitation?',
+  message: 'Its code stops working. You can send a new one at any time.',
+  confirmLabel: 'Yes, cancel it',
+  cancelLabel: 'Keep it',
   isDestructive: true,
 });
 

@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
-import { SPACING } from '../../constants/layout';
 import { useNextField } from '../../hooks/useNextField';
 import { getWeightFields, parseWeightFields } from '../../utils/weightInput';
+import FieldGrid from '../FieldGrid';
 import FormTextField from '../FormTextField';
 import SegmentedChoice from '../SegmentedChoice';
 
@@ -13,7 +11,7 @@ const UNIT_OPTIONS = [
 
 const WeightFields = ({ form }) => {
   const [ouncesRef, poundsProps] = useNextField();
-  const fieldProps = { form, inputMode: 'decimal', enterKeyHint: 'done', style: styles.field };
+  const fieldProps = { form, inputMode: 'decimal', enterKeyHint: 'done' };
 
   const convertFields = (unitSystem) => {
     const { weightKg, errors } = parseWeightFields(form.values);
@@ -29,23 +27,16 @@ const WeightFields = ({ form }) => {
         value={form.values.unitSystem}
         onChange={convertFields}
       />
-      <View style={styles.row}>
-        {form.values.unitSystem === 'metric' ? (
-          <FormTextField name="kilograms" label="Kilograms" {...fieldProps} />
-        ) : (
-          <>
-            <FormTextField name="pounds" label="Pounds" {...fieldProps} {...poundsProps} />
-            <FormTextField ref={ouncesRef} name="ounces" label="Ounces" {...fieldProps} />
-          </>
-        )}
-      </View>
+      {form.values.unitSystem === 'metric' ? (
+        <FormTextField name="kilograms" label="Kilograms" {...fieldProps} />
+      ) : (
+        <FieldGrid minColumnWidth={100}>
+          <FormTextField name="pounds" label="Pounds" {...fieldProps} {...poundsProps} />
+          <FormTextField ref={ouncesRef} name="ounces" label="Ounces" {...fieldProps} />
+        </FieldGrid>
+      )}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  field: { flex: 1 },
-});
 
 export default WeightFields;

@@ -1,7 +1,6 @@
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { SPACING } from '../../constants/layout';
 import { openAppSettings } from '../../services/links';
 import OptionSheet from '../OptionSheet';
 import RoundButton from '../RoundButton';
@@ -11,7 +10,8 @@ import LocationAlert from './LocationAlert';
 const OPEN_SETTINGS = { label: 'Open settings', onPress: openAppSettings };
 const DEVICE_FAILURES = {
   denied: {
-    message: 'Location access is off for Tendling. Type a zip code or city instead.',
+    message:
+      'Without location access, we can’t see what’s near you. Type a zip code or city instead.',
     action: OPEN_SETTINGS,
   },
   disabled: {
@@ -36,8 +36,6 @@ const LocationField = ({
   onDismissChoices,
   onRetry,
 }) => {
-  const { colors } = useTheme();
-
   const selectDevice = () => {
     Keyboard.dismiss();
     onSelectDevice();
@@ -49,26 +47,20 @@ const LocationField = ({
         ref={inputRef}
         selectTextOnFocus
         label="Zip code, city or state"
+        placeholder="Zip code or city"
         autoCapitalize="words"
         autoComplete="postal-code"
         value={text}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
         trailing={
-          isBusy ? (
-            <ActivityIndicator
-              aria-label="Finding the location"
-              color={colors.primary}
-              style={styles.progress}
-            />
-          ) : (
-            <RoundButton
-              icon="crosshairs-gps"
-              color="primary"
-              label="Use current location"
-              onPress={selectDevice}
-            />
-          )
+          <RoundButton
+            icon="crosshairs-gps"
+            color="primary"
+            label="Use current location"
+            isLoading={isBusy}
+            onPress={selectDevice}
+          />
         }
       />
       {error ? (
@@ -100,7 +92,6 @@ const LocationField = ({
 
 const styles = StyleSheet.create({
   control: { gap: SPACING.sm },
-  progress: { height: MIN_TOUCH_SIZE, width: MIN_TOUCH_SIZE },
 });
 
 export default LocationField;

@@ -1,8 +1,7 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 
-import { SPACING } from '../../constants/layout';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNextField } from '../../hooks/useNextField';
+import FieldGrid from '../FieldGrid';
 import FormTextField from '../FormTextField';
 
 const MAX_FIELD_LENGTH = 100;
@@ -12,7 +11,6 @@ const MAX_FIELD_LENGTH = 100;
  * Android, and iOS reads `textContentType`.
  */
 const AddressFields = ({ form }) => {
-  const isStacked = useHasLargeText();
   const [line1Ref, nameProps] = useNextField();
   const [line2Ref, line1Props] = useNextField();
   const [cityRef, line2Props] = useNextField();
@@ -62,7 +60,7 @@ const AddressFields = ({ form }) => {
         autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
       />
-      <View style={isStacked ? styles.column : styles.row}>
+      <FieldGrid minColumnWidth={120}>
         <FormTextField
           {...sharedProps}
           {...stateProps}
@@ -72,7 +70,6 @@ const AddressFields = ({ form }) => {
           autoCapitalize="characters"
           autoComplete={Platform.select({ android: 'postal-address-region' })}
           textContentType="addressState"
-          style={!isStacked && styles.state}
         />
         <FormTextField
           {...sharedProps}
@@ -83,18 +80,10 @@ const AddressFields = ({ form }) => {
           textContentType="postalCode"
           inputMode="numeric"
           enterKeyHint="done"
-          style={!isStacked && styles.zip}
         />
-      </View>
+      </FieldGrid>
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  column: { gap: SPACING.md },
-  row: { flexDirection: 'row', gap: SPACING.md },
-  state: { flex: 3 },
-  zip: { flex: 4 },
-});
 
 export default AddressFields;

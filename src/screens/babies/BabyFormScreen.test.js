@@ -4,6 +4,7 @@ import { buildBaby } from '../../../dev/api-server/fixtures/babies';
 import {
   fillFields,
   findHeading,
+  pickValue,
   pressButton,
   pressControl,
 } from '../../../dev/testing/interactions';
@@ -14,9 +15,7 @@ const baby = buildBaby();
 const fillNewProfile = async ({ nickname = 'Bean', birthDate = baby.birthDate } = {}) => {
   await renderApp({ path: 'baby', isSignedIn: true });
   await fillFields({ Nickname: nickname });
-  await pressButton(/^Birth date/);
-  await fillFields({ 'Picker value': birthDate });
-  await pressButton('Done');
+  await pickValue(/^Birth date/, birthDate);
 };
 
 const openProfile = async (overrides) => {

@@ -84,6 +84,7 @@ test('the owner cancels an unused invitation', async () => {
   await openCaregivers();
 
   await pressButton('Cancel invitation');
+  await pressButton('Yes, cancel it');
 
   await waitFor(() => expect(screen.queryByText('Unused code')).not.toBeOnTheScreen());
 });

@@ -4,11 +4,20 @@ import ListRow from '../../components/ListRow';
 import RoundAvatar from '../../components/RoundAvatar';
 import RoundButton from '../../components/RoundButton';
 import SectionHeader from '../../components/SectionHeader';
+import { useConfirmDialog } from '../../context/ConfirmDialogContext';
 import { useCancelInvitationMutation } from '../../hooks/caregivers';
+import { getInvitationCancellationDialog } from '../../utils/babyDialogs';
 import { formatExpiry } from '../../utils/invitations';
 
 const InvitationsCard = ({ babyId, invitations }) => {
   const cancelMutation = useCancelInvitationMutation();
+  const requestConfirmation = useConfirmDialog();
+
+  const confirmCancellation = async (invitationId) => {
+    if (!(await requestConfirmation(getInvitationCancellationDialog()))) return;
+    cancelMutation.mutate({ babyId, invitationId });
+  };
+
   return (
     <Card>
       <SectionHeader title="Waiting to join" />
@@ -25,7 +34,7 @@ const InvitationsCard = ({ babyId, invitations }) => {
                 background="neutralContainer"
                 label="Cancel invitation"
                 isLoading={cancelMutation.isPending && cancelMutation.variables.invitationId === id}
-                onPress={() => cancelMutation.mutate({ babyId, invitationId: id })}
+                onPress={() => confirmCancellation(id)}
               />
             }
           />

@@ -17,7 +17,7 @@ const MissingBabyScreen = ({ title }) => {
     <Screen title={title}>
       <SignInGate
         illustration="baby"
-        title="Your baby’s care, in one place"
+        title="Keep it all in one place"
         message="Sign in to keep a profile, with dose reminders and a health log."
       >
         <QueryView query={babiesQuery} skeleton={<PageSkeleton />}>

@@ -56,7 +56,7 @@ const CouponScreen = ({ navigation, route }) => {
             {`Valid through ${formatCalendarDate(coupon.validUntil)}`}
           </AppText>
           <AppText variant="secondary">
-            Show these codes to the pharmacist. This is not insurance. It opens offline, too.
+            Show these codes to the pharmacist, even offline. This is not insurance.
           </AppText>
         </CouponCard>
         <Card>

@@ -25,7 +25,7 @@ const DiscountDrugSearch = ({ onSelect }) => {
           <StatePanel
             illustration="tag"
             title="Pay less for a prescription"
-            message="Compare prices at pharmacies near you, and show the coupon at the counter."
+            message="Compare pharmacies near you, then show your coupon."
             action={{
               label: 'Find a medicine',
               icon: 'magnify',

@@ -1,3 +1,4 @@
+import AppText from '../../components/AppText';
 import Notice from '../../components/Notice';
 import EmergencyRoomCard from '../../components/places/EmergencyRoomCard';
 import QueryView from '../../components/QueryView';
@@ -13,33 +14,33 @@ const EmergencyRoomResults = ({ location }) => {
   const query = useEmergencyRoomsQuery(location);
   const openPlace = useOpenPlace();
   const [unitSystem] = useUnitSystem();
+  const cardProps = { unitSystem, onOpen: openPlace };
 
   return (
     <QueryView query={query} errorFooter={<SavedItemsLink type="hospital" />}>
-      {(hospitals) => (
+      {([nearestHospital, ...otherHospitals]) => (
         <ScreenScrollView onRefresh={query.refetch}>
-          {hospitals.length === 0 ? (
+          <Notice
+            tone="danger"
+            icon="alert"
+            title="Call 911 if your baby is struggling to breathe or won’t wake up"
+          />
+          {nearestHospital ? (
+            <>
+              <EmergencyRoomCard isNearest hospital={nearestHospital} {...cardProps} />
+              <AppText variant="secondary" align="center">
+                {`That’s the nearest to ${formatOrigin(location)} in our list. Maps may show a closer ER.`}
+              </AppText>
+            </>
+          ) : (
             <StatePanel
               illustration="search"
-              title="No emergency room in our list"
+              title="No ER in our list"
               message="There may still be one nearby. Find it in Maps, or call 911."
             />
-          ) : (
-            <Notice
-              tone="danger"
-              icon="alert"
-              title="Call 911 if your baby is struggling to breathe or won’t wake up"
-              message={`These are the nearest to ${formatOrigin(location)} in our list. Maps may show a closer ER.`}
-            />
           )}
-          {hospitals.map((hospital, index) => (
-            <EmergencyRoomCard
-              key={hospital.placeId}
-              hospital={hospital}
-              unitSystem={unitSystem}
-              isNearest={index === 0}
-              onOpen={openPlace}
-            />
+          {otherHospitals.map((hospital) => (
+            <EmergencyRoomCard key={hospital.placeId} hospital={hospital} {...cardProps} />
           ))}
         </ScreenScrollView>
       )}

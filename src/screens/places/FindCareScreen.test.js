@@ -204,6 +204,16 @@ describe('results', () => {
     expect(await screen.findByText('Juniper Pediatrics')).toBeOnTheScreen();
   });
 
+  test('offers Maps after a server error', async () => {
+    apiServer.failRequests('GET /places');
+    await renderApp({ path: 'doctors?kind=pharmacy' });
+    await pressButton('Use my location');
+
+    await pressButton('Search in Maps');
+
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/=pharmacy$/));
+  });
+
   test('loads the list on Retry after a connection failure', async () => {
     await renderApp({ path: 'doctors' });
     await setOffline(true);

@@ -42,7 +42,7 @@ describe('offers 911 and Maps', () => {
   test('without results', async () => {
     apiServer.tables.emergencyRooms = [];
     await renderApp({ path: 'nearest-er' });
-    await screen.findByText('No emergency room in our list');
+    await screen.findByText('No ER in our list');
 
     expectEmergencyActions();
   });

@@ -53,6 +53,10 @@ const PlaceResults = ({ location, kind, specialty, showsMap }) => {
     searchMaps(location.locatedAt ? subject : `${subject} near ${location.label}`);
   };
 
+  const mapsButton = (
+    <AppButton variant="outlined" icon="map-search" label="Search in Maps" onPress={searchInMaps} />
+  );
+
   const widenButton = (
     <WidenSearchButton
       variant={places.length > 0 ? 'outlined' : 'filled'}
@@ -73,7 +77,15 @@ const PlaceResults = ({ location, kind, specialty, showsMap }) => {
           style={styles.map}
         />
       )}
-      <QueryView query={query} errorFooter={<SavedItemsLink type={kind} />}>
+      <QueryView
+        query={query}
+        errorFooter={
+          <>
+            <SavedItemsLink type={kind} />
+            {mapsButton}
+          </>
+        }
+      >
         {() => (
           <PagedList
             key={searchKey}
@@ -106,12 +118,7 @@ const PlaceResults = ({ location, kind, specialty, showsMap }) => {
                 message={`We looked within ${formatWholeDistance(radiusKm, unitSystem)} of ${formatOrigin(location)}.`}
               >
                 {widenButton}
-                <AppButton
-                  variant="tonal"
-                  icon="map-search"
-                  label="Search in Maps"
-                  onPress={searchInMaps}
-                />
+                {mapsButton}
               </StatePanel>
             }
             {...(places.length > 0 && !query.hasNextPage && { ListFooterComponent: widenButton })}

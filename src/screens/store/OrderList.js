@@ -26,7 +26,7 @@ const OrderList = () => {
             <StatePanel
               illustration="bag"
               title="No orders yet"
-              message="Follow each order here, to your door."
+              message="You can follow each order here."
               action={{ label: 'Browse the store', onPress: () => openTab(navigation, 'Store') }}
             />
           }
