@@ -60,7 +60,7 @@ const AddressFields = ({ form }) => {
         autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
       />
-      <FieldGrid minColumnWidth={120}>
+      <FieldGrid minColumnWidth={128}>
         <FormTextField
           {...sharedProps}
           {...stateProps}
