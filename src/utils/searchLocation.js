@@ -5,7 +5,7 @@ const MAX_POSITION_AGE_MS = 5 * 60_000;
 const roundCoordinate = (degrees) => Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
 
 export const buildDeviceLocation = ({ lat, lng }) => ({
-  label: 'Current location',
+  label: 'My location',
   lat: roundCoordinate(lat),
   lng: roundCoordinate(lng),
   locatedAt: Date.now(),

@@ -13,7 +13,7 @@ const RelatedConditionsCard = ({ conditions, onOpen }) => {
     <ListRow
       key={id}
       icon="book-open-variant"
-      tone="success"
+      tone="tertiary"
       title={title}
       onPress={() => onOpen(id)}
     />

@@ -89,7 +89,7 @@ test('searches from the phone’s position, not from the stored city', async () 
 test('discards an earlier position that the phone can no longer confirm', async () => {
   const { services } = await renderApp({ path: 'doctors' });
   await pressButton('Use my location');
-  await screen.findByDisplayValue('Current location');
+  await screen.findByDisplayValue('My location');
   services.location.setStatus('unavailable');
 
   await openFromDoctorsTab();
