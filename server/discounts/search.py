@@ -1,6 +1,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
+from functools import cached_property
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -9,12 +10,16 @@ from django.utils import timezone
 
 from discounts.models import DiscountOffer
 from drugs.strengths import build_strength_sort_key, normalize_strength
-from places.geometry import Coordinates, build_chord_length_expression, calculate_chord_length
+from places.geometry import (
+    Coordinates,
+    build_chord_length_expression,
+    calculate_chord_length,
+    convert_chord_length_to_km,
+)
 from places.models import Place
 from places.search import (
     calculate_covering_radius_km,
     filter_branches,
-    get_distance_km,
 )
 
 # The US time zone in which a day ends last.
@@ -30,9 +35,20 @@ BRANCH_ROWS = filter_branches(chain_key=OuterRef("chain_key")).values_list(
 @dataclass
 class LocalOffer:
     offer: DiscountOffer
-    # The chain's nearest branch.
-    pharmacy: Place
-    distance_km: float
+    # The BRANCH_FIELDS of the chain's nearest branch.
+    branch: dict[str, Any]
+    chord_length: float
+
+    @cached_property
+    def distance_km(self) -> float:
+        return convert_chord_length_to_km(self.chord_length)
+
+    @property
+    def pharmacy(self) -> Place:
+        """The branch, annotated for places.search.get_distance_km."""
+        pharmacy: Any = Place(**self.branch)
+        pharmacy.chord_length = self.chord_length
+        return pharmacy
 
 
 @dataclass
@@ -63,13 +79,6 @@ def list_offer_options(*, rxcui: str) -> list[Any]:
     )
 
 
-def build_pharmacy(branch_values: list[Any], *, origin: Coordinates) -> Place:
-    """Return the Place of a row of BRANCH_ROWS, annotated for get_distance_km."""
-    pharmacy: Any = Place(**dict(zip(BRANCH_FIELDS, branch_values, strict=True)))
-    pharmacy.chord_length = calculate_chord_length(origin, Coordinates(pharmacy.lat, pharmacy.lng))
-    return pharmacy
-
-
 def attach_nearest_branches(
     offers: QuerySet[DiscountOffer], *, origin: Coordinates
 ) -> Iterator[LocalOffer]:
@@ -77,8 +86,9 @@ def attach_nearest_branches(
     nearest_branch = BRANCH_ROWS.order_by(build_chord_length_expression(origin))[:1]
     for offer in offers.annotate(branch_values=Subquery(nearest_branch)):
         if offer.branch_values:
-            pharmacy = build_pharmacy(offer.branch_values, origin=origin)
-            yield LocalOffer(offer, pharmacy, get_distance_km(pharmacy))
+            branch = dict(zip(BRANCH_FIELDS, offer.branch_values, strict=True))
+            chord_length = calculate_chord_length(origin, Coordinates(branch["lat"], branch["lng"]))
+            yield LocalOffer(offer, branch, chord_length)
 
 
 def search_offers(
@@ -91,7 +101,7 @@ def search_offers(
     valid_offers = [
         local
         for local in attach_nearest_branches(offers, origin=origin)
-        if local.offer.valid_until >= get_local_date(local.pharmacy.time_zone)
+        if local.offer.valid_until >= get_local_date(local.branch["time_zone"])
     ]
     valid_offers.sort(key=lambda local: (local.offer.price, local.distance_km, local.offer.pk))
     distances_outside = [

@@ -7,6 +7,7 @@ from django.core.files.storage import Storage, storages
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
+from uuid_utils.compat import uuid7
 
 from accounts.models import User
 from babies.models import BabyProfile
@@ -118,7 +119,8 @@ class Medication(DoseQuantity):
 class DoseEvent(DoseQuantity):
     """A scheduled dose. `status` and `acted_at` summarize the records for its time."""
 
-    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    # Time-ordered, so that a week of new events is written to one index page.
+    id = models.UUIDField(primary_key=True, default=uuid7, editable=False)
     medication = models.ForeignKey(
         Medication, models.CASCADE, related_name="events", db_index=False
     )
@@ -129,8 +131,11 @@ class DoseEvent(DoseQuantity):
     class Meta(DoseQuantity.Meta):
         constraints = [
             *DoseQuantity.Meta.constraints,
+            # A medication's rows are spread over the table, so reads use the index alone.
             models.UniqueConstraint(
-                name="unique_dose_event", fields=["medication", "scheduled_at"]
+                name="unique_dose_event_time",
+                fields=["medication", "scheduled_at"],
+                include=["id", "status", "acted_at", "dose_amount", "dose_unit"],
             ),
             models.CheckConstraint(
                 name="dose_event_has_acted_at_unless_pending",
@@ -169,7 +174,19 @@ class DoseRecord(DoseQuantity):
         ]
         indexes = [
             models.Index(name="dose_record_by_acted_at", fields=["medication", "acted_at"]),
-            models.Index(name="dose_record_by_scheduled_at", fields=["medication", "scheduled_at"]),
+            models.Index(
+                name="dose_record_by_scheduled_time",
+                fields=["medication", "scheduled_at"],
+                include=[
+                    "id",
+                    "status",
+                    "acted_at",
+                    "dose_amount",
+                    "dose_unit",
+                    "recorded_by",
+                    "is_voided",
+                ],
+            ),
         ]
 
     def __str__(self) -> str:

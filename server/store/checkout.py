@@ -4,7 +4,6 @@ from typing import NamedTuple, TypedDict
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Count
 from django.http import Http404
 
 from accounts.locking import lock_user
@@ -16,6 +15,12 @@ from store.models import Order, OrderLine, OrderStatus, ProductImage, Variant
 from store.money import format_cents
 from store.payments.gateway import PaymentGateway
 from store.stock import lock_variants, reserve_stock
+
+FIRST_IMAGE_ROWS = (
+    ProductImage.objects.order_by("product_id", "position", "id")
+    .distinct("product_id")
+    .values_list("product_id", "image")
+)
 
 
 class CartLine(TypedDict):
@@ -38,11 +43,11 @@ class CartChangedError(ApiError):
 
 def check_order_limits(*, user: User) -> None:
     """The counts include the order that the current transaction has inserted."""
-    counts_by_status = dict(user.orders.values_list("status").annotate(order_count=Count("*")))
-    if sum(counts_by_status.values()) > MAX_ORDERS_PER_USER:
+    statuses = list(Order.objects.filter(user=user).order_by().values_list("status", flat=True))
+    if len(statuses) > MAX_ORDERS_PER_USER:
         message = f"This account has reached its limit of {MAX_ORDERS_PER_USER:,} orders."
         raise ApiError(message, code="order_limit", status_code=409)
-    if counts_by_status.get(OrderStatus.PENDING_PAYMENT, 0) > MAX_UNPAID_ORDERS_PER_USER:
+    if statuses.count(OrderStatus.PENDING_PAYMENT) > MAX_UNPAID_ORDERS_PER_USER:
         message = "You have too many unpaid orders. Cancel one in Orders, then try again."
         raise ApiError(message, code="unpaid_order_limit", status_code=409)
 
@@ -59,9 +64,7 @@ def require_available(*, variant: Variant | None, qty: int) -> Variant:
 
 
 def get_first_image_names(*, product_ids: list[str]) -> dict[str, str]:
-    images = ProductImage.objects.filter(product_id__in=product_ids)
-    first_images = images.order_by("product_id", "position", "id").distinct("product_id")
-    return dict(first_images.values_list("product_id", "image"))
+    return dict(FIRST_IMAGE_ROWS.filter(product_id__in=product_ids))
 
 
 def build_lines(*, order: Order, cart_lines: list[CartLine]) -> list[OrderLine]:
