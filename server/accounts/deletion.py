@@ -15,8 +15,8 @@ def delete_account(*, user: User, password: str) -> None:
     cancel_unshipped_orders(user=user)
     with transaction.atomic():
         block_new_orders(user=user)
-        for baby in user.owned_babies.lock_rows().order_by("pk"):
-            delete_baby(baby=baby)
+        for baby in user.owned_babies.order_by("pk"):
+            delete_baby(baby_id=baby.pk, user=user)
         publish_caregiver_change(user=user)
         revoke_sessions(sessions=user.device_sessions.all())
         user.delete()

@@ -12,7 +12,7 @@ from django.utils import timezone
 
 from accounts.locking import lock_user
 from accounts.models import User
-from babies.models import BabyMember, BabyProfile, list_member_user_ids
+from babies.models import BabyMember, BabyProfile
 from core.errors import ApiError
 from core.idempotency import create_or_get
 from live_updates.publishing import publish_baby_change, publish_change
@@ -21,6 +21,10 @@ from medications.photos import delete_files_on_commit
 
 MAX_BABIES_PER_USER = 20
 MAX_AGE_YEARS = 18
+
+MEMBERS_WITH_LOCKED_BABY = BabyMember.objects.select_related("baby").select_for_update(
+    of=["baby"], no_key=True
+)
 
 
 def lock_baby(*, baby_id: UUID) -> BabyProfile:
@@ -79,9 +83,16 @@ def update_baby(*, baby_id: UUID, fields: dict[str, Any]) -> None:
     publish_baby_change(baby_id=baby.pk, resource="babies")
 
 
-def delete_baby(*, baby: BabyProfile) -> None:
-    """The caller has locked the row of `baby`."""
-    publish_change(user_ids=list_member_user_ids(baby_id=baby.pk), resource="babies")
+@transaction.atomic
+def delete_baby(*, baby_id: UUID, user: User) -> None:
+    """Delete the profile on behalf of `user`, who must be its owner."""
+    members = list(MEMBERS_WITH_LOCKED_BABY.filter(baby_id=baby_id))
+    user_ids = [member.user_id for member in members]
+    if user.pk not in user_ids:
+        raise Http404
+    baby = members[0].baby
+    require_owner(baby=baby, user=user)
+    publish_change(user_ids=user_ids, resource="babies")
     # Without these locks, a concurrent request could add a dose or a photo to a deleted row.
     medications = baby.medications.select_for_update().order_by("id")
     delete_files_on_commit(medications.values_list("pill_photo", flat=True))

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -69,12 +68,8 @@ class BabyProfileViewSet(GenericViewSet):
         profiles.update_baby(baby_id=baby.pk, fields=fields)
         return respond_with_baby(request, pk)
 
-    @transaction.atomic
     def destroy(self, request: Request, pk: UUID) -> Response:
-        user = get_request_user(request)
-        baby = get_object_or_404(BabyProfile.objects.filter_by_member(user).lock_rows(), pk=pk)
-        profiles.require_owner(baby=baby, user=user)
-        profiles.delete_baby(baby=baby)
+        profiles.delete_baby(baby_id=pk, user=get_request_user(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

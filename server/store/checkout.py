@@ -4,6 +4,7 @@ from typing import NamedTuple, TypedDict
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import OuterRef, Subquery
 from django.http import Http404
 
 from accounts.locking import lock_user
@@ -14,12 +15,11 @@ from store.limits import MAX_ORDERS_PER_USER, MAX_TOTAL_CENTS, MAX_UNPAID_ORDERS
 from store.models import Order, OrderLine, OrderStatus, ProductImage, Variant
 from store.money import format_cents
 from store.payments.gateway import PaymentGateway
-from store.stock import lock_variants, reserve_stock
+from store.stock import LOCKED_VARIANTS, reserve_stock
 
-FIRST_IMAGE_ROWS = (
-    ProductImage.objects.order_by("product_id", "position", "id")
-    .distinct("product_id")
-    .values_list("product_id", "image")
+FIRST_IMAGE_NAME = ProductImage.objects.filter(product=OuterRef("product")).values("image")[:1]
+LOCKED_VARIANTS_WITH_IMAGE = LOCKED_VARIANTS.select_related("product").annotate(
+    image_name=Subquery(FIRST_IMAGE_NAME)
 )
 
 
@@ -63,15 +63,9 @@ def require_available(*, variant: Variant | None, qty: int) -> Variant:
     return variant
 
 
-def get_first_image_names(*, product_ids: list[str]) -> dict[str, str]:
-    return dict(FIRST_IMAGE_ROWS.filter(product_id__in=product_ids))
-
-
 def build_lines(*, order: Order, cart_lines: list[CartLine]) -> list[OrderLine]:
     """Lock the variants of `cart_lines`, and return unsaved lines at the catalog's prices."""
-    variants = lock_variants(variant_ids=[line["variant_id"] for line in cart_lines])
-    product_ids = [variant.product_id for variant in variants.values()]
-    image_names = get_first_image_names(product_ids=product_ids)
+    variants = LOCKED_VARIANTS_WITH_IMAGE.in_bulk([line["variant_id"] for line in cart_lines])
     lines = []
     for cart_line in cart_lines:
         qty = cart_line["qty"]
@@ -82,7 +76,7 @@ def build_lines(*, order: Order, cart_lines: list[CartLine]) -> list[OrderLine]:
             variant=variant,
             name=variant.product.name,
             variant_label=variant.label,
-            image=image_names.get(variant.product_id, ""),
+            image=variants[variant.pk].image_name or "",
             qty=qty,
             price_cents=variant.product.price_cents,
         )

@@ -2,22 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
-from uuid import UUID
 
 from django.db.models import F
 
 from store.models import Order, OrderLine, Variant
 
-
-def lock_variants(*, variant_ids: Iterable[UUID]) -> dict[UUID, Variant]:
-    """Lock in primary key order, so that concurrent transactions cannot deadlock."""
-    variants = (
-        Variant.objects.filter(pk__in=variant_ids)
-        .select_related("product")
-        .select_for_update(of=["self"], no_key=True)
-        .order_by("pk")
-    )
-    return {variant.pk: variant for variant in variants}
+# Locks in primary key order, so that concurrent transactions cannot deadlock.
+LOCKED_VARIANTS = Variant.objects.select_for_update(of=["self"], no_key=True).order_by("pk")
 
 
 def reserve_stock(*, lines: Iterable[OrderLine]) -> None:
@@ -30,6 +21,6 @@ def reserve_stock(*, lines: Iterable[OrderLine]) -> None:
 
 
 def release_stock(*, order: Order) -> None:
-    """Each UPDATE locks its variant, so they run in the order of lock_variants."""
+    """Each UPDATE locks its variant, so they run in the order of LOCKED_VARIANTS."""
     for variant_id, qty in order.lines.order_by("variant_id").values_list("variant_id", "qty"):
         Variant.objects.filter(pk=variant_id).update(stock=F("stock") + qty)

@@ -11,7 +11,7 @@ from core.images import ReencodedImageField
 from store.limits import MAX_PRICE_CENTS, MIN_PRICE_CENTS
 from store.models import Category, Product, ProductImage, Variant
 from store.money import format_cents
-from store.stock import lock_variants
+from store.stock import LOCKED_VARIANTS
 
 MAX_STOCK = 1_000_000
 
@@ -92,7 +92,7 @@ class ProductAdmin(FixedKeyAdmin):
         product = super().get_object(request, *args, **kwargs)
         if product and request.method == "POST":
             # No checkout can change the stock between VariantForm's read and its write.
-            lock_variants(variant_ids=[variant.pk for variant in product.variants.all()])
+            list(LOCKED_VARIANTS.filter(product=product))
         return product
 
     @admin.display(description="Price", ordering="price_cents")
