@@ -40,7 +40,7 @@ def test_a_server_error_keeps_exception_types_and_stacks(server_error_log):
     error, cause = json.loads(server_error_log)["exceptions"]
 
     assert (error["type"], cause["type"]) == ("builtins.RuntimeError", "builtins.KeyError")
-    assert any(frame.endswith("in get_queryset") for frame in error["stack"])
+    assert any(frame.endswith("in retrieve") for frame in error["stack"])
 
 
 def test_only_integer_and_uuid_arguments_are_kept(caplog):
