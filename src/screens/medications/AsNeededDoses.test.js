@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   ACETAMINOPHEN_INGREDIENT,
   buildAsNeededMedication,
@@ -88,12 +90,28 @@ test('a dose that was too soon can still be recorded', async () => {
   await waitForRecords([{ recordedBy: OTHER_CAREGIVER }, { scheduledAt: null, doseAmount: 2.5 }]);
 });
 
-test('the medication’s page offers to call Poison Control after a dose that was too soon', async () => {
+describe('after a dose that was too soon, the medication’s page', () => {
   const medication = buildAsNeededMedication();
-  addRecordBySam();
-  apiServer.tables.doseRecords.push(buildDoseRecord(medication, { actedAt: getIsoTime('06:30') }));
 
-  await launchApp({ path: `medications/${medication.id}` });
+  beforeEach(() => {
+    addRecordBySam();
+    apiServer.tables.doseRecords.push(
+      buildDoseRecord(medication, { actedAt: getIsoTime('06:30') }),
+    );
+  });
 
-  await expectText('Call 1-800-222-1222');
+  test('offers to call Poison Control', async () => {
+    await launchApp({ path: `medications/${medication.id}` });
+
+    await expectText('Call 1-800-222-1222');
+  });
+
+  test('does not repeat the alert that opened it', async () => {
+    await launchApp();
+
+    await pressButton('Fix a record');
+
+    await expectText('History');
+    expect(screen.queryByText('Possible double dose')).toBeNull();
+  });
 });

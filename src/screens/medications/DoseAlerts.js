@@ -28,7 +28,10 @@ const DoseAlerts = ({ doseLog: { baby, events, records }, query, viewer }) => {
         <DoubleDoseAlert
           description={describeDoubleDose(doubleDose, viewer)}
           onReview={() =>
-            navigation.navigate('Medication', { medicationId: doubleDose.record.medicationId })
+            navigation.navigate('Medication', {
+              medicationId: doubleDose.record.medicationId,
+              reviewedRecordId: doubleDose.record.id,
+            })
           }
           onDismiss={() => dismissDoubleDose(doubleDose.record.id)}
         />

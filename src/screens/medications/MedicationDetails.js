@@ -32,7 +32,7 @@ const listHistory = (doseLog, medicationId, now) =>
     .reverse();
 
 /** The last week of the history comes from the cache, and older doses from the server. */
-const MedicationDetails = ({ baby, medication }) => {
+const MedicationDetails = ({ baby, medication, reviewedRecordId }) => {
   const navigation = useNavigation();
   const historyQuery = useMedicationHistoryQuery(medication);
   const query = useDoseLogQuery(baby, historyQuery.data);
@@ -43,8 +43,9 @@ const MedicationDetails = ({ baby, medication }) => {
     [query.data, medication.id, viewer.now],
   );
   const [selectedDose, selectDose] = useSelectedDose(doses);
+  // The alert for `reviewedRecordId` opened this screen, so it is not repeated.
   const doubleDose = useDoubleDoses(query.data?.records ?? [], viewer.now).findLast(
-    ({ record }) => record.medicationId === medication.id,
+    ({ record }) => record.medicationId === medication.id && record.id !== reviewedRecordId,
   );
 
   const header = (

@@ -7,7 +7,7 @@ import { useMedicationQuery } from '../../hooks/medications';
 import MedicationDetails from './MedicationDetails';
 
 const MedicationScreen = ({ navigation, route }) => {
-  const { medicationId } = route.params;
+  const { medicationId, reviewedRecordId } = route.params;
   const query = useMedicationQuery(medicationId);
 
   if (!query.data) {
@@ -33,7 +33,7 @@ const MedicationScreen = ({ navigation, route }) => {
         />
       }
     >
-      <MedicationDetails baby={baby} medication={medication} />
+      <MedicationDetails baby={baby} medication={medication} reviewedRecordId={reviewedRecordId} />
     </Screen>
   );
 };
