@@ -8,7 +8,7 @@ import AppButton from '../components/AppButton';
 import BottomSheet from '../components/BottomSheet';
 import { uses24HourClock } from './locale';
 
-// Hermes caches the time zone until the app restarts, so after a journey its local time differs
+// Hermes caches the time zone until the app restarts, so after a change its local time differs
 // from the native picker's. The two therefore exchange clock readings in a fixed zone.
 const PICKER_TIME_ZONE = 'UTC';
 

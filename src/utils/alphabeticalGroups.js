@@ -1,7 +1,4 @@
-// On Hermes, localeCompare creates a native collator for each call.
-const collator = new Intl.Collator('en');
-
-const compareTitles = (first, second) => collator.compare(first.title, second.title);
+import { compareTitles } from './text';
 
 /** Returns `{ letter, rows }` for each first letter of the rows' titles, from A to Z. */
 export const groupByFirstLetter = (rows) => {

@@ -1,7 +1,5 @@
 import { formatDrugName } from './drugNames';
-
-// On Hermes, localeCompare builds a new collator for each comparison.
-const TITLE_COLLATOR = new Intl.Collator('en');
+import { compareTitles } from './text';
 
 /** Identifies an item by its target, because it has no `id` until the server confirms it. */
 export const getTargetKey = ({ type, refId }) => `${type}:${refId}`;
@@ -17,9 +15,7 @@ export const applySavedChange = (items, { item, isSaved }) => {
 
 /** Sorts by title, so that Undo returns an item to its previous index. */
 export const listItemsOfType = (items, type) =>
-  items
-    .filter((item) => item.type === type)
-    .sort((first, second) => TITLE_COLLATOR.compare(first.title, second.title));
+  items.filter((item) => item.type === type).sort(compareTitles);
 
 export const formatSavedTitle = ({ type, title }) =>
   type === 'drug' ? formatDrugName(title) : title;

@@ -23,3 +23,8 @@ export const bindUnitsToNumbers = (text) => text.replace(QUANTITY_PATTERN, '$1\u
 /** Separates `names` with commas, or with semicolons if one of them contains a comma. */
 export const joinNames = (names) =>
   names.join(names.some((name) => name.includes(',')) ? '; ' : ', ');
+
+// On Hermes, localeCompare creates a native collator for each call.
+const TITLE_COLLATOR = new Intl.Collator('en');
+
+export const compareTitles = (first, second) => TITLE_COLLATOR.compare(first.title, second.title);
