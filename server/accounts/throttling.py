@@ -41,6 +41,15 @@ class AttemptThrottle(SimpleRateThrottle):
         return self.allow_request(request, APIView())
 
 
+@transaction.atomic
+def record_attempts(request: Request, throttles: list[AttemptThrottle]) -> AttemptThrottle | None:
+    """Record the attempt in each of `throttles` until one refuses it, and return that one."""
+    for throttle in throttles:
+        if not throttle.record_attempt(request):
+            return throttle
+    return None
+
+
 def throttle_attempt(request: Request, *, scope: str, identifier: str) -> None:
     """Count an attempt for the client's IP address, and for `identifier` within `scope`.
 
@@ -51,10 +60,8 @@ def throttle_attempt(request: Request, *, scope: str, identifier: str) -> None:
         AttemptThrottle(scope="ip_address", identifier=ip_address),
         AttemptThrottle(scope=scope, identifier=identifier),
     ]
-    with transaction.atomic():
-        exceeded = next((item for item in throttles if not item.record_attempt(request)), None)
-    if exceeded:
-        raise TooManyAttemptsError(wait_seconds=exceeded.wait() or 1)
+    if exceeded_throttle := record_attempts(request, throttles):
+        raise TooManyAttemptsError(wait_seconds=exceeded_throttle.wait() or 1)
 
 
 def delete_expired_counters() -> None:

@@ -50,7 +50,7 @@ class DeferredCallbackMiddleware:
             await self.application(scope, receive, send)
         finally:
             request_callbacks.reset(token)
-            # The context has its own thread, so a blocked callback delays no other request.
-            async with ThreadSensitiveContext():
-                for callback in callbacks:
+            for callback in callbacks:
+                # The context has its own thread, so a blocked callback delays no other request.
+                async with ThreadSensitiveContext():
                     await database_sync_to_async(run_callback)(callback)
