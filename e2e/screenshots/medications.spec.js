@@ -100,6 +100,10 @@ test('a possible double dose', async ({ page }) => {
   await tapButton(page, 'Fix a record');
   await tapButton(page, /Recorded 2 times/);
   await captureScreen(page, 'medications/undo');
+
+  // Without the query string's reviewedRecordId, the medication's page shows the alert.
+  await page.goto(new URL(page.url()).pathname);
+  await captureScreen(page, 'medications/detail-double-dose', { text: 'Possible double dose' });
 });
 
 test('a dose of a medication that was deleted on another phone', async ({ page }) => {
